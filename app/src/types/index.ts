@@ -1,0 +1,79 @@
+/** What the services show to the screens. */
+import type {
+  Alert,
+  AvailabilitySlot,
+  Change,
+  ChangeTo,
+  Entity,
+  Group,
+  Instant,
+  InterventionNote,
+  Member,
+  PartnerRequest,
+  Problem,
+  ReturnVisit,
+  Transfer,
+  User,
+  Visit,
+} from '@rvt/rules';
+
+/** `pending` is true while a change to the record waits to sync. */
+export type Marked<Row> = Row & {pending: boolean};
+
+/**
+ * One RV and its history: the server's last word with the queued changes laid over it. Lists run newest first.
+ * `rv.status` is as of the last sync, so a badge comes from `statusOn(rv, today)`.
+ */
+export interface RvRecord {
+  rv: ReturnVisit;
+  visits: Marked<Visit>[];
+  transfers: Transfer[];
+  partnerRequests: PartnerRequest[];
+  alerts: Alert[];
+  interventionNotes: Marked<InterventionNote>[];
+  /** A change to the RV, or to a visit or note under it, waits to sync. */
+  pending: boolean;
+}
+
+export interface Account {
+  me: User;
+  group: Group | null;
+  members: Member[];
+  availabilitySlots: AvailabilitySlot[];
+  /** Addressed to this user, about RVs that they cannot see. */
+  transfers: Transfer[];
+  partnerRequests: PartnerRequest[];
+}
+
+/** A change that the server refused, kept with the user's own text until they dismiss it. */
+export interface RefusedChange {
+  change: Change;
+  problem: Problem;
+}
+
+/** Immutable. A part, or a record, keeps its identity until it changes. */
+export interface Snapshot {
+  account: Account;
+  records: ReadonlyMap<string, RvRecord>;
+  queue: readonly Change[];
+  notSaved: readonly RefusedChange[];
+  /** How many of this user's own RVs and visits a restored server lacks. */
+  missingOnServer: number;
+}
+
+/** A change as a screen asks for it. The store gives it its id and its stamps. */
+export type Edit = {[E in Entity]: Pick<ChangeTo<E>, 'op' | 'entity' | 'id' | 'fields'>}[Entity];
+
+export interface SyncStatus {
+  /** `offline`: the phone has no connection. `failed`: it has one, and the last attempt did not work. */
+  phase: 'idle' | 'syncing' | 'offline' | 'failed';
+  lastSyncedAt: Instant | null;
+  /** False until the first pull, when an empty list would be a lie. */
+  hasPulled: boolean;
+}
+
+/** The shape that `useSyncExternalStore` reads. Both members work unbound. */
+export interface Observable<State> {
+  subscribe: (listener: () => void) => () => void;
+  getState: () => State;
+}

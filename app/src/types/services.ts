@@ -1,0 +1,83 @@
+/** What the screens may ask of the services. */
+import type {
+  Group,
+  MemberAction,
+  Partner,
+  PartnerInvitation,
+  PartnerRequest,
+  PublicConfig,
+  Transfer,
+  TransferAction,
+  TransferProposal,
+} from '@rvt/rules';
+import type {Edit, Observable, Snapshot, SyncStatus} from './index';
+
+export interface LocalStore extends Observable<Snapshot> {
+  /**
+   * Shows the edits at once and queues them in order, all or none. Resolves when they are on disk. When storage
+   * fails it takes them back and rejects. Creating an id that the store already holds changes nothing.
+   */
+  write: (...edits: Edit[]) => Promise<void>;
+  dismissRefused: (changeId: string) => Promise<void>;
+  /** Queues again, or forgets, what `missingOnServer` counts. */
+  resendMissing: () => Promise<void>;
+  discardMissing: () => Promise<void>;
+}
+
+export interface Sync extends Observable<SyncStatus> {
+  /** Sends the queue and pulls. It never rejects: the status tells how it went. */
+  now: () => Promise<void>;
+}
+
+/** Each sends the queue first, and resolves once the store shows the result. */
+export interface OnlineActions {
+  createGroup: (name: string) => Promise<Group>;
+  joinGroup: (joinCode: string) => Promise<void>;
+  leaveGroup: (successorId?: string) => Promise<void>;
+  renewJoinCode: () => Promise<Group>;
+  setAreas: (areas: string[]) => Promise<Group>;
+  actOnMember: (userId: string, action: MemberAction) => Promise<void>;
+  proposeTransfer: (proposal: TransferProposal) => Promise<Transfer>;
+  actOnTransfer: (id: string, action: TransferAction) => Promise<Transfer>;
+  findPartners: (rvId: string) => Promise<Partner[]>;
+  invitePartner: (invitation: PartnerInvitation) => Promise<PartnerRequest>;
+  answerPartnerRequest: (id: string, answer: 'accept' | 'decline') => Promise<PartnerRequest>;
+  signOutOtherDevices: () => Promise<void>;
+}
+
+/** Small choices that belong to this phone. They hold ids and options, never a householder's text. */
+export interface Preferences extends Observable<Readonly<Record<string, unknown>>> {
+  set: (name: string, value: unknown) => Promise<void>;
+}
+
+/** One signed-in user on one server. */
+export interface Session {
+  userId: string;
+  store: LocalStore;
+  sync: Sync;
+  online: OnlineActions;
+  /** Wiped with the account's records. */
+  preferences: Preferences;
+}
+
+export type AuthState =
+  | {phase: 'opening'}
+  /** Storage could not be read. Nothing was overwritten, and `open` tries again. */
+  | {phase: 'unreadable'}
+  /** `ended`: the server ended the session, and the user's own records wait here for them. */
+  | {phase: 'signedOut'; ended: boolean; serverUrl: string}
+  | {phase: 'signedIn'; session: Session; serverUrl: string};
+
+/** A failed call rejects with a `Failure` (services/failure.ts). */
+export interface Client extends Observable<AuthState> {
+  open: () => Promise<void>;
+  /** Kept across accounts: dark mode, for one. */
+  preferences: Preferences;
+  /** The server's last known `GET /config`; null until it has answered once. */
+  config: Observable<PublicConfig | null>;
+  requestCode: (serverUrl: string, email: string) => Promise<void>;
+  verifyCode: (serverUrl: string, email: string, code: string) => Promise<void>;
+  /** Wipes the account from the phone, with or without a network. */
+  signOut: () => Promise<void>;
+  deleteAccount: (choices: {cancelTransfers?: boolean; successorId?: string}) => Promise<void>;
+}

@@ -1,0 +1,1 @@
+// Only the phone's native edge is faked.

@@ -1,0 +1,41 @@
+import {createRequire} from 'node:module';
+import path from 'node:path';
+import babel from '@babel/core';
+import react from '@vitejs/plugin-react';
+import {defineConfig, type Plugin} from 'vite';
+
+const require = createRequire(import.meta.url);
+const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];
+// react-native-calendars ships JSX in .js files.
+const moduleTypes = {'.js': 'jsx'} as const;
+
+/** Reanimated's hooks do nothing in a production build unless their callbacks went through its Babel plugin. */
+const workletsPlugin: Plugin = {
+  name: 'worklets',
+  enforce: 'pre',
+  transform: {
+    filter: {id: {include: /\.tsx?$/, exclude: /node_modules/}, code: /react-native-(reanimated|gesture-handler)/},
+    async handler(source, filename) {
+      const result = await babel.transformAsync(source, {
+        filename,
+        babelrc: false,
+        configFile: false,
+        parserOpts: {plugins: ['jsx', 'typescript']},
+        plugins: [[require.resolve('react-native-worklets/plugin'), {omitNativeOnlyData: true}]],
+      });
+      return result?.code;
+    },
+  },
+};
+
+export default defineConfig(({mode}) => ({
+  root: path.join(import.meta.dirname, 'web'),
+  logLevel: 'warn',
+  plugins: [workletsPlugin, react()],
+  define: {__DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis'},
+  resolve: {
+    extensions,
+    alias: [{find: /^react-native$/, replacement: path.dirname(require.resolve('react-native-web/package.json'))}],
+  },
+  build: {emptyOutDir: true, chunkSizeWarningLimit: 4000, rolldownOptions: {moduleTypes}},
+}));

@@ -1,0 +1,67 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import {defineConfig, globalIgnores} from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const forbid = (files, message, ...patterns) => ({
+  files,
+  rules: {'no-restricted-imports': ['error', {patterns: patterns.map(regex => ({regex, message}))}]},
+});
+const layers = (...names) => `(^|/)(${names.join('|')})(/|$)`;
+const SERVER = '(^|/)server/';
+const REACT = '^react(-dom|-i18next)?$';
+const HTTP_AND_STORAGE = '^axios$|async-storage|keychain';
+
+export default defineConfig(
+  globalIgnores(['dist*/', 'app/android/', 'app/ios/', 'test-results/']),
+  js.configs.recommended,
+  tseslint.configs.recommended,
+  {
+    languageOptions: {globals: {...globals.node, ...globals.browser, ...globals.jest}},
+    rules: {
+      curly: 'error',
+      eqeqeq: 'error',
+      '@typescript-eslint/no-unused-vars': ['error', {ignoreRestSiblings: true, argsIgnorePattern: '^_'}],
+    },
+  },
+  {files: ['app/**/*.js', '**/*.cjs'], rules: {'@typescript-eslint/no-require-imports': 'off'}},
+  {files: ['app/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended]},
+  {
+    files: ['{app,rules,server}/src/**/*.{ts,tsx}'],
+    rules: {'@typescript-eslint/explicit-module-boundary-types': 'error'},
+  },
+
+  // app → rules ← server, and in the app: navigation → screens → components, context → services → utils.
+  forbid(['rules/src/**'], 'Rules are pure: they import joi and each other.', '^(?!joi$|\\.)', layers('app', 'server')),
+  forbid(['server/src/**'], 'The server shares only rules with the app.', '(^|/)app/'),
+  forbid(
+    ['app/src/screens/**'],
+    'Screens reach data through context.',
+    SERVER,
+    HTTP_AND_STORAGE,
+    '/navigation(/(?!types$)|$)',
+  ),
+  forbid(
+    ['app/src/{components,context}/**'],
+    'Imports point down the layers.',
+    SERVER,
+    HTTP_AND_STORAGE,
+    layers('screens'),
+    '/navigation(/(?!types$)|$)',
+  ),
+  forbid(
+    ['app/src/services/**'],
+    'Services know nothing of React.',
+    SERVER,
+    REACT,
+    layers('navigation', 'screens', 'components', 'context'),
+  ),
+  forbid(
+    ['app/src/utils/**'],
+    'Utils import no other layer.',
+    SERVER,
+    REACT,
+    layers('navigation', 'screens', 'components', 'context', 'services'),
+  ),
+);

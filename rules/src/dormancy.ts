@@ -1,0 +1,26 @@
+import {daysBetween} from './days.ts';
+import type {Day, ReturnVisit, Status, Visit, WallClock} from './model.ts';
+
+export const DORMANT_AFTER_DAYS = 30;
+export const INACTIVE_AFTER_DAYS = 90;
+
+export function statusOn(rv: Pick<ReturnVisit, 'status' | 'lastMetAt' | 'createdOn'>, today: Day): Status {
+  if (rv.status === 'archived') {
+    return 'archived';
+  }
+  const quietDays = daysBetween(rv.lastMetAt ?? rv.createdOn, today);
+  if (quietDays >= INACTIVE_AFTER_DAYS) {
+    return 'inactive';
+  }
+  return quietDays >= DORMANT_AFTER_DAYS ? 'dormant' : 'active';
+}
+
+type Dated = Pick<Visit, 'visitedAt' | 'outcome'>;
+
+const latest = (visits: readonly Dated[]): WallClock | null =>
+  visits.reduce<WallClock | null>((last, {visitedAt}) => (last === null || visitedAt > last ? visitedAt : last), null);
+
+export const lastDatesOf = (visits: readonly Dated[]): Pick<ReturnVisit, 'lastVisitAt' | 'lastMetAt'> => ({
+  lastVisitAt: latest(visits),
+  lastMetAt: latest(visits.filter(visit => visit.outcome === 'met')),
+});

@@ -1,0 +1,14 @@
+export * from './checksum.ts';
+export * from './days.ts';
+export * from './dormancy.ts';
+export * from './fold.ts';
+export * from './limits.ts';
+export * from './model.ts';
+export * from './partners.ts';
+export * from './protocol.ts';
+export * from './schemas/check.ts';
+export * from './schemas/fields.ts';
+export * from './schemas/requests.ts';
+export * from './sight.ts';
+export * from './transfers.ts';
+export * as values from './schemas/values.ts';

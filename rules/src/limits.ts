@@ -1,0 +1,25 @@
+/** Text lengths count Unicode code points, as PostgreSQL does. */
+export const TEXT_LIMITS = {
+  alias: 40,
+  locationText: 200,
+  area: 60,
+  contact: 60,
+  notes: 2000,
+  topic: 200,
+  displayName: 60,
+  groupName: 60,
+  message: 500,
+  email: 254,
+} as const;
+
+export const LIMITS = {
+  bodyBytes: 10 * 1024 * 1024,
+  changesPerBatch: 500,
+  returnVisitsPerUser: 10_000,
+  visitsPerReturnVisit: 5_000,
+  notesPerReturnVisit: 500,
+  timeRanges: 168,
+  languagesPerUser: 20,
+  areasPerGroup: 200,
+  loanDays: 365,
+} as const;

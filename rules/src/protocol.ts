@@ -1,0 +1,155 @@
+/** What the phone and the server say to each other. */
+import type {
+  Alert,
+  AvailabilitySlot,
+  Day,
+  Group,
+  Instant,
+  InterventionNote,
+  Member,
+  PartnerRequest,
+  ReturnVisit,
+  TimeRange,
+  Transfer,
+  TransferKind,
+  User,
+  Visit,
+  WallClock,
+} from './model.ts';
+
+export interface Problem {
+  code: string;
+  /** A plain sentence for the user. It never repeats what they typed. */
+  message: string;
+  field?: string;
+}
+
+export interface Tokens {
+  accessToken: string;
+  refreshToken: string;
+}
+
+export interface SignIn extends Tokens {
+  user: User;
+  isNew: boolean;
+}
+
+/** `GET /config`: what the app needs to know before anyone signs in. */
+export interface PublicConfig {
+  demo: boolean;
+  sentryDsn: string | null;
+  mapboxToken: string | null;
+}
+
+/**
+ * `GET /sync`, read from one snapshot. An RV comes whole, with every record
+ * under it that the caller may see, and replaces the phone's copy.
+ */
+export interface Pull {
+  cursor: Instant;
+  databaseId: string;
+  /** `checksumOf` the account's revision and that of every RV in sight, sent or not. */
+  checksum: number;
+  /**
+   * Set when the reply holds the account's lists whole: `members`, `availabilitySlots`, and the transfers and
+   * partner requests addressed to the caller about RVs out of their sight. Null when none changed.
+   */
+  accountRevision: number | null;
+  me: User;
+  group: Group | null;
+  members: Member[];
+  availabilitySlots: AvailabilitySlot[];
+  returnVisits: ReturnVisit[];
+  visits: Visit[];
+  transfers: Transfer[];
+  partnerRequests: PartnerRequest[];
+  alerts: Alert[];
+  interventionNotes: InterventionNote[];
+}
+
+export interface Rows {
+  returnVisit: ReturnVisit;
+  visit: Visit;
+  user: User;
+  availabilitySlot: AvailabilitySlot;
+  alert: Alert;
+  interventionNote: InterventionNote;
+}
+export type Entity = keyof Rows;
+
+/** What a phone may write. The server sets everything else. */
+export interface Fields {
+  returnVisit: Pick<
+    ReturnVisit,
+    | 'alias'
+    | 'locationText'
+    | 'area'
+    | 'lat'
+    | 'lng'
+    | 'contact'
+    | 'language'
+    | 'bestTimes'
+    | 'interest'
+    | 'progressStage'
+    | 'notes'
+    | 'nextVisitAt'
+  > & {archived: boolean};
+  visit: Pick<Visit, 'rvId' | 'partnerId' | 'visitedAt' | 'topic' | 'outcome' | 'isIntroduction' | 'notes'>;
+  user: Pick<User, 'displayName' | 'homeArea' | 'homeLat' | 'homeLng' | 'languages' | 'timeZone'>;
+  availabilitySlot: TimeRange;
+  alert: Pick<Alert, 'readAt'>;
+  interventionNote: Pick<InterventionNote, 'rvId' | 'text'>;
+}
+
+export type Op = 'create' | 'update' | 'delete';
+
+export interface ChangeTo<E extends Entity> {
+  changeId: string;
+  op: Op;
+  entity: E;
+  id: string;
+  fields: Partial<Fields[E]>;
+  /** On the phone's clock. */
+  updatedAt: Instant;
+  /** On the server's clock: the latest stamp that this change is known to follow. */
+  notBefore?: Instant;
+}
+export type Change = {[E in Entity]: ChangeTo<E>}[Entity];
+
+export interface Push {
+  sentAt: Instant;
+  changes: Change[];
+}
+
+export interface ChangeResult {
+  changeId: string;
+  status: 200 | 400 | 403 | 404 | 409;
+  /** With 200: the stamp that the change was given. A resend gets the first one. */
+  stamp?: Instant;
+  /** With 200: the merged row, while it exists and the caller may see it. */
+  row?: Rows[Entity];
+  error?: Problem;
+}
+
+export interface TransferProposal {
+  rvId: string;
+  toId: string;
+  kind: TransferKind;
+  endsAt?: Day | null;
+  reason?: string | null;
+}
+
+export interface PartnerInvitation {
+  rvId: string;
+  toId: string;
+  proposedAt?: WallClock | null;
+  message?: string | null;
+}
+
+export interface Partner {
+  userId: string;
+  displayName: string;
+  score: number;
+  parts: {distance: number; overlap: number; language: number};
+  availabilityKnown: boolean;
+}

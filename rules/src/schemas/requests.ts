@@ -1,0 +1,49 @@
+/** The bodies of the calls that need the network. */
+import Joi from 'joi';
+import {LIMITS, TEXT_LIMITS} from '../limits.ts';
+import {TRANSFER_KINDS} from '../model.ts';
+import {day, filledText, optionalText, uuid, wallClock} from './values.ts';
+
+/** People type these by hand, so their case and spacing are tidied. Nothing else is ever repaired. */
+const typed = Joi.string().prefs({convert: true}).trim();
+
+const email = typed.lowercase().max(TEXT_LIMITS.email).email({tlds: false}).required();
+
+const typedCode = (format: RegExp, hint: string): Joi.StringSchema =>
+  typed
+    .replace(/[\s\u2010-\u2015-]/g, '')
+    .uppercase()
+    .pattern(format)
+    .rule({message: hint})
+    .required();
+
+export const codeRequest = Joi.object({email});
+
+export const verifyRequest = Joi.object({email, code: typedCode(/^\d{6}$/, 'The code has six digits.')});
+
+export const groupRequest = Joi.object({name: filledText(TEXT_LIMITS.groupName).required()});
+
+export const joinRequest = Joi.object({
+  joinCode: typedCode(/^[A-Z\d]{8}$/, 'A join code has eight letters and digits.'),
+});
+
+export const areasRequest = Joi.object({
+  areas: Joi.array().max(LIMITS.areasPerGroup).items(filledText(TEXT_LIMITS.area)).required(),
+});
+
+const addressed = Joi.object({rvId: uuid.required(), toId: uuid.required()});
+const message = optionalText(TEXT_LIMITS.message).allow(null);
+
+export const transferRequest = addressed.keys({
+  kind: Joi.string()
+    .valid(...TRANSFER_KINDS)
+    .required(),
+  endsAt: Joi.when('kind', {
+    is: 'temporary',
+    then: day.required(),
+    otherwise: Joi.valid(null).messages({'any.only': 'A permanent transfer has no end date.'}),
+  }),
+  reason: message,
+});
+
+export const partnerRequest = addressed.keys({proposedAt: wallClock.allow(null), message});

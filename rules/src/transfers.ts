@@ -1,0 +1,12 @@
+import type {Transfer} from './model.ts';
+
+export const awaitsOwner = (transfer: Transfer): boolean =>
+  transfer.state === 'proposed' && transfer.ownerApprovedAt === null;
+
+export const isRunningLoan = (transfer: Transfer): boolean =>
+  transfer.state === 'completed' && transfer.kind === 'temporary';
+
+/** An open transfer blocks another one, archiving and deletion. */
+export const isOpen = (transfer: Transfer): boolean =>
+  isRunningLoan(transfer) ||
+  (['proposed', 'accepted', 'introduced'].includes(transfer.state) && !awaitsOwner(transfer));
