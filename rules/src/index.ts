@@ -12,3 +12,4 @@ export * from './schemas/requests.ts';
 export * from './sight.ts';
 export * from './transfers.ts';
 export * as values from './schemas/values.ts';
+export * from './coordinates.ts';
