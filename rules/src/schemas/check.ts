@@ -7,6 +7,7 @@ const MESSAGES: Joi.LanguageMessages = {
   'string.empty': '{{#label}} must be filled in.',
   'string.email': '{{#label}} must look like name@example.org.',
   'object.unknown': '{{#label}} is not a field that can be set.',
+  'text.blank': '{{#label}} must be filled in.',
   'text.long': '{{#label}} can hold up to {{#limit}} characters.',
   'text.unstorable': '{{#label}} holds a character that cannot be stored.',
   'id.format': '{{#label}} must be a UUID.',
@@ -33,6 +34,7 @@ function withPreferences(schema: Joi.Schema): Joi.Schema {
 export interface FieldProblem extends Problem {
   /** Joi's name for the broken rule, from which a form words its own message. */
   rule: string;
+  limit?: number;
 }
 
 /** Checks input strictly: `"50"` is not 50. A form asks for `every` problem, and a route for the first. */
@@ -43,6 +45,7 @@ export function check<T>(schema: Joi.Schema<T>, input: unknown, every = false): 
     message,
     field: (path[0] ?? context?.field)?.toString(),
     rule: type,
+    limit: context?.limit,
   }));
   return {value, problems};
 }

@@ -3,28 +3,25 @@ import Joi from 'joi';
 import {isDay, isWallClock} from '../days.ts';
 
 const UNSTORABLE = /\0|\p{Surrogate}/u;
+const VISIBLE = /[^\s\u200b-\u200f\u2060]/;
 const INSTANT = /^(.{16})(:[0-5]\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-4]):[0-5]\d)$/;
 
 /** A string that passes `test`, or fails with the message for `code`. */
 const checked = (code: string, test: (value: string) => boolean): Joi.StringSchema =>
   Joi.string().custom((value: string, helpers) => (test(value) ? value : helpers.error(code)));
 
-export const optionalText = (limit: number): Joi.StringSchema =>
+/** A character is at most two UTF-16 units, so a huge string is refused without being split. */
+const isLongerThan = (value: string, limit: number): boolean => value.length > 2 * limit || [...value].length > limit;
+
+const text = (limit: number): Joi.StringSchema =>
   checked('text.unstorable', value => !UNSTORABLE.test(value))
-    .custom((value: string, helpers) =>
-      value.length > limit && (value.length > 2 * limit || [...value].length > limit)
-        ? helpers.error('text.long', {limit})
-        : value,
-    )
-    .allow('')
+    .custom((value: string, helpers) => (isLongerThan(value, limit) ? helpers.error('text.long', {limit}) : value))
     .description(`Up to ${limit} characters`);
 
 export const filledText = (limit: number): Joi.StringSchema =>
-  optionalText(limit)
-    .invalid('')
-    .pattern(/[^\s\u200b-\u200f\u2060]/)
-    .rule({message: '{{#label}} must be filled in.'})
-    .messages({'any.invalid': '{{#label}} must be filled in.'});
+  text(limit).custom((value: string, helpers) => (VISIBLE.test(value) ? value : helpers.error('text.blank')));
+
+export const optionalText = (limit: number): Joi.StringSchema => text(limit).allow('');
 
 export const uuid = checked('id.format', value => /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i.test(value)).description(
   'UUID',

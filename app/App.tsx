@@ -1,0 +1,27 @@
+import type {ReactElement} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {ClientContext} from './src/context/ClientContext';
+import {DialogProvider} from './src/context/DialogContext';
+import {ThemeProvider} from './src/context/ThemeContext';
+import {TodayProvider} from './src/context/TodayContext';
+import {AppNavigator} from './src/navigation';
+import {client} from './src/services';
+
+export default function App(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ClientContext value={client}>
+          <ThemeProvider>
+            <TodayProvider>
+              <DialogProvider>
+                <AppNavigator />
+              </DialogProvider>
+            </TodayProvider>
+          </ThemeProvider>
+        </ClientContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

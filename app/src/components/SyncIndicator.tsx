@@ -1,0 +1,57 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {Pressable, StyleSheet} from 'react-native';
+import {useSnapshot, useSyncStatus} from '../context/SessionContext';
+import {t} from '../i18n';
+import {PRESSED, TARGET, useTextScale} from '../theme';
+import type {SyncStatus} from '../types';
+import {Icon, type IconName} from './Icon';
+import {Text, type Tone} from './Text';
+
+function summarise({phase, hasPulled}: SyncStatus, pending: number, notSaved: number): [IconName, string, Tone] {
+  if (notSaved > 0) {
+    return ['error-outline', t('sync.notSavedCount', {count: notSaved}), 'error'];
+  }
+  if (pending > 0) {
+    return [phase === 'offline' ? 'cloud-off' : 'cloud-upload', t('sync.pendingCount', {count: pending}), 'secondary'];
+  }
+  if (phase === 'offline' || phase === 'failed') {
+    return ['cloud-off', t(`sync.${phase}`), 'secondary'];
+  }
+  return hasPulled ? ['cloud-done', t('sync.synced'), 'secondary'] : ['cloud-download', t('sync.syncing'), 'secondary'];
+}
+
+export function SyncIndicator(): ReactElement {
+  const navigation = useNavigation();
+  const pending = useSnapshot(snapshot => snapshot.queue.length);
+  const notSaved = useSnapshot(snapshot => snapshot.notSaved.length);
+  const [icon, words, tone] = summarise(useSyncStatus(), pending, notSaved);
+  // Beside a large title the words would wrap it, and the list would jump as they change.
+  const hasRoom = useTextScale() < 1.3;
+  const count = notSaved || pending;
+  return (
+    <Pressable
+      testID="sync-indicator"
+      role="button"
+      aria-label={words}
+      onPress={() => navigation.navigate('Sync')}
+      style={({pressed}) => [styles.indicator, pressed && PRESSED]}>
+      <Icon name={icon} tone={tone} />
+      <Text variant="small" tone={tone} numberOfLines={1}>
+        {hasRoom ? words : count || ''}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 4,
+    minWidth: TARGET,
+    minHeight: TARGET,
+    paddingRight: 10,
+  },
+});

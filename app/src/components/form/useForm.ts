@@ -1,0 +1,71 @@
+import {check, type FieldProblem} from '@rvt/rules';
+import {useFormik, type FormikErrors, type FormikProps, type FormikValues} from 'formik';
+import type {Schema} from 'joi';
+import {useRef} from 'react';
+import {t} from '../../i18n';
+import {explain} from '../../services/explain';
+import {Failure} from '../../services/failure';
+
+interface Options<Values> {
+  /** Read once: a sync that arrives later never touches an open form. */
+  initialValues: Values;
+  /** The schema that the server holds the same input to. */
+  schema: Schema;
+  /** What the schema checks, where that is not the values themselves. */
+  toInput?: (values: Values) => unknown;
+  /** Rules that the schema cannot hold, such as those that need today's date. */
+  validate?: (values: Values) => FormikErrors<Values>;
+  /** If this rejects, the form keeps its content and shows why. */
+  onSubmit: (values: Values, initialValues: Values) => Promise<unknown>;
+}
+
+function worded({rule, limit = 0, message}: FieldProblem): string {
+  switch (rule) {
+    case 'any.required':
+    case 'string.empty':
+    case 'text.blank':
+      return t('common.form.required');
+    case 'text.long':
+    case 'string.max':
+      return t('common.form.tooLong', {limit});
+    case 'text.unstorable':
+      return t('common.form.unstorable');
+    case 'string.email':
+      return t('common.form.email');
+    default:
+      return message;
+  }
+}
+
+export function useForm<Values extends FormikValues>(options: Options<Values>): FormikProps<Values> {
+  const {initialValues, schema, toInput, validate, onSubmit} = options;
+  const form = useFormik<Values>({
+    initialValues,
+    validate: values => {
+      const {problems} = check(schema, toInput ? toInput(values) : values, true);
+      const errors: Record<string, string> = {};
+      for (const problem of problems) {
+        errors[problem.field ?? ''] ??= worded(problem);
+      }
+      return {...errors, ...validate?.(values)};
+    },
+    onSubmit: async (values, {setFieldError, setStatus}): Promise<void> => {
+      setStatus(undefined);
+      try {
+        await onSubmit(values, form.initialValues);
+      } catch (error) {
+        const field = error instanceof Failure ? error.problem?.field : undefined;
+        if (field !== undefined && field in values) {
+          setFieldError(field, explain(error));
+        } else {
+          setStatus(explain(error));
+        }
+      }
+    },
+  });
+  // Two taps can land before `isSubmitting` has rendered.
+  const running = useRef<Promise<void>>(undefined);
+  const submitForm = (): Promise<void> =>
+    (running.current ??= form.submitForm().finally(() => (running.current = undefined)));
+  return {...form, submitForm};
+}

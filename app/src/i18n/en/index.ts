@@ -1,0 +1,13 @@
+import {account} from './account';
+import {common} from './common';
+import {device} from './device';
+import {group} from './group';
+import {inbox} from './inbox';
+import {list} from './list';
+import {overseer} from './overseer';
+import {rv} from './rv';
+import {sync} from './sync';
+import {transfer} from './transfer';
+
+/** The catalogue: every word that the app shows. */
+export const en = {account, common, device, group, inbox, list, overseer, rv, sync, transfer} as const;

@@ -1,0 +1,82 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+import {Pressable, View} from 'react-native';
+import {Icon} from '../components/Icon';
+import {Text} from '../components/Text';
+import {useUnreadCount} from '../context/useInbox';
+import {t} from '../i18n';
+import {MAX_WIDTH, PRESSED, textSize, themedStyles, useTextScale} from '../theme';
+import {onSpaceKey} from '../utils/keyboard';
+import type {TabParams} from './types';
+
+const TABS = {
+  Visits: {icon: 'home', word: 'visits'},
+  Inbox: {icon: 'inbox', word: 'inbox'},
+  Overseer: {icon: 'groups', word: 'overseer'},
+  Profile: {icon: 'person', word: 'profile'},
+} as const;
+
+/** Four labels still fit across 320 dp at this scale. */
+const LARGEST_LABEL_SCALE = 1.35;
+
+/** The stock bar has a fixed height, which cuts off large text. */
+export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const unread = useUnreadCount();
+  const labelSize = {fontSize: textSize(13 * Math.min(1, LARGEST_LABEL_SCALE / useTextScale()))};
+  return (
+    <View role="navigation" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const {icon, word} = TABS[route.name as keyof TabParams];
+          const selected = index === state.index;
+          const tone = selected ? 'accent' : 'secondary';
+          const count = word === 'inbox' ? unread : 0;
+          const open = (): void => {
+            navigation.emit({type: 'tabPress', target: route.key, canPreventDefault: true});
+            navigation.navigate(route.name);
+          };
+          return (
+            <Pressable
+              key={route.key}
+              testID={`tab-${word}`}
+              role="tab"
+              aria-selected={selected}
+              aria-label={count > 0 ? t('common.tab.unread', {count}) : t(`common.tab.${word}`)}
+              onPress={open}
+              {...onSpaceKey(open)}
+              style={({pressed}) => [styles.tab, pressed && PRESSED]}>
+              <Icon name={icon} size={26} tone={tone} />
+              <Text variant={selected ? 'strong' : 'body'} tone={tone} style={labelSize}>
+                {t(`common.tab.${word}`)}
+              </Text>
+              {count > 0 && (
+                <Text variant="strong" tone="onPrimary" style={[styles.count, labelSize]}>
+                  {count}
+                </Text>
+              )}
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  bar: {alignItems: 'center', backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border},
+  tabs: {flexDirection: 'row', width: '100%', maxWidth: MAX_WIDTH},
+  tab: {flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: 58, paddingVertical: 4},
+  count: {
+    position: 'absolute',
+    top: 2,
+    left: '56%',
+    minWidth: 20,
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    borderRadius: 12,
+    overflow: 'hidden',
+    textAlign: 'center',
+    backgroundColor: colors.primary,
+  },
+}));

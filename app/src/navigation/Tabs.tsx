@@ -1,0 +1,25 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+import {useAccount} from '../context/SessionContext';
+import {InboxScreen} from '../screens/main/InboxScreen';
+import {ProfileScreen} from '../screens/main/ProfileScreen';
+import {RvListScreen} from '../screens/main/RvListScreen';
+import {DashboardScreen} from '../screens/overseer/DashboardScreen';
+import {TabBar} from './TabBar';
+import type {TabParams} from './types';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function Tabs(): ReactElement {
+  const {me} = useAccount();
+  return (
+    <Tab.Navigator screenOptions={{headerShown: false}} tabBar={props => <TabBar {...props} />}>
+      <Tab.Screen name="Visits" component={RvListScreen} />
+      <Tab.Screen name="Inbox" component={InboxScreen} />
+      {me.role === 'overseer' && me.membership === 'active' && (
+        <Tab.Screen name="Overseer" component={DashboardScreen} />
+      )}
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}

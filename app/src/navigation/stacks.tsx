@@ -1,0 +1,60 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import {useSnapshot} from '../context/SessionContext';
+import {ProfileSetupScreen} from '../screens/auth/ProfileSetupScreen';
+import {SignInScreen} from '../screens/auth/SignInScreen';
+import {GroupFormScreen} from '../screens/group/GroupFormScreen';
+import {GroupScreen} from '../screens/group/GroupScreen';
+import {PartnerFinderScreen} from '../screens/group/PartnerFinderScreen';
+import {PartnerInviteScreen} from '../screens/group/PartnerInviteScreen';
+import {TransferFormScreen} from '../screens/group/TransferFormScreen';
+import {AvailabilityScreen} from '../screens/main/AvailabilityScreen';
+import {DeleteAccountScreen} from '../screens/main/DeleteAccountScreen';
+import {LogVisitScreen} from '../screens/main/LogVisitScreen';
+import {PrivacyScreen} from '../screens/main/PrivacyScreen';
+import {ProfileFormScreen} from '../screens/main/ProfileFormScreen';
+import {RvDetailScreen} from '../screens/main/RvDetailScreen';
+import {RvFormScreen} from '../screens/main/RvFormScreen';
+import {SyncScreen} from '../screens/main/SyncScreen';
+import {AreasScreen} from '../screens/overseer/AreasScreen';
+import {GroupRvsScreen} from '../screens/overseer/GroupRvsScreen';
+import {NoteFormScreen} from '../screens/overseer/NoteFormScreen';
+import {Tabs} from './Tabs';
+import type {StackParams} from './types';
+
+const Stack = createNativeStackNavigator<StackParams>();
+const screenOptions = {headerShown: false};
+
+export function SignedOutStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+    </Stack.Navigator>
+  );
+}
+
+export function SignedInStack(): ReactElement {
+  const hasProfile = useSnapshot(snapshot => snapshot.account.me.displayName !== '');
+  return (
+    <Stack.Navigator initialRouteName={hasProfile ? 'Tabs' : 'ProfileSetup'} screenOptions={screenOptions}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+      <Stack.Screen name="GroupForm" component={GroupFormScreen} />
+      <Stack.Screen name="Group" component={GroupScreen} />
+      <Stack.Screen name="PartnerFinder" component={PartnerFinderScreen} />
+      <Stack.Screen name="PartnerInvite" component={PartnerInviteScreen} />
+      <Stack.Screen name="TransferForm" component={TransferFormScreen} />
+      <Stack.Screen name="Availability" component={AvailabilityScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="LogVisit" component={LogVisitScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
+      <Stack.Screen name="RvDetail" component={RvDetailScreen} />
+      <Stack.Screen name="RvForm" component={RvFormScreen} />
+      <Stack.Screen name="Sync" component={SyncScreen} />
+      <Stack.Screen name="Areas" component={AreasScreen} />
+      <Stack.Screen name="GroupRvs" component={GroupRvsScreen} />
+      <Stack.Screen name="NoteForm" component={NoteFormScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,45 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {Interest, Status} from '@rvt/rules';
+
+export type TabParams = {
+  Visits: undefined;
+  Inbox: undefined;
+  Overseer: undefined;
+  Profile: undefined;
+};
+
+/** Parameters are ids and options, never a householder's text. */
+export type StackParams = {
+  SignIn: undefined;
+  ProfileSetup: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  RvDetail: {rvId: string};
+  RvForm: {rvId: string} | undefined;
+  /** `visitId` corrects a visit; `transferId` logs that transfer's introduction. */
+  LogVisit: {rvId: string; visitId?: string; transferId?: string};
+  /** From an overseer who is not the owner, a suggestion. */
+  TransferForm: {rvId: string};
+  PartnerFinder: {rvId: string};
+  PartnerInvite: {rvId: string; toId: string};
+  NoteForm: {rvId: string};
+  GroupRvs: {interest?: Interest; status?: Status; memberId?: string} | undefined;
+  Areas: undefined;
+  Group: undefined;
+  GroupForm: {mode: 'create' | 'join'};
+  ProfileForm: undefined;
+  Availability: undefined;
+  Privacy: undefined;
+  DeleteAccount: undefined;
+  Sync: undefined;
+};
+
+export type ScreenOf<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its route list from here.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,31 @@
+import {dayOf, daysBetween, type Day, type WallClock} from '@rvt/rules';
+import {t} from '../i18n';
+
+/** Formats in the device's locale. A wall-clock value is read and written as UTC, so no zone can shift it. */
+export function wallClockFormat(options: Intl.DateTimeFormatOptions): (when: WallClock) => string {
+  const format = new Intl.DateTimeFormat(undefined, {...options, timeZone: 'UTC'});
+  return when => format.format(new Date(`${dayOf(when)}T${when.slice(11) || '00:00'}Z`));
+}
+
+const withinYear = wallClockFormat({weekday: 'short', day: 'numeric', month: 'short'});
+const withYear = wallClockFormat({day: 'numeric', month: 'short', year: 'numeric'});
+export const formatTime = wallClockFormat({hour: 'numeric', minute: '2-digit'});
+
+const NEAR_DAYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {[-1]: 'yesterday', 0: 'today', 1: 'tomorrow'};
+
+/** "Sat 9 Jan", or "9 Jun 2026" in another year. */
+export const formatDay = (when: WallClock, today: Day): string =>
+  (when.slice(0, 4) === today.slice(0, 4) ? withinYear : withYear)(when);
+
+/** "tomorrow" or "Sat 9 Jan", with the time where one was given. */
+export function formatWhen(when: WallClock, today: Day): string {
+  const near = NEAR_DAYS[daysBetween(today, when)];
+  const day = near ? t(`common.day.${near}`) : formatDay(when, today);
+  return when === dayOf(when) ? day : t('common.day.at', {day, time: formatTime(when)});
+}
+
+/** "today", "yesterday" or "12 days ago". */
+export function formatAgo(when: WallClock, today: Day): string {
+  const count = daysBetween(when, today);
+  return count > 1 ? t('common.day.daysAgo', {count}) : formatWhen(dayOf(when), today);
+}

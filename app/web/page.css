@@ -1,0 +1,17 @@
+@font-face {
+  font-family: MaterialIcons-Regular;
+  font-display: block;
+  src: url('@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}

@@ -1,0 +1,12 @@
+import {defineConfig} from '@playwright/test';
+import {launchOptions, PHONE} from './e2e/support/chromium.ts';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: {timeout: 15_000},
+  reporter: 'list',
+  use: {...PHONE, launchOptions, actionTimeout: 20_000},
+});
