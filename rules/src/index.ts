@@ -13,3 +13,5 @@ export * from './sight.ts';
 export * from './transfers.ts';
 export * as values from './schemas/values.ts';
 export * from './coordinates.ts';
+export * from './timeRanges.ts';
+export * from './demo.ts';

@@ -1,1 +1,20 @@
-export const account = {} as const;
+export const account = {
+  signIn: {
+    welcome: 'Never lose a return visit',
+    promise: 'Your records stay private, and work without a signal.',
+    ended: 'You were signed out. Sign in with the same email address, and your unsent changes will be sent.',
+    demo: 'This is a demo. Sign in as {{email}} with the code {{code}} to see a sample group.',
+    server: 'Server address',
+    serverHint: 'Ask whoever runs the server for your congregation.',
+    email: 'Email address',
+    emailHint: 'We will email you a code. There is no password.',
+    sendCode: 'Send me a code',
+    codeTitle: 'Enter your code',
+    code: 'Six-digit code',
+    codeHint: 'Sent to {{email}}. It works for 10 minutes.',
+    verify: 'Sign in',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way.',
+    changeEmail: 'Use another address',
+  },
+} as const;

@@ -30,7 +30,7 @@ export const common = {
     tooLong: 'This is too long. It can hold up to {{limit}} characters.',
     unstorable: 'This holds a hidden character that cannot be saved. Try typing it again.',
     email: 'An email address looks like name@example.org.',
-    check: 'Not saved yet. Check the field marked above.',
+    check: 'Please check the field marked above.',
     discardTitle: 'Discard your changes?',
     discardMessage: 'What you entered here has not been saved.',
     discard: 'Discard',

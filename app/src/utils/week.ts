@@ -1,0 +1,41 @@
+import {addDays, blocksCovered, DAY_BLOCKS, outsideBlocks, type TimeRange} from '@rvt/rules';
+import {t} from '../i18n';
+import {formatTime, wallClockFormat} from './dates';
+
+/** Weekdays as they are shown: from Monday, so that the weekend stays together. */
+export const WEEK = [1, 2, 3, 4, 5, 6, 0] as const;
+
+const A_SUNDAY = '2023-01-01';
+
+const WEEKDAY_FORMATS = {
+  long: wallClockFormat({weekday: 'long'}),
+  short: wallClockFormat({weekday: 'short'}),
+  narrow: wallClockFormat({weekday: 'narrow'}),
+};
+
+export const weekdayName = (weekday: number, width: keyof typeof WEEKDAY_FORMATS): string =>
+  WEEKDAY_FORMATS[width](addDays(A_SUNDAY, weekday));
+
+/** `HH:mm`, for so many minutes after midnight. */
+export const clockAt = (minutes: number): string => new Date(minutes * 60_000).toISOString().slice(11, 16);
+
+export const formatClock = (clock: string): string => formatTime(`${A_SUNDAY}T${clock}`);
+
+export const formatSpan = ({startMin, endMin}: Omit<TimeRange, 'weekday'>): string =>
+  `${formatClock(clockAt(startMin))}–${formatClock(clockAt(endMin))}`;
+
+/** The times that the weekly grid has no cell for, each as "Tue 21:00–22:00". */
+export const describeOddTimes = (ranges: readonly TimeRange[]): string[] =>
+  outsideBlocks(ranges).map(range => `${weekdayName(range.weekday, 'short')} ${formatSpan(range)}`);
+
+/** Lines such as "Mornings: Thu, Sat". */
+export function describeTimes(ranges: readonly TimeRange[]): string[] {
+  const covered = blocksCovered(ranges);
+  const lines = DAY_BLOCKS.flatMap(({name, startMin}) => {
+    const days = WEEK.filter(day => covered.some(block => block.weekday === day && block.startMin === startMin));
+    const named =
+      days.length === WEEK.length ? t('rv.week.everyDay') : days.map(day => weekdayName(day, 'short')).join(', ');
+    return days.length === 0 ? [] : [t(`rv.week.on.${name}`, {days: named})];
+  });
+  return [...lines, ...describeOddTimes(ranges)];
+}
