@@ -1,0 +1,54 @@
+import type {Tokens} from '@rvt/rules';
+import {Failure} from '../failure';
+import type {Call, Request} from './call';
+
+/** Only our server's own verdict counts: a proxy's bare 401 is `unreachable`. */
+const isRefusal = (error: unknown, ...statuses: number[]): boolean =>
+  error instanceof Failure && error.kind === 'refused' && statuses.some(status => status === error.status);
+
+interface TokenKeeper {
+  save: (tokens: Tokens) => Promise<void>;
+  /** The server turned the refresh token down. */
+  onRejected: () => void;
+}
+
+/** Signs each request, and answers a 401 with one refresh, shared by every request that is waiting. */
+export function authorize(call: Call, initial: Tokens, {save, onRejected}: TokenKeeper): Call {
+  let tokens = initial;
+  let refreshing: Promise<void> | undefined;
+
+  async function refresh(): Promise<void> {
+    try {
+      const data = {refreshToken: tokens.refreshToken};
+      const renewed = await call<Tokens>({method: 'POST', url: '/auth/refresh', data, expect: 'refreshToken'});
+      // Saved before use, so that a kill never leaves the keychain with a token that the server has retired.
+      await save(renewed);
+      tokens = renewed;
+    } catch (error) {
+      if (isRefusal(error, 400, 401)) {
+        onRejected();
+      }
+      throw error;
+    } finally {
+      refreshing = undefined;
+    }
+  }
+
+  const signed = <Reply>(request: Request): Promise<Reply> =>
+    call({...request, headers: {Authorization: `Bearer ${tokens.accessToken}`}});
+
+  return async <Reply>(request: Request): Promise<Reply> => {
+    const used = tokens;
+    try {
+      return await signed(request);
+    } catch (error) {
+      if (!isRefusal(error, 401)) {
+        throw error;
+      }
+      if (tokens === used) {
+        await (refreshing ??= refresh());
+      }
+      return signed(request);
+    }
+  };
+}

@@ -1,0 +1,40 @@
+import type {Partner} from '@rvt/rules';
+import type {OnlineActions} from '../../types/services';
+import type {Syncer} from '../sync/scheduler';
+import type {Call, Request} from './call';
+
+export function createOnlineActions(call: Call, sync: Syncer): OnlineActions {
+  /** The server must have the queue first, or it would not know an RV that was made a moment ago. */
+  async function ask<Reply>(request: Request): Promise<Reply> {
+    await sync.sendQueue();
+    return call(request);
+  }
+
+  /** A failed pull does not undo the action, so it shows in the sync status and not as this call's failure. */
+  async function act<Reply = void>(request: Request): Promise<Reply> {
+    const reply = await ask<Reply>(request);
+    await sync.now();
+    return reply;
+  }
+
+  const post = <Reply = void>(url: string, data: object, expect?: string): Promise<Reply> =>
+    act({method: 'POST', url, data, expect});
+
+  return {
+    createGroup: name => post('/groups', {name}, 'id'),
+    async joinGroup(joinCode) {
+      await post('/groups/join', {joinCode}, 'id');
+    },
+    leaveGroup: successorId => post('/groups/leave', {successorId}),
+    renewJoinCode: () => post('/groups/join-code', {}, 'id'),
+    setAreas: areas => act({method: 'PUT', url: '/groups/areas', data: {areas}, expect: 'id'}),
+    actOnMember: (userId, action) => post(`/groups/members/${userId}/${action}`, {}),
+    proposeTransfer: proposal => post('/transfers', proposal, 'id'),
+    actOnTransfer: (id, action) => post(`/transfers/${id}/${action}`, {}, 'id'),
+    findPartners: async rvId =>
+      (await ask<{partners: Partner[]}>({method: 'GET', url: `/rvs/${rvId}/partners`, expect: 'partners'})).partners,
+    invitePartner: invitation => post('/partner-requests', invitation, 'id'),
+    answerPartnerRequest: (id, answer) => post(`/partner-requests/${id}/${answer}`, {}, 'id'),
+    signOutOtherDevices: () => call({method: 'POST', url: '/auth/sign-out-others', data: {}}),
+  };
+}

@@ -1,0 +1,26 @@
+/** The services, wired to this phone or browser. */
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import axios from 'axios';
+import type {Client} from '../types/services';
+import {createClient} from './client';
+import {reportError} from './device/crashReports';
+import {clock} from './platform/clock';
+import {foreground} from './platform/foreground';
+import {keychain} from './platform/keychain';
+import {connected, fixedServerUrl} from './platform/network';
+import {newId} from './platform/newId';
+
+export {parseServerUrl} from './http/serverUrl';
+export {fixedServerUrl, newId};
+
+export const client: Client = createClient({
+  storage: createAsyncStorage('return-visits'),
+  keychain,
+  http: axios.create(),
+  connected,
+  foreground,
+  clock,
+  newId,
+  reportError,
+  fixedServerUrl,
+});

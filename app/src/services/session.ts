@@ -1,0 +1,63 @@
+import type {Tokens} from '@rvt/rules';
+import type {Platform} from '../types/platform';
+import type {Session} from '../types/services';
+import {authorize} from './http/authorize';
+import {createCall, type Call} from './http/call';
+import {createOnlineActions} from './http/onlineActions';
+import type {Folder} from './storage/folders';
+import {createPreferences} from './storage/preferences';
+import type {TokenVault} from './storage/tokenVault';
+import {createLocalActions} from './store/localActions';
+import type {Store} from './store/store';
+import {createExchange} from './sync/exchange';
+import {startSyncer} from './sync/scheduler';
+
+export interface OpenAccount {
+  serverUrl: string;
+  folder: Folder;
+  store: Store;
+  vault: TokenVault;
+}
+
+export interface RunningSession {
+  session: Session;
+  call: Call;
+  /** After this resolves, nothing of the session writes to storage or to the keychain again. */
+  stop: () => Promise<void>;
+}
+
+export function startSession(
+  platform: Platform,
+  {serverUrl, folder, store, vault}: OpenAccount,
+  tokens: Tokens,
+  onEnded: () => void,
+): RunningSession {
+  let stopped = false;
+  const call = authorize(createCall(platform.http, serverUrl), tokens, {
+    save: async renewed => (stopped ? undefined : vault.write(renewed)),
+    onRejected: () => stopped || onEnded(),
+  });
+  const sync = startSyncer(createExchange(store, call, platform), store, platform);
+  const actions = createLocalActions(store, platform, sync.soon);
+  const preferences = createPreferences(folder);
+  preferences.load(folder.contents);
+  actions.keepTimeZone();
+  const stopWatchingZone = platform.foreground.subscribe(actions.keepTimeZone);
+
+  return {
+    session: {
+      userId: store.replica.account.me.id,
+      store: actions,
+      sync,
+      online: createOnlineActions(call, sync),
+      preferences,
+    },
+    call,
+    stop() {
+      stopped = true;
+      sync.stop();
+      stopWatchingZone();
+      return folder.close();
+    },
+  };
+}

@@ -1,0 +1,151 @@
+/** What the user does to the store. None of it needs the network. */
+import {FIELD_SCHEMAS, check, type Change, type Instant} from '@rvt/rules';
+import isEmpty from 'lodash/isEmpty';
+import omitBy from 'lodash/omitBy';
+import type {Edit, RvRecord, Snapshot} from '../../types';
+import type {Platform} from '../../types/platform';
+import type {LocalStore} from '../../types/services';
+import {Failure} from '../failure';
+import type {Draft} from './outbox';
+import type {Store} from './store';
+
+type Held = Pick<Snapshot, 'account' | 'records'>;
+type Row = {id: string; updatedAt?: Instant};
+
+const LISTS = {visit: 'visits', alert: 'alerts', interventionNote: 'interventionNotes'} as const;
+
+function checked(edit: Edit): Edit {
+  const fields = omitBy(edit.fields, value => value === undefined);
+  const schema = FIELD_SCHEMAS[edit.entity][edit.op];
+  if (!schema) {
+    throw new TypeError(`Cannot ${edit.op} a ${edit.entity}`);
+  }
+  const [problem] = check(schema, fields).problems;
+  if (problem) {
+    throw new Failure('refused', problem, 400);
+  }
+  return {op: edit.op, entity: edit.entity, id: edit.id, fields};
+}
+
+function rowsLike({entity}: Edit, {account}: Held, record: RvRecord | undefined): Row[] {
+  switch (entity) {
+    case 'user':
+      return [account.me];
+    case 'availabilitySlot':
+      return account.availabilitySlots;
+    case 'returnVisit':
+      return record ? [record.rv] : [];
+    default:
+      return record?.[LISTS[entity]] ?? [];
+  }
+}
+
+const rowOf = (edit: Edit, rvId: string | null, held: Held): Row | undefined =>
+  rowsLike(edit, held, rvId === null ? undefined : held.records.get(rvId)).find(({id}) => id === edit.id);
+
+/** The RV that an edit is to or under. The edit names it, or it is where the row is. */
+function rvIdOf(edit: Edit, held: Held, earlier: Draft[]): string | null {
+  if (edit.entity === 'returnVisit') {
+    return edit.id;
+  }
+  if ('rvId' in edit.fields) {
+    return edit.fields.rvId ?? null;
+  }
+  if (!(edit.entity in LISTS)) {
+    return null;
+  }
+  const sibling = earlier.find(({change}) => change.id === edit.id);
+  return sibling?.rvId ?? [...held.records.keys()].find(rvId => rowOf(edit, rvId, held)) ?? null;
+}
+
+export interface LocalActions extends LocalStore {
+  /** Queues the phone's time zone, if the server has another. */
+  keepTimeZone: () => void;
+}
+
+export function createLocalActions(
+  {replica, outbox, snapshot, publish}: Store,
+  {clock, newId}: Pick<Platform, 'clock' | 'newId'>,
+  onQueued: () => void,
+): LocalActions {
+  let offeredZone: string | undefined;
+
+  /** Never earlier than a change that is still queued, so a clock that is set back cannot reorder them. */
+  function nextTime(): Instant {
+    const now = clock.now().toISOString();
+    const last = snapshot.getState().queue.at(-1)?.updatedAt ?? now;
+    return last > now ? last : now;
+  }
+
+  function draftsOf(edits: Edit[]): Draft[] {
+    const shown = snapshot.getState();
+    const updatedAt = nextTime();
+    const drafts: Draft[] = [];
+    for (const edit of edits.map(checked)) {
+      const rvId = rvIdOf(edit, shown, drafts);
+      const idle = edit.op === 'create' ? rowOf(edit, rvId, shown) : edit.op === 'update' && isEmpty(edit.fields);
+      if (!idle) {
+        const notBefore = rowOf(edit, rvId, replica)?.updatedAt;
+        drafts.push({rvId, state: 'queued', change: {...edit, changeId: newId(), updatedAt, notBefore} as Change});
+      }
+    }
+    return drafts;
+  }
+
+  async function enqueue(edits: Edit[]): Promise<void> {
+    const drafts = draftsOf(edits);
+    if (drafts.length === 0) {
+      // A second tap on Save succeeds only if the first one does.
+      return outbox.saved();
+    }
+    const touched = new Set(drafts.map(draft => draft.rvId));
+    const saving = outbox.append(drafts);
+    publish(touched);
+    await saving.catch((error: unknown) => {
+      publish(touched);
+      throw error;
+    });
+    onQueued();
+  }
+
+  /** Each zone is offered once, so two phones in different zones do not overwrite each other in turn. */
+  function keepTimeZone(): void {
+    const timeZone = clock.timeZone();
+    const {me} = snapshot.getState().account;
+    if (timeZone !== offeredZone && timeZone !== me.timeZone) {
+      enqueue([{op: 'update', entity: 'user', id: me.id, fields: {timeZone}}]).catch(() => (offeredZone = undefined));
+    }
+    offeredZone = timeZone;
+  }
+
+  async function publishing(work: Promise<void>): Promise<void> {
+    await work;
+    publish();
+    onQueued();
+  }
+
+  return {
+    subscribe: snapshot.subscribe,
+    getState: snapshot.getState,
+    keepTimeZone,
+    write(...edits) {
+      // The server dates a new record by the zone. Asking for the zone is too slow to do on every tap.
+      if (edits.some(edit => edit.op === 'create')) {
+        keepTimeZone();
+      }
+      return enqueue(edits);
+    },
+    dismissRefused: changeId =>
+      publishing(outbox.remove(outbox.inState('refused').filter(({change}) => change.changeId === changeId))),
+    resendMissing() {
+      // The server may remember refusing a waiting change while its record was missing, so each gets a new id.
+      const released = [...outbox.queue().behindHeld, ...outbox.inState('held')];
+      return publishing(
+        outbox.replace(
+          released.map(entry => ({...entry, state: 'queued', change: {...entry.change, changeId: newId()}})),
+        ),
+      );
+    },
+    discardMissing: () => publishing(outbox.remove(outbox.inState('held'))),
+  };
+}

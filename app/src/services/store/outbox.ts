@@ -1,0 +1,92 @@
+/** Every change that the server has not taken, in order, each under a key of its own. */
+import type {Change, Problem} from '@rvt/rules';
+import {valuesUnder, type Folder} from '../storage/folders';
+
+const ENTRY_PREFIX = 'change/';
+
+export interface Entry {
+  position: number;
+  /** The RV that the change is to, or under. Null for the account's own records. */
+  rvId: string | null;
+  change: Change;
+  /** `held` would give a restored server what it lacks, and waits for the user to say so. */
+  state: 'queued' | 'held' | 'refused';
+  problem?: Problem;
+}
+export type Draft = Omit<Entry, 'position'>;
+
+const keyOf = (entry: Entry): string => ENTRY_PREFIX + entry.position;
+const byPosition = (a: Entry, b: Entry): number => a.position - b.position;
+
+export class Outbox {
+  entries: readonly Entry[];
+  /** Shown already, but not on disk yet. These are not sent: the save may fail, and the user be told so. */
+  private readonly unsaved = new Map<Entry, Promise<void>>();
+  private nextPosition: number;
+
+  constructor(private readonly folder: Folder) {
+    this.entries = valuesUnder<Entry>(folder, ENTRY_PREFIX).sort(byPosition);
+    this.nextPosition = (this.entries.at(-1)?.position ?? 0) + 1;
+  }
+
+  private write(entries: Entry[]): Promise<void> {
+    return this.folder.write(Object.fromEntries(entries.map(entry => [keyOf(entry), entry])));
+  }
+
+  /** The entries are there as soon as this returns, and are taken out again if the disk refuses them. */
+  append(drafts: Draft[]): Promise<void> {
+    const added = drafts.map(draft => ({...draft, position: this.nextPosition++}));
+    this.entries = [...this.entries, ...added];
+    const saving = this.write(added)
+      .catch(async (error: unknown) => {
+        this.forget(added);
+        // A very long write lands in parts.
+        await this.folder.remove(added.map(keyOf)).catch(() => undefined);
+        throw error;
+      })
+      .finally(() => added.forEach(entry => this.unsaved.delete(entry)));
+    added.forEach(entry => this.unsaved.set(entry, saving));
+    return saving;
+  }
+
+  /** Resolves once the entries that are there now are on disk. */
+  async saved(): Promise<void> {
+    await Promise.all(this.unsaved.values());
+  }
+
+  async prepend(drafts: Draft[]): Promise<void> {
+    const first = (this.entries[0]?.position ?? this.nextPosition) - drafts.length;
+    const added = drafts.map((draft, index) => ({...draft, position: first + index}));
+    await this.write(added);
+    this.entries = [...added, ...this.entries];
+  }
+
+  /** Each takes the place of the entry at its position, in one write to the same key. */
+  async replace(entries: Entry[]): Promise<void> {
+    await this.write(entries);
+    const replacements = new Map(entries.map(entry => [entry.position, entry]));
+    this.entries = this.entries.map(entry => replacements.get(entry.position) ?? entry);
+  }
+
+  async remove(entries: Entry[]): Promise<void> {
+    await this.folder.remove(entries.map(keyOf));
+    this.forget(entries);
+  }
+
+  private forget(entries: Entry[]): void {
+    const positions = new Set(entries.map(entry => entry.position));
+    this.entries = this.entries.filter(entry => !positions.has(entry.position));
+  }
+
+  inState(state: Entry['state']): Entry[] {
+    return this.entries.filter(entry => entry.state === state);
+  }
+
+  /** The queue, parted into what may go now and what must wait behind a held change to the same record or its RV. */
+  queue(): {ready: Entry[]; behindHeld: Entry[]} {
+    const heldIds = new Set<string | null>(this.inState('held').map(entry => entry.change.id));
+    const waits = (entry: Entry): boolean => heldIds.has(entry.change.id) || heldIds.has(entry.rvId);
+    const queued = this.inState('queued').filter(entry => !this.unsaved.has(entry));
+    return {ready: queued.filter(entry => !waits(entry)), behindHeld: queued.filter(waits)};
+  }
+}

@@ -1,0 +1,64 @@
+/** Gathers the flat lists of a pull into one record for each RV. */
+import type {Instant, Pull, ReturnVisit, Visit} from '@rvt/rules';
+import groupBy from 'lodash/groupBy';
+import type {Marked, RvRecord} from '../../types';
+
+/** Adds nothing to the checksum, so the phone disagrees with the server until a pull brings the real revision. */
+export const UNKNOWN_REVISION = 0;
+
+type Created = {id: string; createdAt: Instant};
+
+const descending = (a: string, b: string): number => Number(a < b) - Number(a > b);
+
+export const byNewest = (a: Created, b: Created): number =>
+  descending(a.createdAt, b.createdAt) || descending(a.id, b.id);
+
+export const byLatestVisit = (a: Visit, b: Visit): number => descending(a.visitedAt, b.visitedAt) || byNewest(a, b);
+
+export const emptyRecord = (rv: ReturnVisit): RvRecord => ({
+  rv,
+  visits: [],
+  transfers: [],
+  partnerRequests: [],
+  alerts: [],
+  interventionNotes: [],
+  pending: false,
+});
+
+const synced = <Row>(row: Row): Marked<Row> => ({...row, pending: false});
+
+function underEach<Row extends Created & {rvId: string}>(
+  rows: Row[],
+  order: (a: Row, b: Row) => number = byNewest,
+): (rvId: string) => Row[] {
+  const groups = groupBy(rows, row => row.rvId);
+  return rvId => groups[rvId]?.sort(order) ?? [];
+}
+
+export function recordsIn(pull: Pull): Map<string, RvRecord> {
+  const visitsOf = underEach(pull.visits.map(synced), byLatestVisit);
+  const transfersOf = underEach(pull.transfers);
+  const requestsOf = underEach(pull.partnerRequests);
+  const alertsOf = underEach(pull.alerts);
+  const notesOf = underEach(pull.interventionNotes.map(synced));
+  return new Map(
+    pull.returnVisits.map(rv => [
+      rv.id,
+      {
+        rv,
+        visits: visitsOf(rv.id),
+        transfers: transfersOf(rv.id),
+        partnerRequests: requestsOf(rv.id),
+        alerts: alertsOf(rv.id),
+        interventionNotes: notesOf(rv.id),
+        pending: false,
+      },
+    ]),
+  );
+}
+
+/** The transfers or partner requests of a pull that are about RVs out of the user's sight. */
+export const outOfSight = <Row extends Created & {rvId: string}>(
+  rows: Row[],
+  inSight: ReadonlyMap<string, RvRecord>,
+): Row[] => rows.filter(({rvId}) => !inSight.has(rvId)).sort(byNewest);

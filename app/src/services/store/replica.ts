@@ -1,0 +1,128 @@
+/** The server's last word, in memory and on disk. Nothing that the user has yet to send is in here. */
+import {checksumOf, type Instant, type Pull, type User} from '@rvt/rules';
+import isEqual from 'lodash/isEqual';
+import type {Account, RvRecord} from '../../types';
+import {ACCOUNT_KEY, valuesUnder, type Folder} from '../storage/folders';
+import {applyToAccount, applyToRecord, type Applied} from './applyChange';
+import {UNKNOWN_REVISION, outOfSight, recordsIn} from './records';
+
+const RECORD_PREFIX = 'rv/';
+const PROGRESS_KEY = 'progress';
+
+export interface Progress {
+  databaseId: string | null;
+  /** Null when the next pull must be a whole one. */
+  cursor: Instant | null;
+  accountRevision: number;
+  /** The latest stamp that the server gave one of this phone's changes. */
+  lastStamp: Instant | null;
+  lastSyncedAt: Instant | null;
+}
+
+const NO_PROGRESS: Progress = {
+  databaseId: null,
+  cursor: null,
+  accountRevision: UNKNOWN_REVISION,
+  lastStamp: null,
+  lastSyncedAt: null,
+};
+
+export const accountOf = (me: User): Account => ({
+  me,
+  group: null,
+  members: [],
+  availabilitySlots: [],
+  transfers: [],
+  partnerRequests: [],
+});
+
+export class Replica {
+  readonly records: Map<string, RvRecord>;
+  account: Account;
+  progress: Progress;
+  /** What the disk has yet to learn. A failed save leaves these for the next one. */
+  private readonly unsavedIds = new Set<string>();
+  private savedAccount: Account | undefined;
+
+  /** `me` stands in for the account on a first sign-in, when the folder is empty. */
+  constructor(
+    private readonly folder: Folder,
+    me: User,
+  ) {
+    this.records = new Map(valuesUnder<RvRecord>(folder, RECORD_PREFIX).map(record => [record.rv.id, record]));
+    this.savedAccount = folder.contents.get(ACCOUNT_KEY) as Account | undefined;
+    this.account = this.savedAccount ?? accountOf(me);
+    this.progress = (folder.contents.get(PROGRESS_KEY) as Progress | undefined) ?? NO_PROGRESS;
+  }
+
+  /** An equal record is left as it is, so that it keeps its identity and costs no write. */
+  put(id: string, record: RvRecord | undefined): void {
+    const before = this.records.get(id);
+    if (before?.rv.revision === record?.rv.revision && isEqual(before, record)) {
+      return;
+    }
+    if (record) {
+      this.records.set(id, record);
+    } else {
+      this.records.delete(id);
+    }
+    this.unsavedIds.add(id);
+  }
+
+  /** Takes in a change that the server has acknowledged. */
+  fold(rvId: string | null, applied: Applied, stamp: Instant | undefined): void {
+    if (rvId === null) {
+      this.account = applyToAccount(this.account, applied);
+    } else {
+      this.put(rvId, applyToRecord(this.records.get(rvId), applied, this.account.me));
+    }
+    if (stamp && stamp > (this.progress.lastStamp ?? '')) {
+      this.progress = {...this.progress, lastStamp: stamp};
+    }
+  }
+
+  /** Whether the phone would hold exactly what the server lets it see, once it had taken this pull. */
+  agreesAfter(pull: Pull): boolean {
+    const revisions = new Map([...this.records].map(([id, {rv}]) => [id, rv.revision]));
+    pull.returnVisits.forEach(({id, revision}) => revisions.set(id, revision));
+    return checksumOf([pull.accountRevision ?? this.progress.accountRevision, ...revisions.values()]) === pull.checksum;
+  }
+
+  /** A `whole` pull holds all that the user may see, so whatever it lacks is dropped. */
+  take(pull: Pull, whole: boolean, now: Instant): void {
+    const pulled = recordsIn(pull);
+    for (const id of whole ? new Set([...this.records.keys(), ...pulled.keys()]) : pulled.keys()) {
+      this.put(id, pulled.get(id));
+    }
+    const lists = pull.accountRevision !== null && {
+      members: pull.members,
+      availabilitySlots: pull.availabilitySlots,
+      transfers: outOfSight(pull.transfers, pulled),
+      partnerRequests: outOfSight(pull.partnerRequests, pulled),
+    };
+    this.account = {...this.account, me: pull.me, group: pull.group, ...lists};
+    this.progress = {
+      ...this.progress,
+      databaseId: pull.databaseId,
+      cursor: pull.cursor,
+      accountRevision: pull.accountRevision ?? this.progress.accountRevision,
+      lastSyncedAt: now,
+    };
+  }
+
+  /** The progress goes last: after a kill part-way, the next pull starts from the old cursor and brings the rest. */
+  async save(): Promise<void> {
+    const {account, progress} = this;
+    const ids = [...this.unsavedIds];
+    await this.folder.remove(ids.filter(id => !this.records.has(id)).map(id => RECORD_PREFIX + id));
+    await this.folder.write({
+      ...Object.fromEntries(
+        ids.filter(id => this.records.has(id)).map(id => [RECORD_PREFIX + id, this.records.get(id)]),
+      ),
+      ...(!isEqual(account, this.savedAccount) && {[ACCOUNT_KEY]: account}),
+      [PROGRESS_KEY]: progress,
+    });
+    ids.forEach(id => this.unsavedIds.delete(id));
+    this.savedAccount = account;
+  }
+}

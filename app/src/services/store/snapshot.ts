@@ -1,0 +1,71 @@
+/** What the screens read: the replica with the waiting changes laid over it. */
+import isEqual from 'lodash/isEqual';
+import mapValues from 'lodash/mapValues';
+import type {Account, RvRecord, Snapshot} from '../../types';
+import {applyToAccount, applyToRecord} from './applyChange';
+import type {Entry, Outbox} from './outbox';
+import type {Replica} from './replica';
+
+const keep = <Value>(before: Value | undefined, after: Value): Value =>
+  isEqual(before, after) ? (before as Value) : after;
+
+const unlessSame = <Parts extends object>(before: Parts | undefined, after: Parts): Parts =>
+  before && (Object.keys(after) as (keyof Parts)[]).every(part => before[part] === after[part]) ? before : after;
+
+function overlayAccount(stored: Account, waiting: Entry[], before?: Account): Account {
+  const account = waiting
+    .filter(({rvId}) => rvId === null)
+    .reduce((last, {change}) => applyToAccount(last, {change, pending: true}), stored);
+  return unlessSame(before, mapValues(account, (part, name) => keep(before?.[name as keyof Account], part)) as Account);
+}
+
+function overlayRecords(
+  replica: Replica,
+  waiting: Entry[],
+  before: Snapshot['records'],
+  only?: ReadonlySet<string | null>,
+): Snapshot['records'] {
+  const overlaid = new Map<string, RvRecord | undefined>();
+  for (const {rvId, change} of waiting) {
+    if (rvId !== null && (!only || only.has(rvId))) {
+      const record = overlaid.has(rvId) ? overlaid.get(rvId) : replica.records.get(rvId);
+      overlaid.set(rvId, applyToRecord(record, {change, pending: true}, replica.account.me));
+    }
+  }
+
+  let records: Map<string, RvRecord> | undefined;
+  for (const id of only ?? new Set([...before.keys(), ...replica.records.keys(), ...overlaid.keys()])) {
+    if (id === null) {
+      continue;
+    }
+    const record = overlaid.has(id) ? keep(before.get(id), overlaid.get(id)) : replica.records.get(id);
+    if (record !== before.get(id)) {
+      records ??= new Map(before);
+      if (record) {
+        records.set(id, record);
+      } else {
+        records.delete(id);
+      }
+    }
+  }
+  return records ?? before;
+}
+
+/** Whatever is unchanged since `before` keeps its identity. `only` names the RVs that can have changed. */
+export function snapshotOf(
+  replica: Replica,
+  outbox: Outbox,
+  before?: Snapshot,
+  only?: ReadonlySet<string | null>,
+): Snapshot {
+  const waiting = outbox.entries.filter(entry => entry.state !== 'refused');
+  const queue = outbox.inState('queued').map(entry => entry.change);
+  const notSaved = outbox.entries.flatMap(({change, problem}) => (problem ? [{change, problem}] : []));
+  return unlessSame(before, {
+    account: overlayAccount(replica.account, waiting, before?.account),
+    records: overlayRecords(replica, waiting, before?.records ?? new Map(), only),
+    queue: keep(before?.queue, queue),
+    notSaved: keep(before?.notSaved, notSaved),
+    missingOnServer: waiting.length - queue.length,
+  });
+}

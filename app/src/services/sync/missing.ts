@@ -1,0 +1,66 @@
+/** What this phone knows and a server restored from a backup does not. */
+import {returnVisitFields, visitFields, type Change, type Instant, type Pull, type Visit} from '@rvt/rules';
+import type Joi from 'joi';
+import isEmpty from 'lodash/isEmpty';
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
+import type {Edit, RvRecord} from '../../types';
+import type {Draft} from '../store/outbox';
+import {recordsIn} from '../store/records';
+import type {Replica} from '../store/replica';
+
+type Row = {id: string; createdAt: Instant; updatedAt: Instant} & Record<string, unknown>;
+
+const namesIn = (fields: Joi.ObjectSchema): string[] => Object.keys(fields.describe().keys);
+
+/** The change that turns the server's row into the phone's: a create, an update if the phone's is newer, or none. */
+function repairOf(names: string[], ours: Row, theirs?: Row): (Pick<Edit, 'op' | 'fields'> & {at: Instant}) | null {
+  if (!theirs) {
+    return {op: 'create', fields: pick(ours, [...names, 'rvId']), at: ours.createdAt};
+  }
+  const differing = names.filter(name => !isEqual(ours[name], theirs[name]));
+  const pin = differing.includes('lat') || differing.includes('lng') ? ['lat', 'lng'] : [];
+  const fields = pick(ours, [...differing, ...pin]);
+  return ours.updatedAt > theirs.updatedAt && !isEmpty(fields) ? {op: 'update', fields, at: ours.updatedAt} : null;
+}
+
+const rvRow = ({rv}: RvRecord): Row => ({...rv, archived: rv.status === 'archived'});
+
+/** Changes that would put back the user's own RVs and visits, dated as the originals were. */
+export function missingFrom(pull: Pull, replica: Replica, newId: () => string): Draft[] {
+  const names = {returnVisit: namesIn(returnVisitFields), visit: namesIn(visitFields)};
+  const restored = recordsIn(pull);
+  const restoredVisits = new Map(pull.visits.map(visit => [visit.id, visit]));
+  const members = new Set(pull.members.filter(member => member.membership === 'active').map(member => member.id));
+  const myId = replica.account.me.id;
+  const drafts: Draft[] = [];
+
+  function compare(entity: keyof typeof names, rvId: string, ours: Row, theirs?: Row): void {
+    const repair = repairOf(names[entity], ours, theirs);
+    if (repair) {
+      const {op, fields, at} = repair;
+      const change = {changeId: newId(), op, entity, id: ours.id, fields, updatedAt: at, notBefore: at} as Change;
+      drafts.push({rvId, state: 'held', change});
+    }
+  }
+
+  // A partner whom the server no longer knows would get the whole visit refused.
+  const visitRow = (visit: Visit): Row => ({
+    ...visit,
+    partnerId: members.has(visit.partnerId ?? '') ? visit.partnerId : null,
+  });
+
+  for (const [rvId, record] of replica.records) {
+    const theirs = restored.get(rvId);
+    const owned = record.rv.ownerId === myId;
+    if (owned) {
+      compare('returnVisit', rvId, rvRow(record), theirs && rvRow(theirs));
+    }
+    // When the RV itself is missing, nobody else can put its visits back.
+    for (const visit of record.visits.filter(({publisherId}) => publisherId === myId || (owned && !theirs))) {
+      const theirVisit = restoredVisits.get(visit.id);
+      compare('visit', rvId, visitRow(visit), theirVisit && visitRow(theirVisit));
+    }
+  }
+  return drafts;
+}

@@ -1,0 +1,44 @@
+import type {Instant, Pull} from '@rvt/rules';
+import type {Platform} from '../../types/platform';
+import type {Call} from '../http/call';
+import type {Draft} from '../store/outbox';
+import type {Store} from '../store/store';
+import {missingFrom} from './missing';
+
+const aimOf = ({change}: Draft): string => `${change.op} ${change.id}`;
+
+/** Runs before the pull replaces the phone's copy. A kill can make it run twice, so nothing is held twice. */
+async function holdMissing(reply: Pull, {replica, outbox}: Store, newId: () => string): Promise<void> {
+  const held = new Set(outbox.inState('held').map(aimOf));
+  await outbox.prepend(missingFrom(reply, replica, newId).filter(draft => !held.has(aimOf(draft))));
+}
+
+/** Another of the user's phones may have put a record back first. */
+async function releaseFound(reply: Pull, {outbox}: Store): Promise<void> {
+  const creates = outbox.inState('held').filter(({change}) => change.op === 'create');
+  if (creates.length > 0) {
+    const found = new Set([...reply.returnVisits, ...reply.visits].map(row => row.id));
+    await outbox.remove(creates.filter(({change}) => found.has(change.id)));
+  }
+}
+
+export async function pull(store: Store, call: Call, {clock, newId}: Pick<Platform, 'clock' | 'newId'>): Promise<void> {
+  const {replica} = store;
+  const {cursor, databaseId} = replica.progress;
+  const fetch = (since: Instant | null): Promise<Pull> =>
+    call({method: 'GET', url: '/sync', params: {since}, expect: 'checksum'});
+
+  let reply = await fetch(cursor);
+  let whole = cursor === null;
+  if (!whole && (reply.databaseId !== databaseId || !replica.agreesAfter(reply))) {
+    reply = await fetch(null);
+    whole = true;
+  }
+  if (databaseId !== null && reply.databaseId !== databaseId) {
+    await holdMissing(reply, store, newId);
+  }
+  replica.take(reply, whole, clock.now().toISOString());
+  store.publish();
+  await replica.save();
+  await releaseFound(reply, store);
+}

@@ -1,0 +1,146 @@
+/** Decides when to sync, and says how it went. */
+import type {SyncStatus} from '../../types';
+import type {Platform} from '../../types/platform';
+import type {Sync} from '../../types/services';
+import {createCell} from '../observable';
+import type {Store} from '../store/store';
+
+const POLL_MS = 20_000;
+/** Long enough for a few quick taps to share a request. */
+const AFTER_WRITE_MS = 300;
+const FIRST_RETRY_MS = 2_000;
+const LONGEST_RETRY_MS = 300_000;
+
+export interface Syncer extends Sync {
+  /** Syncs shortly, whatever the backoff. */
+  soon: () => void;
+  /** Rejects when something waits and could not be sent. */
+  sendQueue: () => Promise<void>;
+  stop: () => void;
+}
+
+type Outcome = {error: unknown} | undefined;
+
+export function startSyncer(
+  exchange: () => Promise<void>,
+  {replica, outbox}: Store,
+  {clock, connected, foreground, reportError}: Platform,
+): Syncer {
+  const statusIn = (phase: SyncStatus['phase']): SyncStatus => {
+    const {lastSyncedAt} = replica.progress;
+    return {phase, lastSyncedAt, hasPulled: lastSyncedAt !== null};
+  };
+  const status = createCell(statusIn(connected.getState() ? 'idle' : 'offline'));
+  let failures = 0;
+  let reported = false;
+  let stopped = false;
+  let cancelTimer: (() => void) | undefined;
+  let latest: Promise<Outcome> = Promise.resolve(undefined);
+  let notStarted = false;
+
+  function show(phase: SyncStatus['phase']): void {
+    const next = statusIn(phase);
+    const shown = status.getState();
+    if (next.phase !== shown.phase || next.lastSyncedAt !== shown.lastSyncedAt) {
+      status.set(next);
+    }
+  }
+
+  function schedule(delay: number): void {
+    cancelTimer?.();
+    cancelTimer = stopped
+      ? undefined
+      : clock.after(delay, () => {
+          cancelTimer = undefined;
+          void nextRound();
+        });
+  }
+
+  function fail(error: unknown): void {
+    failures++;
+    const offline = !connected.getState();
+    show(offline ? 'offline' : 'failed');
+    // One report for each run of failures.
+    if (!offline && !reported && !stopped) {
+      reported = true;
+      reportError(error);
+    }
+  }
+
+  async function round(): Promise<Outcome> {
+    notStarted = false;
+    if (stopped) {
+      return undefined;
+    }
+    cancelTimer?.();
+    cancelTimer = undefined;
+    // A quiet poll shows nothing, and a retry leaves the banner up until it has worked.
+    const {phase, hasPulled} = status.getState();
+    if (phase === 'idle' && (!hasPulled || outbox.queue().ready.length > 0)) {
+      show('syncing');
+    }
+    try {
+      await exchange();
+      failures = 0;
+      reported = false;
+      show('idle');
+      return undefined;
+    } catch (error) {
+      fail(error);
+      return {error};
+    } finally {
+      if (!cancelTimer && foreground.getState()) {
+        schedule(failures === 0 ? POLL_MS : Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS));
+      }
+    }
+  }
+
+  /** A round that starts after this call, and so sees all that came before it. Callers share it until it starts. */
+  function nextRound(): Promise<Outcome> {
+    if (!notStarted) {
+      notStarted = true;
+      latest = latest.then(round);
+    }
+    return latest;
+  }
+
+  function restartIn(delay: number): void {
+    failures = 0;
+    schedule(delay);
+  }
+
+  const unsubscribes = [
+    connected.subscribe(() => {
+      show(connected.getState() ? 'syncing' : 'offline');
+      if (connected.getState()) {
+        restartIn(0);
+      }
+    }),
+    foreground.subscribe(() => foreground.getState() && restartIn(0)),
+  ];
+  schedule(0);
+
+  return {
+    subscribe: status.subscribe,
+    getState: status.getState,
+    async now() {
+      if (connected.getState()) {
+        show('syncing');
+      }
+      await nextRound();
+    },
+    soon: () => restartIn(AFTER_WRITE_MS),
+    async sendQueue() {
+      await outbox.saved();
+      const outcome = outbox.queue().ready.length > 0 ? await nextRound() : undefined;
+      if (outcome) {
+        throw outcome.error;
+      }
+    },
+    stop() {
+      stopped = true;
+      cancelTimer?.();
+      unsubscribes.forEach(unsubscribe => unsubscribe());
+    },
+  };
+}
