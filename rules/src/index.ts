@@ -15,3 +15,5 @@ export * as values from './schemas/values.ts';
 export * from './coordinates.ts';
 export * from './timeRanges.ts';
 export * from './demo.ts';
+export * from './dashboard.ts';
+export * from './transferSteps.ts';

@@ -1,1 +1,60 @@
-export const useUnreadCount = (): number => 0;
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useMemo, useState, useSyncExternalStore} from 'react';
+import {AppState} from 'react-native';
+import {reportError} from '../services/device/crashReports';
+import type {Edit} from '../types';
+import {inboxItems, SEEN_KEYS, type InboxItem} from '../utils/inbox';
+import {useObservable} from './ClientContext';
+import {useAccount, useSession, useSnapshot} from './SessionContext';
+import {useToday} from './TodayContext';
+
+export function useInboxItems(): InboxItem[] {
+  const account = useAccount();
+  const records = useSnapshot(snapshot => snapshot.records);
+  const preferences = useObservable(useSession().preferences);
+  const today = useToday();
+  return useMemo(() => inboxItems({account, records}, preferences, today), [account, records, preferences, today]);
+}
+
+export const useUnreadCount = (): number => useInboxItems().filter(item => item.unread).length;
+
+function onAppStateChange(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** Marks items as read while the user has them in front of them. Returns the keys that were unread on this visit. */
+export function useMarkAsRead(items: readonly InboxItem[]): ReadonlySet<string> {
+  const {store, preferences} = useSession();
+  const inForeground = useSyncExternalStore(onAppStateChange, () => AppState.currentState !== 'background');
+  const looking = useIsFocused() && inForeground;
+
+  const [fresh, setFresh] = useState<ReadonlySet<string>>(new Set());
+  const arrived = items.filter(item => item.unread && !fresh.has(item.key));
+  if (looking ? arrived.length > 0 : fresh.size > 0) {
+    setFresh(new Set(looking ? [...fresh, ...arrived.map(item => item.key)] : []));
+  }
+
+  useEffect(() => {
+    if (looking && items.some(item => item.unread)) {
+      const keys = items.map(item => item.key);
+      preferences.set(SEEN_KEYS, keys).catch(reportError);
+    }
+  }, [looking, items, preferences]);
+
+  // Ids rather than items, so that a write which fails and is taken back is not tried again at once.
+  const alertIds = looking ? items.flatMap(({alert}) => alert?.id ?? []).join() : '';
+  useEffect(() => {
+    const shown = new Set(alertIds.split(','));
+    const fields = {readAt: new Date().toISOString()};
+    const edits = [...store.getState().records.values()]
+      .flatMap(record => record.alerts)
+      .filter(alert => alert.readAt === null && shown.has(alert.id))
+      .map(({id}): Edit => ({op: 'update', entity: 'alert', id, fields}));
+    if (edits.length > 0) {
+      store.write(...edits).catch(reportError);
+    }
+  }, [alertIds, store]);
+
+  return fresh;
+}

@@ -1,1 +1,96 @@
-export const group = {} as const;
+export const group = {
+  title: 'Group',
+  join: 'Join a group',
+  create: 'Create a group',
+  none: {
+    title: 'You are not in a group',
+    message: 'Your return visits are yours alone. In a group you can transfer them and find partners.',
+  },
+  removed: {
+    title: 'You were removed from the group',
+    message: 'You keep your own return visits, and its overseers no longer see them.',
+  },
+  pending: {
+    title: 'Waiting for approval',
+    message:
+      'The group’s admin has your request. Until they approve, nobody else sees your return visits, and you can use the app on your own.',
+    withdraw: 'Withdraw request',
+  },
+  alone: {
+    title: 'Nobody to ask yet',
+    message: 'This needs another member of your group.',
+    open: 'Open Group',
+  },
+  gone: {
+    title: 'This return visit is no longer here',
+    message: 'It was deleted, or it is no longer yours to see.',
+  },
+  form: {
+    name: 'Group name',
+    createNotice:
+      'You become the group’s admin and overseer. You approve who joins, and you can read every member’s return visits.',
+    createSubmit: 'Create group',
+    code: 'Join code',
+    codeHint: 'Eight letters and digits, from the group’s admin.',
+    joinNotice:
+      'Once the admin approves you, the group’s overseers can read all your return visits. Other members see only your name. The admin sees your email address with your request, and overseers see your home area.',
+    joinSubmit: 'Ask to join',
+  },
+  role: {admin: 'Admin and overseer', overseer: 'Overseer', publisher: 'Publisher'},
+  sight: {
+    overseer: 'As an overseer, you can read every member’s return visits.',
+    publisher: 'The overseers can read your return visits. Other members cannot.',
+  },
+  members: 'Members ({{count}})',
+  you: '{{name}} (you)',
+  requests: 'Asking to join',
+  code: {
+    title: 'Join code',
+    hint: 'Give this to each person you want in the group. You approve them before they are in.',
+    renew: 'New code',
+    renewTitle: 'Make a new code?',
+    renewMessage: 'The present code stops working. Members, and those who have already asked, are not affected.',
+  },
+  act: {
+    approve: {
+      button: 'Approve',
+      title: 'Approve {{name}}?',
+      message: 'They will see the members’ names, and the overseers will see their return visits.',
+    },
+    turnAway: {
+      button: 'Decline',
+      title: 'Decline {{name}}?',
+      message: 'They stay outside the group, and can ask again.',
+    },
+    remove: {
+      button: 'Remove from group',
+      title: 'Remove {{name}}?',
+      message:
+        'They keep their own return visits, which the overseers will no longer see. Temporary transfers to or from them end, and their open requests are cancelled.',
+    },
+    promote: {
+      button: 'Make overseer',
+      title: 'Make {{name}} an overseer?',
+      message: 'They will be able to read every member’s return visits, with all their history.',
+    },
+    demote: {
+      button: 'Stand down as overseer',
+      title: 'Stand {{name}} down?',
+      message: 'They stay in the group, and no longer see other members’ return visits.',
+    },
+    named: '{{action}}: {{name}}',
+  },
+  leave: {
+    button: 'Leave group',
+    title: 'Leave the group?',
+    message:
+      'You keep your own return visits, and nobody else sees them. Temporary transfers to or from you end, and open requests are cancelled.',
+    last: 'You are its only member, so the group ends. You keep your return visits.',
+    handOver: 'Hand over and leave',
+  },
+  successor: {
+    label: 'Who takes over the group?',
+    hint: 'They become its admin and an overseer, and can read every member’s return visits.',
+    required: 'Choose who takes over first.',
+  },
+} as const;

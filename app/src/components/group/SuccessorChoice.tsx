@@ -1,0 +1,25 @@
+import type {ReactElement} from 'react';
+import {useAccount} from '../../context/SessionContext';
+import {t} from '../../i18n';
+import {otherMembers} from '../../utils/people';
+import {Choices} from '../Choices';
+import {Text} from '../Text';
+
+interface Props {
+  value: string | null;
+  onChange: (userId: string) => void;
+}
+
+/** Asks an admin who is going to name the next one. */
+export function SuccessorChoice({value, onChange}: Props): ReactElement {
+  const options = otherMembers(useAccount()).map(member => ({value: member.id, label: member.displayName}));
+  return (
+    <>
+      <Text variant="strong">{t('group.successor.label')}</Text>
+      <Text variant="small" tone="secondary">
+        {t('group.successor.hint')}
+      </Text>
+      <Choices label={t('group.successor.label')} options={options} chosen={value ?? ''} onPress={onChange} />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import type {Member} from '@rvt/rules';
+import {t} from '../i18n';
+import type {Account} from '../types';
+
+/** "You", a member's name, or "Former member" for anyone who has left the group or deleted their account. */
+export const nameOf = ({me, members}: Account, userId: string | null): string =>
+  userId === me.id
+    ? t('common.you')
+    : (members.find(member => member.id === userId)?.displayName ?? t('common.formerMember'));
+
+/** The group's active members other than the user, by name. */
+export const otherMembers = ({me, members}: Account): Member[] =>
+  members
+    .filter(member => member.membership === 'active' && member.id !== me.id)
+    .sort((a, b) => a.displayName.localeCompare(b.displayName));
+
+export const isOverseer = ({me}: Account): boolean => me.membership === 'active' && me.role === 'overseer';
+
+export const isAdmin = ({me, group}: Account): boolean => group?.createdBy === me.id;
+
+/** An admin cannot go, while others remain, without naming who takes over. */
+export const needsSuccessor = (account: Account): boolean => isAdmin(account) && otherMembers(account).length > 0;
