@@ -1,6 +1,7 @@
 // Builds the package: the server as one file, its migrations, and the app's browser build.
-import {cp, rm} from 'node:fs/promises';
+import {cp, readdir, readFile, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
+import {brotliCompressSync, constants, gzipSync} from 'node:zlib';
 import * as esbuild from 'esbuild';
 import * as vite from 'vite';
 
@@ -16,9 +17,21 @@ await Promise.all([
     bundle: true,
     platform: 'node',
     format: 'esm',
+    // Keeps PGlite out of the memory of a server on PostgreSQL.
+    splitting: true,
     packages: 'external',
     alias: {'@rvt/rules': './rules/src/index.ts'},
   }),
   cp(path.join(root, 'server/migrations'), path.join(out, 'migrations'), {recursive: true}),
   vite.build({configFile: path.join(root, 'app/vite.config.mts'), build: {outDir: path.join(out, 'web')}}),
 ]);
+
+// The server sends these as they are, instead of compressing on every request.
+for (const name of await readdir(path.join(out, 'web'), {recursive: true})) {
+  if (/\.(html|js|css|svg|ttf)$/.test(name)) {
+    const file = path.join(out, 'web', name);
+    const content = await readFile(file);
+    await writeFile(`${file}.gz`, gzipSync(content));
+    await writeFile(`${file}.br`, brotliCompressSync(content, {params: {[constants.BROTLI_PARAM_QUALITY]: 9}}));
+  }
+}

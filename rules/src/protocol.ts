@@ -36,7 +36,8 @@ export interface SignIn extends Tokens {
 
 /** `GET /config`: what the app needs to know before anyone signs in. */
 export interface PublicConfig {
-  demo: boolean;
+  /** In the demo, the address of its sample user. Null on a real server. */
+  demoEmail: string | null;
   sentryDsn: string | null;
   mapboxToken: string | null;
 }

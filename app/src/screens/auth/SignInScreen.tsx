@@ -22,7 +22,7 @@ const verbatim = {autoCapitalize: 'none', autoCorrect: false, enterKeyHint: 'go'
 
 function DemoNotice(): ReactElement | null {
   const config = useObservable(useClient().config);
-  return config?.demo ? <Notice text={t('account.signIn.demo', DEMO_SIGN_IN)} /> : null;
+  return config?.demoEmail ? <Notice text={t('account.signIn.demo', DEMO_SIGN_IN)} /> : null;
 }
 
 function AddressStep({last, onSent}: {last?: Address; onSent: (address: Address) => void}): ReactElement {

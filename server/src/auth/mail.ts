@@ -1,0 +1,41 @@
+import nodemailer from 'nodemailer';
+import {HttpError} from '../http/errors.ts';
+import type {Log} from '../log.ts';
+import {isLoopback, type Settings} from '../settings.ts';
+import {CODE_MINUTES} from './codes.ts';
+
+export type SendCode = (email: string, code: string) => Promise<void>;
+
+const TIMEOUT_MS = 10_000;
+
+export function codeSender(mail: Settings['mail'], log: Log): SendCode {
+  if (!mail) {
+    return async (email, code) => log(`Sign-in code for ${email}: ${code}`);
+  }
+  const local = isLoopback(new URL(mail.url).hostname.replace(/[[\]]/g, ''));
+  const transport = nodemailer.createTransport({
+    url: mail.url,
+    // A code must not cross a network in the clear. A relay on this machine seldom has a valid certificate.
+    requireTLS: !local,
+    tls: {rejectUnauthorized: !local},
+    dnsTimeout: TIMEOUT_MS,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
+  });
+  return async (email, code) => {
+    try {
+      await transport.sendMail({
+        from: mail.from,
+        to: {name: '', address: email},
+        subject: 'Your sign-in code for Return Visit Tracker',
+        text: `Your sign-in code is ${code}.\n\nIt works once, for ${CODE_MINUTES} minutes.\nIf you did not ask for it, you can ignore this email.\n`,
+      });
+    } catch (error) {
+      // The mail server's own words are left out, since it may quote the message.
+      const {code: kind, command, responseCode, message} = error as Record<string, string | undefined>;
+      log(`Mail failed: ${kind} at ${command}: ${responseCode ?? message?.replaceAll(code, '…')}`);
+      throw new HttpError(503, 'mail_failed', 'The email could not be sent. Check the address, or try again later.');
+    }
+  };
+}

@@ -1,0 +1,75 @@
+import type pg from 'pg';
+import type {Database} from '../database/database.ts';
+import {appliedMigrations, knownMigrations, migrate} from '../database/migrate.ts';
+import {openDatabase} from '../database/open.ts';
+import type {Query} from '../database/transactions.ts';
+import {OperatorError} from '../operator-error.ts';
+import type {Storage} from '../settings.ts';
+import {readBatches, tablesToCopy, verifyBackup, type Header} from './format.ts';
+
+const notEmpty = (): OperatorError =>
+  new OperatorError('The database is not empty. Restore into a new DATA_DIR, or a newly created PostgreSQL database.');
+
+/** Rows go in as they were, with no trigger rewriting them. The foreign keys are checked at the end. */
+async function load(query: Query, file: string): Promise<void> {
+  const tables = await tablesToCopy(query);
+  const names = tables.map(({name}) => name);
+  await query(`LOCK ${names.join()}`);
+  if ((await query('SELECT FROM users LIMIT 1')).length > 0) {
+    throw notEmpty();
+  }
+  const keys = await query<{table: string; name: string; definition: string}>(
+    `SELECT conrelid::regclass::text AS table, quote_ident(conname) AS name, pg_get_constraintdef(oid) AS definition
+     FROM pg_constraint WHERE contype = 'f' AND conrelid = ANY ($1::regclass[]) ORDER BY oid`,
+    [names],
+  );
+  await query(keys.map(key => `ALTER TABLE ${key.table} DROP CONSTRAINT ${key.name};`).join(''));
+  await query(names.map(name => `ALTER TABLE ${name} DISABLE TRIGGER USER; TRUNCATE ${name};`).join(''));
+
+  for await (const {table, rows} of readBatches(file)) {
+    const columns = tables.find(({name}) => name === table)?.columns;
+    if (!columns) {
+      throw new OperatorError(`${file} holds a table that its own version does not have. Nothing was restored.`);
+    }
+    await query(
+      `INSERT INTO ${table} (${columns}) OVERRIDING SYSTEM VALUE
+       SELECT ${columns} FROM json_populate_recordset(NULL::${table}, $1)`,
+      [rows],
+    );
+  }
+
+  await query('SET CONSTRAINTS ALL IMMEDIATE');
+  await query(names.map(name => `ALTER TABLE ${name} ENABLE TRIGGER USER;`).join(''));
+  await query(keys.map(key => `ALTER TABLE ${key.table} ADD CONSTRAINT ${key.name} ${key.definition};`).join(''));
+  // The new id tells phones that this database may lack what they once sent.
+  await query(`UPDATE private.instance SET id = gen_random_uuid(); ANALYZE ${names.join()}`);
+}
+
+/** Builds the schema that the backup was taken from, loads it, and then migrates as any older database would. */
+async function restoreInto(database: Database, file: string, {migrations}: Header): Promise<void> {
+  const missing = migrations.length - (await appliedMigrations(database.lookUp)).length;
+  if (missing < 0) {
+    throw notEmpty();
+  }
+  await migrate(database, missing);
+  try {
+    await database.unrestricted(query => load(query, file));
+  } catch (error) {
+    const {severity, code} = error as pg.DatabaseError;
+    throw severity
+      ? new OperatorError(`The database refused ${file} (SQLSTATE ${code}). Nothing was restored.`)
+      : error;
+  }
+  await migrate(database);
+}
+
+export async function restore(storage: Storage, file: string): Promise<Header> {
+  const header = await verifyBackup(file);
+  const known = await knownMigrations();
+  if (header.migrations.some((name, index) => name !== known[index])) {
+    throw new OperatorError(`${file} was written by a later version of this program. Install that version.`);
+  }
+  const database = await openDatabase(storage);
+  await restoreInto(database, file, header).finally(database.close);
+  return header;
+}

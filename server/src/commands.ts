@@ -1,0 +1,77 @@
+import {once} from 'node:events';
+import {DEMO_SIGN_IN} from '@rvt/rules';
+import {codeSender} from './auth/mail.ts';
+import {backUp, backupListener} from './backup/backup.ts';
+import {restore} from './backup/restore.ts';
+import type {Database} from './database/database.ts';
+import {migrate} from './database/migrate.ts';
+import {openDatabase} from './database/open.ts';
+import {seedDemo} from './demo/index.ts';
+import {WEB_DIR} from './package-files.ts';
+import {startServer} from './server.ts';
+import {readDemoSettings, readSettings, readStorage, type Settings} from './settings.ts';
+
+const log = console.log;
+
+/** Listens from before the database opens, so that a signal during start-up also stops the server cleanly. */
+function stopRequested(): Promise<unknown> {
+  const requests = new EventTarget();
+  for (const signal of ['SIGTERM', 'SIGINT']) {
+    process.on(signal, () => requests.dispatchEvent(new Event('stop')));
+  }
+  return once(requests, 'stop');
+}
+
+async function serveUntil(stop: Promise<unknown>, settings: Settings, database: Database, note: string): Promise<void> {
+  const server = await startServer({
+    settings,
+    database,
+    sendCode: codeSender(settings.mail, log),
+    log,
+    webDir: WEB_DIR,
+  });
+  log(`Return Visit Tracker is running at ${server.url}\n${note}`);
+  await stop;
+  await server.stop();
+}
+
+export async function serve(): Promise<void> {
+  const settings = readSettings(process.env);
+  const storage = readStorage(process.env);
+  const stop = stopRequested();
+  const database = await openDatabase(storage);
+  try {
+    await migrate(database);
+    database.lock?.answerWith(backupListener(database, log));
+    const place = storage.databaseUrl ? 'the database at DATABASE_URL' : storage.dataDir;
+    const codes = settings.mail ? 'sent by email' : 'printed here, since SMTP_URL is not set';
+    await serveUntil(stop, settings, database, `Data is kept in ${place}\nCodes for signing in are ${codes}.`);
+  } finally {
+    await database.close();
+  }
+}
+
+export async function demo(): Promise<void> {
+  const settings = readDemoSettings(process.env, DEMO_SIGN_IN.email);
+  const stop = stopRequested();
+  const {openInMemory} = await import('./database/embedded.ts');
+  const database = await openInMemory();
+  try {
+    await migrate(database);
+    await seedDemo(database.unrestricted);
+    const note = `This is the demo, and nothing is kept. Sign in as ${DEMO_SIGN_IN.email} with the code ${DEMO_SIGN_IN.code}.`;
+    await serveUntil(stop, settings, database, note);
+  } finally {
+    await database.close();
+  }
+}
+
+export async function backupTo(file: string): Promise<void> {
+  await backUp(readStorage(process.env), file);
+  log(`Saved a backup to ${file}. It holds everyone's records unencrypted, so keep it private.`);
+}
+
+export async function restoreFrom(file: string): Promise<void> {
+  const {takenAt} = await restore(readStorage(process.env), file);
+  log(`Restored the backup taken at ${takenAt}.`);
+}

@@ -1,0 +1,24 @@
+import pg from 'pg';
+import {transactionsOn, type Transactions} from './transactions.ts';
+
+/** The embedded engine and a PostgreSQL server look alike from here on. */
+export interface Database extends Transactions {
+  pool: pg.Pool;
+  /** Does what the engine does not do for itself after the job. */
+  tidy(): Promise<void>;
+  close(): Promise<void>;
+}
+
+// JIT compiling a policy's plan takes far longer than running it.
+const SESSION = `
+  SET jit = off; SET timezone = 'UTC'; SET datestyle = 'ISO'; SET search_path = public;
+  SET default_transaction_isolation = 'read committed'`;
+
+const ignore = (): void => {};
+
+export function databaseOn(config: pg.PoolConfig, firstStatements = ''): Database {
+  const pool = new pg.Pool({...config, onConnect: client => client.query(firstStatements + SESSION)});
+  // A lost connection fails its own query and leaves the pool. With no listener it would also end the process.
+  pool.on('error', ignore).on('connect', client => client.on('error', ignore));
+  return {...transactionsOn(pool), pool, tidy: async () => {}, close: () => pool.end()};
+}

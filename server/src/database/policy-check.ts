@@ -1,0 +1,37 @@
+import {OperatorError} from '../operator-error.ts';
+import type {Database} from './database.ts';
+
+/** Every way in which PostgreSQL lets a role pass the policies without a word. */
+const FAULTS = `
+  WITH ours AS (
+    SELECT c.*, has_any_column_privilege('rv_member', c.oid, 'SELECT, INSERT, UPDATE')
+             OR has_table_privilege('rv_member', c.oid, 'DELETE') AS granted
+    FROM pg_class c JOIN pg_namespace n ON n.oid = c.relnamespace
+    WHERE n.nspname IN ('public', 'app', 'private') AND c.relkind IN ('r', 'p', 'v', 'm')
+      AND NOT EXISTS (SELECT FROM pg_depend WHERE classid = 'pg_class'::regclass AND objid = c.oid AND deptype = 'e')
+  )
+  SELECT 'the role rv_member is a superuser or has BYPASSRLS' AS fault
+  FROM pg_roles WHERE rolname = 'rv_member' AND (rolsuper OR rolbypassrls)
+  UNION ALL
+  SELECT format('the role rv_member owns %s, or inherits from its owner', oid::regclass)
+  FROM ours WHERE pg_has_role('rv_member', relowner, 'USAGE')
+  UNION ALL
+  SELECT format('row-level security is off on %s', oid::regclass)
+  FROM ours WHERE relkind IN ('r', 'p') AND granted AND NOT relrowsecurity
+  UNION ALL
+  SELECT format('rv_member may truncate %s', oid::regclass)
+  FROM ours WHERE relkind IN ('r', 'p') AND has_table_privilege('rv_member', oid, 'TRUNCATE')
+  UNION ALL
+  SELECT format('the view %s reads with its owner''s rights', oid::regclass)
+  FROM ours WHERE relkind IN ('v', 'm') AND granted AND NOT EXISTS (
+    SELECT FROM pg_options_to_table(reloptions) WHERE option_name = 'security_invoker' AND option_value::boolean)
+  UNION ALL
+  SELECT format('%I cannot take the role rv_member; run GRANT rv_member TO %1$I', current_user)
+  WHERE NOT pg_has_role('rv_member', CASE WHEN current_setting('server_version_num')::int < 160000 THEN 'MEMBER' ELSE 'SET' END)`;
+
+export async function assertPoliciesBind(database: Database): Promise<void> {
+  const [first] = await database.lookUp<{fault: string}>(FAULTS);
+  if (first) {
+    throw new OperatorError(`The privacy policies would not bind on this database: ${first.fault}.`);
+  }
+}

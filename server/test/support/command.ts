@@ -1,0 +1,53 @@
+/** The real command, in a process of its own. */
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {setTimeout as sleep} from 'node:timers/promises';
+import {clientFor, signInAt} from './client.ts';
+import {ROOT} from './databases.ts';
+
+type Environment = Record<string, string>;
+
+function launch(args: string[], env: Environment) {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/cli.ts', ...args], {
+    cwd: ROOT,
+    env: {PATH: process.env.PATH, PORT: '0', ...env},
+  });
+  const output = {stdout: '', stderr: ''};
+  child.stdout.on('data', chunk => (output.stdout += chunk));
+  child.stderr.on('data', chunk => (output.stderr += chunk));
+  const ended = once(child, 'close').then(([status]) => ({status, ...output}));
+  return {child, output, ended};
+}
+
+export const runCommand = (args: string[], env: Environment = {}) => launch(args, env).ended;
+
+export async function startCommand(env: Environment, args: string[] = []) {
+  const {child, output, ended} = launch(args, env);
+
+  async function printed(pattern: string, from = 0): Promise<string> {
+    for (let running = true; running; await sleep(10)) {
+      running = child.exitCode === null && child.signalCode === null;
+      const found = new RegExp(pattern).exec(output.stdout.slice(from));
+      if (found) {
+        return found[1];
+      }
+    }
+    throw new Error(`The server ended: ${(await ended).stderr}`);
+  }
+
+  const url = await printed('running at (\\S+)\\n');
+  return {
+    url,
+    output,
+    pid: child.pid!,
+    anonymous: clientFor(url),
+    signIn(email: string) {
+      const from = output.stdout.length;
+      return signInAt(url, email, () => printed(`Sign-in code for ${email}: (\\d{6})\\n`, from));
+    },
+    stop(signal: NodeJS.Signals = 'SIGTERM') {
+      child.kill(signal);
+      return ended;
+    },
+  };
+}
