@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#1976d2</color>
+</resources>

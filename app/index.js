@@ -1,0 +1,9 @@
+// Hermes has no crypto.getRandomValues, which UUIDs need.
+import 'react-native-get-random-values';
+import {AppRegistry} from 'react-native';
+import App from './App';
+import {name} from './app.json';
+import {listenForTaps} from './src/services/device/push';
+
+listenForTaps();
+AppRegistry.registerComponent(name, () => App);
