@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GAP, RADIUS, themedStyles} from '../theme';
 import {Text} from './Text';
@@ -16,29 +16,31 @@ export function Dialog({title, onClose, children}: Props): ReactElement {
   const {top, bottom} = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <View style={[styles.scrim, {paddingTop: top + GAP, paddingBottom: bottom + GAP}]}>
-        <View style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.content}>
-            <Text variant="title" role="heading" aria-level={2}>
-              {title}
-            </Text>
-            {children}
-          </ScrollView>
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <View style={[styles.centred, {paddingTop: top + GAP, paddingBottom: bottom + GAP}]}>
+          <View style={styles.dialog}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <Text variant="title" role="heading" aria-level={2}>
+                {title}
+              </Text>
+              {children}
+            </ScrollView>
+          </View>
+          {/* Last, so that a browser's first focus goes to the dialog's own controls. */}
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         </View>
-        {/* Last, so that a browser's first focus goes to the dialog's own controls. */}
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  scrim: {
+  backdrop: {flex: 1, backgroundColor: colors.scrim},
+  centred: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: GAP,
-    backgroundColor: colors.scrim,
   },
   dialog: {
     zIndex: 1,
