@@ -16,6 +16,7 @@ interface Question {
 
 interface Dialogs {
   confirm: (question: Question & {action: string}) => Promise<boolean>;
+  tell: (news: Pick<Question, 'title' | 'message'>) => void;
   /** Tells the user why something that they asked for did not happen. */
   showFailure: (error: unknown) => void;
 }
@@ -35,6 +36,7 @@ export function DialogProvider({children}: {children: ReactNode}): ReactElement 
   const dialogs = useMemo<Dialogs>(
     () => ({
       confirm: question => new Promise(resolve => setOpen({...question, resolve})),
+      tell: news => setOpen({...news, cancel: t('common.ok')}),
       showFailure: error => setOpen({title: t('common.didNotWork'), message: explain(error), cancel: t('common.ok')}),
     }),
     [],

@@ -1,0 +1,24 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {t} from '../../i18n';
+import {Button} from '../Button';
+import {EmptyState} from '../EmptyState';
+import {Screen} from '../Screen';
+
+/** Takes the place of a screen whose RV was deleted, or left this user's sight. */
+export function RvGone({handedTo}: {handedTo?: string | null}): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen title={t('rv.title')}>
+      <EmptyState
+        icon={handedTo ? 'check-circle-outline' : 'visibility-off'}
+        title={handedTo ? t('rv.gone.handedTitle', {name: handedTo}) : t('rv.gone.title')}
+        message={t(handedTo ? 'rv.gone.handedMessage' : 'rv.gone.message')}>
+        <Button
+          title={t('rv.gone.toList')}
+          onPress={() => navigation.navigate('Tabs', {screen: 'Visits'}, {pop: true})}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}
