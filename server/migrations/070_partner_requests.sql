@@ -1,0 +1,35 @@
+CREATE TYPE app.request_state AS ENUM ('pending', 'accepted', 'declined', 'cancelled');
+
+-- The partner reads this row and never the RV, so it holds nothing about the householder.
+CREATE TABLE partner_requests (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  rv_id uuid NOT NULL REFERENCES return_visits ON DELETE CASCADE,
+  -- The group in which it was sent. The RV may since have left with its owner.
+  group_id uuid REFERENCES groups ON DELETE SET NULL,
+  from_id uuid REFERENCES users ON DELETE SET NULL,
+  from_name varchar(60),
+  to_id uuid REFERENCES users ON DELETE SET NULL,
+  to_name varchar(60),
+  proposed_at app.wall_clock,
+  message varchar(500),
+  state app.request_state NOT NULL DEFAULT 'pending',
+  created_at timestamptz NOT NULL DEFAULT app.now(),
+  updated_at timestamptz NOT NULL DEFAULT app.now(),
+  revision bigint NOT NULL DEFAULT app.new_revision()
+);
+CREATE INDEX ON partner_requests (rv_id);
+CREATE INDEX ON partner_requests (group_id);
+CREATE INDEX ON partner_requests (from_id);
+CREATE INDEX ON partner_requests (to_id);
+
+ALTER TABLE partner_requests ENABLE ROW LEVEL SECURITY;
+CREATE POLICY read_in_sight ON partner_requests FOR SELECT TO rv_member
+USING (rv_id = ANY (ARRAY(SELECT id FROM return_visits)));
+CREATE POLICY read_addressed ON partner_requests FOR SELECT TO rv_member
+USING (to_id = (SELECT app.user_id()) AND group_id = (SELECT app.active_group()));
+GRANT SELECT ON partner_requests TO rv_member;
+
+CREATE TRIGGER derive BEFORE INSERT OR UPDATE ON partner_requests FOR EACH ROW
+EXECUTE FUNCTION private.derive_addressed();
+CREATE TRIGGER touch_return_visit AFTER INSERT OR UPDATE ON partner_requests FOR EACH ROW
+EXECUTE FUNCTION private.touch_return_visit();

@@ -1,0 +1,103 @@
+CREATE TYPE app.outcome AS ENUM ('met', 'not_home', 'declined');
+
+CREATE TABLE visits (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  rv_id uuid NOT NULL REFERENCES return_visits ON DELETE CASCADE,
+  publisher_id uuid DEFAULT app.user_id() REFERENCES users ON DELETE SET NULL,
+  partner_id uuid REFERENCES users ON DELETE SET NULL,
+  visited_at app.wall_clock NOT NULL,
+  topic varchar(200),
+  outcome app.outcome NOT NULL,
+  is_introduction boolean NOT NULL DEFAULT false,
+  notes varchar(2000),
+  created_at timestamptz NOT NULL DEFAULT app.now(),
+  updated_at timestamptz NOT NULL DEFAULT app.now(),
+  stamps app.stamps NOT NULL
+);
+CREATE INDEX ON visits (rv_id);
+CREATE INDEX ON visits (publisher_id);
+CREATE INDEX ON visits (partner_id) WHERE partner_id IS NOT NULL;
+
+ALTER TABLE visits ENABLE ROW LEVEL SECURITY;
+-- The array makes this an index condition. IN or EXISTS would test every row of the table.
+CREATE POLICY read_in_sight ON visits FOR SELECT TO rv_member USING (rv_id = ANY (ARRAY(SELECT id FROM return_visits)));
+CREATE POLICY log_on_tended ON visits FOR INSERT TO rv_member WITH CHECK (
+  EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id AND app.tends(owner_id, holder_id, loan_ends_at))
+);
+CREATE POLICY correct_own ON visits FOR UPDATE TO rv_member USING (
+  publisher_id = app.user_id()
+  AND EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id AND app.tends(owner_id, holder_id, loan_ends_at))
+);
+CREATE POLICY delete_own ON visits FOR DELETE TO rv_member USING (
+  publisher_id = app.user_id()
+  AND EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id AND app.tends(owner_id, holder_id, loan_ends_at))
+);
+GRANT SELECT, DELETE,
+  INSERT (id, rv_id, partner_id, visited_at, topic, outcome, is_introduction, notes, created_at, updated_at, stamps),
+  UPDATE (partner_id, visited_at, topic, outcome, is_introduction, notes, updated_at, stamps)
+ON visits TO rv_member;
+
+-- This runs before the policies do, so its answers depend only on what the author already knows.
+CREATE FUNCTION private.check_company() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  -- Someone the author had invited may have left the group while the visit waited on a phone.
+  IF NEW.partner_id IS NOT NULL AND NEW.partner_id IS DISTINCT FROM OLD.partner_id AND (
+    NEW.partner_id = NEW.publisher_id OR NOT (
+      private.is_active_in(NEW.partner_id, app.active_group())
+      OR EXISTS (SELECT FROM transfers WHERE from_id = NEW.publisher_id AND to_id = NEW.partner_id)
+      OR EXISTS (SELECT FROM partner_requests WHERE from_id = NEW.publisher_id AND to_id = NEW.partner_id)
+    )
+  ) THEN
+    PERFORM app.refuse(400, 'not_a_member', 'Choose another active member of your group as the partner.', 'partnerId');
+  END IF;
+
+  -- A visit that falls short of an introduction is kept as an ordinary one.
+  IF NEW.is_introduction AND OLD.is_introduction IS NOT TRUE THEN
+    NEW.is_introduction := NEW.outcome = 'met' AND EXISTS (
+      SELECT FROM transfers
+      WHERE rv_id = NEW.rv_id AND state = 'accepted' AND from_id = NEW.publisher_id AND to_id = NEW.partner_id
+        AND accepted_on <= left(NEW.visited_at, 10)::date AND (ends_at IS NULL OR ends_at >= private.today_for(from_id))
+    );
+  END IF;
+  RETURN NEW;
+END $$;
+
+CREATE FUNCTION private.after_visit_write() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  written_under uuid := coalesce(NEW.rv_id, OLD.rv_id);
+  visited_on date := left(NEW.visited_at, 10)::date;
+  history record;
+  owner uuid;
+BEGIN
+  SELECT count(*) AS visits, max(visited_at) AS last_visit_at, max(visited_at) FILTER (WHERE outcome = 'met') AS last_met_at
+  INTO history FROM visits WHERE rv_id = written_under;
+  IF TG_OP = 'INSERT' AND history.visits > 5000 THEN
+    PERFORM app.refuse(409, 'limit_reached', 'A return visit can hold up to 5,000 visits. Delete an old one first.');
+  END IF;
+
+  UPDATE return_visits SET last_visit_at = history.last_visit_at, last_met_at = history.last_met_at
+  WHERE id = written_under RETURNING owner_id INTO owner;
+
+  -- No zone is more than a day behind UTC, so only a later date needs the owner's clock.
+  IF visited_on > private.day_in('GMT') AND NEW.visited_at IS DISTINCT FROM OLD.visited_at THEN
+    IF visited_on > private.today_for(owner) + 1 THEN
+      PERFORM app.refuse(400, 'in_the_future', 'A visit cannot be in the future. Check its date.', 'visitedAt');
+    END IF;
+  END IF;
+
+  IF NEW.is_introduction AND OLD.is_introduction IS NOT TRUE THEN
+    UPDATE transfers SET state = 'introduced' WHERE rv_id = written_under AND state = 'accepted';
+    UPDATE transfers SET state = 'completed' WHERE rv_id = written_under AND state = 'introduced';
+  END IF;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER check_company BEFORE INSERT OR UPDATE ON visits FOR EACH ROW
+WHEN (NEW.partner_id IS NOT NULL OR NEW.is_introduction) EXECUTE FUNCTION private.check_company();
+CREATE TRIGGER keep_deleted BEFORE INSERT OR DELETE ON visits FOR EACH ROW
+WHEN (pg_trigger_depth() = 0) EXECUTE FUNCTION private.keep_deleted();
+CREATE TRIGGER after_write AFTER INSERT OR UPDATE ON visits FOR EACH ROW EXECUTE FUNCTION private.after_visit_write();
+CREATE TRIGGER after_delete AFTER DELETE ON visits FOR EACH ROW
+WHEN (pg_trigger_depth() = 0) EXECUTE FUNCTION private.after_visit_write();
