@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {ErrorBoundary} from './src/components/ErrorBoundary';
 import {ClientContext} from './src/context/ClientContext';
 import {DialogProvider} from './src/context/DialogContext';
 import {ThemeProvider} from './src/context/ThemeContext';
@@ -15,9 +16,11 @@ export default function App(): ReactElement {
         <ClientContext value={client}>
           <ThemeProvider>
             <TodayProvider>
-              <DialogProvider>
-                <AppNavigator />
-              </DialogProvider>
+              <ErrorBoundary>
+                <DialogProvider>
+                  <AppNavigator />
+                </DialogProvider>
+              </ErrorBoundary>
             </TodayProvider>
           </ThemeProvider>
         </ClientContext>

@@ -1,6 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {useAccount} from '../context/SessionContext';
+import {useInboxNotifications} from '../context/useDeviceServices';
 import {InboxScreen} from '../screens/main/InboxScreen';
 import {ProfileScreen} from '../screens/main/ProfileScreen';
 import {RvListScreen} from '../screens/main/RvListScreen';
@@ -12,6 +13,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs(): ReactElement {
   const {me} = useAccount();
+  useInboxNotifications();
   return (
     <Tab.Navigator screenOptions={{headerShown: false}} tabBar={props => <TabBar {...props} />}>
       <Tab.Screen name="Visits" component={RvListScreen} />

@@ -6,6 +6,7 @@ import {EmptyState} from '../components/EmptyState';
 import {Spinner} from '../components/Spinner';
 import {useClient, useObservable} from '../context/ClientContext';
 import {SessionProvider} from '../context/SessionContext';
+import {useDeviceServices} from '../context/useDeviceServices';
 import {t} from '../i18n';
 import {GAP, themedStyles, useColors, useScheme} from '../theme';
 import {SignedInStack, SignedOutStack} from './stacks';
@@ -27,6 +28,7 @@ export function AppNavigator(): ReactElement {
   const client = useClient();
   const auth = useObservable(client);
   useEffect(() => void client.open(), [client]);
+  useDeviceServices();
 
   const container = {linking, documentTitle, theme: {...base, colors: {...base.colors, background: colors.ground}}};
   switch (auth.phase) {
