@@ -39,7 +39,7 @@ export function createClient(platform: Platform): Client {
 
   async function refreshConfig(serverUrl: string): Promise<void> {
     const call = createCall(platform.http, serverUrl);
-    const latest = await call<PublicConfig>({method: 'GET', url: '/config', expect: 'demo'}).catch(() => null);
+    const latest = await call<PublicConfig>({method: 'GET', url: '/config', expect: 'sentryDsn'}).catch(() => null);
     if (latest && !isEqual(latest, config.getState())) {
       config.set(latest);
       await disk.write({[CONFIG_KEY]: latest}).catch(platform.reportError);
