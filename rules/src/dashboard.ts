@@ -1,13 +1,11 @@
 /** The overseer's counts. Each is the length of the list that `matchesFilter` picks for it. */
 import {statusOn} from './dormancy.ts';
+import {NO_FILTER, passesFilter, type Filter} from './filter.ts';
 import {fold} from './fold.ts';
-import type {Day, Group, Instant, Interest, Member, ReturnVisit, Status} from './model.ts';
+import type {Day, Instant, Interest, Member, ReturnVisit, Status} from './model.ts';
 import {holderAt} from './sight.ts';
 
-export interface GroupFilter {
-  interest?: Interest;
-  /** With none, every status but archived. */
-  status?: Status;
+export interface GroupFilter extends Partial<Filter> {
   /** Whoever makes the calls now: during a loan, the holder. */
   memberId?: string;
 }
@@ -31,14 +29,8 @@ export interface Dashboard {
 
 export const quietSince = (rv: ReturnVisit): string => rv.lastMetAt ?? rv.createdOn;
 
-export function matchesFilter(rv: ReturnVisit, filter: GroupFilter, {today, now}: Moment): boolean {
-  const status = statusOn(rv, today);
-  return (
-    (filter.status ? status === filter.status : status !== 'archived') &&
-    (!filter.interest || rv.interest === filter.interest) &&
-    (!filter.memberId || holderAt(rv, now) === filter.memberId)
-  );
-}
+export const matchesFilter = (rv: ReturnVisit, {memberId, ...filter}: GroupFilter, {today, now}: Moment): boolean =>
+  passesFilter(rv, {...NO_FILTER, ...filter}, today) && (!memberId || holderAt(rv, now) === memberId);
 
 function uncovered(areas: readonly string[], covered: ReadonlySet<string>): string[] {
   const taken = new Set(['', ...[...covered].map(fold)]);
@@ -47,7 +39,7 @@ function uncovered(areas: readonly string[], covered: ReadonlySet<string>): stri
 
 export function dashboardOf(
   rvs: readonly ReturnVisit[],
-  group: Pick<Group, 'areas'>,
+  areas: readonly string[],
   members: readonly Member[],
   {today, now}: Moment,
 ): Dashboard {
@@ -81,6 +73,6 @@ export function dashboardOf(
       .map(member => ({member, count: held.get(member.id) ?? 0}))
       .sort((a, b) => b.count - a.count || a.member.displayName.localeCompare(b.member.displayName)),
     lapsed: lapsed.sort((a, b) => (order(a) < order(b) ? -1 : 1)),
-    uncoveredAreas: uncovered([...group.areas, ...active.map(member => member.homeArea ?? '')], covered),
+    uncoveredAreas: uncovered([...areas, ...active.map(member => member.homeArea ?? '')], covered),
   };
 }

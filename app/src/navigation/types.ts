@@ -1,6 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {Interest, Status} from '@rvt/rules';
+import type {GroupFilter} from '@rvt/rules';
 
 export type TabParams = {
   Visits: undefined;
@@ -23,7 +23,7 @@ export type StackParams = {
   PartnerFinder: {rvId: string};
   PartnerInvite: {rvId: string; toId: string};
   NoteForm: {rvId: string};
-  GroupRvs: {interest?: Interest; status?: Status; memberId?: string} | undefined;
+  GroupRvs: GroupFilter | undefined;
   Areas: undefined;
   Group: undefined;
   GroupForm: {mode: 'create' | 'join'};

@@ -21,7 +21,7 @@ import {
   type TransferStep,
 } from '@rvt/rules';
 import type {Account, RvRecord, Snapshot} from '../types';
-import {isAdmin, isOverseer} from './people';
+import {askingToJoin, isOverseer} from './people';
 
 /** The session preference that holds the keys of the items that the user has seen. */
 export const SEEN_KEYS = 'inboxSeen';
@@ -158,9 +158,14 @@ const noteItems = (record: RvRecord, account: Account, today: Day): InboxItem[] 
     }));
 
 const joinItems = (account: Account, today: Day): InboxItem[] =>
-  account.members
-    .filter(member => member.membership === 'pending' && isAdmin(account))
-    .map(member => ({kind: 'join', member, key: `join:${member.id}`, section: 'yourMove', at: today, unread: true}));
+  askingToJoin(account).map(member => ({
+    kind: 'join',
+    member,
+    key: `join:${member.id}`,
+    section: 'yourMove',
+    at: today,
+    unread: true,
+  }));
 
 /** Newest first. */
 export function inboxItems(

@@ -20,3 +20,7 @@ export const isAdmin = ({me, group}: Account): boolean => group?.createdBy === m
 
 /** An admin cannot go, while others remain, without naming who takes over. */
 export const needsSuccessor = (account: Account): boolean => isAdmin(account) && otherMembers(account).length > 0;
+
+/** Those whom the user, as admin, has yet to approve. */
+export const askingToJoin = (account: Account): Member[] =>
+  isAdmin(account) ? account.members.filter(member => member.membership === 'pending') : [];

@@ -13,17 +13,13 @@ export const group = {
   pending: {
     title: 'Waiting for approval',
     message:
-      'The group’s admin has your request. Until they approve, nobody else sees your return visits, and you can use the app on your own.',
+      'The admin of {{name}} has your request. Until they approve, nobody else sees your return visits, and you can use the app on your own.',
     withdraw: 'Withdraw request',
   },
   alone: {
     title: 'Nobody to ask yet',
     message: 'This needs another member of your group.',
     open: 'Open Group',
-  },
-  gone: {
-    title: 'This return visit is no longer here',
-    message: 'It was deleted, or it is no longer yours to see.',
   },
   form: {
     name: 'Group name',
@@ -42,8 +38,9 @@ export const group = {
     publisher: 'The overseers can read your return visits. Other members cannot.',
   },
   members: 'Members ({{count}})',
+  membersHint: 'Tap a member to change their role or remove them.',
   you: '{{name}} (you)',
-  requests: 'Asking to join',
+  asks: '{{name}} asks to join',
   code: {
     title: 'Join code',
     hint: 'Give this to each person you want in the group. You approve them before they are in.',
@@ -78,7 +75,6 @@ export const group = {
       title: 'Stand {{name}} down?',
       message: 'They stay in the group, and no longer see other members’ return visits.',
     },
-    named: '{{action}}: {{name}}',
   },
   leave: {
     button: 'Leave group',

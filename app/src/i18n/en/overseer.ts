@@ -1,1 +1,43 @@
-export const overseer = {} as const;
+export const overseer = {
+  title: 'Overseer',
+  all: 'All return visits',
+  empty: {
+    title: 'No return visits in the group yet',
+    message: 'Members’ return visits appear here once their phones have synced.',
+  },
+  byInterest: 'By interest',
+  level: '{{interest}}% {{word}}',
+  byStatus: 'By status',
+  lapsed: 'Dormant and inactive',
+  lapsedLine: '{{name}} · not met for {{count}} days',
+  lapsedAll: 'See all {{count}}',
+  lapsedNone: 'None. Nobody has gone 30 days without being met.',
+  byMember: 'Return visits per member',
+  uncovered: 'Areas with no active return visit',
+  uncoveredNone: 'None. Every listed area and home area has one.',
+  list: {
+    interest: '{{interest}}% interest',
+    count_one: '{{count}} return visit',
+    count_other: '{{count}} return visits',
+    empty: 'No return visits here',
+    emptyMessage: 'Go back and open another count.',
+  },
+  areas: {
+    title: 'Areas',
+    edit: 'Edit the list of areas',
+    intro:
+      'Members pick from this list when they add a return visit. The dashboard shows which areas have no active one.',
+    name: 'New area',
+    add: 'Add area',
+    listed: 'Listed areas ({{count}})',
+    duplicate: 'That area is already listed, as {{area}}.',
+    full: 'The list holds up to {{limit}} areas. Remove one first.',
+    remove: 'Remove',
+    removeName: 'Remove {{area}}',
+  },
+  note: {
+    title: 'Intervention note',
+    text: 'Note on {{alias}}',
+    hint: 'The owner, anyone who is looking after this return visit, and the group’s overseers can read this.',
+  },
+} as const;

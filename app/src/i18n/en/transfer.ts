@@ -77,7 +77,6 @@ export const transfer = {
     },
   },
   form: {
-    title: 'Transfer',
     suggestTitle: 'Suggest transfer',
     send: 'Send',
     intro: 'They are asked first. If they accept, you introduce them to {{alias}}, and only then does the record move.',
@@ -85,8 +84,11 @@ export const transfer = {
     kind: 'For how long?',
     temporary: 'Temporary',
     permanent: 'Permanent',
-    temporaryHint: 'You still see the return visit, and it comes back after the last day.',
-    permanentHint: 'A permanent transfer ends the sight of {{owner}}, unless they are an overseer.',
+    outcome: {
+      temporary: 'You still see the return visit, and it comes back to you after the last day.',
+      permanent: 'After a permanent transfer you no longer see this return visit or its history.',
+      permanentOverseer: 'After a permanent transfer you can still read it as an overseer, but no longer change it.',
+    },
     endsAt: 'Last day',
     endsAtRange: 'Choose a last day from tomorrow up to {{days}} days away.',
     to: 'To whom?',
@@ -95,7 +97,6 @@ export const transfer = {
     reasonHint:
       'The person you ask reads this before they can see the return visit, so leave out the householder’s details. Your overseers can read it too.',
     suggestReasonHint: '{{owner}} and the overseers read this. The person you suggest does not.',
-    alreadyOpen: 'This return visit already has a transfer under way. It must end before another can start.',
   },
   partner: {
     title: 'Find partner',
@@ -109,12 +110,13 @@ export const transfer = {
     no: 'No',
     unknown: 'Unknown',
     availabilityUnknown: 'availability unknown',
-    noPin: 'This return visit has no pin, so distance counts the same for everyone.',
-    noTimes: 'This return visit has no best times, so availability counts the same for everyone.',
+    noPin: 'This return visit has no pin, so nearness counts as 50% for everyone.',
+    noHomePin: 'Nearness counts as 50% for anyone with no home pin.',
+    noTimes: 'This return visit has no best times, so being free counts as 50% for everyone.',
     failed: 'Partners could not be found',
     invite: 'Invite',
-    inviteName: 'Invite {{name}}',
-    asked: {pending: 'Invited, no answer yet', accepted: 'Accepted', declined: 'Declined', cancelled: 'Cancelled'},
+    inviteTitle: 'Invite a partner',
+    invited: 'Invited, no answer yet',
     inviteIntro:
       '{{name}} sees your name, the time and your message, but not the return visit. Their answer comes to your Inbox.',
     when: 'When',

@@ -1,4 +1,45 @@
+import {groupRequest, joinRequest} from '@rvt/rules';
 import type {ReactElement} from 'react';
-import {Screen} from '../../components/Screen';
+import {Card} from '../../components/Card';
+import {FormScreen} from '../../components/form/FormScreen';
+import {TextField} from '../../components/form/TextField';
+import {useForm} from '../../components/form/useForm';
+import {Notice} from '../../components/Notice';
+import {useSession} from '../../context/SessionContext';
+import {t} from '../../i18n';
+import type {ScreenOf} from '../../navigation/types';
 
-export const GroupFormScreen = (): ReactElement => <Screen title="GroupForm">{null}</Screen>;
+export function GroupFormScreen({navigation, route}: ScreenOf<'GroupForm'>): ReactElement {
+  const {mode} = route.params;
+  const {online} = useSession();
+  const joining = mode === 'join';
+  const form = useForm({
+    initialValues: {joinCode: '', name: ''},
+    schema: joining ? joinRequest : groupRequest,
+    toInput: ({joinCode, name}) => (joining ? {joinCode} : {name: name.trim()}),
+    onSubmit: async ({joinCode, name}) => {
+      await (joining ? online.joinGroup(joinCode) : online.createGroup(name.trim()));
+      navigation.goBack();
+    },
+  });
+  return (
+    <FormScreen title={t(`group.${mode}`)} form={form} submitTitle={t(`group.form.${mode}Submit`)} online>
+      <Card>
+        {joining ? (
+          <TextField
+            testID="join-code-input"
+            name="joinCode"
+            label={t('group.form.code')}
+            hint={t('group.form.codeHint')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            onSubmitEditing={form.submitForm}
+          />
+        ) : (
+          <TextField testID="group-name" name="name" label={t('group.form.name')} onSubmitEditing={form.submitForm} />
+        )}
+        <Notice text={t(`group.form.${mode}Notice`)} />
+      </Card>
+    </FormScreen>
+  );
+}

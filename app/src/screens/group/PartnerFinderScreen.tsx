@@ -1,4 +1,62 @@
+import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
+import {Card} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {NobodyToAsk} from '../../components/group/NobodyToAsk';
+import {OnlineButton} from '../../components/OnlineButton';
+import {RvGone} from '../../components/rv/RvGone';
 import {Screen} from '../../components/Screen';
+import {Spinner} from '../../components/Spinner';
+import {Text} from '../../components/Text';
+import {PartnerCard} from '../../components/transfer/PartnerCard';
+import {useAccount, useRecord, useSession} from '../../context/SessionContext';
+import {t} from '../../i18n';
+import type {ScreenOf} from '../../navigation/types';
+import {explain} from '../../services/explain';
+import {otherMembers} from '../../utils/people';
 
-export const PartnerFinderScreen = (): ReactElement => <Screen title="PartnerFinder">{null}</Screen>;
+export function PartnerFinderScreen({route}: ScreenOf<'PartnerFinder'>): ReactElement {
+  const {rvId} = route.params;
+  const {online} = useSession();
+  const record = useRecord(rvId);
+  const memberIds = otherMembers(useAccount()).map(member => member.id);
+  const partners = useQuery({
+    queryKey: ['partners', rvId, memberIds],
+    queryFn: () => online.findPartners(rvId),
+    enabled: record !== undefined && memberIds.length > 0,
+    // A ranking from before the RV's pin or times were edited would mislead.
+    gcTime: 0,
+  });
+  const title = t('transfer.partner.title');
+  if (!record) {
+    return <RvGone />;
+  }
+  if (memberIds.length === 0) {
+    return <NobodyToAsk title={title} />;
+  }
+  const {alias, lat, bestTimes} = record.rv;
+  return (
+    <Screen title={title}>
+      {partners.data ? (
+        <>
+          <Card>
+            <Text>{t('transfer.partner.intro', {alias})}</Text>
+            <Text variant="small" tone="secondary">
+              {t(lat === null ? 'transfer.partner.noPin' : 'transfer.partner.noHomePin')}
+              {bestTimes.length === 0 && ` ${t('transfer.partner.noTimes')}`}
+            </Text>
+          </Card>
+          {partners.data.map(partner => (
+            <PartnerCard key={partner.userId} partner={partner} record={record} />
+          ))}
+        </>
+      ) : partners.isError ? (
+        <EmptyState icon="cloud-off" title={t('transfer.partner.failed')} message={explain(partners.error)}>
+          <OnlineButton title={t('common.tryAgain')} onPress={() => partners.refetch()} />
+        </EmptyState>
+      ) : (
+        <Spinner />
+      )}
+    </Screen>
+  );
+}

@@ -1,4 +1,73 @@
+import {areasRequest, fold, LIMITS} from '@rvt/rules';
 import type {ReactElement} from 'react';
-import {Screen} from '../../components/Screen';
+import {StyleSheet} from 'react-native';
+import {Card} from '../../components/Card';
+import {Cluster} from '../../components/Cluster';
+import {FormScreen} from '../../components/form/FormScreen';
+import {TextField} from '../../components/form/TextField';
+import {useForm} from '../../components/form/useForm';
+import {OnlineButton} from '../../components/OnlineButton';
+import {Text} from '../../components/Text';
+import {useAccount, useSession} from '../../context/SessionContext';
+import {t} from '../../i18n';
 
-export const AreasScreen = (): ReactElement => <Screen title="Areas">{null}</Screen>;
+export function AreasScreen(): ReactElement {
+  const {online, store, sync} = useSession();
+  const listed = useAccount().group?.areas ?? [];
+
+  /** The list is sent whole, so it is fetched first: another overseer may just have changed it. */
+  const replace = async (area: string, replacement: string[]): Promise<void> => {
+    await sync.now();
+    const others = (store.getState().account.group?.areas ?? []).filter(other => fold(other) !== fold(area));
+    await online.setAreas([...others, ...replacement].sort((a, b) => a.localeCompare(b)));
+  };
+  const form = useForm({
+    initialValues: {areas: ''},
+    schema: areasRequest,
+    toInput: ({areas}) => ({areas: [areas.trim()]}),
+    validate: ({areas}) => {
+      const area = listed.find(other => fold(other) === fold(areas));
+      if (area !== undefined) {
+        return {areas: t('overseer.areas.duplicate', {area})};
+      }
+      return listed.length < LIMITS.areasPerGroup
+        ? {}
+        : {areas: t('overseer.areas.full', {limit: LIMITS.areasPerGroup})};
+    },
+    onSubmit: async ({areas}): Promise<void> => {
+      await replace(areas, [areas.trim()]);
+      form.resetForm();
+    },
+  });
+  return (
+    <FormScreen title={t('overseer.areas.title')} form={form} submitTitle={t('overseer.areas.add')} online>
+      <Card>
+        <TextField
+          name="areas"
+          label={t('overseer.areas.name')}
+          hint={t('overseer.areas.intro')}
+          onSubmitEditing={form.submitForm}
+        />
+      </Card>
+      {listed.length > 0 && (
+        <Card icon="map" title={t('overseer.areas.listed', {count: listed.length})}>
+          {listed.map(area => (
+            <Cluster key={area} testID="area" style={styles.area}>
+              <Text>{area}</Text>
+              <OnlineButton
+                kind="outline"
+                title={t('overseer.areas.remove')}
+                label={t('overseer.areas.removeName', {area})}
+                onPress={() => replace(area, [])}
+              />
+            </Cluster>
+          ))}
+        </Card>
+      )}
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: {justifyContent: 'space-between'},
+});

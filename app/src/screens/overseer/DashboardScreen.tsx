@@ -1,4 +1,108 @@
-import type {ReactElement} from 'react';
-import {Screen} from '../../components/Screen';
+import {useNavigation} from '@react-navigation/native';
+import {dashboardOf, INTEREST_LEVELS, STATUSES} from '@rvt/rules';
+import {useMemo, type ReactElement} from 'react';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {CountsCard} from '../../components/overseer/CountsCard';
+import {LapsedCard} from '../../components/overseer/LapsedCard';
+import {Row} from '../../components/Row';
+import {Spinner} from '../../components/Spinner';
+import {TabScreen} from '../../components/TabScreen';
+import {Text} from '../../components/Text';
+import {useAccount, useSnapshot, useSyncStatus} from '../../context/SessionContext';
+import {useToday} from '../../context/TodayContext';
+import {t} from '../../i18n';
+import {nameOf} from '../../utils/people';
 
-export const DashboardScreen = (): ReactElement => <Screen title="Dashboard">{null}</Screen>;
+const HIGHEST_FIRST = [...INTEREST_LEVELS].reverse();
+
+function Dashboard(): ReactElement {
+  const navigation = useNavigation();
+  const account = useAccount();
+  const records = useSnapshot(snapshot => snapshot.records);
+  const today = useToday();
+  const {moment, total, byInterest, byStatus, byMember, lapsed, uncoveredAreas} = useMemo(() => {
+    const moment = {today, now: new Date().toISOString()};
+    const rvs = [...records.values()].map(record => record.rv);
+    return {moment, ...dashboardOf(rvs, account.group?.areas ?? [], account.members, moment)};
+  }, [records, account, today]);
+
+  return (
+    <>
+      {records.size === 0 ? (
+        <EmptyState icon="groups" title={t('overseer.empty.title')} message={t('overseer.empty.message')}>
+          <Button title={t('group.alone.open')} onPress={() => navigation.navigate('Group')} />
+        </EmptyState>
+      ) : (
+        <>
+          <Card icon="groups" title={account.group?.name}>
+            <Row
+              label={t('overseer.all')}
+              value={total.toLocaleString()}
+              onPress={() => navigation.navigate('GroupRvs')}
+            />
+          </Card>
+          <CountsCard
+            testID="by-interest"
+            icon="favorite"
+            title={t('overseer.byInterest')}
+            counts={HIGHEST_FIRST.map(interest => ({
+              label: t('overseer.level', {interest, word: t(`common.interest.${interest}`)}),
+              count: byInterest[interest],
+              filter: {levels: [interest]},
+            }))}
+          />
+          <CountsCard
+            testID="by-status"
+            icon="update"
+            title={t('overseer.byStatus')}
+            counts={STATUSES.map(status => ({
+              label: t(`common.status.${status}`),
+              count: byStatus[status],
+              filter: {statuses: [status]},
+            }))}
+          />
+          <LapsedCard lapsed={lapsed} moment={moment} />
+          <CountsCard
+            testID="by-member"
+            icon="people"
+            title={t('overseer.byMember')}
+            counts={byMember.map(({member: {id}, count}) => ({
+              label: nameOf(account, id),
+              count,
+              filter: {memberId: id},
+            }))}
+          />
+        </>
+      )}
+      <Card testID="uncovered" icon="map" title={t('overseer.uncovered')}>
+        {uncoveredAreas.length === 0 && <Text tone="secondary">{t('overseer.uncoveredNone')}</Text>}
+        {uncoveredAreas.map(area => (
+          <Row key={area} label={area} />
+        ))}
+        <Button
+          kind="outline"
+          icon="edit"
+          title={t('overseer.areas.edit')}
+          onPress={() => navigation.navigate('Areas')}
+        />
+      </Card>
+    </>
+  );
+}
+
+/** Its own component, so that a change of sync phase does not draw the counts again. */
+function OncePulled({children}: {children: ReactElement}): ReactElement {
+  return useSyncStatus().hasPulled ? children : <Spinner />;
+}
+
+export function DashboardScreen(): ReactElement {
+  return (
+    <TabScreen title={t('overseer.title')}>
+      <OncePulled>
+        <Dashboard />
+      </OncePulled>
+    </TabScreen>
+  );
+}

@@ -1,4 +1,61 @@
-import type {ReactElement} from 'react';
+import {matchesFilter, sortRecords, type GroupFilter} from '@rvt/rules';
+import {FlashList} from '@shopify/flash-list';
+import {useMemo, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {EmptyState} from '../../components/EmptyState';
+import {RvCard} from '../../components/list/RvCard';
 import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useAccount, useSnapshot} from '../../context/SessionContext';
+import {useToday} from '../../context/TodayContext';
+import {t} from '../../i18n';
+import type {ScreenOf} from '../../navigation/types';
+import {GAP} from '../../theme';
+import type {Account} from '../../types';
+import {nameOf} from '../../utils/people';
 
-export const GroupRvsScreen = (): ReactElement => <Screen title="GroupRvs">{null}</Screen>;
+const titleOf = ({levels = [], statuses = [], memberId}: GroupFilter, account: Account): string =>
+  [
+    ...levels.map(interest => t('overseer.list.interest', {interest})),
+    ...statuses.map(status => t(`common.status.${status}`)),
+    ...(memberId ? [nameOf(account, memberId)] : []),
+  ].join(', ') || t('overseer.all');
+
+export function GroupRvsScreen({route: {params: filter}}: ScreenOf<'GroupRvs'>): ReactElement {
+  const account = useAccount();
+  const records = useSnapshot(snapshot => snapshot.records);
+  const today = useToday();
+  const listed = useMemo(() => {
+    const moment = {today, now: new Date().toISOString()};
+    const matching = [...records.values()].filter(({rv}) => matchesFilter(rv, filter ?? {}, moment));
+    return sortRecords(matching, 'priority', today);
+  }, [records, filter, today]);
+  return (
+    <Screen title={titleOf(filter ?? {}, account)} scroll={false}>
+      <FlashList
+        data={listed}
+        keyExtractor={({rv}) => rv.id}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <Text tone="secondary" style={styles.count}>
+            {t('overseer.list.count', {count: listed.length})}
+          </Text>
+        }
+        ListEmptyComponent={
+          <EmptyState icon="search-off" title={t('overseer.list.empty')} message={t('overseer.list.emptyMessage')} />
+        }
+        renderItem={({item}) => (
+          <View style={styles.card}>
+            <RvCard record={item} ownerName={nameOf(account, item.rv.ownerId)} />
+          </View>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {padding: GAP},
+  count: {paddingHorizontal: 4, paddingBottom: GAP},
+  card: {paddingBottom: GAP},
+});

@@ -1,4 +1,42 @@
-import type {ReactElement} from 'react';
-import {Screen} from '../../components/Screen';
+import {noteFields} from '@rvt/rules';
+import {useState, type ReactElement} from 'react';
+import {Card} from '../../components/Card';
+import {FormScreen} from '../../components/form/FormScreen';
+import {TextField} from '../../components/form/TextField';
+import {useForm} from '../../components/form/useForm';
+import {RvGone} from '../../components/rv/RvGone';
+import {useRecord, useSession} from '../../context/SessionContext';
+import {t} from '../../i18n';
+import type {ScreenOf} from '../../navigation/types';
+import {newId} from '../../services';
 
-export const NoteFormScreen = (): ReactElement => <Screen title="NoteForm">{null}</Screen>;
+export function NoteFormScreen({navigation, route}: ScreenOf<'NoteForm'>): ReactElement {
+  const {rvId} = route.params;
+  const {store} = useSession();
+  const record = useRecord(rvId);
+  const [id] = useState(newId);
+  const form = useForm({
+    initialValues: {text: ''},
+    schema: noteFields,
+    onSubmit: async ({text}) => {
+      await store.write({op: 'create', entity: 'interventionNote', id, fields: {rvId, text: text.trim()}});
+      navigation.goBack();
+    },
+  });
+  if (!record) {
+    return <RvGone />;
+  }
+  return (
+    <FormScreen title={t('overseer.note.title')} form={form}>
+      <Card>
+        <TextField
+          testID="note-text"
+          name="text"
+          label={t('overseer.note.text', {alias: record.rv.alias})}
+          hint={t('overseer.note.hint')}
+          multiline
+        />
+      </Card>
+    </FormScreen>
+  );
+}

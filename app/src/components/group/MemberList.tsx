@@ -1,0 +1,46 @@
+import type {Member} from '@rvt/rules';
+import {useState, type ReactElement} from 'react';
+import {useAccount} from '../../context/SessionContext';
+import {t} from '../../i18n';
+import {isAdmin, otherMembers} from '../../utils/people';
+import {Card} from '../Card';
+import {Cluster} from '../Cluster';
+import {Row} from '../Row';
+import {Text} from '../Text';
+import {MemberActionButton} from './MemberActionButton';
+
+/** For the admin, a member's row opens to show what can be done. */
+export function MemberList(): ReactElement {
+  const account = useAccount();
+  const {me, group} = account;
+  const others = otherMembers(account);
+  const [openId, setOpenId] = useState<string>();
+  const roleOf = ({id, role}: Pick<Member, 'id' | 'role'>): string =>
+    t(`group.role.${id === group?.createdBy ? 'admin' : role}`);
+  const admin = isAdmin(account);
+  return (
+    <Card icon="people" title={t('group.members', {count: others.length + 1})}>
+      {admin && others.length > 0 && (
+        <Text variant="small" tone="secondary">
+          {t('group.membersHint')}
+        </Text>
+      )}
+      <Row testID="member" label={t('group.you', {name: me.displayName})} value={roleOf(me)} />
+      {others.flatMap(member => [
+        <Row
+          key={member.id}
+          testID="member"
+          label={member.displayName}
+          value={roleOf(member)}
+          onPress={admin ? () => setOpenId(openId === member.id ? undefined : member.id) : undefined}
+        />,
+        admin && openId === member.id && (
+          <Cluster key={`${member.id} actions`}>
+            <MemberActionButton member={member} action={member.role === 'overseer' ? 'demote' : 'promote'} />
+            <MemberActionButton member={member} action="remove" />
+          </Cluster>
+        ),
+      ])}
+    </Card>
+  );
+}

@@ -1,0 +1,84 @@
+import {useNavigation} from '@react-navigation/native';
+import {daysBetween, partyTo, quietSince} from '@rvt/rules';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useAccount} from '../../context/SessionContext';
+import {useToday} from '../../context/TodayContext';
+import {t} from '../../i18n';
+import type {InboxItem} from '../../utils/inbox';
+import {nameOf} from '../../utils/people';
+import {Badge} from '../Badge';
+import {Card} from '../Card';
+import {JoinRequest} from '../group/JoinRequest';
+import {Icon, type IconName} from '../Icon';
+import {Row} from '../Row';
+import {Text} from '../Text';
+import {TransferStatus} from '../transfer/TransferStatus';
+import {PartnerRequestStatus} from './PartnerRequestStatus';
+
+function useContent(item: InboxItem): {icon: IconName; title: string; body: ReactNode} {
+  const account = useAccount();
+  const today = useToday();
+  switch (item.kind) {
+    case 'transfer': {
+      const {transfer, record} = item;
+      const received = partyTo(transfer, account.me.id) === 'recipient';
+      const name = (received ? transfer.fromName : transfer.toName) ?? t('common.formerMember');
+      return {
+        icon: 'swap-horiz',
+        title: t(`inbox.transfer.${received ? 'received' : transfer.ownerApprovedAt ? 'sent' : 'suggested'}`, {name}),
+        body: <TransferStatus transfer={transfer} record={record} forward="primary" />,
+      };
+    }
+    case 'partner':
+      return {icon: 'people', title: t('inbox.partner.title'), body: <PartnerRequestStatus request={item.request} />};
+    case 'lapse': {
+      const {rv} = item.record;
+      const words = {count: daysBetween(quietSince(rv), today), name: nameOf(account, rv.holderId)};
+      const whose = rv.holderId === account.me.id ? 'mine' : 'theirs';
+      return {
+        icon: 'notifications-paused',
+        title: t(`inbox.lapse.${item.status}`),
+        body: <Text>{t(`inbox.lapse.${whose}`, words)}</Text>,
+      };
+    }
+    case 'note':
+      return {
+        icon: 'sticky-note-2',
+        title: t('inbox.note', {name: nameOf(account, item.note.overseerId)}),
+        body: <Text>{item.note.text}</Text>,
+      };
+    case 'join':
+      return {
+        icon: 'person-add',
+        title: t('group.asks', {name: item.member.displayName}),
+        body: <JoinRequest member={item.member} />,
+      };
+  }
+}
+
+export function InboxCard({item, isNew}: {item: InboxItem; isNew: boolean}): ReactElement {
+  const navigation = useNavigation();
+  const {icon, title, body} = useContent(item);
+  const rv = item.record?.rv;
+  return (
+    <Card testID="inbox-item">
+      <View style={styles.head}>
+        <Icon name={icon} />
+        <View style={styles.words}>
+          <Text variant="heading" role="heading" aria-level={3}>
+            {title}
+          </Text>
+          {isNew && <Badge tone="success" text={t('inbox.new')} />}
+        </View>
+      </View>
+      {rv && <Row icon="home" label={rv.alias} onPress={() => navigation.navigate('RvDetail', {rvId: rv.id})} />}
+      {body}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  words: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 4},
+});

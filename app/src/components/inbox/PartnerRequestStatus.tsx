@@ -1,0 +1,39 @@
+import type {PartnerRequest} from '@rvt/rules';
+import type {ReactElement} from 'react';
+import {useSession} from '../../context/SessionContext';
+import {useToday} from '../../context/TodayContext';
+import {t} from '../../i18n';
+import {formatWhen} from '../../utils/dates';
+import {Cluster} from '../Cluster';
+import {OnlineButton} from '../OnlineButton';
+import {Text} from '../Text';
+
+export function PartnerRequestStatus({request}: {request: PartnerRequest}): ReactElement {
+  const {userId, online} = useSession();
+  const today = useToday();
+  const {id, state, proposedAt, message} = request;
+  const received = request.toId === userId;
+  const name = (received ? request.fromName : request.toName) ?? t('common.formerMember');
+  return (
+    <>
+      <Text>{t(`inbox.partner.${received ? 'received' : 'sent'}.${state}`, {name})}</Text>
+      {proposedAt !== null && (
+        <Text variant="strong">{t('inbox.partner.when', {when: formatWhen(proposedAt, today)})}</Text>
+      )}
+      {message ? <Text tone="secondary">{t('inbox.partner.message', {message})}</Text> : null}
+      {received && state === 'pending' && (
+        <Cluster>
+          {(['accept', 'decline'] as const).map(answer => (
+            <OnlineButton
+              key={answer}
+              grow
+              kind={answer === 'accept' ? 'primary' : 'outline'}
+              title={t(`transfer.action.${answer}`)}
+              onPress={() => online.answerPartnerRequest(id, answer)}
+            />
+          ))}
+        </Cluster>
+      )}
+    </>
+  );
+}
