@@ -3,6 +3,7 @@ import path from 'node:path';
 import babel from '@babel/core';
 import react from '@vitejs/plugin-react';
 import {defineConfig, type Plugin} from 'vite';
+import {VitePWA} from 'vite-plugin-pwa';
 
 const require = createRequire(import.meta.url);
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];
@@ -28,10 +29,23 @@ const workletsPlugin: Plugin = {
   },
 };
 
+/** A service worker keeps the build's own files, and no answer of the API, so that the app opens with no network. */
+const offlineStart = VitePWA({
+  manifest: false,
+  injectRegister: 'script-defer',
+  workbox: {
+    globPatterns: ['**/*.{html,js,css,svg,png,ttf}'],
+    maximumFileSizeToCacheInBytes: 8 * 2 ** 20,
+    navigateFallback: null,
+    inlineWorkboxRuntime: true,
+    skipWaiting: true,
+  },
+});
+
 export default defineConfig(({mode}) => ({
   root: path.join(import.meta.dirname, 'web'),
   logLevel: 'warn',
-  plugins: [workletsPlugin, react()],
+  plugins: [workletsPlugin, react(), offlineStart],
   define: {__DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis'},
   resolve: {
     extensions,

@@ -15,12 +15,11 @@ export const sync = {
     syncing: 'Syncing with the server.',
     offline: 'You are offline. Your changes are safe on this phone, and are sent when you have a connection.',
     failed: 'The server did not answer. Your changes are safe on this phone, and the app keeps trying.',
-    refused: 'The server did not accept everything. See “Not saved” below.',
+    incomplete: 'Some things are not on the server. See below.',
   },
   lastWorked: 'Last synced',
   never: 'Never',
   waiting: 'Waiting to be sent',
-  andMore: 'And {{count}} more',
   change: {
     returnVisit: {create: 'New return visit', update: 'Change to a return visit', delete: 'Return visit deleted'},
     visit: {create: 'Visit logged', update: 'Visit corrected', delete: 'Visit deleted'},
@@ -45,5 +44,9 @@ export const sync = {
     discard: 'Discard them',
     discardTitle: 'Discard these records?',
     discardMessage: 'This phone may hold the only copy. This cannot be undone.',
+  },
+  otherTab: {
+    title: 'The app is already open in another tab',
+    message: 'Carry on there, or close that tab and the app will open here.',
   },
 } as const;

@@ -31,8 +31,10 @@ export function missingFrom(pull: Pull, replica: Replica, newId: () => string): 
   const names = {returnVisit: namesIn(returnVisitFields), visit: namesIn(visitFields)};
   const restored = recordsIn(pull);
   const restoredVisits = new Map(pull.visits.map(visit => [visit.id, visit]));
-  const members = new Set(pull.members.filter(member => member.membership === 'active').map(member => member.id));
-  const myId = replica.account.me.id;
+  const myId = pull.me.id;
+  const partners = new Set(
+    pull.members.filter(({id, membership}) => id !== myId && membership === 'active').map(({id}) => id),
+  );
   const drafts: Draft[] = [];
 
   function compare(entity: keyof typeof names, rvId: string, ours: Row, theirs?: Row): void {
@@ -47,7 +49,7 @@ export function missingFrom(pull: Pull, replica: Replica, newId: () => string): 
   // A partner whom the server no longer knows would get the whole visit refused.
   const visitRow = (visit: Visit): Row => ({
     ...visit,
-    partnerId: members.has(visit.partnerId ?? '') ? visit.partnerId : null,
+    partnerId: partners.has(visit.partnerId ?? '') ? visit.partnerId : null,
   });
 
   for (const [rvId, record] of replica.records) {

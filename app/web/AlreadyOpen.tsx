@@ -1,0 +1,22 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View, useColorScheme} from 'react-native';
+import {EmptyState} from '../src/components/EmptyState';
+import {t} from '../src/i18n';
+import {GAP, SchemeContext} from '../src/theme';
+import {PALETTES} from '../src/theme/colors';
+
+/** Follows the system's scheme, because the user's own choice is in the store that the other tab holds. */
+export function AlreadyOpen(): ReactElement {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return (
+    <SchemeContext value={scheme}>
+      <View role="main" style={[styles.page, {backgroundColor: PALETTES[scheme].ground}]}>
+        <EmptyState icon="tab" title={t('sync.otherTab.title')} message={t('sync.otherTab.message')} />
+      </View>
+    </SchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {flex: 1, justifyContent: 'center', padding: GAP},
+});
