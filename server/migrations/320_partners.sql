@@ -1,0 +1,95 @@
+CREATE FUNCTION private.tended_return_visit(rv_id uuid) RETURNS return_visits
+LANGUAGE plpgsql AS $$
+DECLARE
+  rv return_visits := private.seen_return_visit(rv_id);
+BEGIN
+  IF app.tends(rv.owner_id, rv.holder_id, rv.loan_ends_at) IS NOT TRUE THEN
+    PERFORM app.refuse(403, 'forbidden', 'Only its owner or holder can find a partner for a return visit.');
+  END IF;
+  RETURN rv;
+END $$;
+
+-- Minutes from the start of the week, so that times which overlap merge as ranges do.
+CREATE FUNCTION private.in_week(weekday int, start_min int, end_min int) RETURNS int4range LANGUAGE sql IMMUTABLE
+RETURN int4range(weekday * 1440 + start_min, weekday * 1440 + end_min);
+
+CREATE FUNCTION private.minutes_in(times int4multirange) RETURNS float8 LANGUAGE sql IMMUTABLE
+RETURN (SELECT coalesce(sum(upper(part) - lower(part)), 0) FROM unnest(times) part);
+
+-- The haversine formula. Null when either pin is missing.
+CREATE FUNCTION private.km_between(lat1 float8, lng1 float8, lat2 float8, lng2 float8) RETURNS float8
+LANGUAGE sql IMMUTABLE STRICT
+RETURN 2 * 6371 * asin(least(1, sqrt(
+  sind(round((lat2 - lat1)::numeric, 9) / 2) ^ 2
+  + cosd(lat1) * cosd(lat2) * sind(round((lng2 - lng1)::numeric, 9) / 2) ^ 2
+)));
+
+-- PartnerFit in rules: all that is disclosed of the members' pins, free times and languages.
+CREATE FUNCTION app.partner_fits(for_rv uuid)
+RETURNS TABLE ("userId" uuid, "displayName" text, "distanceKm" float8, overlap float8, "sharesLanguage" boolean,
+  "availabilityKnown" boolean)
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  rv return_visits := private.tended_return_visit(for_rv);
+  best int4multirange := (
+    SELECT range_agg(private.in_week(weekday, "startMin", "endMin"))
+    FROM jsonb_to_recordset(rv.best_times) AS best_time (weekday int, "startMin" int, "endMin" int)
+  );
+BEGIN
+  RETURN QUERY
+  SELECT member.id, member.display_name::text,
+    private.km_between(rv.lat, rv.lng, member.home_lat, member.home_lng),
+    private.minutes_in(best * free.times) / nullif(private.minutes_in(best), 0),
+    -- pt-BR and pt understand each other.
+    EXISTS (SELECT FROM unnest(member.languages) spoken WHERE split_part(spoken, '-', 1) = split_part(rv.language, '-', 1)),
+    free.times IS NOT NULL
+  FROM users member, LATERAL (
+    SELECT range_agg(private.in_week(weekday, start_min, end_min)) AS times
+    FROM availability_slots WHERE user_id = member.id
+  ) free
+  WHERE member.group_id = rv.group_id AND member.membership = 'active' AND member.id <> app.user_id();
+END $$;
+
+CREATE FUNCTION app.invite_partner(for_rv uuid, partner uuid, for_time text DEFAULT NULL, note text DEFAULT NULL)
+RETURNS uuid
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  caller users := private.take_turn();
+  rv return_visits := private.tended_return_visit(for_rv);
+  invited uuid;
+BEGIN
+  IF partner = caller.id OR NOT private.is_active_in(partner, rv.group_id) THEN
+    PERFORM app.refuse(400, 'not_a_member', 'Choose another active member of your group as the partner.', 'toId');
+  END IF;
+
+  -- The same invitation, sent again, is still one invitation.
+  SELECT id INTO invited FROM partner_requests
+  WHERE rv_id = rv.id AND state = 'pending'
+    AND (from_id, to_id, proposed_at, message) IS NOT DISTINCT FROM (caller.id, partner, for_time, note);
+  IF NOT FOUND THEN
+    INSERT INTO partner_requests (rv_id, from_id, to_id, proposed_at, message)
+    VALUES (rv.id, caller.id, partner, for_time, note) RETURNING id INTO invited;
+  END IF;
+  RETURN invited;
+END $$;
+
+CREATE FUNCTION app.answer_partner_request(request_id uuid, accepted boolean) RETURNS uuid
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  caller users := private.take_turn();
+  answer app.request_state := CASE WHEN accepted THEN 'accepted' ELSE 'declined' END;
+  request partner_requests;
+BEGIN
+  SELECT * INTO request FROM partner_requests WHERE id = request_id;
+  IF (request.to_id = caller.id AND request.group_id = app.active_group()) IS NOT TRUE THEN
+    PERFORM private.seen_return_visit(request.rv_id);
+    PERFORM app.refuse(403, 'forbidden', 'Only the person who was invited can answer.');
+  ELSIF request.state = 'pending' THEN
+    UPDATE partner_requests SET state = answer WHERE id = request_id;
+  ELSIF request.state <> answer THEN
+    PERFORM app.refuse(409, 'request_over', format('This invitation has already been %s.', request.state));
+  END IF;
+  RETURN request_id;
+END $$;
+
+GRANT EXECUTE ON FUNCTION app.partner_fits, app.invite_partner, app.answer_partner_request TO rv_member;

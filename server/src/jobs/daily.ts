@@ -1,0 +1,23 @@
+import {setImmediate} from 'node:timers/promises';
+import type {Transaction} from '../database/transactions.ts';
+
+/** A batch holds up the writers of its groups, and on the embedded database everyone, so it is kept short. */
+const RETURN_VISITS_PER_BATCH = 50;
+const RECEIPTS_PER_BATCH = 2000;
+
+async function untilDone(unrestricted: Transaction, batch: string, size: number): Promise<void> {
+  for (;;) {
+    const [result] = await unrestricted(query => query<{found: boolean}>(`SELECT ${batch}($1) AS found`, [size]));
+    if (!result?.found) {
+      return;
+    }
+    // The embedded database answers without leaving the event loop's turn, so requests need this gap.
+    await setImmediate();
+  }
+}
+
+/** Ends loans, marks lapsed RVs and raises their alerts. Any number of processes may run it at any time. */
+export async function runDailyJob(unrestricted: Transaction): Promise<void> {
+  await untilDone(unrestricted, 'private.review_next', RETURN_VISITS_PER_BATCH);
+  await untilDone(unrestricted, 'private.forget_old_receipts', RECEIPTS_PER_BATCH);
+}

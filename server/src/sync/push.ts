@@ -1,0 +1,35 @@
+import type {ChangeResult, Instant} from '@rvt/rules';
+import type {Transaction} from '../database/transactions.ts';
+import {readChange, type StampedChange} from './changes.ts';
+
+export interface Batch {
+  sentAt: Instant;
+  /** Checked one by one, so that a malformed change blocks no other. */
+  changes: unknown[];
+}
+
+export async function push(asMember: Transaction, {sentAt, changes}: Batch): Promise<ChangeResult[]> {
+  const now = Date.now();
+  const read = changes.map(change => readChange(change, sentAt, now));
+
+  // A change that appears twice in one batch is a resend like any other.
+  const distinct = new Map<string, StampedChange>();
+  for (const change of read) {
+    if ('change_id' in change && !distinct.has(change.change_id)) {
+      distinct.set(change.change_id, change);
+    }
+  }
+  const [reply] = await asMember(query =>
+    query<{results: ChangeResult[]}>('SELECT app.push($1) AS results', [JSON.stringify([...distinct.values()])]),
+  );
+  const verdicts = new Map(reply?.results.map(result => [result.changeId, result]));
+
+  return read.map((change, place) => {
+    const {changeId} = Object(changes[place]) as {changeId: string};
+    if (!('change_id' in change)) {
+      return {changeId, status: 400, error: change};
+    }
+    const {status, stamp, row, error} = verdicts.get(change.change_id)!;
+    return {changeId, status, stamp: stamp ?? undefined, row: row ?? undefined, error: error ?? undefined};
+  });
+}
