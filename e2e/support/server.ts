@@ -1,21 +1,13 @@
 import {spawn, type ChildProcess} from 'node:child_process';
 import {once} from 'node:events';
 import {mkdtempSync, rmSync} from 'node:fs';
-import {createServer, type AddressInfo} from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
+import {freePort} from '../../server/test/support/cluster.ts';
 
 const DAY_MS = 86_400_000;
 const cli = path.resolve(import.meta.dirname, '../..', process.env.BUILD_DIR ?? 'dist', 'server/cli.js');
-
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const {port} = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
 
 /** The built package in a process of its own, on the embedded database, as `npm start` runs it. */
 export class BuiltServer {
