@@ -17,3 +17,8 @@ export * from './timeRanges.ts';
 export * from './demo.ts';
 export * from './dashboard.ts';
 export * from './transferSteps.ts';
+export * from './due.ts';
+export * from './filter.ts';
+export * from './priority.ts';
+export * from './search.ts';
+export * from './introduction.ts';

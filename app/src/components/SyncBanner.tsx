@@ -2,17 +2,20 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Pressable} from 'react-native';
 import {useSnapshot, useSyncStatus} from '../context/SessionContext';
+import {useHeld} from '../context/useHeld';
 import {t} from '../i18n';
 import {GAP, PRESSED, TARGET, themedStyles} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
-export function SyncBanner(): ReactElement | null {
+/** While `steady` it neither comes nor goes, since that would move what lies under a finger. */
+export function SyncBanner({steady = false}: {steady?: boolean}): ReactElement | null {
   const styles = useStyles();
   const navigation = useNavigation();
   const failed = useSyncStatus().phase === 'failed';
   const serverLacks = useSnapshot(snapshot => snapshot.missingOnServer > 0);
-  if (!failed && !serverLacks) {
+  const warning = useHeld(failed ? 'sync.retrying' : serverLacks ? 'sync.serverLacks' : null, steady);
+  if (!warning) {
     return null;
   }
   return (
@@ -22,7 +25,7 @@ export function SyncBanner(): ReactElement | null {
       onPress={() => navigation.navigate('Sync')}
       style={({pressed}) => [styles.banner, pressed && PRESSED]}>
       <Icon name="sync-problem" tone="warning" />
-      <Text tone="warning">{t(failed ? 'sync.retrying' : 'sync.serverLacks')}</Text>
+      <Text tone="warning">{t(warning)}</Text>
     </Pressable>
   );
 }

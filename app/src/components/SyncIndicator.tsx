@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
 import {useSnapshot, useSyncStatus} from '../context/SessionContext';
 import {t} from '../i18n';
-import {PRESSED, TARGET, useTextScale} from '../theme';
+import {PRESSED, TARGET, useHasLargeText} from '../theme';
 import type {SyncStatus} from '../types';
 import {Icon, type IconName} from './Icon';
 import {Text, type Tone} from './Text';
@@ -27,7 +27,7 @@ export function SyncIndicator(): ReactElement {
   const notSaved = useSnapshot(snapshot => snapshot.notSaved.length);
   const [icon, words, tone] = summarise(useSyncStatus(), pending, notSaved);
   // Beside a large title the words would wrap it, and the list would jump as they change.
-  const hasRoom = useTextScale() < 1.3;
+  const hasRoom = !useHasLargeText();
   const count = notSaved || pending;
   return (
     <Pressable

@@ -3,6 +3,8 @@ import {Screen, type ScreenProps} from './Screen';
 import {SyncBanner} from './SyncBanner';
 import {SyncIndicator} from './SyncIndicator';
 
-export function TabScreen(props: Pick<ScreenProps, 'title' | 'scroll' | 'children'>): ReactElement {
-  return <Screen {...props} inTab actions={<SyncIndicator />} banner={<SyncBanner />} />;
+type Props = Pick<ScreenProps, 'title' | 'scroll' | 'children'> & {steady?: boolean};
+
+export function TabScreen({steady, ...props}: Props): ReactElement {
+  return <Screen {...props} inTab actions={<SyncIndicator />} banner={<SyncBanner steady={steady} />} />;
 }

@@ -22,6 +22,9 @@ const light = {
   success: '#2b7330',
   successSoft: '#e8f5e9',
   scrim: 'rgba(0, 0, 0, 0.5)',
+  toast: '#323232',
+  onToast: '#ffffff',
+  toastAction: '#90caf9',
 };
 
 export type Colors = typeof light;
@@ -45,6 +48,9 @@ const dark: Colors = {
   success: '#81c784',
   successSoft: '#1b3320',
   scrim: 'rgba(0, 0, 0, 0.7)',
+  toast: '#e0e0e0',
+  onToast: '#1e1e1e',
+  toastAction: '#0d47a1',
 };
 
 export const PALETTES = {light, dark};

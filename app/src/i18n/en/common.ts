@@ -8,6 +8,7 @@ export const common = {
   ok: 'OK',
   save: 'Save',
   tryAgain: 'Try again',
+  showMore: 'Show more ({{count}})',
   loading: 'Loading',
   you: 'You',
   formerMember: 'Former member',
@@ -48,7 +49,7 @@ export const common = {
     time: 'Time',
     anyTime: 'Any time',
   },
-  interest: {25: 'Low', 50: 'Medium', 75: 'High', 100: 'Very high'},
+  interest: {'25': 'Low', '50': 'Medium', '75': 'High', '100': 'Very high'},
   status: {active: 'Active', dormant: 'Dormant', inactive: 'Inactive', archived: 'Archived'},
   stage: {
     initial: 'First call',

@@ -1,4 +1,120 @@
-import type {ReactElement} from 'react';
-import {Screen} from '../../components/Screen';
+import {useIsFocused} from '@react-navigation/native';
+import {passesFilter, searchRecords, type Interest} from '@rvt/rules';
+import {useCallback, useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Announcer} from '../../components/Announcer';
+import {ADD_BUTTON_SPACE, AddButton} from '../../components/list/AddButton';
+import {EmptyList} from '../../components/list/EmptyList';
+import {ListToolbar, type ListView} from '../../components/list/ListToolbar';
+import {RvList, type RvListHandle} from '../../components/list/RvList';
+import {UndoToast} from '../../components/list/UndoToast';
+import {useTouchHold} from '../../components/list/useTouchHold';
+import {TabScreen} from '../../components/TabScreen';
+import {useToday} from '../../context/TodayContext';
+import {useHeld} from '../../context/useHeld';
+import {useInterestChange} from '../../context/useInterestChange';
+import {useListFilter, useListSort, useMyList} from '../../context/useMyList';
+import {t} from '../../i18n';
+import {GAP} from '../../theme';
 
-export const RvListScreen = (): ReactElement => <Screen title="RvList">{null}</Screen>;
+export function RvListScreen(): ReactElement {
+  const today = useToday();
+  const [sort, setSort] = useListSort();
+  const [filter, setFilter] = useListFilter();
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed);
+  const view = JSON.stringify([sort, filter, query]);
+
+  const mine = useMyList();
+  const found = useMemo(() => searchRecords(mine, query), [mine, query]);
+  const rows = useMemo(() => found.filter(({rv}) => passesFilter(rv, filter, today)), [found, filter, today]);
+
+  const [held, touches] = useTouchHold();
+  const steadyRows = useHeld(rows, held, view);
+  const {change, announcement, setInterest, undo, forget} = useInterestChange();
+  // Deferred like the order, so the level is painted first and the toast never names a stale place.
+  const offer = useDeferredValue(change);
+  const [touchY, setTouchY] = useState(0);
+  const list = useRef<RvListHandle>(null);
+
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (!focused) {
+      touches.release();
+      forget();
+    }
+  }, [focused, touches, forget]);
+
+  const onInterest = useCallback(
+    (rvId: string, level: Interest) => {
+      touches.pause();
+      setTouchY(touches.lastY());
+      setInterest(rvId, level);
+    },
+    [touches, setInterest],
+  );
+  const changeView = useCallback(
+    (next: Partial<ListView>) => {
+      forget();
+      setTyped(current => next.query ?? current);
+      if (next.sort) {
+        setSort(next.sort);
+      }
+      if (next.filter) {
+        setFilter(next.filter);
+      }
+    },
+    [forget, setSort, setFilter],
+  );
+
+  const index = offer ? rows.findIndex(({rv}) => rv.id === offer.rvId) : -1;
+  return (
+    <TabScreen title={t('list.title')} scroll={false} steady={held}>
+      <ListToolbar
+        query={typed}
+        sort={sort}
+        filter={filter}
+        count={steadyRows.length}
+        total={mine.length}
+        onChange={changeView}
+      />
+      {steadyRows.length > 0 ? (
+        <RvList
+          ref={list}
+          rows={steadyRows}
+          view={view}
+          query={query}
+          markedId={offer?.rvId}
+          touches={touches}
+          onInterest={onInterest}
+        />
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
+          <EmptyList hasAny={mine.length > 0} hidden={found} onChange={changeView} />
+        </ScrollView>
+      )}
+      <AddButton />
+      {offer && (
+        <UndoToast
+          change={offer}
+          index={index}
+          touchY={touchY}
+          onUndo={() => {
+            touches.pause();
+            undo(offer);
+          }}
+          onShow={() => {
+            touches.release();
+            list.current?.reveal(rows, index);
+          }}
+          onTimeout={forget}
+        />
+      )}
+      <Announcer text={announcement || (query ? t('list.found', {count: rows.length}) : '')} />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: {flexGrow: 1, paddingHorizontal: GAP, paddingBottom: ADD_BUTTON_SPACE},
+});

@@ -1,0 +1,25 @@
+import type {Interest} from '@rvt/rules';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {t} from '../../i18n';
+import {textSize, useScheme, useTextScale} from '../../theme';
+import {INTEREST_COLORS} from '../../theme/interest';
+import {Text} from '../Text';
+
+const SIZE = 52;
+
+/** As wide at 25% as at 100%, so that a change of level wraps no text beside it. */
+export function InterestBadge({level}: {level: Interest}): ReactElement {
+  const {fill, ink} = INTEREST_COLORS[useScheme()][level];
+  const width = SIZE * Math.max(1, useTextScale());
+  return (
+    <View testID="level-badge" style={[styles.badge, {width, backgroundColor: fill}]}>
+      <Text style={[styles.percent, {color: ink}]}>{t('list.percent', {level})}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {minHeight: SIZE, borderRadius: SIZE / 2, alignItems: 'center', justifyContent: 'center'},
+  percent: {fontSize: textSize(15), fontWeight: '700'},
+});

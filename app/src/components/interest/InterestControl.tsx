@@ -1,0 +1,81 @@
+import {INTEREST_LEVELS, type Interest} from '@rvt/rules';
+import {useRef, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {t} from '../../i18n';
+import {useTextScale} from '../../theme';
+import {Cluster} from '../Cluster';
+import {Text} from '../Text';
+import {InterestBadge} from './InterestBadge';
+import {LevelButton} from './LevelButton';
+
+interface Props {
+  value: Interest;
+  /** Called only for a level other than `value`. Without it the level is shown, with nothing to press. */
+  onChange?: (level: Interest) => void;
+  personName?: string;
+  /** Adds Low, Medium, High and Very high under the percentages. */
+  withWords?: boolean;
+}
+
+/** The buttons wrap in pairs, so large text gives two rows of two and never three and one. */
+const PAIRS = [INTEREST_LEVELS.slice(0, 2), INTEREST_LEVELS.slice(2)];
+const PAIR_WIDTH = 132;
+
+/** How far each key of a browser's radio group moves the choice. */
+const KEY_STEPS: Record<string, number> = {ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1, ' ': 0};
+
+export function InterestControl({value, onChange, personName, withWords = false}: Props): ReactElement {
+  const buttons = useRef(new Map<Interest, View | null>());
+  const flexBasis = PAIR_WIDTH * useTextScale();
+  if (!onChange) {
+    return (
+      <Cluster>
+        <InterestBadge level={value} />
+        <Text variant="strong">{t(`common.interest.${value}`)}</Text>
+      </Cluster>
+    );
+  }
+
+  const name = personName ? t('list.interest.of', {name: personName}) : t('list.interest.title');
+  const choose = (level: Interest): void => {
+    if (level !== value) {
+      onChange(level);
+    }
+  };
+  const keyboard = {
+    onKeyDown: (event: {key: string; target: unknown; preventDefault: () => void}) => {
+      const step = KEY_STEPS[event.key];
+      if (step !== undefined) {
+        event.preventDefault();
+        const focused = INTEREST_LEVELS.findIndex(level => buttons.current.get(level) === event.target);
+        const level = INTEREST_LEVELS.at((focused + step) % INTEREST_LEVELS.length) ?? value;
+        buttons.current.get(level)?.focus();
+        choose(level);
+      }
+    },
+  };
+  return (
+    <View role="radiogroup" aria-label={name} {...keyboard} style={styles.group}>
+      {PAIRS.map(pair => (
+        <View key={pair[0]} style={[styles.pair, {flexBasis}]}>
+          {pair.map(level => (
+            <LevelButton
+              key={level}
+              ref={button => void buttons.current.set(level, button)}
+              level={level}
+              checked={level === value}
+              withWord={withWords}
+              groupName={name}
+              onPress={() => choose(level)}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+  pair: {flexDirection: 'row', flexGrow: 1, flexShrink: 1, gap: 6},
+});

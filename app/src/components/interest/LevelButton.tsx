@@ -1,0 +1,56 @@
+import type {Interest} from '@rvt/rules';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {t} from '../../i18n';
+import {TARGET, textSize, themedStyles, useColors, useScheme} from '../../theme';
+import {INTEREST_COLORS} from '../../theme/interest';
+import {Icon} from '../Icon';
+import {Text} from '../Text';
+import {Radio} from './Radio';
+import type {RadioProps} from './radioProps';
+
+interface Props extends Pick<RadioProps, 'checked' | 'groupName' | 'onPress' | 'ref'> {
+  level: Interest;
+  withWord: boolean;
+}
+
+export function LevelButton({level, checked, withWord, ...radio}: Props): ReactElement {
+  const styles = useStyles();
+  const {secondary} = useColors();
+  const {fill, ink} = INTEREST_COLORS[useScheme()][level];
+  const word = t(`common.interest.${level}`);
+  const color = checked ? ink : secondary;
+  return (
+    <Radio
+      {...radio}
+      testID={`interest-${level}`}
+      checked={checked}
+      label={t('list.interest.level', {level, word})}
+      style={[styles.button, withWord && styles.tall, checked && {backgroundColor: fill, borderColor: fill}]}>
+      <View style={styles.percent}>
+        {checked && <Icon name="check" size={16} color={color} />}
+        <Text variant="strong" style={{color}}>
+          {t('list.percent', {level})}
+        </Text>
+      </View>
+      {withWord && <Text style={[styles.word, {color}]}>{word}</Text>}
+    </Radio>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: TARGET,
+    paddingVertical: 2,
+    borderWidth: 1,
+    borderRadius: 8,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  tall: {minHeight: 68},
+  percent: {flexDirection: 'row', alignItems: 'center', gap: 1},
+  word: {fontSize: textSize(13)},
+}));

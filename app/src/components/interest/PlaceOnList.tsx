@@ -1,0 +1,43 @@
+import {daysWaiting, MAX_WAITING_POINTS, NO_FILTER, passesFilter, plannedVisit, priorityOf} from '@rvt/rules';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {useToday} from '../../context/TodayContext';
+import {useListSort, useMyList} from '../../context/useMyList';
+import {t} from '../../i18n';
+import {formatAgo, formatWhen} from '../../utils/dates';
+import {ordinal} from '../../utils/ordinal';
+import {Text} from '../Text';
+
+/** Says in plain words where an RV stands on the user's list, and why. */
+export function PlaceOnList({rvId}: {rvId: string}): ReactElement | null {
+  const today = useToday();
+  const [sort] = useListSort();
+  const listed = useMyList().filter(({rv}) => passesFilter(rv, NO_FILTER, today));
+  const index = listed.findIndex(({rv}) => rv.id === rvId);
+  const rv = listed[index]?.rv;
+  if (!rv) {
+    return null;
+  }
+
+  const planned = plannedVisit(rv);
+  const priority = priorityOf(rv, today);
+  const ago = formatAgo(rv.lastVisitAt ?? rv.createdOn, today);
+  const facts = {
+    place: ordinal(index + 1),
+    level: rv.interest,
+    last: t(rv.lastVisitAt ? 'list.why.lastVisit' : 'list.why.noVisit', {ago}),
+    next: planned ? formatWhen(planned, today) : t('list.why.noPlan'),
+    priority,
+    points: priority - rv.interest,
+  };
+  return (
+    <View testID="place-on-list">
+      <Text variant="small">{t(`list.why.${sort}`, facts)}</Text>
+      {sort === 'priority' && (
+        <Text variant="small" tone="secondary">
+          {t(daysWaiting(rv, today) > MAX_WAITING_POINTS ? 'list.why.sumCapped' : 'list.why.sum', facts)}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import {useNavigation} from '@react-navigation/native';
+import {NO_FILTER} from '@rvt/rules';
+import type {ReactElement} from 'react';
+import {useSession, useSyncStatus} from '../../context/SessionContext';
+import {t} from '../../i18n';
+import type {RvRecord} from '../../types';
+import {Button} from '../Button';
+import {EmptyState} from '../EmptyState';
+import {Spinner} from '../Spinner';
+import type {ListView} from './ListToolbar';
+
+interface Props {
+  hasAny: boolean;
+  /** What the search finds before any filter. None of it is listed. */
+  hidden: readonly RvRecord[];
+  onChange: (change: Partial<ListView>) => void;
+}
+
+/** Says why nothing is listed, and offers the way on. */
+export function EmptyList({hasAny, hidden, onChange}: Props): ReactElement {
+  const navigation = useNavigation();
+  const {sync} = useSession();
+  const {hasPulled, phase} = useSyncStatus();
+
+  if (hidden.some(({rv}) => rv.status !== 'archived')) {
+    return (
+      <EmptyState icon="filter-alt" title={t('list.empty.filtered')}>
+        <Button title={t('list.empty.showAll')} onPress={() => onChange({filter: NO_FILTER})} />
+      </EmptyState>
+    );
+  }
+  if (hidden.length > 0) {
+    return (
+      <EmptyState icon="archive" title={t('list.empty.archived', {count: hidden.length})}>
+        <Button
+          title={t('list.empty.showArchived')}
+          onPress={() => onChange({filter: {...NO_FILTER, statuses: ['archived']}})}
+        />
+      </EmptyState>
+    );
+  }
+  if (hasAny) {
+    return (
+      <EmptyState icon="search-off" title={t('list.empty.noMatch')} message={t('list.empty.noMatchMessage')}>
+        <Button title={t('list.empty.showAll')} onPress={() => onChange({query: ''})} />
+      </EmptyState>
+    );
+  }
+  if (hasPulled) {
+    return (
+      <EmptyState icon="door-front" title={t('list.empty.title')} message={t('list.empty.message')}>
+        <Button icon="add" title={t('list.empty.add')} onPress={() => navigation.navigate('RvForm')} />
+      </EmptyState>
+    );
+  }
+  return phase === 'offline' || phase === 'failed' ? (
+    <EmptyState icon="cloud-off" title={t('list.empty.notLoaded')} message={t('list.empty.notLoadedMessage')}>
+      <Button title={t('common.tryAgain')} onPress={sync.now} />
+    </EmptyState>
+  ) : (
+    <Spinner />
+  );
+}

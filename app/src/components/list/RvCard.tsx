@@ -1,0 +1,71 @@
+import {useNavigation} from '@react-navigation/native';
+import type {Interest} from '@rvt/rules';
+import {memo, type ReactElement} from 'react';
+import {Pressable, View} from 'react-native';
+import {useSnapshot} from '../../context/SessionContext';
+import {PRESSED, RADIUS, themedStyles, useHasLargeText, useTextScale} from '../../theme';
+import type {RvRecord} from '../../types';
+import {InterestBadge} from '../interest/InterestBadge';
+import {InterestControl} from '../interest/InterestControl';
+import {PendingMark} from '../PendingMark';
+import {RvSummary} from './RvSummary';
+
+interface Props {
+  /** May lag behind the store while a finger is on the list. The level and the pending mark never do. */
+  record: RvRecord;
+  /** Without it the card is read-only. */
+  onInterest?: (rvId: string, level: Interest) => void;
+  ownerName?: string;
+  /** The search that found it. */
+  query?: string;
+}
+
+const PENDING_WIDTH = 76;
+
+/** Opens the RV when pressed. Its height depends on neither the level nor the pending mark. */
+export const RvCard = memo(function RvCard({record, onInterest, ownerName, query = ''}: Props): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const {id, alias} = record.rv;
+  const level = useSnapshot(({records}) => (records.get(id) ?? record).rv.interest);
+  const pending = useSnapshot(({records}) => (records.get(id) ?? record).pending);
+  const scale = useTextScale();
+  // Beside the badge, large text would be left a word or two on each line.
+  const stacked = useHasLargeText();
+  return (
+    <View testID="rv-card" style={styles.card}>
+      <Pressable
+        role="button"
+        onPress={() => navigation.navigate('RvDetail', {rvId: id})}
+        style={({pressed}) => [styles.top, !stacked && styles.beside, pressed && PRESSED]}>
+        <InterestBadge level={level} />
+        <RvSummary
+          record={record}
+          ownerName={ownerName}
+          query={query}
+          cornerWidth={stacked ? 0 : PENDING_WIDTH * scale}
+        />
+        {pending && (
+          <View style={[styles.corner, stacked ? styles.topCorner : styles.bottomCorner]}>
+            <PendingMark />
+          </View>
+        )}
+      </Pressable>
+      {onInterest && (
+        <View style={styles.levels}>
+          <InterestControl value={level} personName={alias} onChange={chosen => onInterest(id, chosen)} />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  card: {borderRadius: RADIUS, backgroundColor: colors.card},
+  top: {columnGap: 12, rowGap: 6, padding: 12, borderRadius: RADIUS},
+  beside: {flexDirection: 'row', alignItems: 'center'},
+  corner: {position: 'absolute', right: 12},
+  topCorner: {top: 20},
+  bottomCorner: {bottom: 12},
+  levels: {paddingHorizontal: 12, paddingBottom: 12},
+}));

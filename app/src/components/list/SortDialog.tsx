@@ -1,0 +1,59 @@
+import {MAX_WAITING_POINTS, SORTS, type Sort} from '@rvt/rules';
+import type {ReactElement} from 'react';
+import {Pressable, View} from 'react-native';
+import {t} from '../../i18n';
+import {GAP, PRESSED, themedStyles} from '../../theme';
+import {onSpaceKey} from '../../utils/keyboard';
+import {Button} from '../Button';
+import {Dialog} from '../Dialog';
+import {Icon} from '../Icon';
+import {Text} from '../Text';
+
+interface Props {
+  chosen: Sort;
+  onChoose: (sort: Sort) => void;
+  onClose: () => void;
+}
+
+export function SortDialog({chosen, onChoose, onClose}: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Dialog title={t('list.sort.title')} onClose={onClose}>
+      <View role="radiogroup" aria-label={t('list.sort.title')} style={styles.options}>
+        {SORTS.map(sort => {
+          const checked = sort === chosen;
+          const choose = (): void => {
+            onChoose(sort);
+            onClose();
+          };
+          return (
+            <Pressable
+              key={sort}
+              testID={`sort-${sort}`}
+              role="radio"
+              aria-checked={checked}
+              onPress={choose}
+              {...onSpaceKey(choose)}
+              style={({pressed}) => [styles.option, checked && styles.checked, pressed && PRESSED]}>
+              <Icon name={checked ? 'radio-button-checked' : 'radio-button-unchecked'} />
+              <View style={styles.words}>
+                <Text variant="strong">{t(`list.sort.name.${sort}`)}</Text>
+                <Text variant="small" tone="secondary">
+                  {t(`list.sort.meaning.${sort}`, {limit: MAX_WAITING_POINTS})}
+                </Text>
+              </View>
+            </Pressable>
+          );
+        })}
+      </View>
+      <Button kind="outline" title={t('common.close')} onPress={onClose} />
+    </Dialog>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  options: {gap: 4},
+  option: {flexDirection: 'row', alignItems: 'center', gap: GAP, padding: GAP, borderRadius: 8},
+  checked: {backgroundColor: colors.accentSoft},
+  words: {flex: 1, gap: 2},
+}));

@@ -1,0 +1,82 @@
+import {useEffect, type ReactElement} from 'react';
+import {Pressable, useWindowDimensions, View} from 'react-native';
+import {useRecord} from '../../context/SessionContext';
+import type {InterestChange} from '../../context/useInterestChange';
+import {t} from '../../i18n';
+import {GAP, PRESSED, TARGET, themedStyles, useHasLargeText, useTextScale} from '../../theme';
+import {ordinal} from '../../utils/ordinal';
+import {Text} from '../Text';
+import {ADD_BUTTON_SPACE} from './AddButton';
+
+const SHOWN_FOR_MS = 8_000;
+/** The tab bar and a toast of three lines, at the usual text size. */
+const BOTTOM_ZONE = 210;
+
+interface Props {
+  change: InterestChange;
+  /** The card's position in the coming order; -1 when the filter no longer lets it through. */
+  index: number;
+  /** How far down the window the finger was. */
+  touchY: number;
+  onUndo: () => void;
+  onShow: () => void;
+  onTimeout: () => void;
+}
+
+/** Stands at the foot of the list, or over the toolbar when the finger is down there and could hit Undo by mistake. */
+export function UndoToast({change, index, touchY, onUndo, onShow, onTimeout}: Props): ReactElement {
+  const styles = useStyles();
+  const name = useRecord(change.rvId)?.rv.alias ?? '';
+  const {height} = useWindowDimensions();
+  const atTop = touchY > Math.max(height / 2, height - BOTTOM_ZONE * useTextScale());
+  const large = useHasLargeText();
+  useEffect(() => {
+    const timer = setTimeout(onTimeout, SHOWN_FOR_MS);
+    return () => clearTimeout(timer);
+  }, [change, onTimeout]);
+
+  const listed = index >= 0;
+  return (
+    <View testID="toast" style={[styles.toast, atTop ? styles.top : styles.bottom, large && styles.wide]}>
+      <Pressable
+        role="button"
+        disabled={!listed}
+        onPress={onShow}
+        style={({pressed}) => [styles.message, pressed && PRESSED]}>
+        <Text style={styles.words}>{t('list.interest.changed', {name, level: change.to})}</Text>
+        {!large && (
+          <Text variant="small" style={styles.words}>
+            {listed ? t('list.interest.place', {place: ordinal(index + 1)}) : t('list.interest.filteredOut')}
+            {listed && (
+              <Text variant="small" style={styles.action}>
+                {t('list.interest.show')}
+              </Text>
+            )}
+          </Text>
+        )}
+      </Pressable>
+      <Pressable testID="undo" role="button" onPress={onUndo} style={({pressed}) => [styles.undo, pressed && PRESSED]}>
+        <Text style={styles.action}>{t('list.interest.undo')}</Text>
+      </Pressable>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  toast: {position: 'absolute', left: GAP, flexDirection: 'row', borderRadius: 8, backgroundColor: colors.toast},
+  top: {top: 6, right: GAP},
+  bottom: {bottom: 16, right: ADD_BUTTON_SPACE},
+  wide: {right: GAP, flexDirection: 'column'},
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    gap: 2,
+    minHeight: 56,
+    paddingVertical: 6,
+    paddingLeft: 14,
+  },
+  words: {color: colors.onToast},
+  undo: {alignItems: 'flex-end', justifyContent: 'center', minHeight: TARGET, paddingHorizontal: 16},
+  action: {color: colors.toastAction, fontWeight: '700'},
+}));

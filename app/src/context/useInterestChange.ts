@@ -1,0 +1,54 @@
+import type {Interest} from '@rvt/rules';
+import {useCallback, useState} from 'react';
+import {t} from '../i18n';
+import {useSession, useSnapshot} from './SessionContext';
+import {useWrite} from './useWrite';
+
+export interface InterestChange {
+  rvId: string;
+  from: Interest;
+  to: Interest;
+}
+
+interface InterestChanger {
+  /** The last tap, for as long as its level stands: Undo must not overwrite a newer value from another phone. */
+  change: InterestChange | null;
+  /** What was last done, for a screen reader. */
+  announcement: string;
+  setInterest: (rvId: string, level: Interest) => void;
+  undo: (change: InterestChange) => void;
+  forget: () => void;
+}
+
+/** One tap is the whole action: it is saved at once, and can be taken back. */
+export function useInterestChange(): InterestChanger {
+  const {store} = useSession();
+  const write = useWrite();
+  const [last, setLast] = useState<InterestChange | null>(null);
+  const [announcement, setAnnouncement] = useState('');
+  const stands = useSnapshot(({records}) => last !== null && records.get(last.rvId)?.rv.interest === last.to);
+
+  const setInterest = useCallback(
+    (rvId: string, to: Interest) => {
+      const rv = store.getState().records.get(rvId)?.rv;
+      if (rv && rv.interest !== to) {
+        void write({op: 'update', entity: 'returnVisit', id: rvId, fields: {interest: to}});
+        setLast({rvId, from: rv.interest, to});
+        setAnnouncement(t('list.interest.changed', {name: rv.alias, level: to}));
+      }
+    },
+    [store, write],
+  );
+  const forget = useCallback(() => {
+    setLast(null);
+    setAnnouncement('');
+  }, []);
+  const undo = useCallback(
+    ({rvId, from}: InterestChange) => {
+      setInterest(rvId, from);
+      setLast(null);
+    },
+    [setInterest],
+  );
+  return {change: stands ? last : null, announcement, setInterest, undo, forget};
+}

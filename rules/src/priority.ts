@@ -1,0 +1,58 @@
+import {daysBetween} from './days.ts';
+import {plannedVisit, type Planned} from './due.ts';
+import type {Day, ReturnVisit, WallClock} from './model.ts';
+
+export const SORTS = ['priority', 'interest', 'nextVisit'] as const;
+export type Sort = (typeof SORTS)[number];
+
+/** Waiting adds no more than this to a priority. */
+export const MAX_WAITING_POINTS = 60;
+
+type Waiting = Pick<ReturnVisit, 'lastVisitAt' | 'createdOn'>;
+type Ranked = Waiting & Planned & Pick<ReturnVisit, 'id' | 'interest'>;
+
+/** Never negative, though a visit logged in a zone further east can be dated tomorrow. */
+export const daysWaiting = (rv: Waiting, today: Day): number =>
+  Math.max(0, daysBetween(rv.lastVisitAt ?? rv.createdOn, today));
+
+export const priorityOf = (rv: Waiting & Pick<ReturnVisit, 'interest'>, today: Day): number =>
+  rv.interest + Math.min(daysWaiting(rv, today), MAX_WAITING_POINTS);
+
+/** Worked out once for each RV, not once for each comparison. */
+interface Rank {
+  id: string;
+  interest: number;
+  priority: number;
+  last: WallClock;
+  next: WallClock;
+}
+
+const AFTER_EVERY_DATE = '9999';
+
+const rankOf = (rv: Ranked, today: Day): Rank => ({
+  id: rv.id,
+  interest: rv.interest,
+  priority: priorityOf(rv, today),
+  last: rv.lastVisitAt ?? rv.createdOn,
+  next: plannedVisit(rv) ?? AFTER_EVERY_DATE,
+});
+
+/** By code unit, so that no locale can change an order. */
+const ascending = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
+
+const byPriority = (a: Rank, b: Rank): number =>
+  b.priority - a.priority || ascending(a.next, b.next) || b.interest - a.interest || ascending(a.id, b.id);
+
+const COMPARE: Record<Sort, typeof byPriority> = {
+  priority: byPriority,
+  interest: (a, b) => b.interest - a.interest || ascending(a.last, b.last) || byPriority(a, b),
+  nextVisit: (a, b) => ascending(a.next, b.next) || byPriority(a, b),
+};
+
+/** A new array, in an order that does not depend on the order given. */
+export function sortRecords<Item extends {rv: Ranked}>(records: Iterable<Item>, sort: Sort, today: Day): Item[] {
+  const compare = COMPARE[sort];
+  return Array.from(records, record => ({record, rank: rankOf(record.rv, today)}))
+    .sort((a, b) => compare(a.rank, b.rank))
+    .map(({record}) => record);
+}
