@@ -1,4 +1,4 @@
-import {addDays, blocksCovered, DAY_BLOCKS, outsideBlocks, type TimeRange} from '@rvt/rules';
+import {addDays, blocksCovered, DAY_BLOCKS, outsideBlocks, type TimeRange, type WallClock} from '@rvt/rules';
 import {t} from '../i18n';
 import {formatTime, wallClockFormat} from './dates';
 
@@ -21,8 +21,15 @@ export const clockAt = (minutes: number): string => new Date(minutes * 60_000).t
 
 export const formatClock = (clock: string): string => formatTime(`${A_SUNDAY}T${clock}`);
 
-export const formatSpan = ({startMin, endMin}: Omit<TimeRange, 'weekday'>): string =>
-  `${formatClock(clockAt(startMin))}–${formatClock(clockAt(endMin))}`;
+type Span = Omit<TimeRange, 'weekday'>;
+
+const spanFormat =
+  (format: (when: WallClock) => string) =>
+  ({startMin, endMin}: Span): string =>
+    [startMin, endMin].map(minutes => format(`${A_SUNDAY}T${clockAt(minutes)}`)).join('–');
+
+const formatSpan = spanFormat(formatTime);
+export const formatHours = spanFormat(wallClockFormat({hour: 'numeric'}));
 
 /** The times that the weekly grid has no cell for, each as "Tue 21:00–22:00". */
 export const describeOddTimes = (ranges: readonly TimeRange[]): string[] =>

@@ -13,6 +13,8 @@ const timeRange = Joi.object({
   endMin: minute.greater(Joi.ref('startMin')).required(),
 });
 
+export const timeRanges = Joi.array().max(LIMITS.timeRanges).items(timeRange);
+
 /** A pin is one field: both halves come together, as numbers or as nulls. */
 const withPin = (fields: Joi.ObjectSchema, lat: string, lng: string): Joi.ObjectSchema =>
   fields
@@ -30,7 +32,7 @@ export const returnVisitFields = withPin(
     area: optionalText(TEXT_LIMITS.area).allow(null),
     contact: optionalText(TEXT_LIMITS.contact).allow(null),
     language,
-    bestTimes: Joi.array().max(LIMITS.timeRanges).items(timeRange),
+    bestTimes: timeRanges,
     interest: Joi.number().valid(...INTEREST_LEVELS),
     progressStage: Joi.string().valid(...PROGRESS_STAGES),
     notes: optionalText(TEXT_LIMITS.notes),

@@ -1,4 +1,34 @@
-import type {ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {ProfileForm} from '../../components/profile/ProfileForm';
 import {Screen} from '../../components/Screen';
+import {useAccount} from '../../context/SessionContext';
+import {t} from '../../i18n';
+import type {ScreenOf} from '../../navigation/types';
 
-export const ProfileSetupScreen = (): ReactElement => <Screen title="ProfileSetup">{null}</Screen>;
+export function ProfileSetupScreen({navigation}: ScreenOf<'ProfileSetup'>): ReactElement | null {
+  const {me} = useAccount();
+  const [step, setStep] = useState<'details' | 'group' | 'over'>(me.displayName === '' ? 'details' : 'over');
+  // A browser's history can still hold this screen after setup.
+  useEffect(() => {
+    if (step === 'over') {
+      navigation.replace('Tabs');
+    }
+  }, [step, navigation]);
+
+  if (step !== 'group') {
+    return step === 'details' ? <ProfileForm first onSaved={() => setStep('group')} /> : null;
+  }
+  const openGroupForm = (mode: 'create' | 'join'): void =>
+    navigation.reset({index: 1, routes: [{name: 'Tabs'}, {name: 'GroupForm', params: {mode}}]});
+  return (
+    <Screen title={t('account.setup.title')}>
+      <EmptyState icon="groups" title={t('account.setup.question')} message={t('account.setup.why')}>
+        <Button title={t('account.setup.join')} onPress={() => openGroupForm('join')} />
+        <Button kind="outline" title={t('account.setup.create')} onPress={() => openGroupForm('create')} />
+        <Button kind="plain" title={t('account.setup.alone')} onPress={() => setStep('over')} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,4 +1,78 @@
-import type {ReactElement} from 'react';
+import {isOpen} from '@rvt/rules';
+import {useState, type ReactElement} from 'react';
+import {Card} from '../../components/Card';
+import {Fact} from '../../components/Fact';
+import {SuccessorChoice} from '../../components/group/SuccessorChoice';
+import {Notice} from '../../components/Notice';
+import {OnlineButton} from '../../components/OnlineButton';
 import {Screen} from '../../components/Screen';
+import {useClient} from '../../context/ClientContext';
+import {useDialogs} from '../../context/DialogContext';
+import {useAccount, useSession, useSnapshot} from '../../context/SessionContext';
+import {t} from '../../i18n';
+import type {RvRecord, Snapshot} from '../../types';
+import {needsSuccessor} from '../../utils/people';
 
-export const DeleteAccountScreen = (): ReactElement => <Screen title="DeleteAccount">{null}</Screen>;
+const ownedIn = ({records, account}: Snapshot): RvRecord[] =>
+  [...records.values()].filter(({rv}) => rv.ownerId === account.me.id);
+
+export function DeleteAccountScreen(): ReactElement {
+  const client = useClient();
+  const {store, sync} = useSession();
+  const {confirm, tell} = useDialogs();
+  const mustHandOver = needsSuccessor(useAccount());
+  const owned = useSnapshot(snapshot => ownedIn(snapshot).length);
+  const [successorId, setSuccessorId] = useState<string>();
+
+  const deleteAccount = async (): Promise<void> => {
+    if (mustHandOver && successorId === undefined) {
+      return tell({title: t('account.deletion.chooseSuccessor')});
+    }
+    // The question about transfers must rest on what the server holds now.
+    await sync.now();
+    const midTransfer = ownedIn(store.getState()).filter(({transfers}) => transfers.some(isOpen));
+    const cancelTransfers = midTransfer.length > 0;
+    const aboutTransfers = {
+      title: t('account.deletion.transfersTitle'),
+      message: t('account.deletion.transfersMessage', {aliases: midTransfer.map(({rv}) => rv.alias).join(', ')}),
+      action: t('account.deletion.cancelTransfers'),
+    };
+    const lastWarning = {
+      title: t('account.deletion.confirmTitle'),
+      message: t('account.deletion.confirmMessage'),
+      action: t('account.deletion.confirm'),
+    };
+    for (const question of cancelTransfers ? [aboutTransfers, lastWarning] : [lastWarning]) {
+      if (!(await confirm({...question, cancel: t('account.deletion.keep'), destructive: true}))) {
+        return;
+      }
+    }
+    await client.deleteAccount({cancelTransfers, successorId: mustHandOver ? successorId : undefined});
+  };
+
+  return (
+    <Screen title={t('account.deletion.title')}>
+      <Card title={t('account.deletion.goes')}>
+        <Fact icon="person" text={t('account.deletion.profile')} />
+        {owned > 0 && <Fact icon="home" text={t('account.deletion.owned', {count: owned})} />}
+        {owned > 0 && <Notice text={t('account.deletion.handOver')} />}
+      </Card>
+      <Card title={t('account.deletion.stays')}>
+        <Fact icon="swap-horiz" text={t('account.deletion.held')} />
+        <Fact icon="history" text={t('account.deletion.logged')} />
+      </Card>
+      {mustHandOver && (
+        <Card>
+          <SuccessorChoice value={successorId ?? null} onChange={setSuccessorId} />
+        </Card>
+      )}
+      <OnlineButton
+        testID="delete-account"
+        kind="danger"
+        icon="delete-forever"
+        title={t('account.deletion.action')}
+        onPress={deleteAccount}
+      />
+    </Screen>
+  );
+}

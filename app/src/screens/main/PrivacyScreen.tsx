@@ -1,4 +1,23 @@
 import type {ReactElement} from 'react';
+import {Card} from '../../components/Card';
 import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {t} from '../../i18n';
 
-export const PrivacyScreen = (): ReactElement => <Screen title="Privacy">{null}</Screen>;
+const TOPICS = [
+  ['visits', 'lock'],
+  ['requests', 'swap-horiz'],
+  ['you', 'person'],
+  ['leaving', 'logout'],
+  ['limits', 'info-outline'],
+] as const;
+
+export const PrivacyScreen = (): ReactElement => (
+  <Screen title={t('account.privacy.title')}>
+    {TOPICS.map(([topic, icon]) => (
+      <Card key={topic} icon={icon} title={t(`account.privacy.${topic}.title`)}>
+        <Text>{t(`account.privacy.${topic}.text`)}</Text>
+      </Card>
+    ))}
+  </Screen>
+);

@@ -1,4 +1,7 @@
 import type {ReactElement} from 'react';
-import {Screen} from '../../components/Screen';
+import {ProfileForm} from '../../components/profile/ProfileForm';
+import type {ScreenOf} from '../../navigation/types';
 
-export const ProfileFormScreen = (): ReactElement => <Screen title="ProfileForm">{null}</Screen>;
+export const ProfileFormScreen = ({navigation}: ScreenOf<'ProfileForm'>): ReactElement => (
+  <ProfileForm onSaved={() => navigation.popTo('Tabs')} />
+);

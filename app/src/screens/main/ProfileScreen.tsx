@@ -1,4 +1,77 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {Screen} from '../../components/Screen';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Choices} from '../../components/Choices';
+import {Fact} from '../../components/Fact';
+import {NotificationSettings} from '../../components/NotificationSettings';
+import {AccountCard} from '../../components/profile/AccountCard';
+import {Row} from '../../components/Row';
+import {TabScreen} from '../../components/TabScreen';
+import {Text} from '../../components/Text';
+import {useAccount} from '../../context/SessionContext';
+import {useAppearance} from '../../context/ThemeContext';
+import {t} from '../../i18n';
+import type {Account} from '../../types';
+import {languageName} from '../../utils/languages';
+import {describeTimes} from '../../utils/week';
 
-export const ProfileScreen = (): ReactElement => <Screen title="Profile">{null}</Screen>;
+const APPEARANCES = ['system', 'light', 'dark'] as const;
+
+const groupWords = ({me, group}: Account): string =>
+  me.membership === 'pending' ? t('account.profile.waiting') : (group?.name ?? t('account.profile.noGroup'));
+
+export function ProfileScreen(): ReactElement {
+  const {navigate} = useNavigation();
+  const account = useAccount();
+  const {me} = account;
+  const [appearance, setAppearance] = useAppearance();
+  const times = describeTimes(account.availabilitySlots);
+  return (
+    <TabScreen title={t('account.profile.title')}>
+      <Card title={me.displayName}>
+        <Fact icon="mail-outline" label={t('account.signIn.email')} text={me.email} />
+        <Fact icon="home" label={t('account.field.homeArea')} text={me.homeArea} />
+        <Fact icon="translate" label={t('account.field.languages')} text={me.languages.map(languageName).join(', ')} />
+        <Button kind="outline" icon="edit" title={t('account.profile.edit')} onPress={() => navigate('ProfileForm')} />
+      </Card>
+      <Card>
+        <Row
+          testID="open-group"
+          icon="groups"
+          label={t('account.profile.group')}
+          value={groupWords(account)}
+          onPress={() => navigate('Group')}
+        />
+        <Row
+          testID="open-availability"
+          icon="date-range"
+          label={t('account.profile.availability')}
+          value={times.length === 0 ? t('account.profile.notSet') : undefined}
+          onPress={() => navigate('Availability')}>
+          {times.length > 0 && (
+            <Text variant="small" tone="secondary">
+              {times.join('\n')}
+            </Text>
+          )}
+        </Row>
+        <Row
+          testID="open-privacy"
+          icon="lock"
+          label={t('account.profile.privacy')}
+          onPress={() => navigate('Privacy')}
+        />
+      </Card>
+      <Card title={t('account.profile.appearance')} icon="dark-mode">
+        <Choices
+          label={t('account.profile.appearance')}
+          options={APPEARANCES.map(value => ({value, label: t(`account.profile.scheme.${value}`)}))}
+          chosen={appearance}
+          onPress={setAppearance}
+        />
+      </Card>
+      <NotificationSettings />
+      <AccountCard />
+    </TabScreen>
+  );
+}

@@ -1,4 +1,69 @@
+import {localDay, type Instant, type WallClock} from '@rvt/rules';
 import type {ReactElement} from 'react';
+import type {SoftTone} from '../../components/Badge';
+import {Card} from '../../components/Card';
+import {Notice} from '../../components/Notice';
+import {OnlineButton} from '../../components/OnlineButton';
+import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
+import {ShowMore} from '../../components/ShowMore';
+import {MissingCard} from '../../components/sync/MissingCard';
+import {NotSavedCard} from '../../components/sync/NotSavedCard';
+import {useSession, useSnapshot, useSyncStatus} from '../../context/SessionContext';
+import {useToday} from '../../context/TodayContext';
+import {t} from '../../i18n';
+import type {Snapshot, SyncStatus} from '../../types';
+import {formatWhen} from '../../utils/dates';
+import {aliasIn, nameChange} from '../../utils/describeChange';
 
-export const SyncScreen = (): ReactElement => <Screen title="Sync">{null}</Screen>;
+function summarise({phase, hasPulled}: SyncStatus, {queue, notSaved, missingOnServer}: Snapshot): [string, SoftTone] {
+  if (phase === 'offline' || phase === 'failed') {
+    return [t(`sync.state.${phase}`), 'warning'];
+  }
+  if (notSaved.length > 0 || missingOnServer > 0) {
+    return [t('sync.state.incomplete'), 'warning'];
+  }
+  return queue.length > 0 || !hasPulled ? [t('sync.state.syncing'), 'accent'] : [t('sync.state.synced'), 'success'];
+}
+
+function onThisClock(instant: Instant): WallClock {
+  const date = new Date(instant);
+  return `${localDay(date)}T${date.toTimeString().slice(0, 5)}`;
+}
+
+export function SyncScreen(): ReactElement {
+  const {sync} = useSession();
+  const status = useSyncStatus();
+  const snapshot = useSnapshot(whole => whole);
+  const today = useToday();
+  const [words, tone] = summarise(status, snapshot);
+  return (
+    <Screen title={t('sync.title')}>
+      <Card>
+        <Notice tone={tone} text={words} />
+        <Row
+          label={t('sync.lastWorked')}
+          value={status.lastSyncedAt ? formatWhen(onThisClock(status.lastSyncedAt), today) : t('sync.never')}
+        />
+        <OnlineButton
+          testID="sync-now"
+          kind={snapshot.missingOnServer > 0 ? 'outline' : 'primary'}
+          icon="sync"
+          title={t('sync.now')}
+          onPress={() => sync.now()}
+        />
+      </Card>
+      <MissingCard />
+      <NotSavedCard />
+      {snapshot.queue.length > 0 && (
+        <Card testID="waiting" icon="schedule" title={t('sync.waiting')}>
+          <ShowMore items={snapshot.queue}>
+            {change => (
+              <Row key={change.changeId} label={nameChange(change)} value={aliasIn(change, snapshot.records)} />
+            )}
+          </ShowMore>
+        </Card>
+      )}
+    </Screen>
+  );
+}

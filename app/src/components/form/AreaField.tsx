@@ -1,0 +1,30 @@
+import {fold} from '@rvt/rules';
+import {useField} from 'formik';
+import type {ReactElement} from 'react';
+import {useAccount} from '../../context/SessionContext';
+import {t} from '../../i18n';
+import {Choices} from '../Choices';
+import {TextField} from './TextField';
+
+const MOST_OFFERED = 8;
+
+/** An area, typed or picked from the group's list. Typing narrows the list. */
+export function AreaField({name, label, hint}: {name: string; label: string; hint?: string}): ReactElement {
+  const [{value}, , {setValue}] = useField<string>(name);
+  const areas = useAccount().group?.areas ?? [];
+  const typed = fold(value);
+  const offered = areas.filter(area => fold(area).includes(typed)).slice(0, MOST_OFFERED);
+  return (
+    <>
+      <TextField name={name} testID={name} label={label} hint={hint} optional autoCapitalize="words" />
+      {offered.length > 0 && (
+        <Choices
+          label={t('rv.form.groupAreas')}
+          options={offered.map(area => ({value: area, label: area}))}
+          chosen={offered.find(area => fold(area) === typed) ?? ''}
+          onPress={area => void setValue(fold(area) === typed ? '' : area)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,110 @@
+import {covers, DAY_BLOCKS, toggleBlock, type TimeRange} from '@rvt/rules';
+import {useField} from 'formik';
+import type {ReactElement} from 'react';
+import {Pressable, View} from 'react-native';
+import {t} from '../../i18n';
+import {PRESSED, TARGET, themedStyles, useTextScale} from '../../theme';
+import {onSpaceKey} from '../../utils/keyboard';
+import {describeOddTimes, formatHours, WEEK, weekdayName} from '../../utils/week';
+import {Icon} from '../Icon';
+import {Text} from '../Text';
+import {Field, type FieldProps} from './Field';
+
+/** Beyond this the column headings no longer fit across 320 dp, so each day lists its blocks in words. */
+const LARGEST_GRID_SCALE = 1.15;
+
+interface CellProps {
+  label: string;
+  /** Stands in for the column heading when there is none. */
+  words?: string;
+  checked: boolean;
+  onPress: () => void;
+}
+
+function Cell({label, words, checked, onPress}: CellProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={checked}
+      onPress={onPress}
+      {...onSpaceKey(onPress)}
+      style={({pressed}) => [
+        styles.cell,
+        words === undefined && styles.column,
+        checked && styles.checked,
+        pressed && PRESSED,
+      ]}>
+      {checked && <Icon name="check" tone="onPrimary" />}
+      {words !== undefined && <Text tone={checked ? 'onPrimary' : 'text'}>{words}</Text>}
+    </Pressable>
+  );
+}
+
+/** The weekly grid, for an RV's best times and for a publisher's availability. */
+export function WeekField(field: FieldProps): ReactElement {
+  const styles = useStyles();
+  const [{value: ranges}, , {setValue}] = useField<TimeRange[]>(field.name);
+  const asGrid = useTextScale() <= LARGEST_GRID_SCALE;
+  const oddTimes = describeOddTimes(ranges);
+  return (
+    <Field {...field}>
+      <View role="group" aria-label={field.label} style={styles.stack}>
+        {asGrid && (
+          <View style={styles.line}>
+            <View style={styles.day} />
+            {DAY_BLOCKS.map(block => (
+              <View key={block.name} style={styles.column}>
+                <Text variant="small" style={styles.heading}>
+                  {t(`rv.week.block.${block.name}`)}
+                </Text>
+                <Text variant="small" tone="secondary" style={styles.heading}>
+                  {formatHours(block)}
+                </Text>
+              </View>
+            ))}
+          </View>
+        )}
+        {WEEK.map(weekday => (
+          <View key={weekday} style={asGrid ? styles.line : styles.stack}>
+            <Text style={asGrid && styles.day}>{weekdayName(weekday, asGrid ? 'short' : 'long')}</Text>
+            {DAY_BLOCKS.map(({name, startMin, endMin}) => {
+              const block = {weekday, startMin, endMin};
+              const words = t(`rv.week.block.${name}`);
+              return (
+                <Cell
+                  key={name}
+                  label={`${weekdayName(weekday, 'long')} ${words}`}
+                  words={asGrid ? undefined : words}
+                  checked={covers(ranges, block)}
+                  onPress={() => void setValue(toggleBlock(ranges, block))}
+                />
+              );
+            })}
+          </View>
+        ))}
+      </View>
+      {oddTimes.length > 0 && <Text tone="secondary">{t('rv.week.also', {times: oddTimes.join(', ')})}</Text>}
+    </Field>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  stack: {gap: 6},
+  line: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  day: {width: 42},
+  column: {flex: 1},
+  heading: {textAlign: 'center'},
+  cell: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    minHeight: TARGET,
+    borderWidth: 1,
+    borderRadius: 8,
+    borderColor: colors.outline,
+  },
+  checked: {backgroundColor: colors.primary, borderColor: colors.primary},
+}));

@@ -1,0 +1,60 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useClient, useObservable} from '../../context/ClientContext';
+import {useDialogs} from '../../context/DialogContext';
+import {useSession} from '../../context/SessionContext';
+import {t} from '../../i18n';
+import {fixedServerUrl} from '../../services';
+import {Button} from '../Button';
+import {Card} from '../Card';
+import {OnlineButton} from '../OnlineButton';
+import {Text} from '../Text';
+
+export function AccountCard(): ReactElement {
+  const navigation = useNavigation();
+  const client = useClient();
+  const auth = useObservable(client);
+  const {store, online} = useSession();
+  const {confirm, tell, showFailure} = useDialogs();
+
+  const signOut = async (): Promise<void> => {
+    const {queue, notSaved, missingOnServer} = store.getState();
+    const count = queue.length + notSaved.length + missingOnServer;
+    const sure = await confirm({
+      title: t('account.signOut.title'),
+      message: count > 0 ? t('account.signOut.unsynced', {count}) : t('account.signOut.message'),
+      action: t(count > 0 ? 'account.signOut.anyway' : 'account.signOut.action'),
+      destructive: count > 0,
+    });
+    if (sure) {
+      await client.signOut().catch(showFailure);
+    }
+  };
+  const signOutOthers = async (): Promise<void> => {
+    const sure = await confirm({
+      title: t('account.signOut.othersTitle'),
+      message: t('account.signOut.othersMessage'),
+      action: t('account.signOut.othersAction'),
+    });
+    if (sure) {
+      await online.signOutOtherDevices();
+      tell({title: t('account.signOut.othersDone')});
+    }
+  };
+
+  return (
+    <Card title={t('account.profile.account')} icon="manage-accounts">
+      {fixedServerUrl === null && auth.phase === 'signedIn' && (
+        <Text tone="secondary">{t('account.profile.server', {url: auth.serverUrl})}</Text>
+      )}
+      <Button kind="outline" icon="logout" title={t('account.signOut.action')} onPress={signOut} />
+      <OnlineButton kind="outline" icon="phonelink-erase" title={t('account.signOut.others')} onPress={signOutOthers} />
+      <Button
+        kind="danger"
+        icon="delete-forever"
+        title={t('account.deletion.action')}
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
+    </Card>
+  );
+}

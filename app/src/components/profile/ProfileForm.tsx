@@ -1,0 +1,75 @@
+import {userFields, type Fields} from '@rvt/rules';
+import type {ReactElement} from 'react';
+import {useAccount, useSession} from '../../context/SessionContext';
+import {t} from '../../i18n';
+import {changedFields} from '../../utils/changedFields';
+import {deviceLanguage} from '../../utils/languages';
+import {pinAt} from '../../utils/pins';
+import {Card} from '../Card';
+import {FormScreen} from '../form/FormScreen';
+import {LanguagesField} from '../form/LanguagesField';
+import {TextField} from '../form/TextField';
+import {useForm} from '../form/useForm';
+import {PinField} from '../PinField';
+import {AreaField} from '../form/AreaField';
+import {Text} from '../Text';
+
+type Values = Omit<Fields['user'], 'timeZone'>;
+
+const tidy = (values: Values): Values => ({
+  ...values,
+  displayName: values.displayName.trim(),
+  homeArea: values.homeArea.trim(),
+});
+
+interface Props {
+  /** A first profile starts from the phone's language, and every field of it is sent. */
+  first?: boolean;
+  onSaved: () => void;
+}
+
+export function ProfileForm({first, onSaved}: Props): ReactElement {
+  const {store} = useSession();
+  const {id, displayName, homeArea, homeLat, homeLng, languages} = useAccount().me;
+  const form = useForm<Values>({
+    initialValues: {displayName, homeArea, homeLat, homeLng, languages: first ? [deviceLanguage()] : languages},
+    schema: userFields,
+    toInput: tidy,
+    onSubmit: async (values, initial) => {
+      const fields = first ? tidy(values) : changedFields(tidy(initial), tidy(values), ['homeLat', 'homeLng']);
+      await store.write({op: 'update', entity: 'user', id, fields});
+      onSaved();
+    },
+  });
+  return (
+    <FormScreen
+      title={t(first ? 'account.details.setupTitle' : 'account.details.editTitle')}
+      form={form}
+      submitTitle={first ? t('account.details.continue') : undefined}>
+      <Card>
+        <TextField
+          name="displayName"
+          testID="display-name"
+          label={t('account.field.displayName')}
+          hint={t('account.details.nameHint')}
+          autoComplete="name"
+          autoCapitalize="words"
+        />
+        <AreaField name="homeArea" label={t('account.field.homeArea')} hint={t('account.details.areaHint')} />
+        <LanguagesField name="languages" label={t('account.field.languages')} />
+      </Card>
+      <Card>
+        <PinField
+          label={t('common.form.optional', {label: t('account.field.pin')})}
+          value={pinAt(form.values.homeLat, form.values.homeLng)}
+          onChange={pin =>
+            form.setValues(values => ({...values, homeLat: pin?.lat ?? null, homeLng: pin?.lng ?? null}))
+          }
+        />
+        <Text variant="small" tone="secondary">
+          {t('account.details.pinHint')}
+        </Text>
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import {localDay} from '@rvt/rules';
+import type {ReactElement} from 'react';
+import {useDialogs} from '../../context/DialogContext';
+import {useAccount} from '../../context/SessionContext';
+import {useToday} from '../../context/TodayContext';
+import {useWrite} from '../../context/useWrite';
+import {t} from '../../i18n';
+import type {RvRecord} from '../../types';
+import {formatWhen} from '../../utils/dates';
+import {isOverseer, nameOf} from '../../utils/people';
+import {Button} from '../Button';
+import {Card} from '../Card';
+import {PendingMark} from '../PendingMark';
+import {Row} from '../Row';
+import {ShowMore} from '../ShowMore';
+import {Text} from '../Text';
+
+/** Intervention notes, which everyone who sees the RV reads. */
+export function RvNotes({record}: {record: RvRecord}): ReactElement | null {
+  const account = useAccount();
+  const today = useToday();
+  const {confirm} = useDialogs();
+  const write = useWrite();
+  if (record.interventionNotes.length === 0) {
+    return null;
+  }
+  const remove = async (id: string): Promise<void> => {
+    if (await confirm({title: t('rv.notes.deleteTitle'), action: t('common.delete'), destructive: true})) {
+      await write({op: 'delete', entity: 'interventionNote', id, fields: {}});
+    }
+  };
+  return (
+    <Card testID="intervention-notes" icon="sticky-note-2" title={t('rv.notes.title')}>
+      <ShowMore items={record.interventionNotes}>
+        {({id, overseerId, text, createdAt, pending}) => (
+          <Row key={id} label={nameOf(account, overseerId)} value={formatWhen(localDay(new Date(createdAt)), today)}>
+            <Text selectable>{text}</Text>
+            {pending && <PendingMark />}
+            {overseerId === account.me.id && isOverseer(account) && (
+              <Button kind="plain" title={t('rv.notes.delete')} onPress={() => remove(id)} />
+            )}
+          </Row>
+        )}
+      </ShowMore>
+    </Card>
+  );
+}

@@ -1,0 +1,26 @@
+import type {ReturnVisit} from '@rvt/rules';
+import type {ReactElement} from 'react';
+import {useAccount, useSyncStatus} from '../../context/SessionContext';
+import {useViewers} from '../../context/useStanding';
+import {t} from '../../i18n';
+import {nameOf} from '../../utils/people';
+import {Card} from '../Card';
+import {Row} from '../Row';
+import {Text} from '../Text';
+
+export function Viewers({rv}: {rv: ReturnVisit}): ReactElement {
+  const account = useAccount();
+  const {phase} = useSyncStatus();
+  return (
+    <Card testID="viewers" icon="lock" title={t('rv.viewers.title')}>
+      {useViewers(rv).map(({userId, standing}) => (
+        <Row key={userId} testID="viewer" label={nameOf(account, userId)} value={t(`rv.viewers.${standing}`)} />
+      ))}
+      {(phase === 'offline' || phase === 'failed') && (
+        <Text variant="small" tone="secondary">
+          {t('rv.viewers.asOfSync')}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,96 @@
+import {useNavigation} from '@react-navigation/native';
+import type {Visit} from '@rvt/rules';
+import {useState, type ReactElement} from 'react';
+import {useAccount} from '../../context/SessionContext';
+import {useToday} from '../../context/TodayContext';
+import {useWrite} from '../../context/useWrite';
+import {t} from '../../i18n';
+import type {Account, Marked, RvRecord} from '../../types';
+import {formatDay} from '../../utils/dates';
+import {nameOf} from '../../utils/people';
+import {Badge} from '../Badge';
+import {Button} from '../Button';
+import {Card} from '../Card';
+import {Dialog} from '../Dialog';
+import {PendingMark} from '../PendingMark';
+import {Row} from '../Row';
+import {ShowMore} from '../ShowMore';
+import {Text} from '../Text';
+
+const headline = ({outcome, topic}: Visit): string => [t(`rv.outcome.${outcome}`), topic].filter(Boolean).join(' · ');
+
+/** Who called, unless that was the user alone. */
+function callers({publisherId, partnerId}: Visit, account: Account): string | null {
+  const names = {name: nameOf(account, publisherId), partner: nameOf(account, partnerId)};
+  if (publisherId === account.me.id) {
+    return partnerId === null ? null : t('rv.history.with', names);
+  }
+  if (partnerId === null) {
+    return t('rv.history.by', names);
+  }
+  return t(partnerId === account.me.id ? 'rv.history.withYou' : 'rv.history.together', names);
+}
+
+function VisitRow({visit, onPress}: {visit: Marked<Visit>; onPress?: () => void}): ReactElement {
+  const who = callers(visit, useAccount());
+  return (
+    <Row testID="visit" label={headline(visit)} value={formatDay(visit.visitedAt, useToday())} onPress={onPress}>
+      {visit.notes ? <Text tone="secondary">{visit.notes}</Text> : null}
+      {who !== null && (
+        <Text variant="small" tone="secondary">
+          {who}
+        </Text>
+      )}
+      {visit.isIntroduction && <Badge tone="accent" text={t('rv.history.introduction')} />}
+      {visit.pending && <PendingMark />}
+    </Row>
+  );
+}
+
+function VisitMenu({visit, onClose}: {visit: Visit; onClose: () => void}): ReactElement {
+  const navigation = useNavigation();
+  const write = useWrite();
+  const [deleting, setDeleting] = useState(false);
+  const day = formatDay(visit.visitedAt, useToday());
+  const correct = (): void => {
+    onClose();
+    navigation.navigate('LogVisit', {rvId: visit.rvId, visitId: visit.id});
+  };
+  const remove = (): void => {
+    onClose();
+    void write({op: 'delete', entity: 'visit', id: visit.id, fields: {}});
+  };
+  // The question stays in this dialog, because iOS cannot present one modal while another is closing.
+  return (
+    <Dialog title={deleting ? t('rv.history.deleteTitle') : day} onClose={onClose}>
+      <Text>{deleting ? t('rv.history.deleteMessage', {day}) : headline(visit)}</Text>
+      {!deleting && <Button icon="edit" title={t('rv.history.correct')} onPress={correct} />}
+      {deleting && <Button testID="confirm" kind="danger" title={t('common.delete')} onPress={remove} />}
+      {!deleting && (
+        <Button kind="danger" icon="delete" title={t('rv.history.delete')} onPress={() => setDeleting(true)} />
+      )}
+      <Button kind="outline" title={t('common.cancel')} onPress={onClose} />
+    </Dialog>
+  );
+}
+
+/** An author can correct or delete their own visit for as long as they look after the RV. */
+export function VisitHistory({record, editable}: {record: RvRecord; editable: boolean}): ReactElement {
+  const {me} = useAccount();
+  const [chosen, setChosen] = useState<Visit>();
+  return (
+    <Card icon="history" title={t('rv.history.title')}>
+      {record.visits.length === 0 && <Text tone="secondary">{t('rv.history.none')}</Text>}
+      <ShowMore items={record.visits}>
+        {visit => (
+          <VisitRow
+            key={visit.id}
+            visit={visit}
+            onPress={editable && visit.publisherId === me.id ? () => setChosen(visit) : undefined}
+          />
+        )}
+      </ShowMore>
+      {chosen && <VisitMenu visit={chosen} onClose={() => setChosen(undefined)} />}
+    </Card>
+  );
+}
