@@ -3,8 +3,8 @@ import type {Instant, Pull, ReturnVisit, Visit} from '@rvt/rules';
 import groupBy from 'lodash/groupBy';
 import type {Marked, RvRecord} from '../../types';
 
-/** Adds nothing to the checksum, so the phone disagrees with the server until a pull brings the real revision. */
-export const UNKNOWN_REVISION = 0;
+/** Spoils the checksum until a pull brings the real revision or drops the record. Zero would let it go unnoticed. */
+export const UNKNOWN_REVISION = -1;
 
 type Created = {id: string; createdAt: Instant};
 

@@ -1,9 +1,9 @@
 /** The server's last word, in memory and on disk. Nothing that the user has yet to send is in here. */
-import {checksumOf, type Instant, type Pull, type User} from '@rvt/rules';
+import {checksumOf, type Change, type Instant, type Pull, type User} from '@rvt/rules';
 import isEqual from 'lodash/isEqual';
 import type {Account, RvRecord} from '../../types';
 import {ACCOUNT_KEY, valuesUnder, type Folder} from '../storage/folders';
-import {applyToAccount, applyToRecord, type Applied} from './applyChange';
+import {applyToAccount, applyToRecord} from './applyChange';
 import {UNKNOWN_REVISION, outOfSight, recordsIn} from './records';
 
 const RECORD_PREFIX = 'rv/';
@@ -69,14 +69,30 @@ export class Replica {
     this.unsavedIds.add(id);
   }
 
-  /** Takes in a change that the server has acknowledged. */
-  fold(rvId: string | null, applied: Applied, stamp: Instant | undefined): void {
+  /**
+   * Takes in a change that the server has acknowledged, until the pull that follows brings the merged record.
+   * The server's `row` is left unused: its revision vouches for visits that the phone may lack, and a restored
+   * server's row would overwrite the very text that the pull is about to find missing.
+   */
+  fold(rvId: string | null, change: Change, stamp: Instant): void {
+    const stamped = <Row extends {id: string; updatedAt: Instant}>(row: Row): Row =>
+      row.id === change.id && row.updatedAt < stamp ? {...row, updatedAt: stamp} : row;
+
     if (rvId === null) {
-      this.account = applyToAccount(this.account, applied);
+      this.account = applyToAccount(this.account, change);
+      this.progress = {...this.progress, accountRevision: UNKNOWN_REVISION};
     } else {
-      this.put(rvId, applyToRecord(this.records.get(rvId), applied, this.account.me));
+      const record = applyToRecord(this.records.get(rvId), {...change, updatedAt: stamp}, this.account.me, false);
+      this.put(
+        rvId,
+        record && {
+          ...record,
+          rv: {...stamped(record.rv), revision: UNKNOWN_REVISION},
+          visits: record.visits.map(stamped),
+        },
+      );
     }
-    if (stamp && stamp > (this.progress.lastStamp ?? '')) {
+    if (stamp > (this.progress.lastStamp ?? '')) {
       this.progress = {...this.progress, lastStamp: stamp};
     }
   }

@@ -15,7 +15,7 @@ const unlessSame = <Parts extends object>(before: Parts | undefined, after: Part
 function overlayAccount(stored: Account, waiting: Entry[], before?: Account): Account {
   const account = waiting
     .filter(({rvId}) => rvId === null)
-    .reduce((last, {change}) => applyToAccount(last, {change, pending: true}), stored);
+    .reduce((last, {change}) => applyToAccount(last, change), stored);
   return unlessSame(before, mapValues(account, (part, name) => keep(before?.[name as keyof Account], part)) as Account);
 }
 
@@ -29,7 +29,7 @@ function overlayRecords(
   for (const {rvId, change} of waiting) {
     if (rvId !== null && (!only || only.has(rvId))) {
       const record = overlaid.has(rvId) ? overlaid.get(rvId) : replica.records.get(rvId);
-      overlaid.set(rvId, applyToRecord(record, {change, pending: true}, replica.account.me));
+      overlaid.set(rvId, applyToRecord(record, change, replica.account.me, true));
     }
   }
 

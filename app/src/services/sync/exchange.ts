@@ -57,8 +57,7 @@ export function createExchange(
   /** The replica is saved before the queue lets go, so a kill in between costs only a resend. */
   async function accept(verdicts: Verdict[]): Promise<void> {
     for (const {entry, result} of verdicts) {
-      const change = {...entry.change, updatedAt: result.stamp ?? entry.change.updatedAt};
-      replica.fold(entry.rvId, {change, pending: false, row: result.row}, result.stamp);
+      replica.fold(entry.rvId, entry.change, result.stamp!);
     }
     await replica.save();
     await outbox.remove(verdicts.map(({entry}) => entry));

@@ -13,7 +13,7 @@ type Row = {id: string; createdAt: Instant; updatedAt: Instant} & Record<string,
 
 const namesIn = (fields: Joi.ObjectSchema): string[] => Object.keys(fields.describe().keys);
 
-/** The change that turns the server's row into the phone's: a create, an update if the phone's is newer, or none. */
+/** The change that turns the server's row into the phone's: a create, an update unless the server's is newer, or none. */
 function repairOf(names: string[], ours: Row, theirs?: Row): (Pick<Edit, 'op' | 'fields'> & {at: Instant}) | null {
   if (!theirs) {
     return {op: 'create', fields: pick(ours, [...names, 'rvId']), at: ours.createdAt};
@@ -21,7 +21,7 @@ function repairOf(names: string[], ours: Row, theirs?: Row): (Pick<Edit, 'op' | 
   const differing = names.filter(name => !isEqual(ours[name], theirs[name]));
   const pin = differing.includes('lat') || differing.includes('lng') ? ['lat', 'lng'] : [];
   const fields = pick(ours, [...differing, ...pin]);
-  return ours.updatedAt > theirs.updatedAt && !isEmpty(fields) ? {op: 'update', fields, at: ours.updatedAt} : null;
+  return ours.updatedAt >= theirs.updatedAt && !isEmpty(fields) ? {op: 'update', fields, at: ours.updatedAt} : null;
 }
 
 const rvRow = ({rv}: RvRecord): Row => ({...rv, archived: rv.status === 'archived'});

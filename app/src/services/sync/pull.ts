@@ -1,4 +1,6 @@
 import type {Instant, Pull} from '@rvt/rules';
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
 import type {Platform} from '../../types/platform';
 import type {Call} from '../http/call';
 import type {Draft} from '../store/outbox';
@@ -13,12 +15,17 @@ async function holdMissing(reply: Pull, {replica, outbox}: Store, newId: () => s
   await outbox.prepend(missingFrom(reply, replica, newId).filter(draft => !held.has(aimOf(draft))));
 }
 
-/** Another of the user's phones may have put a record back first. */
+/** Another of the user's phones may have put the same things back first. */
 async function releaseFound(reply: Pull, {outbox}: Store): Promise<void> {
-  const creates = outbox.inState('held').filter(({change}) => change.op === 'create');
-  if (creates.length > 0) {
-    const found = new Set([...reply.returnVisits, ...reply.visits].map(row => row.id));
-    await outbox.remove(creates.filter(({change}) => found.has(change.id)));
+  const held = outbox.inState('held');
+  if (held.length > 0) {
+    const rows = new Map([...reply.returnVisits, ...reply.visits].map(row => [row.id, row]));
+    await outbox.remove(
+      held.filter(
+        ({change: {op, id, fields}}) =>
+          rows.has(id) && (op === 'create' || isEqual(pick(rows.get(id), Object.keys(fields)), fields)),
+      ),
+    );
   }
 }
 

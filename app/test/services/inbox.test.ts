@@ -1,0 +1,99 @@
+import {addDays} from '@rvt/rules';
+import {inboxItems, SEEN_KEYS} from '../../src/utils/inbox';
+
+const TODAY = '2027-03-10';
+const NOON = `${TODAY}T12:00:00.000Z`;
+const members = ['ana', 'ben', 'dan'].map(id => ({
+  id,
+  membership: 'active',
+  role: id === 'dan' ? 'overseer' : 'publisher',
+}));
+const addressed = {id: 'x', rvId: 'rv', fromId: 'ana', toId: 'ben', createdAt: NOON, updatedAt: NOON};
+const transfer = fields => ({
+  transfers: [
+    {
+      ...addressed,
+      kind: 'permanent',
+      endsAt: null,
+      suggestedBy: null,
+      ownerApprovedAt: NOON,
+      state: 'proposed',
+      ...fields,
+    },
+  ],
+});
+const request = fields => ({partnerRequests: [{...addressed, proposedAt: null, state: 'pending', ...fields}]});
+const quietFor = days => ({rv: {lastMetAt: addDays(TODAY, -days)}});
+
+/** Ana owns the RV and Dan oversees it. Ben sees only what is addressed to him. */
+function inboxOf(userId, {rv, ...lists}, {today = TODAY, seen = [], others = members} = {}) {
+  const none = {transfers: [], partnerRequests: [], alerts: [], interventionNotes: []};
+  const own = {id: 'rv', ownerId: 'ana', holderId: 'ana', status: 'active', lastMetAt: today, ...rv};
+  const me = members.find(({id}) => id === userId);
+  const account = {me, group: {createdBy: 'dan'}, members: others, ...none, ...(userId === 'ben' && lists)};
+  const records = new Map(userId === 'ben' ? [] : [['rv', {rv: own, ...none, ...lists}]]);
+  return inboxItems({account, records}, {[SEEN_KEYS]: seen}, today);
+}
+const summary = (...args) =>
+  inboxOf(...args)
+    .map(({section, unread}) => section + (unread ? '!' : ''))
+    .join();
+
+test.each([
+  ['a proposal', transfer({}), ['underWay', 'yourMove!', '']],
+  ['an acceptance', transfer({state: 'accepted'}), ['yourMove!', 'underWay', '']],
+  ['a refusal', transfer({state: 'declined'}), ['news!', 'news', '']],
+  ['a cancellation', transfer({state: 'cancelled'}), ['news', 'news!', '']],
+  ['a suggestion', transfer({suggestedBy: 'dan', ownerApprovedAt: null}), ['yourMove!', '', 'underWay']],
+  ['an approved suggestion', transfer({suggestedBy: 'dan'}), ['underWay', 'yourMove!', 'underWay!']],
+  ['an invitation', request({}), ['underWay', 'yourMove!', '']],
+  ['an accepted invitation', request({state: 'accepted', proposedAt: TODAY}), ['underWay!', 'underWay', '']],
+  ['29 quiet days', quietFor(29), ['', '', '']],
+  ['30 quiet days', quietFor(30), ['news!', '', '']],
+  ['90 quiet days', quietFor(90), ['news!', '', 'news!']],
+  ['an archived RV', {rv: {lastMetAt: '2026-01-01', status: 'archived'}}, ['', '', '']],
+  ['a note', {interventionNotes: [{id: 'n', overseerId: 'dan', createdAt: NOON}]}, ['news!', '', '']],
+])('%s is news (!) only to those who did not bring it about', (_, scene, expected) => {
+  expect(['ana', 'ben', 'dan'].map(userId => summary(userId, scene))).toEqual(expected);
+});
+
+test('an answer is a new item, though the question had been seen', () => {
+  const seen = inboxOf('ana', transfer({})).map(item => item.key);
+  expect(summary('ben', transfer({}), {seen})).toBe('yourMove');
+  expect(summary('ana', transfer({state: 'accepted'}), {seen})).toBe('yourMove!');
+});
+
+test('the sender is told when a transfer ends because its recipient left', () => {
+  expect(summary('ana', transfer({state: 'cancelled'}), {others: [members[0], members[2]]})).toBe('news!');
+});
+
+test('a loan is news again with three days left, and when it runs out, with no word from the server', () => {
+  const loan = transfer({kind: 'temporary', state: 'completed', endsAt: '2027-04-20'});
+  const on = today => inboxOf('ana', loan, {today}).map(({key, unread}) => [key, unread]);
+  expect(on('2027-04-16')).toEqual([['transfer:x:lent', false]]);
+  expect(on('2027-04-17')).toEqual([['transfer:x:due', true]]);
+  expect(on('2027-04-21')).toEqual([['transfer:x:returned', true]]);
+  expect(on('2027-05-06')).toEqual([]);
+});
+
+test('answered items go after two weeks, while a question or a date ahead stays', () => {
+  const after = days => ({today: addDays(TODAY, days)});
+  expect(summary('ana', transfer({state: 'declined'}), after(14))).toBe('news!');
+  expect(summary('ana', transfer({state: 'declined'}), after(15))).toBe('');
+  expect(summary('ben', request({state: 'accepted'}), after(15))).toBe('');
+  expect(summary('ben', request({state: 'accepted', proposedAt: '2027-05-01T10:00'}), after(15))).toBe('underWay');
+  expect(summary('ben', transfer({}), after(100))).toBe('yourMove!');
+});
+
+test('a lapse is one item with or without the server’s alert, whose read mark counts', () => {
+  const withAlert = readAt => ({...quietFor(31), alerts: [{id: 'a', kind: 'dormant', readAt}]});
+  expect(inboxOf('ana', withAlert(null)).map(item => item.key)).toEqual([inboxOf('ana', quietFor(31))[0].key]);
+  expect(summary('ana', withAlert(NOON))).toBe('news');
+  expect(summary('ana', withAlert(NOON), {today: addDays(TODAY, 15)})).toBe('');
+  expect(summary('ana', {...withAlert(null), ...quietFor(0)})).toBe('');
+});
+
+test('only the admin is asked about someone who wants to join', () => {
+  const others = [...members, {id: 'pat', membership: 'pending'}];
+  expect([summary('dan', {}, {others}), summary('ana', {}, {others})]).toEqual(['yourMove!', '']);
+});

@@ -1,0 +1,32 @@
+import assert from 'node:assert/strict';
+
+const UNDER_AN_RV = ['visits', 'transfers', 'partnerRequests', 'alerts', 'interventionNotes'];
+
+const byId = rows => Object.fromEntries(rows.map(({pending, ...row}) => [row.id, pending ? 'pending' : row]));
+
+/** The phone shows, and stores, exactly what a whole pull gives its user. */
+export function assertAgrees(phone, pull) {
+  const {account, records, queue, missingOnServer} = phone.snapshot;
+  const held = [...records.values()];
+  const shown = {
+    me: account.me,
+    group: account.group,
+    members: byId(account.members),
+    availabilitySlots: byId(account.availabilitySlots),
+    returnVisits: byId(held.map(({rv, pending}) => ({...rv, pending}))),
+    ...Object.fromEntries(
+      UNDER_AN_RV.map(list => [list, byId([...held.flatMap(record => record[list]), ...(account[list] ?? [])])]),
+    ),
+  };
+  const expected = Object.keys(shown).map(part => [part, Array.isArray(pull[part]) ? byId(pull[part]) : pull[part]]);
+  // Through JSON, because Jest gives each module's objects a prototype of their own.
+  const plain = value => JSON.parse(JSON.stringify(value));
+  assert.deepEqual(plain(shown), plain(Object.fromEntries(expected)));
+  assert.equal(queue.length + missingOnServer, 0);
+  assert.equal(
+    [...account.transfers, ...account.partnerRequests].filter(({rvId}) => records.has(rvId)).length,
+    0,
+    'A request is listed both under its RV and apart from it',
+  );
+  assert.equal([...phone.stored.keys()].filter(key => key.includes(`${pull.me.email} rv/`)).length, records.size);
+}
