@@ -1,0 +1,80 @@
+import fc from 'fast-check';
+import {addDays, dashboardOf, INTEREST_LEVELS, matchesFilter, STATUSES} from '../src/index.ts';
+
+const moment = {today: '2027-03-10', now: '2027-03-10T12:00:00.000Z'};
+const member = (id, homeArea = '', membership = 'active') => ({id, displayName: id, homeArea, membership});
+const members = [member('ana'), member('ben'), member('cy')];
+const rv = (id, {quietDays = 0, ...fields} = {}) => ({
+  id,
+  ownerId: 'ana',
+  holderId: 'ana',
+  loanEndsAt: null,
+  area: null,
+  interest: 50,
+  status: 'active',
+  createdOn: '2026-01-01',
+  lastMetAt: addDays(moment.today, -quietDays),
+  ...fields,
+});
+
+test('counts by today’s status, whatever the last sync said, and lists the longest quiet first', () => {
+  const rvs = [
+    rv('a', {quietDays: 29}),
+    rv('b', {quietDays: 30, interest: 100}),
+    rv('c', {quietDays: 90}),
+    rv('d', {quietDays: 200, status: 'archived'}),
+    rv('e', {status: 'inactive'}),
+  ];
+  const dashboard = dashboardOf(rvs, [], members, moment);
+  expect(dashboard).toMatchObject({
+    total: 4,
+    byStatus: {active: 2, dormant: 1, inactive: 1, archived: 1},
+    byInterest: {25: 0, 50: 3, 75: 0, 100: 1},
+  });
+  expect(dashboard.lapsed.map(({id}) => id)).toEqual(['c', 'b']);
+});
+
+test('counts a loan for its holder until it ends, and shows members who have none', () => {
+  const lent = loanEndsAt => ({holderId: 'ben', loanEndsAt});
+  const rvs = [rv('a', lent('2027-03-11T00:00:00.000Z')), rv('b', lent('2027-03-10T00:00:00.000Z')), rv('c')];
+  const {byMember} = dashboardOf(rvs, [], [...members, member('pat', '', 'pending')], moment);
+  expect(byMember.map(({member: {id}, count}) => `${id} ${count}`)).toEqual(['ana 2', 'ben 1', 'cy 0']);
+});
+
+test('finds the listed and home areas with no active RV, whatever their case or accents', () => {
+  const rvs = [
+    rv('a', {area: ' SAO JOÃO'}),
+    rv('b', {area: 'Mill Lane', quietDays: 30}),
+    rv('c', {area: 'Docks', status: 'archived'}),
+    rv('d', {area: 'Unlisted', quietDays: 30}),
+  ];
+  const homes = [member('ana', 'mill lane'), member('ben', 'Hillside'), member('cy'), member('pat', 'Moor', 'pending')];
+  expect(dashboardOf(rvs, ['São João', 'Mill Lane', 'Docks'], homes, moment).uncoveredAreas).toEqual([
+    'Docks',
+    'Hillside',
+    'Mill Lane',
+  ]);
+});
+
+test('every count is the length of the list that it opens', () => {
+  const anyRv = fc.record({
+    quietDays: fc.nat(120),
+    interest: fc.constantFrom(...INTEREST_LEVELS),
+    status: fc.constantFrom(...STATUSES),
+    holderId: fc.constantFrom('ana', 'ben', 'cy'),
+    loanEndsAt: fc.constantFrom(null, '2027-03-01T00:00:00.000Z', '2027-04-01T00:00:00.000Z'),
+  });
+  fc.assert(
+    fc.property(fc.array(anyRv, {maxLength: 40}), list => {
+      const rvs = list.map((fields, index) => rv(`${index}`, fields));
+      const listed = filter => rvs.filter(one => matchesFilter(one, filter, moment)).length;
+      const {total, byInterest, byStatus, byMember, lapsed} = dashboardOf(rvs, [], members, moment);
+      expect(total).toBe(listed({}));
+      expect(lapsed).toHaveLength(listed({statuses: ['dormant', 'inactive']}));
+      INTEREST_LEVELS.forEach(level => expect(byInterest[level]).toBe(listed({levels: [level]})));
+      STATUSES.forEach(status => expect(byStatus[status]).toBe(listed({statuses: [status]})));
+      byMember.forEach(({member: {id}, count}) => expect(count).toBe(listed({memberId: id})));
+    }),
+    {seed: 1},
+  );
+});
