@@ -36,7 +36,7 @@ function explainListenFailure({code, message}: NodeJS.ErrnoException, port: numb
 export async function startServer(parts: AppParts): Promise<RunningServer> {
   const {database, settings, log} = parts;
   const {host, port} = settings;
-  await assertPoliciesBind(database);
+  await assertPoliciesBind(database.lookUp);
   await runUpkeep(database);
 
   const app = await buildApp(parts);

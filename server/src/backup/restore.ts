@@ -46,7 +46,7 @@ async function load(query: Query, file: string): Promise<void> {
 }
 
 /** Builds the schema that the backup was taken from, loads it, and then migrates as any older database would. */
-async function restoreInto(database: Database, file: string, {migrations}: Header): Promise<void> {
+export async function restoreInto(database: Database, file: string, {migrations}: Header): Promise<void> {
   const missing = migrations.length - (await appliedMigrations(database.lookUp)).length;
   if (missing < 0) {
     throw notEmpty();

@@ -1,5 +1,5 @@
 import {OperatorError} from '../operator-error.ts';
-import type {Database} from './database.ts';
+import type {Query} from './transactions.ts';
 
 /** Every way in which PostgreSQL lets a role pass the policies without a word. */
 const FAULTS = `
@@ -29,8 +29,8 @@ const FAULTS = `
   SELECT format('%I cannot take the role rv_member; run GRANT rv_member TO %1$I', current_user)
   WHERE NOT pg_has_role('rv_member', CASE WHEN current_setting('server_version_num')::int < 160000 THEN 'MEMBER' ELSE 'SET' END)`;
 
-export async function assertPoliciesBind(database: Database): Promise<void> {
-  const [first] = await database.lookUp<{fault: string}>(FAULTS);
+export async function assertPoliciesBind(query: Query): Promise<void> {
+  const [first] = await query<{fault: string}>(FAULTS);
   if (first) {
     throw new OperatorError(`The privacy policies would not bind on this database: ${first.fault}.`);
   }

@@ -7,8 +7,10 @@ import {ROOT} from './databases.ts';
 
 type Environment = Record<string, string>;
 
-function launch(args: string[], env: Environment) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/cli.ts', ...args], {
+const FROM_SOURCE = [process.execPath, '--import', 'tsx', 'server/src/cli.ts'];
+
+function launch(args: string[], env: Environment, [program, ...leading] = FROM_SOURCE) {
+  const child = spawn(program, [...leading, ...args], {
     cwd: ROOT,
     env: {PATH: process.env.PATH, PORT: '0', ...env},
   });
@@ -21,8 +23,8 @@ function launch(args: string[], env: Environment) {
 
 export const runCommand = (args: string[], env: Environment = {}) => launch(args, env).ended;
 
-export async function startCommand(env: Environment, args: string[] = []) {
-  const {child, output, ended} = launch(args, env);
+export async function startCommand(env: Environment, args: string[] = [], command?: string[]) {
+  const {child, output, ended} = launch(args, env, command);
 
   async function printed(pattern: string, from = 0): Promise<string> {
     for (let running = true; running; await sleep(10)) {
