@@ -13,6 +13,5 @@ export default {
     inNode('rules', 'rules/test'),
     inNode('server', 'server/test'),
     inNode('services', 'app/test/services'),
-    '<rootDir>/app/jest.config.js',
   ],
 };

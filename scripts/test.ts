@@ -23,7 +23,8 @@ try {
     {
       Lint: 'npm run -s lint',
       Types: 'npm run -s typecheck',
-      'Rules, server, sync and native components': 'npm run -s jest -- --maxWorkers=100%',
+      'Rules, server and sync': 'npm run -s jest -- --maxWorkers=100%',
+      'Native components': 'npm run -s jest:native',
       'Phone bundles': 'node scripts/check-phones.js',
       ...(chromiumPath && {Browser: 'playwright test'}),
     },
