@@ -44,6 +44,7 @@ test(
         'session ended',
         'slow request',
         'tokens expired',
+        'work before a request arrives',
         'work during a request',
       ]);
     }

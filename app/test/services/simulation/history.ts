@@ -28,6 +28,8 @@ export async function runHistory(server, seed: number, count: (event: string, ti
   );
   const underWay: {sentAt: number; deliver: () => Promise<unknown>}[] = [];
   const busy = new Set();
+  /** The client would swallow an error that is thrown inside its network. */
+  const problems: unknown[] = [];
   let calm = false;
 
   /** A minute dwarfs the real time that a request takes, so the order of two moments is never in doubt. */
@@ -68,6 +70,13 @@ export async function runHistory(server, seed: number, count: (event: string, ti
         route === 'POST /sync' && underWay.push({sentAt: Date.now(), deliver: watched}),
         timedOut()
       ),
+      'work before a request arrives': async () => {
+        await edit(phone);
+        await edit(phone);
+        tick();
+        ledger.blur();
+        return dice.oneIn(2) ? watched() : watched().then(timedOut);
+      },
       'work during a request': async () => {
         const reply = await watched();
         await edit(dice.oneIn(2) ? phone : dice.pick(phones));
@@ -82,8 +91,6 @@ export async function runHistory(server, seed: number, count: (event: string, ti
     count(name);
     return faults[name]();
   };
-  /** The client would swallow an error that is thrown inside its network. */
-  const problems: unknown[] = [];
 
   const unlessKilled = (phone, work) => Promise.race([work, phone.killed.then(() => (phone.dead = true))]);
   const isUsable = phone => !phone.dead && phone.auth.phase === 'signedIn' && !phone.revoked;
