@@ -9,14 +9,32 @@ const TYPED_AS: Record<string, string> = {
   ð: 'd',
   þ: 'th',
   ħ: 'h',
+  ŧ: 't',
   ı: 'i',
+  ŋ: 'n',
+  ɓ: 'b',
+  ɗ: 'd',
+  ƙ: 'k',
+  ə: 'e',
+  ɛ: 'e',
+  ɔ: 'o',
   ς: 'σ',
+  // Persian and Arabic keyboards differ in these two.
+  '\u06cc': '\u064a',
+  '\u06a9': '\u0643',
   '‘': "'",
   '’': "'",
   '‚': "'",
   ʼ: "'",
   ʻ: "'",
   '′': "'",
+  '‛': "'",
+  '‹': "'",
+  '›': "'",
+  '`': "'",
+  '\u05f3': "'",
+  '\u05f4': '"',
+  '‟': '"',
   '“': '"',
   '”': '"',
   '„': '"',
@@ -26,6 +44,10 @@ const TYPED_AS: Record<string, string> = {
   '–': '-',
   '—': '-',
   '−': '-',
+  '‒': '-',
+  '―': '-',
+  '\u05be': '-',
+  '⁄': '/',
 };
 const NOT_DECOMPOSED = new RegExp(`[${Object.keys(TYPED_AS).join('')}]`, 'g');
 
@@ -34,11 +56,14 @@ const NOT_DECOMPOSED = new RegExp(`[${Object.keys(TYPED_AS).join('')}]`, 'g');
  * stay, because without them a word is another word.
  */
 const OPTIONAL_MARKS =
-  /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670]|[\u00ad\u0640\u200b-\u200f\u2060]|\ufe0f/g;
+  /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670]|[\u00ad\u0640\u200b-\u200f\u202a-\u202e\u2060-\u2069]|\ufe0f/g;
 
 /** The form in which two texts are compared: case, accents, typography and spacing make no difference. */
 export const fold = (text: string): string =>
   text
+    // Decomposed, these two would be a space and a pair of apostrophes.
+    .replaceAll('´', "'")
+    .replaceAll('″', '"')
     .normalize('NFKD')
     .toLowerCase()
     .replace(OPTIONAL_MARKS, '')
