@@ -35,7 +35,7 @@ export function SyncIndicator(): ReactElement {
       role="button"
       aria-label={words}
       onPress={() => navigation.navigate('Sync')}
-      style={({pressed}) => [styles.indicator, pressed && PRESSED]}>
+      style={({pressed}) => [styles.indicator, !hasRoom && styles.roomForCount, pressed && PRESSED]}>
       <Icon name={icon} tone={tone} />
       <Text variant="small" tone={tone} numberOfLines={1}>
         {hasRoom ? words : count || ''}
@@ -54,4 +54,5 @@ const styles = StyleSheet.create({
     minHeight: TARGET,
     paddingRight: 10,
   },
+  roomForCount: {minWidth: 70},
 });

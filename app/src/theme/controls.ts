@@ -23,6 +23,7 @@ export function controlsTheme(scheme: Scheme): CreateThemeOptions {
           borderWidth: 1,
           borderRadius: RADIUS,
           borderColor: colors.outline,
+          outlineColor: colors.accent,
           fontSize: textSize(17),
         },
       },

@@ -2,7 +2,7 @@ import type {Interest} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {t} from '../../i18n';
-import {TARGET, textSize, themedStyles, useColors, useScheme} from '../../theme';
+import {TARGET, textSize, themedStyles, useColors, useScheme, useTextScale} from '../../theme';
 import {INTEREST_COLORS} from '../../theme/interest';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
@@ -17,7 +17,8 @@ interface Props extends Pick<RadioProps, 'checked' | 'groupName' | 'onPress' | '
 export function LevelButton({level, checked, withWord, ...radio}: Props): ReactElement {
   const styles = useStyles();
   const {secondary} = useColors();
-  const {fill, ink} = INTEREST_COLORS[useScheme()][level];
+  const {fill, ink, edge} = INTEREST_COLORS[useScheme()][level];
+  const checkSize = 16 * useTextScale();
   const word = t(`common.interest.${level}`);
   const color = checked ? ink : secondary;
   return (
@@ -26,12 +27,10 @@ export function LevelButton({level, checked, withWord, ...radio}: Props): ReactE
       testID={`interest-${level}`}
       checked={checked}
       label={t('list.interest.level', {level, word})}
-      style={[styles.button, withWord && styles.tall, checked && {backgroundColor: fill, borderColor: fill}]}>
+      style={[styles.button, withWord && styles.tall, checked && {backgroundColor: fill, borderColor: edge}]}>
       <View style={styles.percent}>
-        {checked && <Icon name="check" size={16} color={color} />}
-        <Text variant="strong" style={{color}}>
-          {t('list.percent', {level})}
-        </Text>
+        {checked && <Icon name="check" size={checkSize} color={color} />}
+        <Text style={[checked && styles.bold, {color}]}>{t('list.percent', {level})}</Text>
       </View>
       {withWord && <Text style={[styles.word, {color}]}>{word}</Text>}
     </Radio>
@@ -52,5 +51,6 @@ const useStyles = themedStyles(colors => ({
   },
   tall: {minHeight: 68},
   percent: {flexDirection: 'row', alignItems: 'center', gap: 1},
+  bold: {fontWeight: '700'},
   word: {fontSize: textSize(13)},
 }));

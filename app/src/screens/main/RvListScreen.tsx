@@ -29,7 +29,9 @@ export function RvListScreen(): ReactElement {
   const found = useMemo(() => searchRecords(mine, query), [mine, query]);
   const rows = useMemo(() => found.filter(({rv}) => passesFilter(rv, filter, today)), [found, filter, today]);
 
-  const [held, touches] = useTouchHold();
+  const focused = useIsFocused();
+  const [touched, touches] = useTouchHold();
+  const held = touched && focused;
   const steadyRows = useHeld(rows, held, view);
   const {change, announcement, setInterest, undo, forget} = useInterestChange();
   // Deferred like the order, so the level is painted first and the toast never names a stale place.
@@ -37,7 +39,6 @@ export function RvListScreen(): ReactElement {
   const [touchY, setTouchY] = useState(0);
   const list = useRef<RvListHandle>(null);
 
-  const focused = useIsFocused();
   useEffect(() => {
     if (!focused) {
       touches.release();
@@ -55,6 +56,7 @@ export function RvListScreen(): ReactElement {
   );
   const changeView = useCallback(
     (next: Partial<ListView>) => {
+      touches.release();
       forget();
       setTyped(current => next.query ?? current);
       if (next.sort) {
@@ -64,7 +66,7 @@ export function RvListScreen(): ReactElement {
         setFilter(next.filter);
       }
     },
-    [forget, setSort, setFilter],
+    [touches, forget, setSort, setFilter],
   );
 
   const index = offer ? rows.findIndex(({rv}) => rv.id === offer.rvId) : -1;
