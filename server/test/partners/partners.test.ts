@@ -1,0 +1,108 @@
+import fc from 'fast-check';
+import {change, day, handOver, onEachEngine, outcome} from '../support/world.ts';
+
+const KM_PER_DEGREE = 111.195;
+const hours = (weekday: number, from: number, to: number) => ({weekday, startMin: from * 60, endMin: to * 60});
+const slotsOf = ranges => ranges.map(range => change('create', 'availabilitySlot', undefined, range));
+
+onEachEngine(world => {
+  let admin, ann, bob, join;
+  beforeEach(async () => void ({admin, ann, bob, join} = await world.group()));
+  const partnersFor = async (id: string) => (await ann.get(`/rvs/${id}/partners`)).body.partners;
+
+  test('the near and free come first, and those with no availability last', async () => {
+    const id = await ann.addRv({lat: 50, lng: 0, language: 'pt', bestTimes: [hours(6, 9, 12)]});
+    const far = await join('Far');
+    await join('Pending', {approved: false});
+    await bob.editMe({homeLat: 50.01, homeLng: 0, languages: ['pt-BR']});
+    await bob.push(...slotsOf([hours(6, 8, 13)]));
+    await far.editMe({homeLat: 50.13, homeLng: 0});
+    await far.push(...slotsOf([hours(5, 9, 12)]));
+    await admin.editMe({homeLat: 50, homeLng: 0, languages: ['pt']});
+
+    const distance = (degrees: number) => expect.closeTo(1 - (degrees * KM_PER_DEGREE) / 15, 4);
+    expect(await partnersFor(id)).toEqual(
+      [
+        {userId: bob.id, displayName: 'Bob', parts: {distance: distance(0.01), overlap: 1, language: 1}},
+        {userId: far.id, displayName: 'Far', parts: {distance: distance(0.13), overlap: 0, language: 0}},
+        {
+          userId: admin.id,
+          displayName: 'Admin',
+          parts: {distance: 1, overlap: 0, language: 1},
+          availabilityKnown: false,
+        },
+      ].map(partner => ({score: expect.any(Number), availabilityKnown: true, ...partner})),
+    );
+  });
+
+  test.each([
+    ['no pin and no best times', {}, 0.5],
+    ['a pin across the date line', {lat: 0, lng: -179.99}, 1 - (0.02 * KM_PER_DEGREE) / 15],
+    ['a pin on the other side of the earth', {lat: 0, lng: -0.01}, 0],
+    ['a pin too close to square', {lat: 1e-200, lng: 179.99}, 1],
+  ])('scores an RV with %s', async (_, fields, distance) => {
+    await bob.editMe({homeLat: 0, homeLng: 179.99});
+    const {parts} = (await partnersFor(await ann.addRv(fields))).find(partner => partner.userId === bob.id);
+    expect(parts).toEqual({distance: expect.closeTo(distance, 4), overlap: 0.5, language: 0});
+  });
+
+  test('overlap counts each minute once, however the ranges overlap', async () => {
+    const range = fc
+      .tuple(fc.nat(1), fc.nat(18), fc.nat(5))
+      .map(([weekday, from, more]) => hours(weekday, from, from + 1 + more));
+    const ranges = fc.array(range, {minLength: 1, maxLength: 5});
+    const minutes = list =>
+      new Set(
+        list.flatMap(({weekday, startMin, endMin}) =>
+          Array.from({length: endMin - startMin}, (_, n) => `${weekday} ${startMin + n}`),
+        ),
+      );
+    await fc.assert(
+      fc.asyncProperty(ranges, ranges, async (bestTimes, free) => {
+        const slots = slotsOf(free);
+        await bob.push(...slots);
+        const [{parts}] = await partnersFor(await ann.addRv({bestTimes}));
+        await bob.push(...slots.map(slot => change('delete', 'availabilitySlot', slot.id)));
+        const [wanted, offered] = [minutes(bestTimes), minutes(free)];
+        expect(parts.overlap).toBeCloseTo([...wanted].filter(minute => offered.has(minute)).length / wanted.size, 9);
+      }),
+      {seed: 3, numRuns: 20},
+    );
+  });
+
+  test('only the owner and the holder look for a partner', async () => {
+    const id = await ann.addRv();
+    const tries = async person => [
+      outcome(await person.get(`/rvs/${id}/partners`)),
+      outcome(await person.post('/partner-requests', {rvId: id, toId: ann.id})),
+    ];
+    expect(await tries(bob)).toEqual(['404 not_found', '404 not_found']);
+    expect(await tries(admin)).toEqual(['403 forbidden', '403 forbidden']);
+    expect(await tries(ann)).toEqual(['200', '400 not_a_member toId']);
+    const loan = await handOver(ann, id, bob, 5);
+    expect(await tries(bob)).toEqual(['200', '200']);
+
+    await bob.step(loan, 'return');
+    expect((await ann.pull()).partnerRequests).toMatchObject([{state: 'cancelled'}]);
+  });
+
+  test('an invitation is answered once, by its recipient, who learns nothing of the RV', async () => {
+    const invitation = {rvId: await ann.addRv(), toId: bob.id, proposedAt: `${day(2)}T10:00`, message: 'Saturday?'};
+    const {body: request} = await ann.post('/partner-requests', invitation);
+    expect((await ann.post('/partner-requests', invitation)).body.id).toBe(request.id);
+    expect(await bob.pull()).toMatchObject({returnVisits: [], partnerRequests: [{...invitation, fromName: 'Ann'}]});
+
+    const answer = (person, word) => person.post(`/partner-requests/${request.id}/${word}`).then(outcome);
+    expect([await answer(ann, 'accept'), await answer(await join('Cy'), 'accept')]).toEqual([
+      '403 forbidden',
+      '404 not_found',
+    ]);
+    expect([await answer(bob, 'accept'), await answer(bob, 'accept'), await answer(bob, 'decline')]).toEqual([
+      '200',
+      '200',
+      '409 request_over',
+    ]);
+    expect((await ann.pull()).partnerRequests).toMatchObject([{state: 'accepted'}]);
+    expect(await bob.rv(invitation.rvId)).toBeUndefined();
+  });
+});
