@@ -38,6 +38,8 @@ export interface SignIn extends Tokens {
 export interface PublicConfig {
   /** In the demo, the address of its sample user. Null on a real server. */
   demoEmail: string | null;
+  /** False where sign-in codes are printed in the server's terminal instead. */
+  sendsMail: boolean;
   sentryDsn: string | null;
   mapboxToken: string | null;
 }

@@ -28,7 +28,7 @@ export interface AppParts {
 
 export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   const {settings, database, sendCode, log, webDir, rateLimits = true} = parts;
-  const {demoEmail, sentryDsn, mapboxToken} = settings;
+  const {demoEmail, mail, sentryDsn, mapboxToken} = settings;
   const handleError = errorHandler(log);
   const app = Fastify({
     https: settings.tls ?? null,
@@ -59,7 +59,7 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   app.get(
     '/config',
     {schema: {summary: 'What the app needs before sign-in', security: []}},
-    async (): Promise<PublicConfig> => ({demoEmail, sentryDsn, mapboxToken}),
+    async (): Promise<PublicConfig> => ({demoEmail, sendsMail: Boolean(mail), sentryDsn, mapboxToken}),
   );
   const secret = await readSecret(database.lookUp);
   await app.register(signInRoutes, {database, secret, sendCode, rateLimits, demo: demoEmail !== null});

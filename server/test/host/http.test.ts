@@ -84,7 +84,7 @@ test.each([
 
 test('the public settings are served before sign-in', async () => {
   const {body} = await server.anonymous.get('/config');
-  expect(body).toEqual({demoEmail: null, sentryDsn: SENTRY_DSN, mapboxToken: 'pk.abc'});
+  expect(body).toEqual({demoEmail: null, sendsMail: false, sentryDsn: SENTRY_DSN, mapboxToken: 'pk.abc'});
 });
 
 test('the page is revalidated, may reach only this server and Sentry, and works over plain HTTP', async () => {

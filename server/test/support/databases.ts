@@ -30,18 +30,18 @@ export async function createPostgresDatabase(adminUrl = process.env.TEST_DATABAS
 /** PGlite's initdb takes seconds, so its result is kept between runs. */
 async function openEmbedded(): Promise<Database> {
   const {PGlite} = await import('@electric-sql/pglite');
-  const {embed} = await import('../../src/database/embedded.ts');
+  const {openInMemory} = await import('../../src/database/embedded.ts');
   const {dependencies} = JSON.parse(await readFile(path.join(ROOT, 'package.json'), 'utf8'));
   const cached = path.join(ROOT, 'node_modules/.cache', `pglite-${dependencies['@electric-sql/pglite']}.tar`);
-  if (existsSync(cached)) {
-    return embed(await PGlite.create({loadDataDir: new Blob([await readFile(cached)])}));
+  if (!existsSync(cached)) {
+    const pglite = await PGlite.create();
+    const dump = await pglite.dumpDataDir('none').finally(() => pglite.close());
+    const draft = `${cached}.${randomUUID()}`;
+    await mkdir(path.dirname(cached), {recursive: true});
+    await writeFile(draft, Buffer.from(await dump.arrayBuffer()));
+    await rename(draft, cached);
   }
-  const pglite = await PGlite.create();
-  const draft = `${cached}.${randomUUID()}`;
-  await mkdir(path.dirname(cached), {recursive: true});
-  await writeFile(draft, Buffer.from(await (await pglite.dumpDataDir('none')).arrayBuffer()));
-  await rename(draft, cached);
-  return embed(pglite);
+  return openInMemory(new Blob([await readFile(cached)]));
 }
 
 /** An empty database that closing throws away. */
