@@ -15,3 +15,8 @@ body,
 #root {
   display: flex;
 }
+
+/* Grows with its text, as a phone's field does. */
+textarea {
+  field-sizing: content;
+}

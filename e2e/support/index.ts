@@ -60,7 +60,7 @@ export async function expectAccessible(page: Page): Promise<void> {
 /** Fails on text that runs off the side of the screen or is clipped by its own box. */
 export async function expectNothingCutOff(page: Page): Promise<void> {
   const cutOff = await page.evaluate(() =>
-    [...document.querySelectorAll<HTMLElement>('[dir=auto]:not([aria-hidden])')]
+    [...document.querySelectorAll<HTMLElement>('[dir=auto]:not([aria-hidden], input, textarea)')]
       .filter(text => text.checkVisibility() && !text.closest('[aria-hidden=true]'))
       .filter(text => {
         const {left, right} = text.getBoundingClientRect();

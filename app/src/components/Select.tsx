@@ -43,6 +43,13 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
-  picker: {minHeight: TARGET, borderWidth: 0, color: colors.text, backgroundColor: colors.card, fontSize: textSize(17)},
+  picker: {
+    minHeight: TARGET,
+    borderWidth: 0,
+    color: colors.text,
+    backgroundColor: colors.card,
+    fontFamily: 'System',
+    fontSize: textSize(17),
+  },
   item: {color: colors.text},
 }));

@@ -15,7 +15,7 @@ export function Text({variant = 'body', tone = 'text', style, ...props}: Props):
 }
 
 const variants = StyleSheet.create({
-  body: {fontSize: textSize(16), flexShrink: 1},
+  body: {fontSize: textSize(16), flexShrink: 1, minWidth: 0},
   small: {fontSize: textSize(14)},
   strong: {fontWeight: '600'},
   heading: {fontSize: textSize(17), fontWeight: '700'},

@@ -13,7 +13,11 @@ export function AreaField({name, label, hint}: {name: string; label: string; hin
   const [{value}, , {setValue}] = useField<string>(name);
   const areas = useAccount().group?.areas ?? [];
   const typed = fold(value);
-  const offered = areas.filter(area => fold(area).includes(typed)).slice(0, MOST_OFFERED);
+  const chosen = areas.find(area => fold(area) === typed);
+  const first = areas.slice(0, MOST_OFFERED);
+  const offered = chosen
+    ? [...new Set([...first, chosen])]
+    : areas.filter(area => fold(area).includes(typed)).slice(0, MOST_OFFERED);
   return (
     <>
       <TextField name={name} testID={name} label={label} hint={hint} optional autoCapitalize="words" />
@@ -21,8 +25,8 @@ export function AreaField({name, label, hint}: {name: string; label: string; hin
         <Choices
           label={t('rv.form.groupAreas')}
           options={offered.map(area => ({value: area, label: area}))}
-          chosen={offered.find(area => fold(area) === typed) ?? ''}
-          onPress={area => void setValue(fold(area) === typed ? '' : area)}
+          chosen={chosen ?? ''}
+          onPress={area => void setValue(area === chosen ? '' : area)}
         />
       )}
     </>

@@ -37,6 +37,6 @@ export function TextField({name, label, optional, hint, ...input}: FieldProps & 
 }
 
 const useStyles = themedStyles(colors => ({
-  multiline: {minHeight: 110, verticalAlign: 'top'},
-  invalid: {borderColor: colors.error},
+  multiline: {minHeight: 84, verticalAlign: 'top'},
+  invalid: {borderColor: colors.error, outlineColor: colors.error},
 }));

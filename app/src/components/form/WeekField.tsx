@@ -1,17 +1,18 @@
 import {covers, DAY_BLOCKS, toggleBlock, type TimeRange} from '@rvt/rules';
 import {useField} from 'formik';
 import type {ReactElement} from 'react';
-import {Pressable, View} from 'react-native';
+import {Pressable, useWindowDimensions, View} from 'react-native';
 import {t} from '../../i18n';
-import {PRESSED, TARGET, themedStyles, useTextScale} from '../../theme';
+import {MAX_WIDTH, PRESSED, TARGET, themedStyles, useTextScale} from '../../theme';
 import {onSpaceKey} from '../../utils/keyboard';
 import {describeOddTimes, formatHours, WEEK, weekdayName} from '../../utils/week';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {Field, type FieldProps} from './Field';
 
-/** Beyond this the column headings no longer fit across 320 dp, so each day lists its blocks in words. */
-const LARGEST_GRID_SCALE = 1.15;
+/** At the usual text size. Where the column headings do not fit, each day lists its blocks in words. */
+const GRID_WIDTH = 290;
+const DAY_WIDTH = 42;
 
 interface CellProps {
   label: string;
@@ -46,14 +47,16 @@ function Cell({label, words, checked, onPress}: CellProps): ReactElement {
 export function WeekField(field: FieldProps): ReactElement {
   const styles = useStyles();
   const [{value: ranges}, , {setValue}] = useField<TimeRange[]>(field.name);
-  const asGrid = useTextScale() <= LARGEST_GRID_SCALE;
+  const scale = useTextScale();
+  const asGrid = Math.min(useWindowDimensions().width, MAX_WIDTH) >= GRID_WIDTH * scale;
+  const dayColumn = {width: DAY_WIDTH * scale};
   const oddTimes = describeOddTimes(ranges);
   return (
     <Field {...field}>
       <View role="group" aria-label={field.label} style={styles.stack}>
         {asGrid && (
           <View style={styles.line}>
-            <View style={styles.day} />
+            <View style={dayColumn} />
             {DAY_BLOCKS.map(block => (
               <View key={block.name} style={styles.column}>
                 <Text variant="small" style={styles.heading}>
@@ -68,7 +71,9 @@ export function WeekField(field: FieldProps): ReactElement {
         )}
         {WEEK.map(weekday => (
           <View key={weekday} style={asGrid ? styles.line : styles.stack}>
-            <Text style={asGrid && styles.day}>{weekdayName(weekday, asGrid ? 'short' : 'long')}</Text>
+            <Text variant={asGrid ? 'body' : 'strong'} style={asGrid && dayColumn}>
+              {weekdayName(weekday, asGrid ? 'short' : 'long')}
+            </Text>
             {DAY_BLOCKS.map(({name, startMin, endMin}) => {
               const block = {weekday, startMin, endMin};
               const words = t(`rv.week.block.${name}`);
@@ -93,7 +98,6 @@ export function WeekField(field: FieldProps): ReactElement {
 const useStyles = themedStyles(colors => ({
   stack: {gap: 6},
   line: {flexDirection: 'row', alignItems: 'center', gap: 6},
-  day: {width: 42},
   column: {flex: 1},
   heading: {textAlign: 'center'},
   cell: {

@@ -1,7 +1,8 @@
 import {check, type FieldProblem} from '@rvt/rules';
 import {useFormik, type FormikErrors, type FormikProps, type FormikValues} from 'formik';
 import type {Schema} from 'joi';
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
+import {Keyboard} from 'react-native';
 import {t} from '../../i18n';
 import {explain} from '../../services/explain';
 import {Failure} from '../../services/failure';
@@ -58,11 +59,15 @@ export function useForm<Values extends FormikValues>(options: Options<Values>): 
         if (field !== undefined && field in values) {
           setFieldError(field, explain(error));
         } else {
+          // The reason stands above the button, where large text and a keyboard would leave no room for it.
+          Keyboard.dismiss();
           setStatus(explain(error));
         }
       }
     },
   });
+  const {values, setStatus} = form;
+  useEffect(() => setStatus(undefined), [values, setStatus]);
   // Two taps can land before `isSubmitting` has rendered.
   const running = useRef<Promise<void>>(undefined);
   const submitForm = (): Promise<void> =>

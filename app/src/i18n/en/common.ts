@@ -31,7 +31,7 @@ export const common = {
     tooLong: 'This is too long. It can hold up to {{limit}} characters.',
     unstorable: 'This holds a hidden character that cannot be saved. Try typing it again.',
     email: 'An email address looks like name@example.org.',
-    check: 'Please check the field marked above.',
+    check: 'Check the form.',
     discardTitle: 'Discard your changes?',
     discardMessage: 'What you entered here has not been saved.',
     discard: 'Discard',

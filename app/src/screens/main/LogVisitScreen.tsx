@@ -11,6 +11,7 @@ import {InterestField} from '../../components/rv/InterestField';
 import {RvGone} from '../../components/rv/RvGone';
 import {StageField} from '../../components/rv/StageField';
 import {useVisitForm, type VisitContext, type VisitValues} from '../../components/rv/useVisitForm';
+import {Text} from '../../components/Text';
 import {useAccount} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {useLastSeenRecord} from '../../context/useLastSeenRecord';
@@ -53,22 +54,19 @@ function VisitForm({gone, onSaved, ...context}: VisitContext & {gone: boolean; o
     <FormScreen title={t(`rv.log.${title}`)} form={form}>
       {gone && <Notice tone="warning" text={t('rv.form.gone')} />}
       {transfer && <IntroductionNotice transfer={transfer} values={form.values} />}
-      <Card title={record.rv.alias}>
+      <Card icon="person" title={record.rv.alias}>
+        {lastTalk?.topic ? (
+          <Text>{t('rv.log.lastTopic', {day: formatAgo(lastTalk.visitedAt, today), topic: lastTalk.topic})}</Text>
+        ) : null}
+      </Card>
+      <Card>
         <SelectField
           name="outcome"
           label={t('rv.field.outcome')}
           options={OUTCOMES.map(value => ({value, label: t(`rv.outcome.${value}`)}))}
         />
         <DayField name="visitedAt" label={t('rv.field.visitedAt')} max={today} />
-        <TextField
-          name="topic"
-          testID="topic"
-          label={t('rv.field.topic')}
-          optional
-          hint={
-            lastTalk && t('rv.log.lastTopic', {day: formatAgo(lastTalk.visitedAt, today), topic: lastTalk.topic ?? ''})
-          }
-        />
+        <TextField name="topic" testID="topic" label={t('rv.field.topic')} optional />
         {!visit && <DayField name="nextVisitAt" label={t('rv.field.nextVisitAt')} optional withTime min={today} />}
         {!visit && <InterestField personName={record.rv.alias} />}
       </Card>

@@ -91,6 +91,7 @@ export function RvFormScreen({navigation, route}: ScreenOf<'RvForm'>): ReactElem
           testID="location-text"
           label={t('rv.field.locationText')}
           hint={t('rv.form.locationHint')}
+          multiline
         />
         <InterestField personName={alias} />
         <TextField name="notes" testID="notes" label={t('rv.field.notes')} optional multiline />
