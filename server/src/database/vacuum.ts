@@ -5,7 +5,7 @@
 import {setImmediate} from 'node:timers/promises';
 import type {Query} from './transactions.ts';
 
-/** The counters run from a table's last rewrite. A crash clears them with `last_analyze`, so every table is then due. */
+/** The counters run from the last rewrite. A restart clears them and `last_analyze`, so every table is then due. */
 const DUE = `
   SELECT relid::regclass::text AS name FROM pg_stat_user_tables
   WHERE last_analyze IS NULL OR n_tup_upd + n_tup_del + n_dead_tup > 0 OR n_tup_ins > n_live_tup / 10`;

@@ -61,6 +61,18 @@ describe('a server on the embedded database', () => {
     expect(await rvIds(ann())).toContain(id);
   });
 
+  test('stops with a cause when the disk is full, and acknowledges nothing that it could not write', async () => {
+    await server.stop();
+    server = await startCommand({...env, NODE_OPTIONS: '--import ./server/test/host/fill-disk.js'});
+    const id = await saveRv(ann());
+    process.kill(server.pid, 'SIGUSR2');
+    await server.printed('(The disk is full)');
+    await expect(saveRv(ann())).rejects.toThrow();
+    expect(await server.stop()).toMatchObject({status: 1, stderr: expect.stringContaining('has room')});
+    server = await startCommand(env);
+    expect(await rvIds(ann())).toContain(id);
+  });
+
   test('loses nothing acknowledged when it is killed during writes, 20 times', async () => {
     const acknowledged = [];
     for (let round = 0; round < 20; round++) {

@@ -40,7 +40,7 @@ export async function startCommand(env: Environment, args: string[] = [], comman
   const url = await printed('running at (\\S+)\\n');
   return {
     url,
-    output,
+    printed,
     pid: child.pid!,
     anonymous: clientFor(url),
     signIn(email: string) {
