@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View, useColorScheme} from 'react-native';
 import {EmptyState} from '../src/components/EmptyState';
+import {Text} from '../src/components/Text';
 import {t} from '../src/i18n';
 import {GAP, SchemeContext} from '../src/theme';
 import {PALETTES} from '../src/theme/colors';
@@ -11,6 +12,9 @@ export function AlreadyOpen(): ReactElement {
   return (
     <SchemeContext value={scheme}>
       <View role="main" style={[styles.page, {backgroundColor: PALETTES[scheme].ground}]}>
+        <Text variant="title" tone="accent" role="heading" aria-level={1} style={styles.name}>
+          {t('common.appName')}
+        </Text>
         <EmptyState icon="tab" title={t('sync.otherTab.title')} message={t('sync.otherTab.message')} />
       </View>
     </SchemeContext>
@@ -18,5 +22,6 @@ export function AlreadyOpen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  page: {flex: 1, justifyContent: 'center', padding: GAP},
+  page: {flex: 1, justifyContent: 'center', gap: GAP, padding: GAP},
+  name: {textAlign: 'center'},
 });
