@@ -75,17 +75,18 @@ BEGIN
 END $$;
 
 -- Keeps a stale phone from creating a deleted record again. Records that go with their parent need no entry.
-CREATE TABLE private.deleted_ids (id uuid PRIMARY KEY);
+-- Each table has its own ids, or a record made in one would tell whether another's had been deleted.
+CREATE TABLE private.deleted_ids (id uuid, table_name text, PRIMARY KEY (id, table_name));
 ALTER TABLE private.deleted_ids ENABLE ROW LEVEL SECURITY;
 
 CREATE FUNCTION private.keep_deleted() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
   IF TG_OP = 'DELETE' THEN
-    INSERT INTO private.deleted_ids VALUES (OLD.id) ON CONFLICT DO NOTHING;
+    INSERT INTO private.deleted_ids VALUES (OLD.id, TG_TABLE_NAME) ON CONFLICT DO NOTHING;
     RETURN OLD;
   END IF;
-  IF EXISTS (SELECT FROM private.deleted_ids WHERE id = NEW.id) THEN
+  IF EXISTS (SELECT FROM private.deleted_ids WHERE id = NEW.id AND table_name = TG_TABLE_NAME) THEN
     PERFORM app.refuse_unseen();
   END IF;
   RETURN NEW;

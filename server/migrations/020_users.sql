@@ -50,7 +50,11 @@ BEGIN
   RETURN (SELECT group_id FROM users WHERE id = app.user_id() AND membership = 'active' AND role = 'overseer');
 END $$;
 
-GRANT EXECUTE ON FUNCTION app.active_group, app.overseen_group TO rv_member;
+-- False for a row that goes along with its parent. Depth alone could be faked with a trigger on a temporary table.
+CREATE FUNCTION app.is_direct_write() RETURNS boolean LANGUAGE sql STABLE
+RETURN pg_trigger_depth() = 0 OR row_security_active('users'::regclass);
+
+GRANT EXECUTE ON FUNCTION app.active_group, app.overseen_group, app.is_direct_write TO rv_member;
 
 CREATE FUNCTION private.is_active_in(member uuid, wanted_group uuid) RETURNS boolean LANGUAGE sql STABLE
 RETURN EXISTS (SELECT FROM users WHERE id = member AND group_id = wanted_group AND membership = 'active');

@@ -5,7 +5,8 @@ CREATE TABLE availability_slots (
   start_min smallint NOT NULL,
   end_min smallint NOT NULL,
   stamps app.stamps NOT NULL,
-  CONSTRAINT within_one_day CHECK (weekday BETWEEN 0 AND 6 AND 0 <= start_min AND start_min < end_min AND end_min <= 1440)
+  CONSTRAINT within_one_day
+    CHECK (weekday BETWEEN 0 AND 6 AND 0 <= start_min AND start_min < end_min AND end_min <= 1440)
 );
 CREATE INDEX ON availability_slots (user_id);
 
@@ -27,6 +28,6 @@ BEGIN
 END $$;
 
 CREATE TRIGGER keep_deleted BEFORE INSERT OR DELETE ON availability_slots FOR EACH ROW
-WHEN (pg_trigger_depth() = 0) EXECUTE FUNCTION private.keep_deleted();
+WHEN (app.is_direct_write()) EXECUTE FUNCTION private.keep_deleted();
 CREATE TRIGGER after_write AFTER INSERT OR UPDATE OR DELETE ON availability_slots FOR EACH ROW
-WHEN (pg_trigger_depth() = 0) EXECUTE FUNCTION private.after_slot_write();
+WHEN (app.is_direct_write()) EXECUTE FUNCTION private.after_slot_write();

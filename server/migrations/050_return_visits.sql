@@ -45,7 +45,7 @@ CREATE TABLE return_visits (
   review_at timestamptz,
   CONSTRAINT whole_pin CHECK ((lat IS NULL) = (lng IS NULL)),
   CONSTRAINT loans_end CHECK ((holder_id = owner_id) = (loan_ends_at IS NULL))
-);
+) WITH (fillfactor = 85); -- Rows are rewritten often. With room on their page, the indexes stay as they are.
 CREATE INDEX ON return_visits (owner_id);
 CREATE INDEX ON return_visits (holder_id);
 CREATE INDEX ON return_visits (group_id);
@@ -122,7 +122,7 @@ END $$;
 CREATE TRIGGER derive BEFORE INSERT OR UPDATE ON return_visits FOR EACH ROW
 EXECUTE FUNCTION private.derive_return_visit();
 CREATE TRIGGER keep_deleted BEFORE INSERT OR DELETE ON return_visits FOR EACH ROW
-WHEN (pg_trigger_depth() = 0) EXECUTE FUNCTION private.keep_deleted();
+WHEN (app.is_direct_write()) EXECUTE FUNCTION private.keep_deleted();
 
 -- A write to a record under an RV draws the RV's revision anew, so that phones fetch it again.
 CREATE FUNCTION private.touch_return_visit() RETURNS trigger

@@ -95,7 +95,8 @@ CREATE FUNCTION private.require_no_open_transfer(rv return_visits) RETURNS void
 LANGUAGE plpgsql AS $$
 BEGIN
   IF private.has_open_transfer(rv) THEN
-    PERFORM app.refuse(409, 'transfer_open', 'This return visit has an open transfer. Cancel it or end the loan first.');
+    PERFORM app.refuse(409, 'transfer_open',
+      'This return visit has an open transfer. Cancel it or end the loan first.');
   END IF;
 END $$;
 
@@ -113,4 +114,4 @@ BEGIN
 END $$;
 
 CREATE TRIGGER guard_putting_away BEFORE UPDATE OF archived OR DELETE ON return_visits FOR EACH ROW
-WHEN (pg_trigger_depth() = 0) EXECUTE FUNCTION private.guard_putting_away();
+WHEN (app.is_direct_write()) EXECUTE FUNCTION private.guard_putting_away();

@@ -71,7 +71,8 @@ DECLARE
   history record;
   owner uuid;
 BEGIN
-  SELECT count(*) AS visits, max(visited_at) AS last_visit_at, max(visited_at) FILTER (WHERE outcome = 'met') AS last_met_at
+  SELECT count(*) AS visits, max(visited_at) AS last_visit_at,
+    max(visited_at) FILTER (WHERE outcome = 'met') AS last_met_at
   INTO history FROM visits WHERE rv_id = written_under;
   IF TG_OP = 'INSERT' AND history.visits > 5000 THEN
     PERFORM app.refuse(409, 'limit_reached', 'A return visit can hold up to 5,000 visits. Delete an old one first.');
@@ -97,7 +98,7 @@ END $$;
 CREATE TRIGGER check_company BEFORE INSERT OR UPDATE ON visits FOR EACH ROW
 WHEN (NEW.partner_id IS NOT NULL OR NEW.is_introduction) EXECUTE FUNCTION private.check_company();
 CREATE TRIGGER keep_deleted BEFORE INSERT OR DELETE ON visits FOR EACH ROW
-WHEN (pg_trigger_depth() = 0) EXECUTE FUNCTION private.keep_deleted();
+WHEN (app.is_direct_write()) EXECUTE FUNCTION private.keep_deleted();
 CREATE TRIGGER after_write AFTER INSERT OR UPDATE ON visits FOR EACH ROW EXECUTE FUNCTION private.after_visit_write();
 CREATE TRIGGER after_delete AFTER DELETE ON visits FOR EACH ROW
-WHEN (pg_trigger_depth() = 0) EXECUTE FUNCTION private.after_visit_write();
+WHEN (app.is_direct_write()) EXECUTE FUNCTION private.after_visit_write();

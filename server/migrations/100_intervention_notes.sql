@@ -36,7 +36,7 @@ BEGIN
 END $$;
 
 CREATE TRIGGER keep_deleted BEFORE INSERT OR DELETE ON intervention_notes FOR EACH ROW
-WHEN (pg_trigger_depth() = 0) EXECUTE FUNCTION private.keep_deleted();
+WHEN (app.is_direct_write()) EXECUTE FUNCTION private.keep_deleted();
 CREATE TRIGGER limit_notes AFTER INSERT ON intervention_notes FOR EACH ROW EXECUTE FUNCTION private.limit_notes();
 CREATE TRIGGER touch_return_visit AFTER INSERT OR UPDATE OR DELETE ON intervention_notes FOR EACH ROW
 EXECUTE FUNCTION private.touch_return_visit();

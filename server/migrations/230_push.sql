@@ -12,7 +12,9 @@ BEGIN
   END CASE;
 EXCEPTION
   WHEN insufficient_privilege THEN
-    IF change.fields ? 'rv_id' AND NOT EXISTS (SELECT FROM return_visits WHERE id = (change.fields ->> 'rv_id')::uuid) THEN
+    IF change.fields ? 'rv_id'
+      AND NOT EXISTS (SELECT FROM return_visits WHERE id = (change.fields ->> 'rv_id')::uuid)
+    THEN
       PERFORM app.refuse_unseen();
     END IF;
     PERFORM app.refuse(403, 'forbidden', 'You can read this record, but this change is not yours to make.');
@@ -38,9 +40,8 @@ DECLARE
   room int := 0;
 BEGIN
   FOR next IN
-    SELECT changes[place] AS change,
-      (SELECT r FROM change_receipts r WHERE change_id = (changes[place]).change_id) AS receipt
-    FROM generate_subscripts(changes, 1) place
+    SELECT c AS change, (SELECT r FROM change_receipts r WHERE r.change_id = c.change_id) AS receipt
+    FROM unnest(changes) c
   LOOP
     change := next.change;
     receipt := next.receipt;
@@ -68,7 +69,9 @@ BEGIN
     EXCEPTION WHEN SQLSTATE 'RV000' THEN
       GET STACKED DIAGNOSTICS refusal = MESSAGE_TEXT, code = PG_EXCEPTION_HINT, field = COLUMN_NAME;
       receipt.status := right(SQLSTATE, 3);
-      receipt.error := jsonb_strip_nulls(jsonb_build_object('code', code, 'message', refusal, 'field', nullif(field, '')));
+      receipt.error := jsonb_strip_nulls(
+        jsonb_build_object('code', code, 'message', refusal, 'field', nullif(field, ''))
+      );
     END;
     receipts := receipts || receipt;
   END LOOP;

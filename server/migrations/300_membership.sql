@@ -76,7 +76,7 @@ BEGIN
   END IF;
   PERFORM private.require_no_group(caller);
   IF wanted IS NULL THEN
-    PERFORM app.refuse(404, 'unknown_join_code', 'No group has this code. Check it with the group''s admin.', 'joinCode');
+    PERFORM app.refuse(404, 'unknown_join_code', 'No group has this code. Check it with the admin.', 'joinCode');
   END IF;
   UPDATE users SET (group_id, membership, role) = (wanted, 'pending', 'publisher') WHERE id = caller.id;
 END $$;

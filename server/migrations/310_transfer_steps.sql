@@ -25,7 +25,8 @@ BEGIN
     FROM users owner WHERE return_visits.id = NEW.rv_id AND owner.id = owner_id;
   ELSIF NEW.state = 'returned' THEN
     UPDATE return_visits SET holder_id = owner_id, loan_ends_at = NULL WHERE id = NEW.rv_id;
-    UPDATE partner_requests SET state = 'cancelled' WHERE rv_id = NEW.rv_id AND state = 'pending' AND from_id = NEW.to_id;
+    UPDATE partner_requests SET state = 'cancelled'
+    WHERE rv_id = NEW.rv_id AND state = 'pending' AND from_id = NEW.to_id;
   ELSIF NEW.state = 'proposed' AND NEW.owner_approved_at IS NULL THEN
     INSERT INTO alerts (user_id, rv_id, kind, transfer_id) VALUES (NEW.from_id, NEW.rv_id, 'suggestion', NEW.id);
   END IF;
@@ -118,8 +119,8 @@ DECLARE
 BEGIN
   SELECT * INTO t FROM transfers WHERE id = transfer_id;
   SELECT * INTO rv FROM return_visits WHERE id = t.rv_id;
-  IF (private.in_sight(rv) OR (t.to_id = caller.id AND t.group_id = app.active_group() AND t.owner_approved_at IS NOT NULL))
-    IS NOT TRUE
+  IF NOT private.in_sight(rv)
+    AND (t.to_id = caller.id AND t.group_id = app.active_group() AND t.owner_approved_at IS NOT NULL) IS NOT TRUE
   THEN
     PERFORM app.refuse_unseen();
   ELSIF NOT private.may_act(caller.id, t, action) THEN
@@ -145,7 +146,8 @@ BEGIN
     WHEN 'approve' THEN
       PERFORM private.require_not_archived(rv), private.require_no_open_transfer(rv);
       UPDATE transfers SET owner_approved_at = app.now() WHERE id = t.id;
-    WHEN 'accept' THEN UPDATE transfers SET state = 'accepted', accepted_on = private.today_for(from_id) WHERE id = t.id;
+    WHEN 'accept' THEN
+      UPDATE transfers SET state = 'accepted', accepted_on = private.today_for(from_id) WHERE id = t.id;
     WHEN 'decline' THEN UPDATE transfers SET state = 'declined' WHERE id = t.id;
     WHEN 'cancel', 'return' THEN UPDATE transfers SET state = private.ended_state(state) WHERE id = t.id;
   END CASE;

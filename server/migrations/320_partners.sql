@@ -16,7 +16,7 @@ RETURN int4range(weekday * 1440 + start_min, weekday * 1440 + end_min);
 CREATE FUNCTION private.minutes_in(times int4multirange) RETURNS float8 LANGUAGE sql IMMUTABLE
 RETURN (SELECT coalesce(sum(upper(part) - lower(part)), 0) FROM unnest(times) part);
 
--- The haversine formula. Null when either pin is missing.
+-- The haversine formula. Null when either pin is missing. Squaring an unrounded difference could underflow.
 CREATE FUNCTION private.km_between(lat1 float8, lng1 float8, lat2 float8, lng2 float8) RETURNS float8
 LANGUAGE sql IMMUTABLE STRICT
 RETURN 2 * 6371 * asin(least(1, sqrt(
@@ -41,7 +41,7 @@ BEGIN
     private.km_between(rv.lat, rv.lng, member.home_lat, member.home_lng),
     private.minutes_in(best * free.times) / nullif(private.minutes_in(best), 0),
     -- pt-BR and pt understand each other.
-    EXISTS (SELECT FROM unnest(member.languages) spoken WHERE split_part(spoken, '-', 1) = split_part(rv.language, '-', 1)),
+    split_part(rv.language, '-', 1) IN (SELECT split_part(code, '-', 1) FROM unnest(member.languages) code) IS TRUE,
     free.times IS NOT NULL
   FROM users member, LATERAL (
     SELECT range_agg(private.in_week(weekday, start_min, end_min)) AS times

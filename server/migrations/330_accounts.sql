@@ -1,20 +1,23 @@
--- A new name shows on what is still within the user's circle. A group they have left keeps the name that it knew.
+-- A new name shows on what was sent in the user's group and is still there. Whoever is gone keeps the name they knew.
 CREATE FUNCTION private.follow_name() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-DECLARE
-  near uuid[] := ARRAY(
-    SELECT id FROM return_visits WHERE owner_id = NEW.id OR (group_id = NEW.group_id AND NEW.membership = 'active')
-  );
 BEGIN
-  UPDATE transfers SET from_name = NEW.display_name WHERE from_id = NEW.id AND rv_id = ANY (near);
-  UPDATE transfers SET to_name = NEW.display_name WHERE to_id = NEW.id AND rv_id = ANY (near);
-  UPDATE partner_requests SET from_name = NEW.display_name WHERE from_id = NEW.id AND rv_id = ANY (near);
-  UPDATE partner_requests SET to_name = NEW.display_name WHERE to_id = NEW.id AND rv_id = ANY (near);
+  UPDATE transfers t
+  SET from_name = CASE WHEN from_id = NEW.id THEN NEW.display_name ELSE from_name END,
+    to_name = CASE WHEN to_id = NEW.id THEN NEW.display_name ELSE to_name END
+  FROM return_visits rv
+  WHERE NEW.id IN (from_id, to_id) AND t.group_id = NEW.group_id AND rv.id = rv_id AND rv.group_id = NEW.group_id;
+
+  UPDATE partner_requests r
+  SET from_name = CASE WHEN from_id = NEW.id THEN NEW.display_name ELSE from_name END,
+    to_name = CASE WHEN to_id = NEW.id THEN NEW.display_name ELSE to_name END
+  FROM return_visits rv
+  WHERE NEW.id IN (from_id, to_id) AND r.group_id = NEW.group_id AND rv.id = rv_id AND rv.group_id = NEW.group_id;
   RETURN NULL;
 END $$;
 
 CREATE TRIGGER follow_name AFTER UPDATE ON users FOR EACH ROW
-WHEN (OLD.display_name <> NEW.display_name) EXECUTE FUNCTION private.follow_name();
+WHEN (OLD.display_name <> NEW.display_name AND NEW.membership = 'active') EXECUTE FUNCTION private.follow_name();
 
 -- Midnight has moved, and with it the end of each loan and each day on which an RV lapses.
 CREATE FUNCTION private.follow_zone() RETURNS trigger
@@ -22,7 +25,8 @@ LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
   -- A loan that has ended by the old clock does not begin again.
   UPDATE transfers SET state = 'returned' FROM return_visits rv
-  WHERE rv.id = rv_id AND from_id = NEW.id AND state = 'completed' AND kind = 'temporary' AND rv.loan_ends_at <= app.now();
+  WHERE rv.id = rv_id AND from_id = NEW.id AND state = 'completed' AND kind = 'temporary'
+    AND rv.loan_ends_at <= app.now();
   UPDATE return_visits rv SET loan_ends_at = private.start_of(ends_at + 1, private.zone_of(NEW)) FROM transfers
   WHERE rv.id = rv_id AND from_id = NEW.id AND state = 'completed' AND kind = 'temporary';
   UPDATE return_visits SET review_at = app.now() WHERE owner_id = NEW.id;
@@ -49,7 +53,8 @@ RETURN ARRAY(
   FROM return_visits rv JOIN users owner ON owner.id = rv.owner_id
   WHERE rv.id = ANY (ARRAY(
     SELECT rv_id FROM visits WHERE publisher_id = app.user_id() OR partner_id = app.user_id()
-    UNION SELECT rv_id FROM transfers WHERE from_id = app.user_id() OR to_id = app.user_id() OR suggested_by = app.user_id()
+    UNION SELECT rv_id FROM transfers
+      WHERE from_id = app.user_id() OR to_id = app.user_id() OR suggested_by = app.user_id()
     UNION SELECT rv_id FROM partner_requests WHERE from_id = app.user_id() OR to_id = app.user_id()
     UNION SELECT rv_id FROM intervention_notes WHERE overseer_id = app.user_id()
   ))

@@ -1,7 +1,6 @@
 import {values, type Group, type PartnerRequest, type ReturnVisit, type Transfer, type User} from '@rvt/rules';
 import Joi from 'joi';
 import type {Query, Transaction} from '../database/transactions.ts';
-import {HttpError} from '../http/errors.ts';
 
 interface Views {
   users: User;
@@ -23,9 +22,9 @@ export async function readRecord<V extends keyof Views>(query: Query, view: V, i
     id ? [id] : [],
   );
   if (!found) {
-    throw new HttpError(404, 'not_found', 'This record no longer exists, or is not shared with you.');
+    await query('SELECT app.refuse_unseen()');
   }
-  return found.record;
+  return found!.record;
 }
 
 /** Calls a SQL function that writes, and answers with the record as it then stands. A function may return its id. */

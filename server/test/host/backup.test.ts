@@ -47,7 +47,9 @@ describe.each(engines)('a backup of %s', engine => {
       lat: 0.1 + 0.2,
       lng: -1e-7,
     });
-    await server.sql('INSERT INTO private.deleted_ids SELECT gen_random_uuid() FROM generate_series(1, 2500)');
+    await server.sql(
+      `INSERT INTO private.deleted_ids SELECT gen_random_uuid(), 'visits' FROM generate_series(1, 2500)`,
+    );
     await dump(server.database, createWriteStream(file));
   });
   afterAll(() => server.close());

@@ -161,6 +161,16 @@ onEachEngine(world => {
     expect(outcome(await other.write('create', 'returnVisit', id, ROSA))).toBe('404 not_found');
   });
 
+  test("a record of another kind does not tell whether someone's RV has been deleted", async () => {
+    const [kept, deleted] = [await ann.addRv(), await ann.addRv()];
+    await ann.delete(`/rvs/${deleted}`);
+    const other = await world.person();
+    const slots = [kept, deleted].map(id =>
+      change('create', 'availabilitySlot', id, {weekday: 1, startMin: 0, endMin: 60}),
+    );
+    expect((await other.push(...slots)).map(outcome)).toEqual(['200', '200']);
+  });
+
   test('the last dates follow the visits, through back-dating, correction and deletion', async () => {
     const id = await ann.addRv();
     const {row: recent} = await ann.logVisit(id, -5, {visitedAt: `${day(-5)}T09:30`});

@@ -63,6 +63,19 @@ onEachEngine(world => {
     expect(refused.map(outcome)).toEqual(Array(3).fill('403 forbidden'));
   });
 
+  test('a holder cannot archive in SQL either, not even from a trigger of their own', async () => {
+    await handOver(ann, id, bob, 10);
+    const archive = `UPDATE return_visits SET archived = true WHERE id = '${id}'`;
+    const fromTrigger = `
+      CREATE TEMP TABLE scratch (n int) ON COMMIT DROP;
+      CREATE FUNCTION pg_temp.archive() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN ${archive}; RETURN NULL; END $$;
+      CREATE TRIGGER archive AFTER INSERT ON scratch EXECUTE FUNCTION pg_temp.archive();
+      INSERT INTO scratch VALUES (1)`;
+    for (const sql of [archive, fromTrigger]) {
+      await expect(world.server().sqlAs(bob.id, sql)).rejects.toMatchObject({code: 'RV403'});
+    }
+  });
+
   test('a loan is over after its last day even if the job has not run', async () => {
     const loan = await handOver(ann, id, bob, 1);
     goToDay(1);
@@ -204,10 +217,13 @@ onEachEngine(world => {
     });
   });
 
-  test('a new name shows on the transfers that carry it', async () => {
+  test('a new name shows on the transfers that carry it, but not to a group that was left', async () => {
     await ann.propose(id, bob);
     await ann.editMe({displayName: 'Anna'});
     await bob.editMe({displayName: 'Robert'});
+    await ann.post('/groups/leave');
+    await ann.post('/groups', {name: 'Elsewhere'});
+    await ann.editMe({displayName: 'Annette'});
     expect((await bob.pull()).transfers).toMatchObject([{fromName: 'Anna', toName: 'Robert'}]);
   });
 });
