@@ -7,9 +7,9 @@ import type {Transfer, Visit} from './model.ts';
  */
 export function introductionLacks(
   {visitedAt, outcome}: Pick<Visit, 'visitedAt' | 'outcome'>,
-  transfer: Pick<Transfer, 'state' | 'acceptedOn'> | undefined,
+  transfer: Pick<Transfer, 'state' | 'acceptedOn'>,
 ): 'acceptance' | 'meeting' | 'date' | null {
-  if (transfer?.state !== 'accepted' || transfer.acceptedOn === null) {
+  if (transfer.state !== 'accepted' || transfer.acceptedOn === null) {
     return 'acceptance';
   }
   if (outcome !== 'met') {

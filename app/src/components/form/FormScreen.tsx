@@ -7,6 +7,7 @@ import {Button} from '../Button';
 import {Notice} from '../Notice';
 import {OnlineButton} from '../OnlineButton';
 import {Screen} from '../Screen';
+import {useUnloadWarning} from './useUnloadWarning';
 
 interface Props<Values> {
   title: string;
@@ -42,6 +43,8 @@ export function FormScreen<Values>({
       navigation.dispatch(data.action);
     }
   });
+  // Sign-in and setup have no way back, and nothing in them is worth a question.
+  useUnloadWarning(form.dirty && navigation.canGoBack());
 
   const Submit = online ? OnlineButton : Button;
   const failure: string | undefined = form.submitCount > 0 && !form.isValid ? t('common.form.check') : form.status;

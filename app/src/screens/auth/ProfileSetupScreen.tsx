@@ -20,8 +20,10 @@ export function ProfileSetupScreen({navigation}: ScreenOf<'ProfileSetup'>): Reac
   if (step !== 'group') {
     return step === 'details' ? <ProfileForm first onSaved={() => setStep('group')} /> : null;
   }
-  const openGroupForm = (mode: 'create' | 'join'): void =>
-    navigation.reset({index: 1, routes: [{name: 'Tabs'}, {name: 'GroupForm', params: {mode}}]});
+  const openGroupForm = (mode: 'create' | 'join'): void => {
+    navigation.replace('Tabs');
+    navigation.navigate('GroupForm', {mode});
+  };
   return (
     <Screen title={t('account.setup.title')}>
       <EmptyState icon="groups" title={t('account.setup.question')} message={t('account.setup.why')}>

@@ -1,4 +1,4 @@
-import {codeRequest, DEMO_SIGN_IN, verifyRequest} from '@rvt/rules';
+import {codeRequest, DEMO_SIGN_IN, verifyRequest, type PublicConfig} from '@rvt/rules';
 import {useState, type ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -21,8 +21,8 @@ interface Address {
 const verbatim = {autoCapitalize: 'none', autoCorrect: false, enterKeyHint: 'go'} as const;
 
 function DemoNotice(): ReactElement | null {
-  const config = useObservable(useClient().config);
-  return config?.demoEmail ? <Notice text={t('account.signIn.demo', DEMO_SIGN_IN)} /> : null;
+  const email = useObservable(useClient().config)?.demoEmail;
+  return email ? <Notice text={t('account.signIn.demo', {email, code: DEMO_SIGN_IN.code})} /> : null;
 }
 
 function AddressStep({last, onSent}: {last?: Address; onSent: (address: Address) => void}): ReactElement {
@@ -79,8 +79,16 @@ function AddressStep({last, onSent}: {last?: Address; onSent: (address: Address)
   );
 }
 
+function whereTheCodeIs(config: PublicConfig | null, email: string): string | undefined {
+  if (config?.demoEmail) {
+    return undefined;
+  }
+  return config?.sendsMail === false ? t('account.signIn.terminalHint') : t('account.signIn.codeHint', {email});
+}
+
 function CodeStep({serverUrl, email, onBack}: Address & {onBack: () => void}): ReactElement {
   const client = useClient();
+  const config = useObservable(client.config);
   const {showFailure} = useDialogs();
   const [resend, setResend] = useState<'sending' | 'sent'>();
   const form = useForm({
@@ -113,7 +121,7 @@ function CodeStep({serverUrl, email, onBack}: Address & {onBack: () => void}): R
           name="code"
           testID="code"
           label={t('account.signIn.code')}
-          hint={t('account.signIn.codeHint', {email})}
+          hint={whereTheCodeIs(config, email)}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus

@@ -32,22 +32,17 @@ export function DeleteAccountScreen(): ReactElement {
     await sync.now();
     const midTransfer = ownedIn(store.getState()).filter(({transfers}) => transfers.some(isOpen));
     const cancelTransfers = midTransfer.length > 0;
-    const aboutTransfers = {
-      title: t('account.deletion.transfersTitle'),
-      message: t('account.deletion.transfersMessage', {aliases: midTransfer.map(({rv}) => rv.alias).join(', ')}),
-      action: t('account.deletion.cancelTransfers'),
-    };
-    const lastWarning = {
-      title: t('account.deletion.confirmTitle'),
-      message: t('account.deletion.confirmMessage'),
-      action: t('account.deletion.confirm'),
-    };
-    for (const question of cancelTransfers ? [aboutTransfers, lastWarning] : [lastWarning]) {
-      if (!(await confirm({...question, cancel: t('account.deletion.keep'), destructive: true}))) {
-        return;
-      }
+    const question = cancelTransfers ? 'midTransfer' : 'confirm';
+    const sure = await confirm({
+      title: t(`account.deletion.${question}.title`),
+      message: t(`account.deletion.${question}.message`, {aliases: midTransfer.map(({rv}) => rv.alias).join(', ')}),
+      action: t(`account.deletion.${question}.action`),
+      cancel: t('account.deletion.keep'),
+      destructive: true,
+    });
+    if (sure) {
+      await client.deleteAccount({cancelTransfers, successorId: mustHandOver ? successorId : undefined});
     }
-    await client.deleteAccount({cancelTransfers, successorId: mustHandOver ? successorId : undefined});
   };
 
   return (

@@ -1,0 +1,2 @@
+/** Only a browser can ask before it closes or reloads the app. */
+export function useUnloadWarning(_unsaved: boolean): void {}
