@@ -18,7 +18,10 @@ export async function appliedMigrations(query: Query): Promise<string[]> {
   return rows.map(({name}) => name);
 }
 
-/** Applies what is missing, or only the next `count` files, all or nothing. A second process waits its turn. */
+/**
+ * Applies what is missing, or only the next `count` files, all or nothing. A second process waits its turn.
+ * A released file never changes, and a new one must sort after all the others: restoring a backup relies on both.
+ */
 export async function migrate(database: Database, count?: number): Promise<void> {
   const known = await knownMigrations();
   const client = await database.pool.connect();

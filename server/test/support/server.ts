@@ -1,5 +1,6 @@
 /* eslint-disable @typescript-eslint/no-explicit-any -- tests look into rows freely */
 import {codeSender} from '../../src/auth/mail.ts';
+import type {Database} from '../../src/database/database.ts';
 import {migrate} from '../../src/database/migrate.ts';
 import {openPostgres} from '../../src/database/postgres.ts';
 import {runUpkeep, startServer} from '../../src/server.ts';
@@ -11,6 +12,8 @@ export interface TestServerOptions {
   engine?: Engine;
   /** Serves this existing PostgreSQL database instead, and leaves it in place. */
   databaseUrl?: string;
+  /** Serves this open database instead, and closes it in the end. */
+  database?: Database & {url?: string};
   poolSize?: number;
   /** False lifts every rate limit. */
   rateLimits?: boolean;
@@ -32,7 +35,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
 
   const database = databaseUrl
     ? {...(await openPostgres(databaseUrl, poolSize)), url: databaseUrl}
-    : await openTestDatabase(engine, poolSize);
+    : (options.database ?? (await openTestDatabase(engine, poolSize)));
   const {url, stop} = await migrate(database)
     .then(() => startServer({settings, database, sendCode, log, webDir, rateLimits}))
     .catch(async error => {

@@ -1,26 +1,18 @@
 /** People and groups for the behaviour tests. Each test casts its own, so a file shares one database. */
 import {randomUUID} from 'node:crypto';
 import {addDays} from '@rvt/rules';
+import {change, secondsAgo} from './changes.ts';
 import type {Person} from './client.ts';
 import {clock} from './clock.ts';
 import {engines} from './databases.ts';
 import {saveRv} from './records.ts';
 import {startTestServer, type TestServer} from './server.ts';
 
+export {change, secondsAgo};
+
 export const TODAY = '2031-03-10';
 export const day = (offset: number): string => addDays(TODAY, offset);
 export const goToDay = (offset: number): void => clock.set(`${day(offset)}T12:00:00Z`);
-export const secondsAgo = (seconds: number): string => new Date(Date.now() - seconds * 1000).toISOString();
-
-export const change = (op: string, entity: string, id: string = randomUUID(), fields = {}, more = {}) => ({
-  changeId: randomUUID(),
-  op,
-  entity,
-  id,
-  fields,
-  updatedAt: secondsAgo(0),
-  ...more,
-});
 
 /** A refusal as `409 transfer_open`, with its field if it names one. Anything else as its status. */
 export const outcome = ({status, body = undefined, error = body?.error}): string =>
