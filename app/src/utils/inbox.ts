@@ -44,7 +44,7 @@ export type InboxItem = Subject & {
   section: (typeof INBOX_SECTIONS)[number];
   /** A day or an instant, to sort by. */
   at: string;
-  /** Never true of the user's own doing. */
+  /** False for a step that only the user could have taken. */
   unread: boolean;
   /** Absent when the RV is out of the user's sight. */
   record?: RvRecord;

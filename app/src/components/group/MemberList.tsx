@@ -1,7 +1,9 @@
 import type {Member} from '@rvt/rules';
 import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
 import {useAccount} from '../../context/SessionContext';
 import {t} from '../../i18n';
+import {GAP, themedStyles} from '../../theme';
 import {isAdmin, otherMembers} from '../../utils/people';
 import {Card} from '../Card';
 import {Cluster} from '../Cluster';
@@ -11,6 +13,7 @@ import {MemberActionButton} from './MemberActionButton';
 
 /** For the admin, a member's row opens to show what can be done. */
 export function MemberList(): ReactElement {
+  const styles = useStyles();
   const account = useAccount();
   const {me, group} = account;
   const others = otherMembers(account);
@@ -26,21 +29,27 @@ export function MemberList(): ReactElement {
         </Text>
       )}
       <Row testID="member" label={t('group.you', {name: me.displayName})} value={roleOf(me)} />
-      {others.flatMap(member => [
-        <Row
-          key={member.id}
-          testID="member"
-          label={member.displayName}
-          value={roleOf(member)}
-          onPress={admin ? () => setOpenId(openId === member.id ? undefined : member.id) : undefined}
-        />,
-        admin && openId === member.id && (
-          <Cluster key={`${member.id} actions`}>
-            <MemberActionButton member={member} action={member.role === 'overseer' ? 'demote' : 'promote'} />
-            <MemberActionButton member={member} action="remove" />
-          </Cluster>
-        ),
-      ])}
+      {others.map(member => (
+        <View key={member.id} style={styles.member}>
+          <Row
+            testID="member"
+            label={member.displayName}
+            value={roleOf(member)}
+            onPress={admin ? () => setOpenId(openId === member.id ? undefined : member.id) : undefined}
+          />
+          {admin && openId === member.id && (
+            <Cluster style={styles.actions}>
+              <MemberActionButton member={member} action={member.role === 'overseer' ? 'demote' : 'promote'} />
+              <MemberActionButton member={member} action="remove" />
+            </Cluster>
+          )}
+        </View>
+      ))}
     </Card>
   );
 }
+
+const useStyles = themedStyles(colors => ({
+  member: {borderRadius: 8, backgroundColor: colors.row},
+  actions: {padding: GAP, paddingTop: 0},
+}));

@@ -13,14 +13,15 @@ export function PartnerRequestStatus({request}: {request: PartnerRequest}): Reac
   const today = useToday();
   const {id, state, proposedAt, message} = request;
   const received = request.toId === userId;
+  const side = received ? 'received' : 'sent';
   const name = (received ? request.fromName : request.toName) ?? t('common.formerMember');
   return (
     <>
-      <Text>{t(`inbox.partner.${received ? 'received' : 'sent'}.${state}`, {name})}</Text>
+      <Text>{t(`inbox.partner.${side}.${state}`, {name})}</Text>
       {proposedAt !== null && (
         <Text variant="strong">{t('inbox.partner.when', {when: formatWhen(proposedAt, today)})}</Text>
       )}
-      {message ? <Text tone="secondary">{t('inbox.partner.message', {message})}</Text> : null}
+      {message ? <Text tone="secondary">{t(`inbox.partner.message.${side}`, {message})}</Text> : null}
       {received && state === 'pending' && (
         <Cluster>
           {(['accept', 'decline'] as const).map(answer => (

@@ -20,14 +20,15 @@ export function LapsedCard({lapsed, moment}: {lapsed: ReturnVisit[]; moment: Mom
     <Card testID="lapsed" icon="notifications-paused" title={t('overseer.lapsed')}>
       {lapsed.length === 0 && <Text tone="secondary">{t('overseer.lapsedNone')}</Text>}
       {lapsed.slice(0, SHOWN).map(rv => (
-        <Row key={rv.id} label={rv.alias} onPress={() => navigation.navigate('RvDetail', {rvId: rv.id})}>
+        <Row
+          key={rv.id}
+          label={rv.alias}
+          value={nameOf(account, holderAt(rv, moment.now))}
+          onPress={() => navigation.navigate('RvDetail', {rvId: rv.id})}>
           <Cluster>
             <StatusBadge status={statusOn(rv, moment.today)} />
             <Text variant="small" tone="secondary">
-              {t('overseer.lapsedLine', {
-                name: nameOf(account, holderAt(rv, moment.now)),
-                count: daysBetween(quietSince(rv), moment.today),
-              })}
+              {t('overseer.lapsedLine', {count: daysBetween(quietSince(rv), moment.today)})}
             </Text>
           </Cluster>
         </Row>

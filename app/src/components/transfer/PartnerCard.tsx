@@ -1,46 +1,66 @@
 import {useNavigation} from '@react-navigation/native';
-import type {Partner} from '@rvt/rules';
+import {dayOf, type Partner} from '@rvt/rules';
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
+import {GAP, themedStyles} from '../../theme';
 import type {RvRecord} from '../../types';
+import {formatWhen} from '../../utils/dates';
 import {Badge} from '../Badge';
 import {Card} from '../Card';
 import {Cluster} from '../Cluster';
 import {OnlineButton} from '../OnlineButton';
-import {Row} from '../Row';
+import {Text} from '../Text';
 
-const percent = (share: number): {percent: number} => ({percent: Math.round(100 * share)});
+const percent = (share: number): string => t('transfer.partner.percent', {percent: Math.round(100 * share)});
 
 export function PartnerCard({partner, record}: {partner: Partner; record: RvRecord}): ReactElement {
+  const styles = useStyles();
   const navigation = useNavigation();
+  const today = useToday();
   const {userId, displayName, score, parts, availabilityKnown} = partner;
-  const invited = record.partnerRequests.some(({toId, state}) => toId === userId && state === 'pending');
+  const asked = record.partnerRequests.find(({toId}) => toId === userId);
+  const partWords = {
+    distance: percent(parts.distance),
+    overlap: availabilityKnown ? percent(parts.overlap) : t('transfer.partner.unknown'),
+    language: t(parts.language ? 'transfer.partner.yes' : 'transfer.partner.no'),
+  };
   return (
-    <Card testID="partner" title={displayName}>
-      <Cluster>
-        <Badge tone="accent" text={t('transfer.partner.match', percent(score))} />
-        {!availabilityKnown && <Badge tone="warning" text={t('transfer.partner.availabilityUnknown')} />}
-        {invited && <Badge tone="success" text={t('transfer.partner.invited')} />}
+    <Card testID="partner">
+      <Cluster style={styles.ends}>
+        <Text variant="heading" role="heading" aria-level={2}>
+          {displayName}
+        </Text>
+        <Badge tone="accent" text={t('transfer.partner.match', {percent: percent(score)})} />
       </Cluster>
-      <Row label={t('transfer.partner.distance')} value={t('transfer.partner.percent', percent(parts.distance))} />
-      <Row
-        label={t('transfer.partner.overlap')}
-        value={
-          availabilityKnown ? t('transfer.partner.percent', percent(parts.overlap)) : t('transfer.partner.unknown')
-        }
-      />
-      <Row
-        label={t('transfer.partner.language')}
-        value={t(parts.language ? 'transfer.partner.yes' : 'transfer.partner.no')}
-      />
-      {!invited && (
-        <OnlineButton
-          kind="outline"
-          icon="send"
-          title={t('transfer.partner.invite')}
-          onPress={() => navigation.navigate('PartnerInvite', {rvId: record.rv.id, toId: userId})}
+      {!availabilityKnown && <Badge tone="warning" text={t('transfer.partner.availabilityUnknown')} />}
+      <View style={styles.parts}>
+        {(['distance', 'overlap', 'language'] as const).map(part => (
+          <Cluster key={part} style={styles.ends}>
+            <Text>{t(`transfer.partner.${part}`)}</Text>
+            <Text tone="secondary">{partWords[part]}</Text>
+          </Cluster>
+        ))}
+      </View>
+      {asked?.state === 'pending' && <Badge tone="accent" text={t('transfer.partner.invited.pending')} />}
+      {asked?.state === 'accepted' && asked.proposedAt !== null && dayOf(asked.proposedAt) >= today && (
+        <Badge
+          tone="success"
+          text={t('transfer.partner.invited.accepted', {when: formatWhen(asked.proposedAt, today)})}
         />
       )}
+      <OnlineButton
+        kind="outline"
+        icon="send"
+        title={t('transfer.partner.invite')}
+        onPress={() => navigation.navigate('PartnerInvite', {rvId: record.rv.id, toId: userId})}
+      />
     </Card>
   );
 }
+
+const useStyles = themedStyles(colors => ({
+  ends: {justifyContent: 'space-between', rowGap: 2},
+  parts: {gap: 6, padding: GAP, borderRadius: 8, backgroundColor: colors.row},
+}));

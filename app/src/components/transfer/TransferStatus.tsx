@@ -14,7 +14,7 @@ import {useAccount, useSession} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import type {RvRecord} from '../../types';
-import {formatDay, formatWhen} from '../../utils/dates';
+import {formatDay} from '../../utils/dates';
 import {isDueBack} from '../../utils/inbox';
 import {isOverseer, nameOf} from '../../utils/people';
 import {Badge} from '../Badge';
@@ -100,9 +100,7 @@ export function TransferStatus({transfer, record, forward}: Props): ReactElement
             text={t('transfer.waitingFor', {name: live.mover === 'sender' ? names.from : names.to})}
           />
         )}
-        {transfer.endsAt && isDueBack(transfer, today) && (
-          <Badge tone="warning" text={t('transfer.dueBack', {day: formatWhen(transfer.endsAt, today)})} />
-        )}
+        {isDueBack(transfer, today) && <Badge tone="warning" text={t('transfer.dueBack')} />}
       </Cluster>
       <Text>{sentence(step, party, names)}</Text>
       {live && transfer.reason ? <Text tone="secondary">{t('transfer.reason', {reason: transfer.reason})}</Text> : null}

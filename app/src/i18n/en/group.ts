@@ -31,6 +31,8 @@ export const group = {
     joinNotice:
       'Once the admin approves you, the group’s overseers can read all your return visits. Other members see only your name. The admin sees your email address with your request, and overseers see your home area.',
     joinSubmit: 'Ask to join',
+    askedTitle: 'Your request is sent',
+    askedMessage: 'You are in the group once its admin approves. You can check in Profile, under Group.',
   },
   role: {admin: 'Admin and overseer', overseer: 'Overseer', publisher: 'Publisher'},
   sight: {

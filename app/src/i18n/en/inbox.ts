@@ -10,7 +10,7 @@ export const inbox = {
   partner: {
     title: 'Partner request',
     when: 'When: {{when}}',
-    message: 'Message: {{message}}',
+    message: {received: 'Message: {{message}}', sent: 'Your message: {{message}}'},
     received: {
       pending: '{{name}} asks you to come along on a return visit.',
       accepted: 'You agreed to go with {{name}}. Arrange with them where to meet.',

@@ -9,7 +9,7 @@ export const overseer = {
   level: '{{interest}}% {{word}}',
   byStatus: 'By status',
   lapsed: 'Dormant and inactive',
-  lapsedLine: '{{name}} · not met for {{count}} days',
+  lapsedLine: 'Not met for {{count}} days',
   lapsedAll: 'See all {{count}}',
   lapsedNone: 'None. Nobody has gone 30 days without being met.',
   byMember: 'Return visits per member',

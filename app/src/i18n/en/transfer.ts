@@ -5,7 +5,7 @@ export const transfer = {
   reason: 'Reason: {{reason}}',
   yourMove: 'Your move',
   waitingFor: 'Waiting for {{name}}',
-  dueBack: 'Last day: {{day}}',
+  dueBack: 'Ending soon',
   endsYourSight: 'After the introduction you will no longer see this return visit or its history.',
   introductionPending: 'The introduction is logged. The transfer completes when this phone next syncs.',
   logIntroduction: 'Log introduction',
@@ -36,9 +36,9 @@ export const transfer = {
       other: '{{from}} handed this over to {{to}}.',
     },
     returned: {
-      sender: 'The transfer to {{to}} has ended, and the return visit is back with you.',
-      recipient: 'The transfer has ended, and the return visit is back with {{from}}.',
-      other: 'The transfer to {{to}} has ended, and the return visit is back with {{from}}.',
+      sender: 'The loan to {{to}} has ended, and the return visit is back with you.',
+      recipient: 'The loan has ended, and the return visit is back with {{from}}.',
+      other: 'The loan to {{to}} has ended, and the return visit is back with {{from}}.',
     },
     declined: {
       sender: '{{to}} declined. The return visit stays with you, and you can ask someone else.',
@@ -66,13 +66,13 @@ export const transfer = {
     decline: 'Decline',
     cancel: 'Cancel transfer',
     withdraw: 'Withdraw suggestion',
-    return: 'End transfer now',
+    return: 'End loan now',
   },
   confirm: {
     keep: 'Keep it',
     cancel: {title: 'Cancel this transfer?', message: 'The return visit stays with you, and {{to}} is told.'},
     return: {
-      title: 'End this transfer now?',
+      title: 'End this loan now?',
       message: 'The return visit goes back to {{from}}, and leaves the list of {{to}}.',
     },
   },
@@ -85,7 +85,7 @@ export const transfer = {
     temporary: 'Temporary',
     permanent: 'Permanent',
     outcome: {
-      temporary: 'You still see the return visit, and it comes back to you after the last day.',
+      temporary: 'This is a loan. You still see the return visit, and it comes back to you after the last day.',
       permanent: 'After a permanent transfer you no longer see this return visit or its history.',
       permanentOverseer: 'After a permanent transfer you can still read it as an overseer, but no longer change it.',
     },
@@ -95,13 +95,14 @@ export const transfer = {
     chooseRecipient: 'Choose who is to take it on.',
     reason: 'Reason',
     reasonHint:
-      'The person you ask reads this before they can see the return visit, so leave out the householder’s details. Your overseers can read it too.',
-    suggestReasonHint: '{{owner}} and the overseers read this. The person you suggest does not.',
+      'The person you ask reads this even if they decline, so leave out the householder’s details. Anyone who sees the return visit can read it too.',
+    suggestReasonHint:
+      'This is for {{owner}}. Others who see the return visit can read it, but never the person you suggest.',
   },
   partner: {
     title: 'Find partner',
     intro: 'Who could go with you to {{alias}}, best match first.',
-    match: '{{percent}}% match',
+    match: '{{percent}} match',
     distance: 'Lives nearby',
     overlap: 'Free at the best times',
     language: 'Speaks the language',
@@ -116,9 +117,9 @@ export const transfer = {
     failed: 'Partners could not be found',
     invite: 'Invite',
     inviteTitle: 'Invite a partner',
-    invited: 'Invited, no answer yet',
+    invited: {pending: 'Invited, no answer yet', accepted: 'Coming {{when}}'},
     inviteIntro:
-      '{{name}} sees your name, the time and your message, but not the return visit. Their answer comes to your Inbox.',
+      '{{name}} is sent your name, the time and your message, and nothing about the householder. Their answer comes to your Inbox.',
     when: 'When',
     past: 'That day has passed. Choose today or a later day.',
     message: 'Message',

@@ -5,6 +5,7 @@ import {FormScreen} from '../../components/form/FormScreen';
 import {TextField} from '../../components/form/TextField';
 import {useForm} from '../../components/form/useForm';
 import {Notice} from '../../components/Notice';
+import {useDialogs} from '../../context/DialogContext';
 import {useSession} from '../../context/SessionContext';
 import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';
@@ -12,6 +13,7 @@ import type {ScreenOf} from '../../navigation/types';
 export function GroupFormScreen({navigation, route}: ScreenOf<'GroupForm'>): ReactElement {
   const {mode} = route.params;
   const {online} = useSession();
+  const {tell} = useDialogs();
   const joining = mode === 'join';
   const form = useForm({
     initialValues: {joinCode: '', name: ''},
@@ -20,6 +22,9 @@ export function GroupFormScreen({navigation, route}: ScreenOf<'GroupForm'>): Rea
     onSubmit: async ({joinCode, name}) => {
       await (joining ? online.joinGroup(joinCode) : online.createGroup(name.trim()));
       navigation.goBack();
+      if (joining) {
+        tell({title: t('group.form.askedTitle'), message: t('group.form.askedMessage')});
+      }
     },
   });
   return (

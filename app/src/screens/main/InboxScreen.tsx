@@ -1,8 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import {useMemo, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
 import {InboxCard} from '../../components/inbox/InboxCard';
+import {OncePulled} from '../../components/OncePulled';
 import {TabScreen} from '../../components/TabScreen';
 import {Text} from '../../components/Text';
 import {useInboxItems, useMarkAsRead} from '../../context/useInbox';
@@ -24,16 +24,17 @@ export function InboxScreen(): ReactElement {
   const lines = useMemo(() => underHeadings(items), [items]);
   return (
     <TabScreen title={t('inbox.title')} scroll={false}>
-      <FlashList
+      <FlatList
         data={lines}
+        initialNumToRender={6}
+        windowSize={5}
         keyExtractor={line => line.key}
-        getItemType={line => line.kind}
-        // New items belong at the top, in view.
-        maintainVisibleContentPosition={{disabled: true}}
         tabIndex={0}
         contentContainerStyle={styles.list}
         ListEmptyComponent={
-          <EmptyState icon="inbox" title={t('inbox.empty.title')} message={t('inbox.empty.message')} />
+          <OncePulled>
+            <EmptyState icon="inbox" title={t('inbox.empty.title')} message={t('inbox.empty.message')} />
+          </OncePulled>
         }
         renderItem={({item: line}) => (
           <View style={styles.line}>
@@ -42,8 +43,7 @@ export function InboxScreen(): ReactElement {
                 {t(`inbox.section.${line.key}`)}
               </Text>
             ) : (
-              // Keyed, so that a recycled cell never inherits another item's running action.
-              <InboxCard key={line.key} item={line} isNew={fresh.has(line.key)} />
+              <InboxCard item={line} isNew={fresh.has(line.key)} />
             )}
           </View>
         )}

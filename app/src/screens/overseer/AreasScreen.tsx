@@ -1,6 +1,5 @@
 import {areasRequest, fold, LIMITS} from '@rvt/rules';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
 import {Cluster} from '../../components/Cluster';
 import {FormScreen} from '../../components/form/FormScreen';
@@ -10,8 +9,10 @@ import {OnlineButton} from '../../components/OnlineButton';
 import {Text} from '../../components/Text';
 import {useAccount, useSession} from '../../context/SessionContext';
 import {t} from '../../i18n';
+import {GAP, themedStyles} from '../../theme';
 
 export function AreasScreen(): ReactElement {
+  const styles = useStyles();
   const {online, store, sync} = useSession();
   const listed = useAccount().group?.areas ?? [];
 
@@ -68,6 +69,6 @@ export function AreasScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  area: {justifyContent: 'space-between'},
-});
+const useStyles = themedStyles(colors => ({
+  area: {justifyContent: 'space-between', padding: 6, paddingLeft: GAP, borderRadius: 8, backgroundColor: colors.row},
+}));

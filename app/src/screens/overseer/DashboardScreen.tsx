@@ -4,13 +4,13 @@ import {useMemo, type ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
+import {OncePulled} from '../../components/OncePulled';
 import {CountsCard} from '../../components/overseer/CountsCard';
 import {LapsedCard} from '../../components/overseer/LapsedCard';
 import {Row} from '../../components/Row';
-import {Spinner} from '../../components/Spinner';
 import {TabScreen} from '../../components/TabScreen';
 import {Text} from '../../components/Text';
-import {useAccount, useSnapshot, useSyncStatus} from '../../context/SessionContext';
+import {useAccount, useSnapshot} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import {nameOf} from '../../utils/people';
@@ -90,11 +90,6 @@ function Dashboard(): ReactElement {
       </Card>
     </>
   );
-}
-
-/** Its own component, so that a change of sync phase does not draw the counts again. */
-function OncePulled({children}: {children: ReactElement}): ReactElement {
-  return useSyncStatus().hasPulled ? children : <Spinner />;
 }
 
 export function DashboardScreen(): ReactElement {

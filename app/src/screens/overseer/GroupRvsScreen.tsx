@@ -1,7 +1,6 @@
 import {matchesFilter, sortRecords, type GroupFilter} from '@rvt/rules';
-import {FlashList} from '@shopify/flash-list';
 import {useMemo, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
 import {RvCard} from '../../components/list/RvCard';
 import {Screen} from '../../components/Screen';
@@ -32,8 +31,10 @@ export function GroupRvsScreen({route: {params: filter}}: ScreenOf<'GroupRvs'>):
   }, [records, filter, today]);
   return (
     <Screen title={titleOf(filter ?? {}, account)} scroll={false}>
-      <FlashList
+      <FlatList
         data={listed}
+        initialNumToRender={6}
+        windowSize={5}
         keyExtractor={({rv}) => rv.id}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
@@ -45,8 +46,11 @@ export function GroupRvsScreen({route: {params: filter}}: ScreenOf<'GroupRvs'>):
           <EmptyState icon="search-off" title={t('overseer.list.empty')} message={t('overseer.list.emptyMessage')} />
         }
         renderItem={({item}) => (
-          <View style={styles.card}>
-            <RvCard record={item} ownerName={nameOf(account, item.rv.ownerId)} />
+          <View testID="group-rv" style={styles.card}>
+            <RvCard
+              record={item}
+              ownerName={nameOf(account, item.rv.holderId === account.me.id ? account.me.id : item.rv.ownerId)}
+            />
           </View>
         )}
       />

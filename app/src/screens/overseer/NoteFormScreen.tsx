@@ -5,7 +5,8 @@ import {FormScreen} from '../../components/form/FormScreen';
 import {TextField} from '../../components/form/TextField';
 import {useForm} from '../../components/form/useForm';
 import {RvGone} from '../../components/rv/RvGone';
-import {useRecord, useSession} from '../../context/SessionContext';
+import {useSession} from '../../context/SessionContext';
+import {useLastSeenRecord} from '../../context/useLastSeenRecord';
 import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';
 import {newId} from '../../services';
@@ -13,7 +14,7 @@ import {newId} from '../../services';
 export function NoteFormScreen({navigation, route}: ScreenOf<'NoteForm'>): ReactElement {
   const {rvId} = route.params;
   const {store} = useSession();
-  const record = useRecord(rvId);
+  const {record} = useLastSeenRecord(rvId);
   const [id] = useState(newId);
   const form = useForm({
     initialValues: {text: ''},
