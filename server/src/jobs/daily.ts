@@ -1,18 +1,19 @@
-import {setImmediate} from 'node:timers/promises';
+import {setTimeout as sleep} from 'node:timers/promises';
 import type {Transaction} from '../database/transactions.ts';
 
 /** A batch holds up the writers of its groups, and on the embedded database everyone, so it is kept short. */
-const RETURN_VISITS_PER_BATCH = 50;
+const RETURN_VISITS_PER_BATCH = 25;
 const RECEIPTS_PER_BATCH = 2000;
 
 async function untilDone(unrestricted: Transaction, batch: string, size: number): Promise<void> {
   for (;;) {
+    const start = performance.now();
     const [result] = await unrestricted(query => query<{found: boolean}>(`SELECT ${batch}($1) AS found`, [size]));
     if (!result?.found) {
       return;
     }
-    // The embedded database answers without leaving the event loop's turn, so requests need this gap.
-    await setImmediate();
+    // Requests get as much time as the job took. With only a turn between batches, their queue would grow.
+    await sleep(performance.now() - start);
   }
 }
 
