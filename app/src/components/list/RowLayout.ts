@@ -2,7 +2,6 @@ import type {RvRecord} from '../../types';
 
 type Rows = readonly RvRecord[];
 
-/** For a card that has not been drawn yet, until the first one is measured. */
 const USUAL_HEIGHT = 154;
 
 /**
@@ -12,13 +11,14 @@ const USUAL_HEIGHT = 154;
 export class RowLayout {
   private readonly heights = new Map<string, number>();
   private tops = new WeakMap<Rows, number[]>();
-  private guess?: number;
+  /** Stands in for the cards not yet drawn: most have no line that wraps. */
+  private shortest?: number;
   private view = {top: 0, height: 0};
 
   measured(rvId: string, height: number): void {
     // A browser reports no height while another screen is in front.
     if (height > 0 && height !== this.heights.get(rvId)) {
-      this.guess ??= height;
+      this.shortest = Math.min(height, this.shortest ?? height);
       this.heights.set(rvId, height);
       this.tops = new WeakMap();
     }
@@ -33,7 +33,7 @@ export class RowLayout {
     let tops = this.tops.get(rows);
     if (!tops) {
       let bottom = 0;
-      tops = [0, ...rows.map(({rv}) => (bottom += this.heights.get(rv.id) ?? this.guess ?? USUAL_HEIGHT))];
+      tops = [0, ...rows.map(({rv}) => (bottom += this.heights.get(rv.id) ?? this.shortest ?? USUAL_HEIGHT))];
       this.tops.set(rows, tops);
     }
     const offset = tops[index] ?? 0;

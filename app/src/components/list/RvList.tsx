@@ -1,16 +1,6 @@
 import {useIsFocused, useScrollToTop} from '@react-navigation/native';
 import type {Interest} from '@rvt/rules';
-import {
-  memo,
-  useCallback,
-  useImperativeHandle,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type Ref,
-} from 'react';
+import {memo, useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement} from 'react';
 import {FlatList, StyleSheet, type ListRenderItem, type NativeScrollEvent, type ViewStyle} from 'react-native';
 import {useReducedMotion} from '../../context/useReducedMotion';
 import {GAP} from '../../theme';
@@ -22,11 +12,6 @@ import {RvCard} from './RvCard';
 import {useGlide} from './useGlide';
 import type {TouchWatcher} from './useTouchHold';
 
-export interface RvListHandle {
-  /** Scrolls to where that card lies in those rows, which the list may still be gliding towards. */
-  reveal: (rows: readonly RvRecord[], index: number) => void;
-}
-
 interface Props {
   rows: readonly RvRecord[];
   /** Changes with the sort, the filter and the search. */
@@ -35,21 +20,12 @@ interface Props {
   markedId?: string;
   touches: TouchWatcher;
   onInterest: (rvId: string, level: Interest) => void;
-  ref: Ref<RvListHandle>;
 }
 
 const idOf = ({rv}: RvRecord): string => rv.id;
 
 /** A FlatList, because a list that recycles its cells hands the keyboard and screen readers their cards out of order. */
-export const RvList = memo(function RvList({
-  rows,
-  view,
-  query,
-  markedId,
-  touches,
-  onInterest,
-  ref,
-}: Props): ReactElement {
+export const RvList = memo(function RvList({rows, view, query, markedId, touches, onInterest}: Props): ReactElement {
   const list = useRef<FlatList<RvRecord>>(null);
   const [layout] = useState(() => new RowLayout());
   const animate = !useReducedMotion();
@@ -57,10 +33,6 @@ export const RvList = memo(function RvList({
 
   useScrollToTop(list);
   useLayoutEffect(() => list.current?.scrollToOffset({offset: 0, animated: false}), [view]);
-  useImperativeHandle(ref, () => ({
-    reveal: (coming, index) =>
-      list.current?.scrollToOffset({offset: layout.frame(coming, index).offset, animated: animate}),
-  }));
 
   const renderItem = useCallback<ListRenderItem<RvRecord>>(
     ({item}) => <RvCard record={item} query={query} onInterest={onInterest} />,

@@ -19,12 +19,11 @@ interface Props {
   /** How far down the window the finger was. */
   touchY: number;
   onUndo: () => void;
-  onShow: () => void;
   onTimeout: () => void;
 }
 
 /** Stands at the foot of the list, or over the toolbar when the finger is down there and could hit Undo by mistake. */
-export function UndoToast({change, index, touchY, onUndo, onShow, onTimeout}: Props): ReactElement {
+export function UndoToast({change, index, touchY, onUndo, onTimeout}: Props): ReactElement {
   const styles = useStyles();
   const name = useRecord(change.rvId)?.rv.alias ?? '';
   const {height} = useWindowDimensions();
@@ -35,26 +34,16 @@ export function UndoToast({change, index, touchY, onUndo, onShow, onTimeout}: Pr
     return () => clearTimeout(timer);
   }, [change, onTimeout]);
 
-  const listed = index >= 0;
   return (
     <View testID="toast" style={[styles.toast, atTop ? styles.top : styles.bottom, large && styles.wide]}>
-      <Pressable
-        role="button"
-        disabled={!listed}
-        onPress={onShow}
-        style={({pressed}) => [styles.message, pressed && PRESSED]}>
+      <View style={styles.message}>
         <Text style={styles.words}>{t('list.interest.changed', {name, level: change.to})}</Text>
         {!large && (
           <Text variant="small" style={styles.words}>
-            {listed ? t('list.interest.place', {place: ordinal(index + 1)}) : t('list.interest.filteredOut')}
-            {listed && (
-              <Text variant="small" style={styles.action}>
-                {t('list.interest.show')}
-              </Text>
-            )}
+            {index < 0 ? t('list.interest.filteredOut') : t('list.interest.place', {place: ordinal(index + 1)})}
           </Text>
         )}
-      </Pressable>
+      </View>
       <Pressable testID="undo" role="button" onPress={onUndo} style={({pressed}) => [styles.undo, pressed && PRESSED]}>
         <Text style={styles.action}>{t('list.interest.undo')}</Text>
       </Pressable>

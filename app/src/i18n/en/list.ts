@@ -14,9 +14,8 @@ export const list = {
     changed: '{{name}} is now {{level}}%',
     was: 'Was {{level}}%',
     undo: 'Undo',
-    place: '{{place}} on the list · ',
+    place: '{{place}} on the list',
     filteredOut: 'Hidden by your filter',
-    show: 'Show',
   },
   why: {
     priority: '{{place}} on your list: {{level}}% interest, {{last}}.',

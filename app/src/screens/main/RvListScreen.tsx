@@ -1,12 +1,12 @@
 import {useIsFocused} from '@react-navigation/native';
 import {passesFilter, searchRecords, type Interest} from '@rvt/rules';
-import {useCallback, useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
+import {useCallback, useDeferredValue, useEffect, useMemo, useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Announcer} from '../../components/Announcer';
 import {ADD_BUTTON_SPACE, AddButton} from '../../components/list/AddButton';
 import {EmptyList} from '../../components/list/EmptyList';
 import {ListToolbar, type ListView} from '../../components/list/ListToolbar';
-import {RvList, type RvListHandle} from '../../components/list/RvList';
+import {RvList} from '../../components/list/RvList';
 import {UndoToast} from '../../components/list/UndoToast';
 import {useTouchHold} from '../../components/list/useTouchHold';
 import {TabScreen} from '../../components/TabScreen';
@@ -37,7 +37,6 @@ export function RvListScreen(): ReactElement {
   // Deferred like the order, so the level is painted first and the toast never names a stale place.
   const offer = useDeferredValue(change);
   const [touchY, setTouchY] = useState(0);
-  const list = useRef<RvListHandle>(null);
 
   useEffect(() => {
     if (!focused) {
@@ -69,7 +68,6 @@ export function RvListScreen(): ReactElement {
     [touches, forget, setSort, setFilter],
   );
 
-  const index = offer ? rows.findIndex(({rv}) => rv.id === offer.rvId) : -1;
   return (
     <TabScreen title={t('list.title')} scroll={false} steady={held}>
       <ListToolbar
@@ -82,7 +80,6 @@ export function RvListScreen(): ReactElement {
       />
       {steadyRows.length > 0 ? (
         <RvList
-          ref={list}
           rows={steadyRows}
           view={view}
           query={query}
@@ -99,15 +96,11 @@ export function RvListScreen(): ReactElement {
       {offer && (
         <UndoToast
           change={offer}
-          index={index}
+          index={rows.findIndex(({rv}) => rv.id === offer.rvId)}
           touchY={touchY}
           onUndo={() => {
             touches.pause();
             undo(offer);
-          }}
-          onShow={() => {
-            touches.release();
-            list.current?.reveal(rows, index);
           }}
           onTimeout={forget}
         />

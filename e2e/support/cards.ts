@@ -1,0 +1,76 @@
+import {randomUUID} from 'node:crypto';
+import type {Locator, Page} from '@playwright/test';
+import type {Interest} from '@rvt/rules';
+import {cardOf, expect} from './index.ts';
+import type {Person} from './person.ts';
+import type {BuiltServer} from './server.ts';
+
+/** The names on the mounted cards, in the page's order. */
+export const listed = (page: Page): Promise<string[]> =>
+  page.getByTestId('rv-list').getByTestId('rv-alias').allTextContents();
+
+/** The names on the cards that React rendered again during `action`. Each render hands a card's element new props. */
+export async function cardsRenderedBy(page: Page, action: () => Promise<unknown>): Promise<string[]> {
+  const propsByCard = () =>
+    page.evaluateHandle(
+      () =>
+        new Map(
+          [...document.querySelectorAll('[data-testid=rv-card]')].map(card => [
+            card,
+            Object.entries(card).find(([key]) => key.startsWith('__reactProps'))?.[1],
+          ]),
+        ),
+    );
+  const before = await propsByCard();
+  await action();
+  return page.evaluate(
+    ([old, now]) =>
+      [...now]
+        .filter(([card, props]) => old.has(card) && old.get(card) !== props)
+        .map(([card]) => card.querySelector('[data-testid=rv-alias]')?.textContent ?? ''),
+    [before, await propsByCard()],
+  );
+}
+
+export const expectListed = (page: Page, names: string[]): Promise<void> =>
+  expect(page.getByTestId('rv-list').getByTestId('rv-alias')).toHaveText(names);
+
+export const level = (page: Page, alias: string, interest: Interest): Locator =>
+  cardOf(page, alias).getByTestId(`interest-${interest}`);
+
+export async function centreOf(target: Locator): Promise<{x: number; y: number}> {
+  const {x, y, width, height} = (await target.boundingBox())!;
+  return {x: x + width / 2, y: y + height / 2};
+}
+
+/** RVs named "Person 01", "Person 02"…, all at 50% and listed in that order by their next visits. */
+export async function addPeople(owner: Person, server: BuiltServer, count: number): Promise<string[]> {
+  const ids = Array.from({length: count}, () => randomUUID());
+  await owner.push(
+    ids.map((id, index) => ({
+      op: 'create',
+      entity: 'returnVisit',
+      id,
+      fields: {
+        alias: `Person ${`${index + 1}`.padStart(2, '0')}`,
+        // Some cards are taller than others.
+        locationText: 'Green door by the footbridge. '.repeat(index % 4 === 3 ? 3 : 0) + 'Riverside',
+        nextVisitAt: server.day(index + 1),
+      },
+    })),
+  );
+  return ids;
+}
+
+/** A finger that can rest on the screen and drag, which Playwright's own touchscreen cannot. */
+export async function fingerOn(page: Page) {
+  const devtools = await page.context().newCDPSession(page);
+  type Point = {x: number; y: number};
+  const send = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...touchPoints: Point[]) =>
+    devtools.send('Input.dispatchTouchEvent', {type, touchPoints});
+  return {
+    down: (at: Point) => send('touchStart', at),
+    move: (to: Point) => send('touchMove', to),
+    up: () => send('touchEnd'),
+  };
+}
