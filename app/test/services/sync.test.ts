@@ -264,6 +264,15 @@ describe('an online action', () => {
     expect(recipient.snapshot).toMatchObject({account: {transfers: [{id, state: 'accepted'}]}, records: new Map()});
   });
 
+  test('that comes too late brings the store up to date before it fails', async () => {
+    const rvId = await phone.addRv();
+    const {id} = await phone.session.online.proposeTransfer({rvId, toId: member.id, kind: 'permanent'});
+    const recipient = await signedInPhone(server, member.email);
+    await phone.session.online.actOnTransfer(id, 'cancel');
+    await expect(recipient.session.online.actOnTransfer(id, 'accept')).rejects.toMatchObject({status: 409});
+    expect(recipient.snapshot.account.transfers).toMatchObject([{state: 'cancelled'}]);
+  });
+
   test('fails at once offline, and gives the server’s reason when refused', async () => {
     await expect(phone.session.online.joinGroup('oops')).rejects.toMatchObject({problem: {field: 'joinCode'}});
     phone.connected.set(false);

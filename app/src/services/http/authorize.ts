@@ -1,10 +1,5 @@
 import type {Tokens} from '@rvt/rules';
-import {Failure} from '../failure';
-import type {Call, Request} from './call';
-
-/** Only our server's own verdict counts: a proxy's bare 401 is `unreachable`. */
-const isRefusal = (error: unknown, ...statuses: number[]): boolean =>
-  error instanceof Failure && error.kind === 'refused' && statuses.some(status => status === error.status);
+import {isRefusal, type Call, type Request} from './call';
 
 interface TokenKeeper {
   save: (tokens: Tokens) => Promise<void>;

@@ -15,6 +15,10 @@ export interface Request extends Pick<AxiosRequestConfig, 'params' | 'data' | 'h
 /** Resolves with our server's answer. Anything else rejects with a `Failure`. */
 export type Call = <Reply = void>(request: Request) => Promise<Reply>;
 
+/** Only our server's own verdict counts: a proxy's bare 401 is `unreachable`. */
+export const isRefusal = (error: unknown, ...statuses: number[]): boolean =>
+  error instanceof Failure && error.kind === 'refused' && statuses.some(status => status === error.status);
+
 function problemIn(body: {error?: Partial<Problem>} | null): Problem | undefined {
   const error = body?.error;
   return typeof error?.code === 'string' && typeof error.message === 'string' ? (error as Problem) : undefined;

@@ -1,7 +1,7 @@
 import type {Partner} from '@rvt/rules';
 import type {OnlineActions} from '../../types/services';
 import type {Syncer} from '../sync/scheduler';
-import type {Call, Request} from './call';
+import {isRefusal, type Call, type Request} from './call';
 
 export function createOnlineActions(call: Call, sync: Syncer): OnlineActions {
   /** The server must have the queue first, or it would not know an RV that was made a moment ago. */
@@ -12,7 +12,13 @@ export function createOnlineActions(call: Call, sync: Syncer): OnlineActions {
 
   /** A failed pull does not undo the action, so it shows in the sync status and not as this call's failure. */
   async function act<Reply = void>(request: Request): Promise<Reply> {
-    const reply = await ask<Reply>(request);
+    const reply = await ask<Reply>(request).catch(async (error: unknown) => {
+      // These refusals mean that the screen is out of date.
+      if (isRefusal(error, 403, 404, 409)) {
+        await sync.now();
+      }
+      throw error;
+    });
     await sync.now();
     return reply;
   }

@@ -35,7 +35,7 @@ export class Outbox {
 
   /** The entries are there as soon as this returns, and are taken out again if the disk refuses them. */
   append(drafts: Draft[]): Promise<void> {
-    const added = drafts.map(draft => ({...draft, position: this.nextPosition++}));
+    const added = drafts.map(draft => ({position: this.nextPosition++, ...draft}));
     this.entries = [...this.entries, ...added];
     const saving = this.write(added)
       .catch(async (error: unknown) => {
@@ -56,7 +56,7 @@ export class Outbox {
 
   async prepend(drafts: Draft[]): Promise<void> {
     const first = (this.entries[0]?.position ?? this.nextPosition) - drafts.length;
-    const added = drafts.map((draft, index) => ({...draft, position: first + index}));
+    const added = drafts.map((draft, index) => ({position: first + index, ...draft}));
     await this.write(added);
     this.entries = [...added, ...this.entries];
   }
