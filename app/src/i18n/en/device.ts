@@ -28,7 +28,7 @@ export const device = {
     hide: 'Hide map',
     privacy: 'The map comes from Mapbox, which then sees which streets you look at.',
     pick: 'Tap the map to place the pin.',
-    failed: 'The map could not be loaded. It needs a connection.',
+    failed: 'The map could not be loaded in full. It needs a connection.',
   },
   notifications: {
     title: 'Notifications',

@@ -1,0 +1,171 @@
+/** The whole app under React Native's own components, against the real server. */
+import {phone} from '@notifee/react-native';
+import Geolocation from '@react-native-community/geolocation';
+import {MapView} from '@rnmapbox/maps';
+import {DEMO_SIGN_IN} from '@rvt/rules';
+import {act, configure, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
+import {Linking, NativeModules} from 'react-native';
+import App from '../../App';
+import {client} from '../../src/services';
+import {listenForTaps} from '../../src/services/device/push';
+import {startDemoServer} from './demoServer';
+
+configure({asyncUtilTimeout: 30_000});
+const mapbox = NativeModules.RNMBXModule;
+
+let server;
+beforeAll(async () => {
+  server = await startDemoServer({MAPBOX_TOKEN: 'pk.test'});
+  listenForTaps();
+  // Replies from a real server arrive outside any act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+afterAll(() => server.stop());
+
+beforeEach(() => {
+  phone.reset();
+  jest.clearAllMocks();
+});
+afterEach(() => act(client.signOut));
+
+const session = () => client.getState().session;
+const records = () => [...session().store.getState().records.values()];
+const tap = element => act(async () => void fireEvent.press(element));
+const press = async text => tap(await screen.findByText(text));
+const pressId = async id => tap(await screen.findByTestId(id));
+const type = async (id, text) => {
+  const field = await screen.findByTestId(id);
+  await act(async () => fireEvent.changeText(field, text));
+};
+const inboxTab = () => screen.getByTestId('tab-inbox');
+const unreadCount = () => Number(/\d+/.exec(inboxTab().props.accessibilityLabel)?.[0] ?? 0);
+
+/** Signs in on the screens, on a phone that has never asked about notifications. */
+async function signIn(email) {
+  await client.preferences.set('notificationsAsked', false);
+  render(<App />);
+  await type('server', server.url);
+  await type('email', email);
+  await pressId('send-code');
+  await type('code', DEMO_SIGN_IN.code);
+  await pressId('verify');
+  await screen.findAllByTestId('rv-card');
+}
+
+async function restart() {
+  screen.unmount();
+  render(<App />);
+  await screen.findByTestId('tab-inbox');
+}
+
+test('every tab opens, and a pin dropped on the map reaches the server', async () => {
+  await signIn(DEMO_SIGN_IN.email);
+  for (const tab of ['overseer', 'profile', 'visits']) {
+    await pressId(`tab-${tab}`);
+    expect(screen.getByTestId(`tab-${tab}`)).toBeSelected();
+  }
+  await pressId('add-rv');
+  await type('alias', 'Zebulon');
+  await pressId('more');
+
+  Geolocation.getCurrentPosition.mockImplementation((_, refuse) => refuse({code: 1}));
+  await press('Use my location');
+  await screen.findByText(/may not use your location/);
+
+  expect(mapbox.setAccessToken).not.toHaveBeenCalled();
+  expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
+  await press('Show map');
+  await screen.findByText('Hide map');
+  expect(mapbox.setAccessToken).toHaveBeenCalledWith('pk.test');
+  expect(mapbox.setTelemetryEnabled).toHaveBeenCalledWith(false);
+
+  let lateFix;
+  Geolocation.getCurrentPosition.mockImplementation(found => (lateFix = found));
+  await press('Use my location');
+  await act(async () =>
+    fireEvent(screen.UNSAFE_getByType(MapView), 'press', {geometry: {coordinates: [-0.1275, 51.5075]}}),
+  );
+  await act(async () => lateFix({coords: {latitude: 1, longitude: 2, accuracy: 5}}));
+  await pressId('save');
+
+  await screen.findByTestId('log-visit');
+  expect(screen.getByTestId('pin')).toHaveTextContent('51.50750, -0.12750', {exact: false});
+  expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
+  await act(session().sync.now);
+  expect(records().find(({rv}) => rv.alias === 'Zebulon')).toMatchObject({
+    pending: false,
+    rv: {lat: 51.5075, lng: -0.1275},
+  });
+});
+
+test('each Inbox item is announced once, in no householder’s words, and a tap opens the Inbox', async () => {
+  await signIn(DEMO_SIGN_IN.email);
+  const unread = unreadCount();
+  expect(unread).toBeGreaterThan(3);
+  await waitFor(() => expect(phone.raised).toHaveLength(unread));
+  expect(phone.timesAsked).toBe(1);
+  for (const {rv} of records()) {
+    expect(JSON.stringify(phone.raised)).not.toContain(rv.alias);
+    expect(JSON.stringify(phone.raised)).not.toContain(rv.locationText);
+  }
+
+  await restart();
+  await act(session().sync.now);
+  fireEvent.press(screen.getAllByTestId('rv-alias')[0]);
+  await screen.findByTestId('log-visit');
+  await act(phone.tap);
+  await waitFor(() => expect(inboxTab()).toBeSelected());
+  await waitFor(() => expect(phone.tray).toEqual([]));
+  expect(phone.raised).toHaveLength(unread);
+});
+
+test('a tap that starts the app opens the Inbox, however the phone delivers it', async () => {
+  await signIn('samuel@example.org');
+  phone.launchedBy = {id: 'on Android'};
+  await restart();
+  await waitFor(() => expect(inboxTab()).toBeSelected());
+
+  screen.unmount();
+  await phone.tap();
+  render(<App />);
+  await waitFor(() => expect(inboxTab()).toBeSelected());
+
+  await restart();
+  expect(inboxTab()).not.toBeSelected();
+});
+
+test('signing out takes the notifications back', async () => {
+  await signIn('maria@example.org');
+  await waitFor(() => expect(phone.tray).not.toEqual([]));
+  await act(client.signOut);
+  await waitFor(() => expect(phone.tray).toEqual([]));
+});
+
+test('after a refusal the Inbox is as full, and Profile points to the settings; before any question, it asks', async () => {
+  phone.willAllow = false;
+  await signIn('maria@example.org');
+  await pressId('tab-profile');
+  await press('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(unreadCount()).toBeGreaterThan(0);
+  expect(phone.raised).toEqual([]);
+
+  await act(() => client.preferences.set('notificationsAsked', false));
+  expect(screen.queryByText('Open settings')).toBeNull();
+  phone.willAllow = true;
+  await press('Turn on notifications');
+  await screen.findByText(/This phone tells you/);
+});
+
+test('a screen that throws offers a way back to the list', async () => {
+  await signIn('maria@example.org');
+  const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const broken = jest.spyOn(require('../../src/components/rv/RvFacts'), 'RvFacts').mockImplementation(() => {
+    throw new Error('broken');
+  });
+  fireEvent.press(screen.getAllByTestId('rv-alias')[0]);
+  await press('Back to my visits');
+  expect(await screen.findAllByTestId('rv-card')).not.toEqual([]);
+  broken.mockRestore();
+  quiet.mockRestore();
+});
