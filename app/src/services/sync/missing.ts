@@ -11,7 +11,8 @@ import type {Replica} from '../store/replica';
 
 type Row = {id: string; createdAt: Instant; updatedAt: Instant} & Record<string, unknown>;
 
-const namesIn = (fields: Joi.ObjectSchema): string[] => Object.keys(fields.describe().keys);
+/** The build of joi that phones and browsers get has no `describe()`. */
+const namesIn = (fields: Joi.ObjectSchema): string[] => fields.$_terms.keys.map(({key}: {key: string}) => key);
 
 /** The change that turns the server's row into the phone's: a create, an update unless the server's is newer, or none. */
 function repairOf(names: string[], ours: Row, theirs?: Row): (Pick<Edit, 'op' | 'fields'> & {at: Instant}) | null {
