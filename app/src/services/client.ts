@@ -1,5 +1,5 @@
 /** Who is signed in on this phone, and the ways in and out. */
-import type {PublicConfig, SignIn, Tokens, User} from '@rvt/rules';
+import type {Instant, PublicConfig, SignIn, Tokens, User} from '@rvt/rules';
 import isEqual from 'lodash/isEqual';
 import pLimit from 'p-limit';
 import type {Account} from '../types';
@@ -27,6 +27,13 @@ interface Device {
   serverUrl: string;
 }
 
+interface SignedIn extends RunningSession {
+  name: string;
+  serverUrl: string;
+  /** The time of the last sync before a deletion that got no answer. A later sync shows that the account lives. */
+  mayBeDeletedSince?: Instant | null;
+}
+
 export function createClient(platform: Platform): Client {
   const disk = createDisk(platform.storage);
   const keychain = guardKeychain(platform.keychain);
@@ -35,7 +42,7 @@ export function createClient(platform: Platform): Client {
   const preferences = createPreferences(disk);
   /** Opening, signing in and signing out each finish before the next begins. */
   const inTurn = pLimit(1);
-  let current: (RunningSession & {name: string; serverUrl: string}) | undefined;
+  let current: SignedIn | undefined;
 
   async function refreshConfig(serverUrl: string): Promise<void> {
     const call = createCall(platform.http, serverUrl);
@@ -63,6 +70,9 @@ export function createClient(platform: Platform): Client {
   async function endByServer({session}: RunningSession): Promise<void> {
     if (current?.session !== session) {
       return;
+    }
+    if (current.mayBeDeletedSince === session.sync.getState().lastSyncedAt) {
+      return wipe().catch(platform.reportError);
     }
     const {stop, serverUrl, name} = current;
     current = undefined;
@@ -153,6 +163,18 @@ export function createClient(platform: Platform): Client {
     begin(account, name, tokens);
   }
 
+  async function deleteAccount(params: object): Promise<void> {
+    try {
+      await current?.call({method: 'DELETE', url: '/me', params});
+    } catch (error) {
+      if (current && error instanceof Failure && error.kind === 'unreachable') {
+        current.mayBeDeletedSince = current.session.sync.getState().lastSyncedAt;
+      }
+      throw error;
+    }
+    await wipe();
+  }
+
   return {
     subscribe: auth.subscribe,
     getState: auth.getState,
@@ -174,10 +196,6 @@ export function createClient(platform: Platform): Client {
         // The phone no longer has the tokens, so telling the server is a courtesy that need not be waited for.
         call?.({method: 'POST', url: '/auth/sign-out', data: {}}).catch(() => undefined);
       }),
-    deleteAccount: params =>
-      inTurn(async () => {
-        await current?.call({method: 'DELETE', url: '/me', params});
-        await wipe();
-      }),
+    deleteAccount: choices => inTurn(() => deleteAccount(choices)),
   };
 }

@@ -175,6 +175,15 @@ describe('signing out', () => {
     expectWiped();
   });
 
+  test('follows a deletion whose reply was lost, once the server turns the session down', async () => {
+    phone.network = (_route, send) => send().then(timedOut);
+    await expect(phone.client.deleteAccount({})).rejects.toMatchObject({kind: 'unreachable'});
+    phone.mendNetwork();
+    await phone.sync();
+    await until(phone.client, ({phase}) => phase === 'signedOut');
+    expectWiped();
+  });
+
   test('follows the deletion of the account, but not a failed one', async () => {
     phone.connected.set(false);
     await expect(phone.client.deleteAccount({})).rejects.toMatchObject({kind: 'unreachable'});
