@@ -1,0 +1,192 @@
+/** Raw SQL as rv_member, with none of the server's TypeScript in the way. */
+import {engines, type TestServer} from '../support/index.ts';
+import {create, granted, startInThePast, write} from './actions.ts';
+import {probe, wasStopped} from './probe.ts';
+import {OPERATIONS, rightsIn, type Operation} from './rights.ts';
+import {ACTIVE, buildScene, EVERYONE, SIGNED_IN, type Scene} from './scene.ts';
+
+const FRESH = `jsonb_build_object('id', gen_random_uuid(), 'change_id', gen_random_uuid(), 'partner_id', NULL)`;
+const valuesOf = (table: string, columns: string, row = '$1') =>
+  `SELECT ${columns} FROM jsonb_populate_record(NULL::${table}, ${row})`;
+
+const STATEMENTS: Record<Operation, (table: string, columns: string) => string> = {
+  select: table => `SELECT FROM ${table} t WHERE to_jsonb(t) = $1`,
+  insert: (table, columns) =>
+    `INSERT INTO ${table} (${columns}) OVERRIDING SYSTEM VALUE ${valuesOf(table, columns, `$1 || ${FRESH}`)}`,
+  update: (table, columns) =>
+    `UPDATE ${table} SET (${columns}) = (${valuesOf(table, columns)}) WHERE CURRENT OF target`,
+  delete: table => `DELETE FROM ${table} WHERE CURRENT OF target`,
+};
+
+describe.each(engines)('on the %s database', engine => {
+  let server: TestServer;
+  let scene: Scene;
+  let everyone: Record<string, string>;
+  const rights = rightsIn(() => scene);
+
+  beforeAll(async () => {
+    server = await startInThePast({engine});
+    scene = await buildScene(server);
+    everyone = Object.fromEntries(EVERYONE.map(name => [name, scene.people[name]?.id ?? '']));
+    const {id} = await granted(create(scene.people.loner, 'returnVisit', {alias: 'Gone', locationText: 'Gone'}));
+    await granted(write(scene.people.loner, 'delete', 'returnVisit', id));
+    await server.signIn('loner@example.org');
+    // Three receipts say as much as all of them.
+    await server.sql('DELETE FROM change_receipts WHERE ctid NOT IN (SELECT ctid FROM change_receipts LIMIT 3)');
+  });
+  afterAll(() => server.close());
+
+  const columnsOf = async (table: string): Promise<string[]> =>
+    (
+      await server.sql(
+        `SELECT attname FROM pg_attribute WHERE attrelid = $1::regclass AND attnum > 0 AND NOT attisdropped AND attidentity = ''`,
+        [table],
+      )
+    ).map(column => column.attname);
+
+  const writable = (table: string, operation: Operation) =>
+    rights[table][operation === 'insert' ? 'insertable' : 'updatable']?.split(' ') ?? [];
+
+  /** Every person on every row, split by whether they have the right. */
+  async function cell(table: string, operation: Operation, sabotage?: string) {
+    const columns = writable(table, operation).slice(0, operation === 'update' ? 1 : undefined);
+    const attempts = await probe(
+      server,
+      `${table} t`,
+      STATEMENTS[operation](table, columns.join()),
+      everyone,
+      sabotage,
+    );
+    const may = ({person, row}) => rights[table][operation]![1](row).includes(person);
+    return {allowed: attempts.filter(may), denied: attempts.filter(attempt => !may(attempt))};
+  }
+
+  test('cannot gain a table that this matrix leaves out', async () => {
+    const tables = await server.sql('SELECT relid::regclass::text AS name FROM pg_stat_user_tables');
+    expect(tables.map(({name}) => name).sort()).toEqual(Object.keys(rights).sort());
+  });
+
+  describe.each(Object.keys(rights))('%s', table => {
+    for (const operation of OPERATIONS) {
+      const [who] = rights[table][operation] ?? [];
+      if (!who) {
+        test(`cannot ${operation} as anyone`, async () => {
+          const statement = STATEMENTS[operation](table, (await columnsOf(table))[0]);
+          const attempts = await probe(server, `${table} t LIMIT 1`, statement, everyone);
+          expect(attempts.map(({outcome}) => outcome)).toEqual(EVERYONE.map(() => 'no privilege'));
+        });
+        continue;
+      }
+
+      let tried: ReturnType<typeof cell>;
+      test(`can ${operation} as ${who}`, async () => {
+        const {allowed} = await (tried ??= cell(table, operation));
+        expect(allowed).not.toEqual([]);
+        expect(allowed.filter(({outcome}) => outcome !== 'done')).toEqual([]);
+      });
+
+      test(`cannot ${operation} as anyone else`, async () => {
+        const {denied} = await (tried ??= cell(table, operation));
+        expect(denied).not.toEqual([]);
+        expect(denied.filter(attempt => !wasStopped(attempt))).toEqual([]);
+      });
+    }
+
+    test('cannot write a column that is the server’s to set', async () => {
+      for (const operation of ['insert', 'update'] as const) {
+        const open = writable(table, operation);
+        const held = await server.sql(
+          `SELECT name FROM unnest($2::text[]) name WHERE has_column_privilege('rv_member', $1, name, $3)`,
+          [table, await columnsOf(table), operation],
+        );
+        expect(held.map(({name}) => name).sort()).toEqual(open.sort());
+      }
+    });
+  });
+
+  test('cannot pass this matrix with any one policy opened to everyone', async () => {
+    const policies = await server.sql('SELECT tablename, policyname, cmd, qual, with_check FROM pg_policies');
+    const unnoticed: string[] = [];
+    for (const {tablename, policyname, cmd, qual, with_check} of policies) {
+      const clauses = `${qual ? 'USING (true)' : ''} ${with_check ? 'WITH CHECK (true)' : ''}`;
+      const operation = cmd === 'ALL' ? 'select' : cmd.toLowerCase();
+      const {denied} = await cell(tablename, operation, `ALTER POLICY ${policyname} ON ${tablename} ${clauses}`);
+      if (denied.every(wasStopped)) {
+        unnoticed.push(`${policyname} on ${tablename}`);
+      }
+    }
+    expect(policies.length).toBeGreaterThan(20);
+    expect(unnoticed).toEqual([]);
+  });
+
+  describe('functions that run past the policies', () => {
+    const GROUPLESS = ['removed', 'loner'];
+    const ADMINS = ['admin', 'otherAdmin'];
+    const butAdmin = SIGNED_IN.filter(name => name !== 'admin');
+
+    /** Each call, and all for whom it gives a row. `{name}` is that person's id, or the id of that RV or transfer. */
+    const CALLS: Record<string, string[]> = {
+      'active_group() g WHERE g IS NOT NULL': [...ACTIVE, 'otherAdmin'],
+      'overseen_group() g WHERE g IS NOT NULL': [...ADMINS, 'overseer'],
+      'account_state() WHERE revision IS NOT NULL': SIGNED_IN,
+      'take_turn()': SIGNED_IN,
+      'members() WHERE id = {owner}': ACTIVE,
+      'members() WHERE id = {pending}': ['admin'],
+      'members() WHERE id = {removed}': [],
+      'members() WHERE email IS NOT NULL': ['admin'],
+      "members() WHERE email IS NOT NULL AND membership = 'active'": [],
+      'members() WHERE "homeArea" IS NOT NULL': [...ADMINS, 'overseer'],
+      "create_group('New')": GROUPLESS,
+      'join_group({joinCode})': [...GROUPLESS, 'pending'],
+      'renew_join_code()': ADMINS,
+      "act_on_member({pending}, 'approve')": ['admin'],
+      "act_on_member({fellow}, 'promote')": ['admin'],
+      "act_on_member({overseer}, 'demote')": ['admin'],
+      "act_on_member({fellow}, 'remove')": ['admin'],
+      "act_on_member({removed}, 'approve')": [],
+      "act_on_member({pending}, 'promote')": [],
+      'leave_group({pending})': butAdmin,
+      'delete_account(true, {otherAdmin})': butAdmin,
+      "propose_transfer({rv plain}, {fellow}, 'permanent')": ['owner', 'admin', 'overseer'],
+      "propose_transfer({rv plain}, {pending}, 'permanent')": [],
+      "propose_transfer({rv plain}, {otherAdmin}, 'permanent')": [],
+      "propose_transfer({rv lent}, {fellow}, 'permanent')": ['admin', 'overseer'],
+      "act_on_transfer({to suggestedTo}, 'approve')": ['owner'],
+      "act_on_transfer({to suggestedTo}, 'accept')": [],
+      "act_on_transfer({to suggestedTo}, 'decline')": ['owner'],
+      "act_on_transfer({to suggestedTo}, 'cancel')": ['owner', 'overseer'],
+      "act_on_transfer({to proposedTo}, 'accept')": ['proposedTo'],
+      "act_on_transfer({to acceptedBy}, 'decline')": ['acceptedBy'],
+      "act_on_transfer({to forwardedTo}, 'cancel')": ['owner'],
+      "act_on_transfer({to holder}, 'return')": ['owner', 'holder'],
+      "act_on_transfer({to cancelledFor}, 'accept')": [],
+      "act_on_transfer({to expiredHolder}, 'accept')": [],
+      'partner_fits({rv lent})': ['owner', 'holder'],
+      'partner_fits({rv expired})': ['owner'],
+      'partner_fits({rv waiting})': [],
+      'invite_partner({rv lent}, {fellow})': ['owner', 'holder'],
+      'invite_partner({rv lent}, {pending})': [],
+      'answer_partner_request({invitation}, true)': ['partner'],
+    };
+
+    test.each(Object.entries(CALLS))('cannot call %s without the right', async (call, allowed) => {
+      const lists = {rv: scene.rvs, to: scene.transfers};
+      const statement = call.replace(
+        /\{(?:(rv|to) )?(\w+)\}/g,
+        (_, list, name) => `'${list ? lists[list][name] : (everyone[name] ?? scene[name])}'`,
+      );
+      const attempts = await probe(server, 'users t LIMIT 1', `SELECT FROM app.${statement}`, everyone);
+      expect(
+        attempts.filter(attempt => !wasStopped(attempt)).map(({person, outcome}) => `${person}: ${outcome}`),
+      ).toEqual(EVERYONE.filter(name => allowed.includes(name)).map(name => `${name}: done`));
+    });
+
+    test('cannot call one that is not tried here', async () => {
+      const callable = await server.sql(
+        `SELECT proname FROM pg_proc WHERE prosecdef AND has_function_privilege('rv_member', oid, 'EXECUTE')`,
+      );
+      const tried = Object.keys(CALLS).map(call => call.split('(')[0]);
+      expect(new Set(callable.map(({proname}) => proname))).toEqual(new Set(tried));
+    });
+  });
+});

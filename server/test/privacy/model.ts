@@ -1,0 +1,111 @@
+/** Who sees what, stated a second time. It shares no code with the server, so that the two can disagree. */
+
+export interface Group {
+  joinCode: string;
+  admin: Person;
+}
+
+export interface Person {
+  id: string;
+  group: Group | null;
+  standing: 'none' | 'pending' | 'publisher' | 'overseer';
+}
+
+export interface Rv {
+  id: string;
+  owner: Person;
+  visits: string[];
+  notes: string[];
+  transfers: Transfer[];
+  invitations: Addressed[];
+}
+
+export interface Addressed {
+  id: string;
+  from: Person;
+  to: Person;
+  group: Group;
+}
+
+export interface Transfer extends Addressed {
+  /** Null for a permanent transfer. */
+  lastDay: string | null;
+  suggestedBy: Person | null;
+  approved: boolean;
+  stage: 'proposed' | 'accepted' | 'lent' | 'over';
+}
+
+export const activeGroup = (person: Person): Group | null =>
+  person.standing === 'publisher' || person.standing === 'overseer' ? person.group : null;
+
+export const together = (a: Person, b: Person): boolean => activeGroup(a) !== null && activeGroup(a) === activeGroup(b);
+
+export const oversees = (person: Person, rv: Rv): boolean =>
+  person.standing === 'overseer' && together(person, rv.owner);
+
+export const isAdmin = (person: Person): boolean => person.group?.admin === person;
+
+export const openTransfer = (rv: Rv): Transfer | undefined =>
+  rv.transfers.find(transfer => transfer.approved && transfer.stage !== 'over');
+
+export const isAddressedTo = (person: Person, row: Addressed | Transfer): boolean =>
+  row.to === person && activeGroup(person) === row.group && (!('approved' in row) || row.approved);
+
+const ids = (rows: {id: string}[]) => rows.map(row => row.id).sort();
+
+export class Model {
+  people: Person[] = [];
+  rvs: Rv[] = [];
+
+  holds(person: Person, rv: Rv): boolean {
+    const loan = openTransfer(rv);
+    return loan?.stage === 'lent' && loan.to === person;
+  }
+
+  tends(person: Person, rv: Rv): boolean {
+    return rv.owner === person || this.holds(person, rv);
+  }
+
+  sees(person: Person, rv: Rv): boolean {
+    return this.tends(person, rv) || oversees(person, rv);
+  }
+
+  sightOf(person: Person) {
+    const seen = this.rvs.filter(rv => this.sees(person, rv));
+    const seenOrAddressed = (list: 'transfers' | 'invitations') =>
+      ids(this.rvs.flatMap(rv => rv[list].filter(row => seen.includes(rv) || isAddressedTo(person, row))));
+    return {
+      returnVisits: ids(seen),
+      visits: seen.flatMap(rv => rv.visits).sort(),
+      interventionNotes: seen.flatMap(rv => rv.notes).sort(),
+      transfers: seenOrAddressed('transfers'),
+      partnerRequests: seenOrAddressed('invitations'),
+      members: ids(
+        this.people.filter(other => together(person, other) || (isAdmin(person) && other.group === person.group)),
+      ),
+    };
+  }
+
+  fellowsOf(person: Person): Person[] {
+    return this.people.filter(other => other !== person && together(person, other));
+  }
+
+  depart(person: Person, successor?: Person): void {
+    const group = person.group;
+    const groupEnds = isAdmin(person) && !successor;
+    if (isAdmin(person) && successor) {
+      group!.admin = successor;
+      successor.standing = 'overseer';
+    }
+    for (const leaver of groupEnds ? this.people.filter(other => other.group === group) : [person]) {
+      Object.assign(leaver, {group: null, standing: 'none'});
+    }
+    this.end(({from, to, suggestedBy, approved}) => [from, to, !approved && suggestedBy].includes(person));
+  }
+
+  end(isEnded: (transfer: Transfer) => boolean): void {
+    for (const transfer of this.rvs.flatMap(rv => rv.transfers).filter(isEnded)) {
+      transfer.stage = 'over';
+    }
+  }
+}

@@ -1,0 +1,207 @@
+/** The steps of a random history: what the rules say of each, the request that asks for it, and its effect. */
+import type {Client, Reply} from '../support/index.ts';
+import {create, day, introduce, write} from './actions.ts';
+import {activeGroup, isAddressedTo, isAdmin, openTransfer, oversees, together} from './model.ts';
+import type {Model, Person, Rv, Transfer} from './model.ts';
+
+/** Every step is drawn with all of these, and uses the ones that it needs. */
+export interface Draw {
+  model: Model;
+  actor: Person;
+  other: Person;
+  rv: Rv;
+  transfer: Transfer;
+  /** Zero for a permanent transfer. */
+  days: number;
+}
+
+export interface Step {
+  weight: number;
+  needs?: 'rv' | 'transfer';
+  /** It may succeed with no effect, as a repeat does. What everyone sees afterwards shows that it had none. */
+  mayDoNothing?: true;
+  /** Whether the step takes effect. */
+  allowed(draw: Draw): boolean;
+  send(as: Client, draw: Draw): Promise<Reply>;
+  apply(draw: Draw, reply: Reply['body']): void;
+}
+
+const manage = (action: string, weight: number, standing: Person['standing'] | null, apply: Step['apply']): Step => ({
+  weight,
+  mayDoNothing: true,
+  allowed: ({actor, other}) =>
+    isAdmin(actor) && other !== actor && other.group === actor.group && (!standing || other.standing === standing),
+  send: (as, {other}) => as.post(`/groups/members/${other.id}/${action}`),
+  apply,
+});
+
+const act = (action: string, weight: number, allowed: Step['allowed'], effect: Partial<Transfer>): Step => ({
+  weight,
+  mayDoNothing: true,
+  needs: 'transfer',
+  allowed,
+  send: (as, {transfer}) => as.post(`/transfers/${transfer.id}/${action}`),
+  apply: ({transfer}) => Object.assign(transfer, effect),
+});
+
+const underWay = ({stage}: Transfer) => stage === 'proposed' || stage === 'accepted';
+
+const mayDepart = ({model, actor, other}: Draw) =>
+  !isAdmin(actor) || model.fellowsOf(actor).length === 0 || model.fellowsOf(actor).includes(other);
+
+const depart = ({model, actor, other}: Draw) =>
+  model.depart(actor, model.fellowsOf(actor).includes(other) ? other : undefined);
+
+export const STEPS: Record<string, Step> = {
+  found: {
+    weight: 2,
+    allowed: ({actor}) => !actor.group,
+    send: as => as.post('/groups', {name: 'Group'}),
+    apply: ({actor}, {joinCode}) => Object.assign(actor, {group: {joinCode, admin: actor}, standing: 'overseer'}),
+  },
+  join: {
+    mayDoNothing: true,
+    weight: 20,
+    allowed: ({actor, other}) => !actor.group && other.group !== null,
+    send: (as, {other}) => as.post('/groups/join', {joinCode: other.group?.joinCode ?? 'ZZZZZZZZ'}),
+    apply: ({actor, other}) => Object.assign(actor, {group: other.group, standing: 'pending'}),
+  },
+  admit: manage('approve', 20, 'pending', ({other}) => (other.standing = 'publisher')),
+  promote: manage('promote', 2, 'publisher', ({other}) => (other.standing = 'overseer')),
+  demote: manage('demote', 2, 'overseer', ({other}) => (other.standing = 'publisher')),
+  remove: manage('remove', 2, null, ({model, other}) => model.depart(other)),
+  leave: {
+    weight: 2,
+    allowed: mayDepart,
+    send: (as, {other}) => as.post('/groups/leave', {successorId: other.id}),
+    apply: depart,
+  },
+  deleteAccount: {
+    weight: 1,
+    allowed: mayDepart,
+    send: (as, {other}) => as.delete(`/me?cancelTransfers=true&successorId=${other.id}`),
+    apply(draw) {
+      const {model, actor} = draw;
+      depart(draw);
+      model.people = model.people.filter(person => person !== actor);
+      model.rvs = model.rvs.filter(rv => rv.owner !== actor);
+    },
+  },
+
+  addRv: {
+    weight: 4,
+    allowed: () => true,
+    send: as => create(as, 'returnVisit', {alias: 'Maria', locationText: 'Blue gate'}),
+    apply: ({model, actor}, {id}) =>
+      model.rvs.push({id, owner: actor, visits: [], notes: [], transfers: [], invitations: []}),
+  },
+  editRv: {
+    weight: 2,
+    needs: 'rv',
+    allowed: ({model, actor, rv}) => model.tends(actor, rv),
+    send: (as, {rv}) => write(as, 'update', 'returnVisit', rv.id, {interest: 75}),
+    apply() {},
+  },
+  deleteRv: {
+    weight: 2,
+    needs: 'rv',
+    allowed: ({actor, rv}) => rv.owner === actor && !openTransfer(rv),
+    send: (as, {rv}) => as.delete(`/rvs/${rv.id}`),
+    apply: ({model, rv}) => model.rvs.splice(model.rvs.indexOf(rv), 1),
+  },
+  logVisit: {
+    weight: 2,
+    needs: 'rv',
+    allowed: ({model, actor, rv}) => model.tends(actor, rv),
+    send: (as, {rv}) => create(as, 'visit', {rvId: rv.id, visitedAt: day(), outcome: 'not_home'}),
+    apply: ({rv}, {id}) => rv.visits.push(id),
+  },
+  addNote: {
+    weight: 2,
+    needs: 'rv',
+    allowed: ({actor, rv}) => oversees(actor, rv),
+    send: (as, {rv}) => create(as, 'interventionNote', {rvId: rv.id, text: 'Shall I come along?'}),
+    apply: ({rv}, {id}) => rv.notes.push(id),
+  },
+  invite: {
+    weight: 2,
+    needs: 'rv',
+    allowed: ({model, actor, other, rv}) => model.tends(actor, rv) && other !== actor && together(actor, other),
+    send: (as, {rv, other}) =>
+      as.post('/partner-requests', {rvId: rv.id, toId: other.id, message: crypto.randomUUID()}),
+    apply: ({actor, other, rv}, {id}) => rv.invitations.push({id, from: actor, to: other, group: actor.group!}),
+  },
+
+  propose: {
+    weight: 16,
+    needs: 'rv',
+    allowed: ({actor, other, rv}) =>
+      (actor === rv.owner ? !openTransfer(rv) : oversees(actor, rv)) && other !== rv.owner && together(other, rv.owner),
+    send: (as, {rv, other, days}) =>
+      as.post('/transfers', {
+        rvId: rv.id,
+        toId: other.id,
+        reason: crypto.randomUUID(),
+        ...(days ? {kind: 'temporary', endsAt: day(days)} : {kind: 'permanent'}),
+      }),
+    apply: ({actor, other, rv, days}, {id}) =>
+      rv.transfers.push({
+        id,
+        from: rv.owner,
+        to: other,
+        group: activeGroup(rv.owner)!,
+        lastDay: days ? day(days) : null,
+        suggestedBy: actor === rv.owner ? null : actor,
+        approved: actor === rv.owner,
+        stage: 'proposed',
+      }),
+  },
+  approve: act(
+    'approve',
+    8,
+    ({actor, rv, transfer: t}) => actor === t.from && t.stage === 'proposed' && !t.approved && !openTransfer(rv),
+    {approved: true},
+  ),
+  accept: act('accept', 20, ({actor, transfer: t}) => isAddressedTo(actor, t) && t.stage === 'proposed', {
+    stage: 'accepted',
+  }),
+  decline: act('decline', 3, ({actor, transfer: t}) => actor === (t.approved ? t.to : t.from) && underWay(t), {
+    stage: 'over',
+  }),
+  cancel: act(
+    'cancel',
+    4,
+    ({model, actor, rv, transfer: t}) =>
+      (actor === t.from || (actor === t.suggestedBy && !t.approved && model.sees(actor, rv))) && underWay(t),
+    {stage: 'over'},
+  ),
+  endLoan: act('return', 4, ({actor, transfer: t}) => [t.from, t.to].includes(actor) && t.stage === 'lent', {
+    stage: 'over',
+  }),
+  // Anyone who may log a visit may call it an introduction. Only the right one moves the RV.
+  introduce: {
+    mayDoNothing: true,
+    weight: 20,
+    needs: 'transfer',
+    allowed: ({actor, rv, transfer: {to}}) => {
+      const open = openTransfer(rv);
+      return open?.stage === 'accepted' && open.from === actor && open.to === to;
+    },
+    async send(as, {rv, transfer}) {
+      const reply = await introduce(as, rv.id, transfer.to.id);
+      if (reply.status === 200) {
+        rv.visits.push(reply.body.id);
+      }
+      return reply;
+    },
+    apply({model, rv}) {
+      const transfer = openTransfer(rv)!;
+      if (transfer.lastDay) {
+        transfer.stage = 'lent';
+      } else {
+        rv.owner = transfer.to;
+        model.end(other => rv.transfers.includes(other));
+      }
+    },
+  },
+};
