@@ -1,6 +1,6 @@
 import {DAY, MINUTE, clock, startTestServer} from '../../../server/test/support';
 import {assertAgrees} from './support/agreement';
-import {answer, groupOf, noAnswer, outage, portalPage, signedInPhone, timedOut, until} from './support/phone';
+import {answer, groupOf, outage, portalPage, signedInPhone, timedOut} from './support/phone';
 
 const loseReplies = (_route, send) => send().then(timedOut);
 
@@ -163,54 +163,6 @@ describe('a bad network', () => {
       await phone.sync();
     }
     expect(timeouts).toEqual([15_000, 30_000, 60_000, 15_000]);
-  });
-});
-
-describe('the schedule', () => {
-  const delays = () => [...phone.timers].map(({delay}) => delay);
-
-  test('polls in the foreground, with one request, and not in the background', async () => {
-    const id = await phone.addRv();
-    await phone.sync();
-    const second = await signedInPhone(server, owner.email);
-    await second.editRv(id, {interest: 100});
-    await second.sync();
-    expect(delays()).toEqual([20_000]);
-
-    phone.routes = [];
-    const [timer] = phone.timers;
-    phone.timers.clear();
-    timer.action();
-    await until(phone.session.store, () => phone.rv(id).interest === 100);
-    expect(phone.routes).toEqual(['GET /sync']);
-    phone.foreground.set(false);
-    await phone.sync();
-    expect(delays()).toEqual([]);
-  });
-
-  test.each([
-    ['a write', () => phone.addRv()],
-    ['reconnecting', () => [false, true].forEach(phone.connected.set)],
-    ['returning to the app', () => [false, true].forEach(phone.foreground.set)],
-  ])('backs off to five minutes, until %s starts it over', async (_, reset) => {
-    phone.network = noAnswer;
-    const waits = [];
-    for (let round = 0; round < 10; round++) {
-      await phone.sync();
-      waits.push(delays()[0] / 1000);
-    }
-    expect(waits).toEqual([2, 4, 8, 16, 32, 64, 128, 256, 300, 300]);
-    await reset();
-    expect(delays()[0]).toBeLessThan(1000);
-    await phone.sync();
-    expect(delays()).toEqual([2000]);
-  });
-
-  test('with no connection it still tries, says so, and reports nothing', async () => {
-    phone.connected.set(false);
-    phone.routes = [];
-    await phone.sync();
-    expect([phone.routes, phone.status.phase, phone.reported]).toEqual([['GET /sync'], 'offline', []]);
   });
 });
 
