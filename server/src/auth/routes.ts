@@ -39,7 +39,7 @@ export async function signInRoutes(app: FastifyInstance, parts: SignInParts): Pr
   const {database, secret, sendCode, rateLimits, demo} = parts;
 
   async function mailCode(email: string, client: string): Promise<void> {
-    const {id, code} = await database.unrestricted(async query => {
+    const {id, code} = await database.forSignIn(async query => {
       if (rateLimits) {
         await enforceCodeLimits(query, secret, email, client);
       }
@@ -68,7 +68,7 @@ export async function signInRoutes(app: FastifyInstance, parts: SignInParts): Pr
     '/auth/verify',
     openToAll('Sign in with a code', verifyRequest),
     async ({body: {email, code}}): Promise<SignIn> => {
-      const outcome = await database.unrestricted(async query => {
+      const outcome = await database.forSignIn(async query => {
         const refusal = demo ? checkDemoCode(code) : await redeemCode(query, secret, email, code);
         if (refusal) {
           return refusal;

@@ -6,8 +6,10 @@ export type Query = <Row>(text: string, values?: unknown[]) => Promise<Row[]>;
 export type Transaction = <T>(work: (query: Query) => Promise<T>) => Promise<T>;
 
 export interface Transactions {
-  /** Bypasses the policies. For sign-in, the job and backups. */
+  /** Bypasses the policies. For the job and backups, whose statements may take any time. */
   unrestricted: Transaction;
+  /** Bypasses the policies, within a request's time limit. */
+  forSignIn: Transaction;
   /** Bound by the policies, as that user. */
   asMember(userId: string): Transaction;
   /** One unrestricted statement in one round trip, with no `app.now`. */
@@ -121,6 +123,7 @@ export function transactionsOn(pool: pg.Pool): Transactions {
 
   return {
     unrestricted: transaction(() => ''),
+    forSignIn: transaction(() => '', REQUEST_TIMEOUT_MS),
     asMember: userId =>
       transaction(
         client => `SET LOCAL app.user_id = ${client.escapeLiteral(userId)}; SET LOCAL ROLE rv_member`,

@@ -47,6 +47,10 @@ describe('the database on disk', () => {
     await server.runJob();
     expect([filesHolding('gone-marker'), filesHolding('leaver-marker')]).toEqual([[], []]);
     expect(filesHolding('kept-marker')).not.toEqual([]);
+
+    await server.sql('DELETE FROM return_visits');
+    await server.runJob();
+    expect(filesHolding('kept-marker')).toEqual([]);
   });
 });
 
