@@ -1,4 +1,4 @@
-import {spawn, type ChildProcess} from 'node:child_process';
+import {execFileSync, spawn, type ChildProcess} from 'node:child_process';
 import {once} from 'node:events';
 import {mkdtempSync, rmSync} from 'node:fs';
 import os from 'node:os';
@@ -71,6 +71,11 @@ export class BuiltServer {
     await this.stop();
     this.shiftMs += days * DAY_MS;
     await this.start();
+  }
+
+  /** Runs one of the package's other commands, such as `backup`, on this server's data. */
+  run(...args: string[]): void {
+    execFileSync(process.execPath, [cli, ...args], {env: {DATA_DIR: this.dataDir}});
   }
 
   /** Asks for a code by `request`, and reads it from the terminal. */

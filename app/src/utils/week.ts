@@ -23,10 +23,14 @@ export const formatClock = (clock: string): string => formatTime(`${A_SUNDAY}T${
 
 type Span = Omit<TimeRange, 'weekday'>;
 
+/** A line can break at the dash, but not inside "8 AM". */
 const spanFormat =
   (format: (when: WallClock) => string) =>
   ({startMin, endMin}: Span): string =>
-    [startMin, endMin].map(minutes => format(`${A_SUNDAY}T${clockAt(minutes)}`)).join('–');
+    [startMin, endMin]
+      .map(minutes => format(`${A_SUNDAY}T${clockAt(minutes)}`))
+      .join('–')
+      .replaceAll(' ', '\u00a0');
 
 const formatSpan = spanFormat(formatTime);
 export const formatHours = spanFormat(wallClockFormat({hour: 'numeric'}));

@@ -11,7 +11,7 @@ import {IconButton} from '../IconButton';
 import {Text} from '../Text';
 
 const monthName = wallClockFormat({month: 'long', year: 'numeric'});
-const fullDate = wallClockFormat({dateStyle: 'full'});
+const fullDate = wallClockFormat({weekday: 'long', day: 'numeric', month: 'long', year: 'numeric'});
 const theme = {calendarBackground: 'transparent', weekVerticalMargin: 0};
 
 /** Seven columns still fit across 320 dp at this scale. */

@@ -1,50 +1,59 @@
 import {useNavigation} from '@react-navigation/native';
 import {isOpen, type Standing} from '@rvt/rules';
 import type {ReactElement} from 'react';
+import {useAccount} from '../../context/SessionContext';
 import {t} from '../../i18n';
 import type {RvRecord} from '../../types';
+import {isOverseer} from '../../utils/people';
 import {Button} from '../Button';
 import {Cluster} from '../Cluster';
 import {OnlineButton} from '../OnlineButton';
 
-/** What this user may do next with an RV. Those that involve other members appear only in a group. */
-export function RvActions({record, standing}: {record: RvRecord; standing: Standing}): ReactElement {
+/** What this user may do next with an RV. An overseer who has it on loan has the rights of both. */
+export function RvActions({record: {rv, transfers}, standing}: {record: RvRecord; standing: Standing}): ReactElement {
   const {navigate} = useNavigation();
-  const {rv, transfers} = record;
+  const oversees = isOverseer(useAccount()) && standing !== 'owner';
+  const tends = standing !== 'overseer';
+  const archived = rv.status === 'archived';
   const params = {rvId: rv.id};
-  const shared = rv.groupId !== null && rv.status !== 'archived';
-  const transferable = shared && !transfers.some(isOpen);
-  const toTransfer = (): void => navigate('TransferForm', params);
-  if (standing === 'overseer') {
-    return (
-      <>
-        <Button icon="note-add" title={t('rv.detail.addNote')} onPress={() => navigate('NoteForm', params)} />
-        {transferable && (
-          <OnlineButton kind="outline" icon="swap-horiz" title={t('rv.detail.suggest')} onPress={toTransfer} />
-        )}
-      </>
-    );
-  }
   return (
     <>
-      <Button
-        testID="log-visit"
-        icon="edit-calendar"
-        title={t('rv.log.title')}
-        onPress={() => navigate('LogVisit', params)}
-      />
-      {shared && (
+      {tends && (
+        <Button
+          testID="log-visit"
+          icon="edit-calendar"
+          title={t('rv.log.title')}
+          onPress={() => navigate('LogVisit', params)}
+        />
+      )}
+      {oversees && (
+        <Button
+          kind={tends ? 'outline' : 'primary'}
+          icon="note-add"
+          title={t('rv.detail.addNote')}
+          onPress={() => navigate('NoteForm', params)}
+        />
+      )}
+      {!archived && (
         <Cluster>
-          {transferable && standing === 'owner' && (
-            <OnlineButton grow kind="outline" icon="swap-horiz" title={t('rv.detail.transfer')} onPress={toTransfer} />
+          {!transfers.some(isOpen) && (
+            <OnlineButton
+              grow
+              kind="outline"
+              icon="swap-horiz"
+              title={t(tends ? 'rv.detail.transfer' : 'rv.detail.suggest')}
+              onPress={() => navigate('TransferForm', params)}
+            />
           )}
-          <OnlineButton
-            grow
-            kind="outline"
-            icon="person-search"
-            title={t('rv.detail.findPartner')}
-            onPress={() => navigate('PartnerFinder', params)}
-          />
+          {tends && (
+            <OnlineButton
+              grow
+              kind="outline"
+              icon="person-search"
+              title={t('rv.detail.findPartner')}
+              onPress={() => navigate('PartnerFinder', params)}
+            />
+          )}
         </Cluster>
       )}
     </>

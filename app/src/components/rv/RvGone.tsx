@@ -4,12 +4,13 @@ import {t} from '../../i18n';
 import {Button} from '../Button';
 import {EmptyState} from '../EmptyState';
 import {Screen} from '../Screen';
+import {SyncIndicator} from '../SyncIndicator';
 
 /** Takes the place of a screen whose RV was deleted, or left this user's sight. */
 export function RvGone({handedTo}: {handedTo?: string | null}): ReactElement {
   const navigation = useNavigation();
   return (
-    <Screen title={t('rv.title')}>
+    <Screen title={t('rv.title')} actions={<SyncIndicator />}>
       <EmptyState
         icon={handedTo ? 'check-circle-outline' : 'visibility-off'}
         title={handedTo ? t('rv.gone.handedTitle', {name: handedTo}) : t('rv.gone.title')}
