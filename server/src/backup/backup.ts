@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
-import {createWriteStream, existsSync} from 'node:fs';
+import {createWriteStream, lstatSync} from 'node:fs';
 import {rename, rm} from 'node:fs/promises';
 import http from 'node:http';
 import type {Writable} from 'node:stream';
@@ -78,9 +78,10 @@ async function dumpFrom(storage: Storage, destination: Writable): Promise<void> 
   await dump(database, destination).finally(database.close);
 }
 
-/** The file appears only once it has been read back whole. It replaces an earlier backup, and nothing else. */
+/** The file appears only once it has been read back whole. It replaces an earlier backup or an empty file. */
 export async function backUp(storage: Storage, file: string): Promise<void> {
-  if (existsSync(file)) {
+  const existing = lstatSync(file, {throwIfNoEntry: false});
+  if (existing && !(existing.isFile() && existing.size === 0)) {
     await verifyBackup(file).catch(() => {
       throw new OperatorError(`${file} exists and is not a backup. Choose another name.`);
     });

@@ -113,6 +113,7 @@ describePostgres('on PostgreSQL', () => {
       }
     });
     await saveRv(await server.signIn('first@example.org'));
+    writeFileSync(file, '');
     await backUp({databaseUrl: server.databaseUrl}, file).finally(() => (writing = false));
     await Promise.all(writers).finally(server.close);
 
