@@ -50,7 +50,7 @@ test('with location refused, typed coordinates give the pin and are never droppe
   const page = await world.phoneOf(ana, {...SMALL_PHONE_LARGE_TEXT, permissions: []});
   await startForm(page);
   await button(page, 'Use my location').click();
-  await expect(shown(page, 'may not use your location')).toBeVisible();
+  await expect(shown(page, 'is not allowed to use your location')).toBeVisible();
   await expectNothingCutOff(page);
   await expectAccessible(page);
 

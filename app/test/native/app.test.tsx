@@ -6,6 +6,7 @@ import {DEMO_SIGN_IN} from '@rvt/rules';
 import {act, configure, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import {Linking, NativeModules} from 'react-native';
 import App from '../../App';
+import * as facts from '../../src/components/rv/RvFacts';
 import {client} from '../../src/services';
 import {listenForTaps} from '../../src/services/device/push';
 import {startDemoServer} from './demoServer';
@@ -70,7 +71,7 @@ test('every tab opens, and a pin dropped on the map reaches the server', async (
 
   Geolocation.getCurrentPosition.mockImplementation((_, refuse) => refuse({code: 1}));
   await press('Use my location');
-  await screen.findByText(/may not use your location/);
+  await screen.findByText(/is not allowed to use your location/);
 
   expect(mapbox.setAccessToken).not.toHaveBeenCalled();
   expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
@@ -160,7 +161,7 @@ test('after a refusal the Inbox is as full, and Profile points to the settings; 
 test('a screen that throws offers a way back to the list', async () => {
   await signIn('maria@example.org');
   const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const broken = jest.spyOn(require('../../src/components/rv/RvFacts'), 'RvFacts').mockImplementation(() => {
+  const broken = jest.spyOn(facts, 'RvFacts').mockImplementation(() => {
     throw new Error('broken');
   });
   fireEvent.press(screen.getAllByTestId('rv-alias')[0]);

@@ -4,7 +4,7 @@ export const device = {
     none: 'No pin yet',
     remove: 'Remove pin',
     locate: 'Use my location',
-    denied: 'This app may not use your location. You can allow it in your settings, or type the coordinates.',
+    denied: 'This app is not allowed to use your location. You can allow it in your settings, or type the coordinates.',
     unavailable: 'Your location could not be found. Check that location is switched on, or type the coordinates.',
     rough: 'Your location was only found to within about {{metres}} metres, so check the pin.',
     type: 'Type coordinates',
