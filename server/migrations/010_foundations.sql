@@ -61,7 +61,7 @@ TO rv_member;
 -- Single values are checked by domains, which cost nothing unless the value is written.
 -- A table's own checks are prepared anew by every statement.
 CREATE DOMAIN app.wall_clock AS text COLLATE "C"
-CHECK (VALUE ~ '^\d{4}-\d\d-\d\d(T([01]\d|2[0-3]):[0-5]\d)?$' AND (VALUE IS NULL OR isfinite(left(VALUE, 10)::date)));
+CHECK ((VALUE LIKE '____-__-__' OR VALUE LIKE '____-__-__T__:__') AND isfinite(VALUE::timestamp));
 
 -- When each field was last written, as {column: instant}: the last write wins per field.
 CREATE DOMAIN app.stamps AS jsonb DEFAULT '{}' CHECK (jsonb_typeof(VALUE) = 'object');
@@ -82,10 +82,13 @@ ALTER TABLE private.deleted_ids ENABLE ROW LEVEL SECURITY;
 CREATE FUNCTION private.keep_deleted() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-  IF TG_OP = 'DELETE' THEN
-    INSERT INTO private.deleted_ids VALUES (OLD.id, TG_TABLE_NAME) ON CONFLICT DO NOTHING;
-    RETURN OLD;
-  END IF;
+  INSERT INTO private.deleted_ids VALUES (OLD.id, TG_TABLE_NAME) ON CONFLICT DO NOTHING;
+  RETURN OLD;
+END $$;
+
+CREATE FUNCTION private.refuse_deleted() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
   IF EXISTS (SELECT FROM private.deleted_ids WHERE id = NEW.id AND table_name = TG_TABLE_NAME) THEN
     PERFORM app.refuse_unseen();
   END IF;

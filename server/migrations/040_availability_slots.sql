@@ -27,7 +27,9 @@ BEGIN
   RETURN NULL;
 END $$;
 
-CREATE TRIGGER keep_deleted BEFORE INSERT OR DELETE ON availability_slots FOR EACH ROW
+CREATE TRIGGER refuse_deleted BEFORE INSERT ON availability_slots FOR EACH ROW
+EXECUTE FUNCTION private.refuse_deleted();
+CREATE TRIGGER keep_deleted BEFORE DELETE ON availability_slots FOR EACH ROW
 WHEN (app.is_direct_write()) EXECUTE FUNCTION private.keep_deleted();
 CREATE TRIGGER after_write AFTER INSERT OR UPDATE OR DELETE ON availability_slots FOR EACH ROW
 WHEN (app.is_direct_write()) EXECUTE FUNCTION private.after_slot_write();

@@ -121,7 +121,9 @@ END $$;
 
 CREATE TRIGGER derive BEFORE INSERT OR UPDATE ON return_visits FOR EACH ROW
 EXECUTE FUNCTION private.derive_return_visit();
-CREATE TRIGGER keep_deleted BEFORE INSERT OR DELETE ON return_visits FOR EACH ROW
+CREATE TRIGGER refuse_deleted BEFORE INSERT ON return_visits FOR EACH ROW
+EXECUTE FUNCTION private.refuse_deleted();
+CREATE TRIGGER keep_deleted BEFORE DELETE ON return_visits FOR EACH ROW
 WHEN (app.is_direct_write()) EXECUTE FUNCTION private.keep_deleted();
 
 -- A write to a record under an RV draws the RV's revision anew, so that phones fetch it again.

@@ -22,15 +22,15 @@ ALTER TABLE visits ENABLE ROW LEVEL SECURITY;
 -- The array makes this an index condition. IN or EXISTS would test every row of the table.
 CREATE POLICY read_in_sight ON visits FOR SELECT TO rv_member USING (rv_id = ANY (ARRAY(SELECT id FROM return_visits)));
 CREATE POLICY log_on_tended ON visits FOR INSERT TO rv_member WITH CHECK (
-  EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id AND app.tends(owner_id, holder_id, loan_ends_at))
+  (SELECT app.tends(owner_id, holder_id, loan_ends_at) FROM return_visits rv WHERE rv.id = rv_id)
 );
 CREATE POLICY correct_own ON visits FOR UPDATE TO rv_member USING (
   publisher_id = app.user_id()
-  AND EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id AND app.tends(owner_id, holder_id, loan_ends_at))
+  AND (SELECT app.tends(owner_id, holder_id, loan_ends_at) FROM return_visits rv WHERE rv.id = rv_id)
 );
 CREATE POLICY delete_own ON visits FOR DELETE TO rv_member USING (
   publisher_id = app.user_id()
-  AND EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id AND app.tends(owner_id, holder_id, loan_ends_at))
+  AND (SELECT app.tends(owner_id, holder_id, loan_ends_at) FROM return_visits rv WHERE rv.id = rv_id)
 );
 GRANT SELECT, DELETE,
   INSERT (id, rv_id, partner_id, visited_at, topic, outcome, is_introduction, notes, created_at, updated_at, stamps),
@@ -68,18 +68,19 @@ LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
   written_under uuid := coalesce(NEW.rv_id, OLD.rv_id);
   visited_on date := left(NEW.visited_at, 10)::date;
-  history record;
   owner uuid;
+  logged int;
 BEGIN
-  SELECT count(*) AS visits, max(visited_at) AS last_visit_at,
-    max(visited_at) FILTER (WHERE outcome = 'met') AS last_met_at
-  INTO history FROM visits WHERE rv_id = written_under;
-  IF TG_OP = 'INSERT' AND history.visits > 5000 THEN
+  UPDATE return_visits SET last_visit_at = history.latest, last_met_at = history.latest_met
+  FROM (
+    SELECT count(*), max(visited_at) AS latest, max(visited_at) FILTER (WHERE outcome = 'met') AS latest_met
+    FROM visits WHERE rv_id = written_under
+  ) history
+  WHERE id = written_under RETURNING owner_id, history.count INTO owner, logged;
+
+  IF TG_OP = 'INSERT' AND logged > 5000 THEN
     PERFORM app.refuse(409, 'limit_reached', 'A return visit can hold up to 5,000 visits. Delete an old one first.');
   END IF;
-
-  UPDATE return_visits SET last_visit_at = history.last_visit_at, last_met_at = history.last_met_at
-  WHERE id = written_under RETURNING owner_id INTO owner;
 
   -- No zone is more than a day behind UTC, so only a later date needs the owner's clock.
   IF visited_on > private.day_in('GMT') AND NEW.visited_at IS DISTINCT FROM OLD.visited_at THEN
@@ -97,7 +98,9 @@ END $$;
 
 CREATE TRIGGER check_company BEFORE INSERT OR UPDATE ON visits FOR EACH ROW
 WHEN (NEW.partner_id IS NOT NULL OR NEW.is_introduction) EXECUTE FUNCTION private.check_company();
-CREATE TRIGGER keep_deleted BEFORE INSERT OR DELETE ON visits FOR EACH ROW
+CREATE TRIGGER refuse_deleted BEFORE INSERT ON visits FOR EACH ROW
+EXECUTE FUNCTION private.refuse_deleted();
+CREATE TRIGGER keep_deleted BEFORE DELETE ON visits FOR EACH ROW
 WHEN (app.is_direct_write()) EXECUTE FUNCTION private.keep_deleted();
 CREATE TRIGGER after_write AFTER INSERT OR UPDATE ON visits FOR EACH ROW EXECUTE FUNCTION private.after_visit_write();
 CREATE TRIGGER after_delete AFTER DELETE ON visits FOR EACH ROW

@@ -33,6 +33,6 @@ BEGIN
   RETURN NULL;
 END $$;
 
-CREATE TRIGGER withdraw_lapse_alerts AFTER UPDATE ON return_visits FOR EACH ROW
-WHEN (OLD.status <> NEW.status AND OLD.status <> 'active' AND NEW.status <> 'inactive')
+CREATE TRIGGER withdraw_lapse_alerts AFTER UPDATE OF status, archived, last_met_at, owner_id ON return_visits
+FOR EACH ROW WHEN (OLD.status <> NEW.status AND OLD.status <> 'active' AND NEW.status <> 'inactive')
 EXECUTE FUNCTION private.withdraw_lapse_alerts();

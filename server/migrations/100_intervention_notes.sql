@@ -35,7 +35,9 @@ BEGIN
   RETURN NULL;
 END $$;
 
-CREATE TRIGGER keep_deleted BEFORE INSERT OR DELETE ON intervention_notes FOR EACH ROW
+CREATE TRIGGER refuse_deleted BEFORE INSERT ON intervention_notes FOR EACH ROW
+EXECUTE FUNCTION private.refuse_deleted();
+CREATE TRIGGER keep_deleted BEFORE DELETE ON intervention_notes FOR EACH ROW
 WHEN (app.is_direct_write()) EXECUTE FUNCTION private.keep_deleted();
 CREATE TRIGGER limit_notes AFTER INSERT ON intervention_notes FOR EACH ROW EXECUTE FUNCTION private.limit_notes();
 CREATE TRIGGER touch_return_visit AFTER INSERT OR UPDATE OR DELETE ON intervention_notes FOR EACH ROW

@@ -1,31 +1,30 @@
 -- How one change from a phone is written. All of this runs as the caller, so policies and column grants decide.
 -- A create whose id is taken goes on as an update: the caller's own record is merged, and another's is not found.
+-- A write_ function returns false when the caller may read the record but not write it.
 
 CREATE TYPE app.change AS (change_id uuid, op text, entity text, id uuid, fields jsonb, stamp timestamptz);
 
 -- The fields that beat what is stored, with the row's new stamps. On equal stamps the later arrival wins.
+-- A loop over so few fields is several times quicker than starting a query.
 CREATE FUNCTION app.winning_fields(change app.change, stamps jsonb DEFAULT '{}') RETURNS jsonb
 LANGUAGE plpgsql STABLE AS $$
 DECLARE
-  stamp text := app.instant(change.stamp);
+  stamp text COLLATE "C" := app.instant(change.stamp);
+  names jsonb := jsonb_path_query_array(change.fields, '$.keyvalue().key');
+  name text;
 BEGIN
-  RETURN (
-    SELECT jsonb_object_agg(key, value) || jsonb_build_object('stamps', stamps || jsonb_object_agg(key, stamp))
-    FROM jsonb_each(change.fields)
-    WHERE coalesce(stamps ->> key, '') COLLATE "C" <= stamp
-  );
+  FOR place IN 0 .. jsonb_array_length(names) - 1 LOOP
+    name := names ->> place;
+    IF stamp < stamps ->> name THEN
+      change.fields := change.fields - name;
+    ELSE
+      stamps := stamps || jsonb_build_object(name, stamp);
+    END IF;
+  END LOOP;
+  RETURN change.fields || jsonb_build_object('stamps', stamps);
 END $$;
 
--- A write that reaches no row has been stopped by a policy.
-CREATE FUNCTION app.require_written(written boolean) RETURNS void
-LANGUAGE plpgsql AS $$
-BEGIN
-  IF NOT written THEN
-    RAISE insufficient_privilege;
-  END IF;
-END $$;
-
-CREATE FUNCTION app.write_return_visit(change app.change) RETURNS void
+CREATE FUNCTION app.write_return_visit(change app.change) RETURNS boolean
 LANGUAGE plpgsql AS $$
 DECLARE
   rv return_visits;
@@ -39,7 +38,7 @@ BEGIN
       coalesce(rv.archived, false), coalesce(rv.notes, ''), rv.next_visit_at, change.stamp, change.stamp, rv.stamps)
     ON CONFLICT DO NOTHING;
     IF FOUND THEN
-      RETURN;
+      RETURN true;
     END IF;
   END IF;
 
@@ -60,10 +59,10 @@ BEGIN
       rv.progress_stage, rv.notes, rv.next_visit_at, greatest(updated_at, change.stamp), rv.stamps)
     WHERE id = change.id;
   END IF;
-  PERFORM app.require_written(FOUND);
+  RETURN FOUND;
 END $$;
 
-CREATE FUNCTION app.write_visit(change app.change) RETURNS void
+CREATE FUNCTION app.write_visit(change app.change) RETURNS boolean
 LANGUAGE plpgsql AS $$
 DECLARE
   visit visits;
@@ -76,7 +75,7 @@ BEGIN
       coalesce(visit.is_introduction, false), visit.notes, change.stamp, change.stamp, visit.stamps)
     ON CONFLICT DO NOTHING;
     IF FOUND THEN
-      RETURN;
+      RETURN true;
     END IF;
   END IF;
 
@@ -93,10 +92,10 @@ BEGIN
       greatest(updated_at, change.stamp), visit.stamps)
     WHERE id = change.id;
   END IF;
-  PERFORM app.require_written(FOUND);
+  RETURN FOUND;
 END $$;
 
-CREATE FUNCTION app.write_intervention_note(change app.change) RETURNS void
+CREATE FUNCTION app.write_intervention_note(change app.change) RETURNS boolean
 LANGUAGE plpgsql AS $$
 DECLARE
   note intervention_notes;
@@ -107,7 +106,7 @@ BEGIN
     VALUES (change.id, note.rv_id, note.text, change.stamp, note.stamps)
     ON CONFLICT DO NOTHING;
     IF FOUND THEN
-      RETURN;
+      RETURN true;
     END IF;
   END IF;
 
@@ -120,10 +119,10 @@ BEGIN
     note := jsonb_populate_record(note, app.winning_fields(change, note.stamps));
     UPDATE intervention_notes SET (text, stamps) = (note.text, note.stamps) WHERE id = change.id;
   END IF;
-  PERFORM app.require_written(FOUND);
+  RETURN FOUND;
 END $$;
 
-CREATE FUNCTION app.write_availability_slot(change app.change) RETURNS void
+CREATE FUNCTION app.write_availability_slot(change app.change) RETURNS boolean
 LANGUAGE plpgsql AS $$
 DECLARE
   slot availability_slots;
@@ -134,7 +133,7 @@ BEGIN
     VALUES (change.id, slot.weekday, slot.start_min, slot.end_min, slot.stamps)
     ON CONFLICT DO NOTHING;
     IF FOUND THEN
-      RETURN;
+      RETURN true;
     END IF;
   END IF;
 
@@ -149,9 +148,10 @@ BEGIN
     SET (weekday, start_min, end_min, stamps) = (slot.weekday, slot.start_min, slot.end_min, slot.stamps)
     WHERE id = change.id;
   END IF;
+  RETURN FOUND;
 END $$;
 
-CREATE FUNCTION app.write_user(change app.change) RETURNS void
+CREATE FUNCTION app.write_user(change app.change) RETURNS boolean
 LANGUAGE plpgsql AS $$
 DECLARE
   me users;
@@ -166,9 +166,10 @@ BEGIN
   = (me.display_name, me.home_area, me.home_lat, me.home_lng, me.languages, me.time_zone, me.fallback_zone,
     greatest(updated_at, change.stamp), me.stamps)
   WHERE id = change.id;
+  RETURN FOUND;
 END $$;
 
-CREATE FUNCTION app.write_alert(change app.change) RETURNS void
+CREATE FUNCTION app.write_alert(change app.change) RETURNS boolean
 LANGUAGE plpgsql AS $$
 DECLARE
   alert alerts;
@@ -179,8 +180,9 @@ BEGIN
   END IF;
   alert := jsonb_populate_record(alert, app.winning_fields(change, alert.stamps));
   UPDATE alerts SET (read_at, stamps) = (alert.read_at, alert.stamps) WHERE id = change.id;
+  RETURN FOUND;
 END $$;
 
-GRANT EXECUTE ON FUNCTION app.winning_fields, app.require_written, app.write_return_visit, app.write_visit,
+GRANT EXECUTE ON FUNCTION app.winning_fields, app.write_return_visit, app.write_visit,
   app.write_intervention_note, app.write_availability_slot, app.write_user, app.write_alert
 TO rv_member;
