@@ -15,14 +15,14 @@ const run = (cwd, program, ...args) => execFileSync(program, args, {cwd, env, st
 
 async function check(name, source) {
   const home = mkdtempSync(path.join(scratch, 'home-'));
-  run(home, 'npm', 'install', '--prefix', home, '--no-audit', '--loglevel=error', source);
-  const packages = readdirSync(path.join(home, 'node_modules'));
+  run(home, 'npm', 'install', '--global', '--prefix', home, '--no-audit', '--loglevel=error', source);
+  const packages = readdirSync(path.join(home, 'lib/node_modules/return-visit-tracker/node_modules'));
   assert.deepEqual(
     packages.filter(folder => /^@?react/.test(folder)),
     [],
   );
 
-  const command = [path.join(home, 'node_modules/.bin/return-visit-tracker')];
+  const command = [path.join(home, 'bin/return-visit-tracker')];
   const server = await startCommand({DATA_DIR: path.join(home, 'data')}, [], command);
   try {
     const script = /<script[^>]* src="(.+?)"/.exec((await server.anonymous.get('/')).text)[1];
