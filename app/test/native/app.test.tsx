@@ -2,7 +2,7 @@
 import {phone} from '@notifee/react-native';
 import Geolocation from '@react-native-community/geolocation';
 import {MapView} from '@rnmapbox/maps';
-import {DEMO_SIGN_IN} from '@rvt/rules';
+import {DEMO_SIGN_IN, localDay} from '@rvt/rules';
 import {act, configure, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import {Linking, NativeModules} from 'react-native';
 import App from '../../App';
@@ -96,6 +96,24 @@ test('every tab opens, and a pin dropped on the map reaches the server', async (
   expect(records().find(({rv}) => rv.alias === 'Zebulon')).toMatchObject({
     pending: false,
     rv: {lat: 51.5075, lng: -0.1275},
+  });
+});
+
+test('a visit is logged through the phone’s own picker and calendar', async () => {
+  await signIn('grace@example.org');
+  fireEvent.press(screen.getAllByTestId('rv-alias')[0]);
+  await pressId('log-visit');
+  await act(async () => fireEvent(screen.getByTestId('outcome'), 'valueChange', 'not_home'));
+  await type('topic', 'Left a note');
+  await pressId('nextVisitAt');
+  await pressId(`day-${localDay(new Date())}`);
+  await pressId('save');
+
+  await screen.findByText('Not home · Left a note');
+  await act(session().sync.now);
+  expect(records().find(({visits}) => visits.some(({topic}) => topic === 'Left a note'))).toMatchObject({
+    pending: false,
+    rv: {nextVisitAt: localDay(new Date())},
   });
 });
 
