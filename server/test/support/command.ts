@@ -21,7 +21,8 @@ function launch(args: string[], env: Environment, [program, ...leading] = FROM_S
   return {child, output, ended};
 }
 
-export const runCommand = (args: string[], env: Environment = {}) => launch(args, env).ended;
+export const runCommand = (args: string[], env: Environment = {}, command?: string[]) =>
+  launch(args, env, command).ended;
 
 export async function startCommand(env: Environment, args: string[] = [], command?: string[]) {
   const {child, output, ended} = launch(args, env, command);
