@@ -37,6 +37,9 @@ function foldedTextOf(record: Searchable): string {
   return folded;
 }
 
+/** Folds ahead of time what the first search would have to. */
+export const prepareSearch = (records: readonly Searchable[]): void => records.forEach(foldedTextOf);
+
 /** The records that hold the query as literal text, in the order given. A blank query finds them all. */
 export function searchRecords<Item extends Searchable>(records: readonly Item[], query: string): readonly Item[] {
   const wanted = fold(query);

@@ -1,7 +1,8 @@
 import type {Interest} from '@rvt/rules';
-import {useCallback, useState} from 'react';
+import {startTransition, useCallback, useState} from 'react';
 import {t} from '../i18n';
-import {useSession, useSnapshot} from './SessionContext';
+import {useSession} from './SessionContext';
+import {useDeferredSnapshot} from './useDeferredSnapshot';
 import {useWrite} from './useWrite';
 
 export interface InterestChange {
@@ -26,15 +27,19 @@ export function useInterestChange(): InterestChanger {
   const write = useWrite();
   const [last, setLast] = useState<InterestChange | null>(null);
   const [announcement, setAnnouncement] = useState('');
-  const stands = useSnapshot(({records}) => last !== null && records.get(last.rvId)?.rv.interest === last.to);
+  const {records} = useDeferredSnapshot();
+  const stands = last !== null && records.get(last.rvId)?.rv.interest === last.to;
 
   const setInterest = useCallback(
     (rvId: string, to: Interest) => {
       const rv = store.getState().records.get(rvId)?.rv;
       if (rv && rv.interest !== to) {
         void write({op: 'update', entity: 'returnVisit', id: rvId, fields: {interest: to}});
-        setLast({rvId, from: rv.interest, to});
-        setAnnouncement(t('list.interest.changed', {name: rv.alias, level: to}));
+        // Shown together with the deferred records, and so never beside a place that is out of date.
+        startTransition(() => {
+          setLast({rvId, from: rv.interest, to});
+          setAnnouncement(t('list.interest.changed', {name: rv.alias, level: to}));
+        });
       }
     },
     [store, write],
@@ -46,7 +51,7 @@ export function useInterestChange(): InterestChanger {
   const undo = useCallback(
     ({rvId, from}: InterestChange) => {
       setInterest(rvId, from);
-      setLast(null);
+      startTransition(() => setLast(null));
     },
     [setInterest],
   );

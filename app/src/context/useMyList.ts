@@ -1,8 +1,9 @@
 import {holderAt, NO_FILTER, sortRecords, type Filter, type ReturnVisit, type Sort} from '@rvt/rules';
-import {useDeferredValue, useMemo} from 'react';
+import {useMemo} from 'react';
 import type {RvRecord} from '../types';
-import {useSession, useSnapshot} from './SessionContext';
+import {useSession} from './SessionContext';
 import {useToday} from './TodayContext';
+import {useDeferredSnapshot} from './useDeferredSnapshot';
 import {usePreference} from './usePreference';
 
 /** An overseer's phone also holds the group's RVs, which are not theirs to visit. */
@@ -15,10 +16,10 @@ export const useListSort = (): [Sort, (sort: Sort) => void] =>
 export const useListFilter = (): [Filter, (filter: Filter) => void] =>
   usePreference(useSession().preferences, 'listFilter', NO_FILTER);
 
-/** The RVs that the user owns or holds, archived ones too, in their chosen order. A write is painted before it is sorted. */
+/** The RVs that the user owns or holds, archived ones too, in their chosen order. */
 export function useMyList(): RvRecord[] {
   const {userId} = useSession();
-  const records = useDeferredValue(useSnapshot(snapshot => snapshot.records));
+  const {records} = useDeferredSnapshot();
   const [sort] = useListSort();
   const today = useToday();
   return useMemo(() => {

@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {NO_FILTER} from '@rvt/rules';
 import type {ReactElement} from 'react';
-import {useSession, useSyncStatus} from '../../context/SessionContext';
+import {useSession, useSnapshot, useSyncStatus} from '../../context/SessionContext';
+import {isMine} from '../../context/useMyList';
 import {t} from '../../i18n';
 import type {RvRecord} from '../../types';
 import {Button} from '../Button';
@@ -10,16 +11,18 @@ import {Spinner} from '../Spinner';
 import type {ListView} from './ListToolbar';
 
 interface Props {
-  hasAny: boolean;
+  searching: boolean;
   /** What the search finds before any filter. None of it is listed. */
   hidden: readonly RvRecord[];
   onChange: (change: Partial<ListView>) => void;
 }
 
 /** Says why nothing is listed, and offers the way on. */
-export function EmptyList({hasAny, hidden, onChange}: Props): ReactElement {
+export function EmptyList({searching, hidden, onChange}: Props): ReactElement {
   const navigation = useNavigation();
-  const {sync} = useSession();
+  const {sync, userId} = useSession();
+  // Asked of the store itself, since the list hears of new records a moment later.
+  const hasAny = useSnapshot(({records}) => [...records.values()].some(({rv}) => isMine(rv, userId)));
   const {hasPulled, phase} = useSyncStatus();
 
   if (hidden.some(({rv}) => rv.status !== 'archived')) {
@@ -39,12 +42,15 @@ export function EmptyList({hasAny, hidden, onChange}: Props): ReactElement {
       </EmptyState>
     );
   }
-  if (hasAny) {
+  if (hasAny && searching) {
     return (
       <EmptyState icon="search-off" title={t('list.empty.noMatch')} message={t('list.empty.noMatchMessage')}>
         <Button title={t('list.empty.showAll')} onPress={() => onChange({query: ''})} />
       </EmptyState>
     );
+  }
+  if (hasAny) {
+    return <Spinner />;
   }
   if (hasPulled) {
     return (

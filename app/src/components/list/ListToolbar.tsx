@@ -22,6 +22,7 @@ interface Props extends ListView {
   count: number;
   total: number;
   onChange: (change: Partial<ListView>) => void;
+  onSearchFocus: () => void;
 }
 
 /** The search box and two worded pills need this much, at the usual text size. */
@@ -34,6 +35,7 @@ export const ListToolbar = memo(function ListToolbar({
   count,
   total,
   onChange,
+  onSearchFocus,
 }: Props): ReactElement {
   const styles = useStyles();
   const [dialog, setDialog] = useState<'sort' | 'filter'>();
@@ -45,7 +47,7 @@ export const ListToolbar = memo(function ListToolbar({
   return (
     <View style={styles.toolbar}>
       <View style={styles.controls}>
-        <SearchBox query={query} onChange={typed => onChange({query: typed})} />
+        <SearchBox query={query} onFocus={onSearchFocus} onChange={typed => onChange({query: typed})} />
         <ToolbarPill
           testID="sort"
           icon="sort"

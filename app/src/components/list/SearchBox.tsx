@@ -8,9 +8,10 @@ import {IconButton} from '../IconButton';
 interface Props {
   query: string;
   onChange: (query: string) => void;
+  onFocus: () => void;
 }
 
-export function SearchBox({query, onChange}: Props): ReactElement {
+export function SearchBox({query, onChange, onFocus}: Props): ReactElement {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   return (
@@ -28,7 +29,10 @@ export function SearchBox({query, onChange}: Props): ReactElement {
         placeholderTextColor={useColors().secondary}
         value={query}
         onChangeText={onChange}
-        onFocus={() => setFocused(true)}
+        onFocus={() => {
+          setFocused(true);
+          onFocus();
+        }}
         onBlur={() => setFocused(false)}
         autoCapitalize="none"
         autoComplete="off"

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
-import {passesFilter, searchRecords, type Interest} from '@rvt/rules';
-import {useCallback, useDeferredValue, useEffect, useMemo, useState, type ReactElement} from 'react';
+import {passesFilter, prepareSearch, searchRecords, type Interest} from '@rvt/rules';
+import {startTransition, useCallback, useDeferredValue, useEffect, useMemo, useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Announcer} from '../../components/Announcer';
 import {ADD_BUTTON_SPACE, AddButton} from '../../components/list/AddButton';
@@ -34,8 +34,6 @@ export function RvListScreen(): ReactElement {
   const held = touched && focused;
   const steadyRows = useHeld(rows, held, view);
   const {change, announcement, setInterest, undo, forget} = useInterestChange();
-  // Deferred like the order, so the level is painted first and the toast never names a stale place.
-  const offer = useDeferredValue(change);
   const [touchY, setTouchY] = useState(0);
 
   useEffect(() => {
@@ -48,11 +46,12 @@ export function RvListScreen(): ReactElement {
   const onInterest = useCallback(
     (rvId: string, level: Interest) => {
       touches.pause();
-      setTouchY(touches.lastY());
+      startTransition(() => setTouchY(touches.lastY()));
       setInterest(rvId, level);
     },
     [touches, setInterest],
   );
+  const onSearchFocus = useCallback(() => prepareSearch(mine), [mine]);
   const changeView = useCallback(
     (next: Partial<ListView>) => {
       touches.release();
@@ -77,30 +76,31 @@ export function RvListScreen(): ReactElement {
         count={steadyRows.length}
         total={mine.length}
         onChange={changeView}
+        onSearchFocus={onSearchFocus}
       />
       {steadyRows.length > 0 ? (
         <RvList
           rows={steadyRows}
           view={view}
           query={query}
-          markedId={offer?.rvId}
+          markedId={change?.rvId}
           touches={touches}
           onInterest={onInterest}
         />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
-          <EmptyList hasAny={mine.length > 0} hidden={found} onChange={changeView} />
+          <EmptyList searching={query !== ''} hidden={found} onChange={changeView} />
         </ScrollView>
       )}
       <AddButton />
-      {offer && (
+      {change && (
         <UndoToast
-          change={offer}
-          index={rows.findIndex(({rv}) => rv.id === offer.rvId)}
+          change={change}
+          index={rows.findIndex(({rv}) => rv.id === change.rvId)}
           touchY={touchY}
           onUndo={() => {
             touches.pause();
-            undo(offer);
+            undo(change);
           }}
           onTimeout={forget}
         />

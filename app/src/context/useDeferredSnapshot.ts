@@ -1,0 +1,18 @@
+import {startTransition, useEffect, useState} from 'react';
+import type {Snapshot} from '../types';
+import {useSession} from './SessionContext';
+
+/**
+ * The store, a moment late, for whatever looks through every record: a tap is painted before that work begins.
+ * `useDeferredValue` would still render the caller once within the tap's own frame.
+ */
+export function useDeferredSnapshot(): Snapshot {
+  const {store} = useSession();
+  const [snapshot, setSnapshot] = useState(store.getState);
+  useEffect(() => {
+    const catchUp = (): void => startTransition(() => setSnapshot(store.getState()));
+    catchUp();
+    return store.subscribe(catchUp);
+  }, [store]);
+  return snapshot;
+}
