@@ -44,8 +44,9 @@ WHERE private.is_live(state, kind) AND owner_approved_at IS NOT NULL;
 
 -- Members only read. Every step is a function that checks its caller.
 ALTER TABLE transfers ENABLE ROW LEVEL SECURITY;
+-- Here and on the other small tables, OFFSET 0 spares each statement the start-up of a second plan for the subquery.
 CREATE POLICY read_in_sight ON transfers FOR SELECT TO rv_member
-USING (rv_id = ANY (ARRAY(SELECT id FROM return_visits)));
+USING (EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id OFFSET 0));
 CREATE POLICY read_addressed ON transfers FOR SELECT TO rv_member
 USING (to_id = (SELECT app.user_id()) AND group_id = (SELECT app.active_group()) AND owner_approved_at IS NOT NULL);
 GRANT SELECT ON transfers TO rv_member;
@@ -58,7 +59,7 @@ CREATE TABLE suggestion_reasons (
 
 ALTER TABLE suggestion_reasons ENABLE ROW LEVEL SECURITY;
 CREATE POLICY read_unless_recipient ON suggestion_reasons FOR SELECT TO rv_member
-USING (transfer_id IN (SELECT id FROM transfers WHERE to_id IS DISTINCT FROM (SELECT app.user_id())));
+USING (EXISTS (SELECT FROM transfers WHERE id = transfer_id AND to_id IS DISTINCT FROM app.user_id() OFFSET 0));
 GRANT SELECT ON suggestion_reasons TO rv_member;
 
 -- For transfers and partner requests. A name goes when its account does.

@@ -24,7 +24,7 @@ CREATE INDEX ON partner_requests (to_id);
 
 ALTER TABLE partner_requests ENABLE ROW LEVEL SECURITY;
 CREATE POLICY read_in_sight ON partner_requests FOR SELECT TO rv_member
-USING (rv_id = ANY (ARRAY(SELECT id FROM return_visits)));
+USING (EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id OFFSET 0));
 CREATE POLICY read_addressed ON partner_requests FOR SELECT TO rv_member
 USING (to_id = (SELECT app.user_id()) AND group_id = (SELECT app.active_group()));
 GRANT SELECT ON partner_requests TO rv_member;

@@ -19,8 +19,10 @@ CREATE INDEX ON visits (publisher_id);
 CREATE INDEX ON visits (partner_id) WHERE partner_id IS NOT NULL;
 
 ALTER TABLE visits ENABLE ROW LEVEL SECURITY;
--- The array makes this an index condition. IN or EXISTS would test every row of the table.
-CREATE POLICY read_in_sight ON visits FOR SELECT TO rv_member USING (rv_id = ANY (ARRAY(SELECT id FROM return_visits)));
+-- One lookup for each row that a query finds, so a query should name its RVs. A list of every RV in sight would cost
+-- an overseer the whole group for each changed visit.
+CREATE POLICY read_in_sight ON visits FOR SELECT TO rv_member
+USING (EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id));
 CREATE POLICY log_on_tended ON visits FOR INSERT TO rv_member WITH CHECK (
   (SELECT app.tends(owner_id, holder_id, loan_ends_at) FROM return_visits rv WHERE rv.id = rv_id)
 );

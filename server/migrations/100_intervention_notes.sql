@@ -11,7 +11,7 @@ CREATE INDEX ON intervention_notes (overseer_id);
 
 ALTER TABLE intervention_notes ENABLE ROW LEVEL SECURITY;
 CREATE POLICY read_in_sight ON intervention_notes FOR SELECT TO rv_member
-USING (rv_id = ANY (ARRAY(SELECT id FROM return_visits)));
+USING (EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id OFFSET 0));
 CREATE POLICY add_as_overseer ON intervention_notes FOR INSERT TO rv_member WITH CHECK (
   EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id AND group_id = (SELECT app.overseen_group()))
 );

@@ -30,6 +30,7 @@ DECLARE
   account record := app.account_state();
   account_changed boolean := whole OR account.changed_at >= since;
   revisions numeric;
+  seen uuid[];
   changed uuid[];
   members json;
   slots json;
@@ -40,32 +41,34 @@ DECLARE
   alerts json;
   notes json;
 BEGIN
-  SELECT coalesce(sum(revision), 0), array_agg(id) FILTER (WHERE whole OR changed_at >= since)
-  INTO revisions, changed FROM return_visits;
+  SELECT coalesce(sum(revision), 0), array_agg(id), array_agg(id) FILTER (WHERE whole OR changed_at >= since)
+  INTO revisions, seen, changed FROM return_visits;
 
   IF account_changed THEN
     members := (SELECT json_agg(m) FROM app.members() m);
     slots := (SELECT json_agg(s) FROM app.wire_availability_slots s);
   END IF;
 
-  -- Under an OR, each IN below is one hash lookup for a row that its policy has found.
   IF changed IS NOT NULL THEN
-    rvs := (SELECT json_agg(r) FROM app.wire_return_visits r WHERE whole OR id IN (SELECT unnest(changed)));
-    visits := (SELECT json_agg(v) FROM app.wire_visits v WHERE whole OR "rvId" IN (SELECT unnest(changed)));
-    alerts := (SELECT json_agg(a) FROM app.wire_alerts a WHERE whole OR "rvId" IN (SELECT unnest(changed)));
-    notes := (SELECT json_agg(n) FROM app.wire_intervention_notes n WHERE whole OR "rvId" IN (SELECT unnest(changed)));
+    rvs := (SELECT json_agg(r) FROM app.wire_return_visits r WHERE id = ANY (changed));
+    -- Planned afresh for a long list, the policy is worked out once instead of for each visit.
+    IF cardinality(changed) > 100 THEN
+      EXECUTE 'SELECT json_agg(v) FROM app.wire_visits v WHERE "rvId" = ANY ($1)' INTO visits USING changed;
+    ELSE
+      visits := (SELECT json_agg(v) FROM app.wire_visits v WHERE "rvId" = ANY (changed));
+    END IF;
+    alerts := (SELECT json_agg(a) FROM app.wire_alerts a WHERE "rvId" = ANY (changed));
+    notes := (SELECT json_agg(n) FROM app.wire_intervention_notes n WHERE "rvId" = ANY (changed));
   END IF;
 
   IF changed IS NOT NULL OR account_changed THEN
     transfers := (
       SELECT json_agg(t) FROM app.wire_transfers t
-      WHERE whole OR "rvId" IN (SELECT unnest(changed))
-        OR (account_changed AND NOT EXISTS (SELECT FROM return_visits WHERE id = "rvId"))
+      WHERE "rvId" = ANY (changed) OR (account_changed AND "toId" = app.user_id() AND ("rvId" = ANY (seen)) IS NOT TRUE)
     );
     requests := (
       SELECT json_agg(r) FROM app.wire_partner_requests r
-      WHERE whole OR "rvId" IN (SELECT unnest(changed))
-        OR (account_changed AND NOT EXISTS (SELECT FROM return_visits WHERE id = "rvId"))
+      WHERE "rvId" = ANY (changed) OR (account_changed AND "toId" = app.user_id() AND ("rvId" = ANY (seen)) IS NOT TRUE)
     );
   END IF;
 

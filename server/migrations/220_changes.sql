@@ -1,6 +1,7 @@
 -- How one change from a phone is written. All of this runs as the caller, so policies and column grants decide.
 -- A create whose id is taken goes on as an update: the caller's own record is merged, and another's is not found.
 -- A write_ function returns false when the caller may read the record but not write it.
+-- The functions are alike but apart, because only static SQL keeps its plans.
 
 CREATE TYPE app.change AS (change_id uuid, op text, entity text, id uuid, fields jsonb, stamp timestamptz);
 
