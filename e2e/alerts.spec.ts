@@ -1,3 +1,4 @@
+import {goBack} from './support/forms.ts';
 import {inboxItem, openInboxAt} from './support/inbox.ts';
 import {button, cardOf, expect, expectAccessible, shown, test} from './support/index.ts';
 
@@ -22,7 +23,7 @@ test('Acceptance 6: Dormancy', async ({world}) => {
   await button(page, 'Log visit').click();
   await page.getByTestId('save').click();
   await expect.poll(async () => (await ana.call('GET', `/rvs/${rvId}`)).status).toBe('active');
-  await page.getByTestId('back').filter({visible: true}).click();
+  await goBack(page);
   await expect(shown(page, 'Nothing in your Inbox')).toBeVisible();
   await expectAccessible(page);
   await page.getByTestId('tab-visits').click();

@@ -1,5 +1,6 @@
+import {goBack} from './support/forms.ts';
 import {openInboxAt} from './support/inbox.ts';
-import {button, cardOf, expect, expectAccessible, shown, syncNow, test} from './support/index.ts';
+import {button, cardOf, everythingStored, expect, expectAccessible, shown, syncNow, test} from './support/index.ts';
 
 async function openGroup(page) {
   await page.getByTestId('tab-profile').click();
@@ -11,20 +12,6 @@ async function confirmed(page, target, warning) {
   await expect(page.getByRole('dialog')).toContainText(warning);
   await page.getByTestId('confirm').click();
 }
-
-const storedText = page =>
-  page.evaluate(async () => {
-    const result = request => new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
-    const values = [{...localStorage}];
-    for (const {name} of await indexedDB.databases()) {
-      const database = await result(indexedDB.open(name));
-      for (const store of database.objectStoreNames) {
-        values.push(await result(database.transaction(store).objectStore(store).getAll()));
-      }
-      database.close();
-    }
-    return JSON.stringify(values);
-  });
 
 test('Acceptance 5: Privacy', async ({world}) => {
   const [dan, ana, ben] = await world.group('Dan', 'Ana', 'Ben');
@@ -41,8 +28,8 @@ test('Acceptance 5: Privacy', async ({world}) => {
   await expect(shown(page, 'Nothing in your Inbox')).toBeVisible();
   await expect(page.getByTestId('tab-overseer')).toHaveCount(0);
 
-  expect(await storedText(page)).toContain('Piet');
-  expect(await storedText(page)).not.toContain('Rosamund');
+  expect(await everythingStored(page)).toContain('Piet');
+  expect(await everythingStored(page)).not.toContain('Rosamund');
   expect((await ben.request('GET', `/rvs/${rvId}`)).status).toBe(404);
 });
 
@@ -57,7 +44,7 @@ test('someone joins with a code, waits, is approved, and is later removed', asyn
   await confirmed(dans, button(dans, 'New code'), 'stops working');
   await expect(dans.getByTestId('join-code')).not.toHaveText(oldCode);
   const code = await dans.getByTestId('join-code').innerText();
-  await dans.getByTestId('back').click();
+  await goBack(dans);
 
   await openGroup(anas);
   await button(anas, 'Join a group').click();
@@ -74,9 +61,9 @@ test('someone joins with a code, waits, is approved, and is later removed', asyn
 
   const request = await openInboxAt(dans, 'Ana asks to join');
   await expect(request).toContainText(ana.email);
-  expect(await storedText(dans)).not.toContain('Rosamund');
+  expect(await everythingStored(dans)).not.toContain('Rosamund');
   await confirmed(dans, button(request, 'Approve'), 'the overseers will see their return visits');
-  await expect.poll(() => storedText(dans)).toContain('Rosamund');
+  await expect.poll(() => everythingStored(dans)).toContain('Rosamund');
   await syncNow(anas);
   await expect(anas.getByTestId('member')).toHaveText([/Ana \(you\)Publisher/, /DanAdmin/]);
   await expect(anas.getByTestId('join-code')).toHaveCount(0);
@@ -85,10 +72,10 @@ test('someone joins with a code, waits, is approved, and is later removed', asyn
   await button(dans, /^Ana/).click();
   await expectAccessible(dans);
   await confirmed(dans, button(dans, 'Remove from group'), 'They keep their own return visits');
-  await expect.poll(() => storedText(dans)).not.toContain('Rosamund');
+  await expect.poll(() => everythingStored(dans)).not.toContain('Rosamund');
   await syncNow(anas);
   await expect(shown(anas, 'You were removed from the group')).toBeVisible();
-  await anas.getByTestId('back').filter({visible: true}).click();
+  await goBack(anas);
   await anas.getByTestId('tab-visits').click();
   await expect(cardOf(anas, 'Rosamund')).toBeVisible();
 });

@@ -1,7 +1,7 @@
+import {goBack, openRv} from './support/forms.ts';
 import {inboxItem, openInboxAt} from './support/inbox.ts';
 import {
   button,
-  cardOf,
   expect,
   expectAccessible,
   expectNothingCutOff,
@@ -10,12 +10,10 @@ import {
   test,
 } from './support/index.ts';
 
-const back = page => page.getByTestId('back').filter({visible: true}).click();
-
 async function openFromDashboard(page, alias) {
   await page.getByTestId('tab-overseer').click();
   await button(page, /^All return visits/).click();
-  await cardOf(page, alias).getByText(alias).click();
+  await openRv(page, alias);
 }
 
 test('Acceptance 11: Overseer suggestion', async ({world}) => {
@@ -65,7 +63,7 @@ test('offline, each count opens its list, and a note reaches the owner later', a
     await button(page, count).click();
     await expect(shown(page, new RegExp(`^${aliases.length} return visits?$`))).toBeVisible();
     await expect(page.getByTestId('rv-alias')).toHaveText(aliases);
-    await back(page);
+    await goBack(page);
   }
 
   await button(page, /^Thanh/).click();
@@ -98,7 +96,7 @@ test('the overseer keeps the list of areas and sees which have no active return 
   await button(page, 'Remove Docks').click();
   await expect(page.getByTestId('area')).toHaveCount(3);
   await expectAccessible(page);
-  await back(page);
+  await goBack(page);
   await expect(page.getByTestId('uncovered')).toContainText('visitAdded elsewhereMill LaneRiverside');
 });
 

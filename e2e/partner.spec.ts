@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
+import {openRv} from './support/forms.ts';
 import {openInboxAt} from './support/inbox.ts';
-import {button, cardOf, expect, expectAccessible, shown, test} from './support/index.ts';
+import {button, expect, expectAccessible, shown, test} from './support/index.ts';
 
 const SATURDAY_MORNING = {weekday: 6, startMin: 540, endMin: 720};
 const PIN = {lat: 51.5, lng: -0.12};
@@ -11,7 +12,7 @@ const livesAt = (person, km) =>
 const isFree = (person, range) => person.write('create', 'availabilitySlot', randomUUID(), range);
 
 async function openFinder(page) {
-  await cardOf(page, 'Rosamund').getByText('Rosamund').click();
+  await openRv(page, 'Rosamund');
   await button(page, /^Find partner/).click();
 }
 

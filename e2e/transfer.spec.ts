@@ -1,3 +1,4 @@
+import {openRv} from './support/forms.ts';
 import {inboxItem, openInboxAt} from './support/inbox.ts';
 import {button, cardOf, expect, expectAccessible, shown, syncNow, test} from './support/index.ts';
 
@@ -14,13 +15,12 @@ async function scene(world) {
   return {ana, ben, rvId, propose, lend};
 }
 
-const openRv = page => cardOf(page, 'Rosamund').getByText('Rosamund').click();
 const choose = (page, name) => page.getByRole('radio', {name}).click();
 
 test('Acceptance 8: Introduction required', async ({world}) => {
   const {ana, ben, rvId} = await scene(world);
   const [anas, bens] = await Promise.all([world.phoneOf(ana), world.phoneOf(ben)]);
-  await openRv(anas);
+  await openRv(anas, 'Rosamund');
   await button(anas, 'Transfer').click();
   await choose(anas, 'Ben');
   await choose(anas, 'Permanent');
@@ -74,7 +74,7 @@ test('Acceptance 9: Temporary transfer return', async ({world}) => {
 test('a transfer that cannot be sent says why and keeps what was typed', async ({world}) => {
   const {ana, propose} = await scene(world);
   const page = await world.phoneOf(ana);
-  await openRv(page);
+  await openRv(page, 'Rosamund');
   await button(page, 'Transfer').click();
   await page.getByLabel('Reason').fill('Away for a week');
   await button(page, 'Send').click();
@@ -114,10 +114,14 @@ test('each person learns of the other’s refusal, cancellation or early return'
   await expect(anas.getByTestId('tab-inbox')).toHaveAccessibleName('Inbox');
 
   await propose();
+  const stale = await openInboxAt(bens, 'Your move');
   await button(await openInboxAt(anas, 'Waiting for Ben'), 'Cancel transfer').click();
   await anas.getByTestId('confirm').click();
   await expect(inboxItem(anas, 'was cancelled')).toBeVisible();
-  await openInboxAt(bens, 'was cancelled');
+  await button(stale, 'Accept').click();
+  await button(bens.getByRole('dialog'), 'OK').click();
+  await expect(inboxItem(bens, 'was cancelled')).toBeVisible();
+  await expect(stale).toHaveCount(0);
 
   await lend(30);
   await button(await openInboxAt(bens, 'looking after this for Ana'), 'End loan now').click();
@@ -131,7 +135,7 @@ test('an introduction logged offline completes the loan on reconnecting', async 
   await ben.call('POST', `/transfers/${await propose({kind: 'temporary', endsAt: world.server.day(30)})}/accept`);
   const page = await world.phoneOf(ana);
   await page.context().setOffline(true);
-  await openRv(page);
+  await openRv(page, 'Rosamund');
   await button(page, 'Log introduction').click();
   await page.getByTestId('save').click();
   await expect(page.getByTestId('transfer')).toContainText('completes when this phone next syncs');

@@ -52,6 +52,10 @@ export async function syncNow(page: Page): Promise<void> {
   await pulled;
 }
 
+/** Everything that the browser keeps for the app, as text. */
+export const everythingStored = async (page: Page): Promise<string> =>
+  JSON.stringify(await page.context().storageState({indexedDB: true}));
+
 export async function expectAccessible(page: Page): Promise<void> {
   const {violations} = await new AxeBuilder({page}).setLegacyMode().analyze();
   expect(violations.flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`))).toEqual([]);

@@ -1,7 +1,8 @@
-import type {ReactElement} from 'react';
+import {useDeferredValue, type ReactElement} from 'react';
 import {useSyncStatus} from '../context/SessionContext';
 import {Spinner} from './Spinner';
 
-/** Holds back what would be untrue before the first pull, such as "nothing here". */
-export const OncePulled = ({children}: {children: ReactElement}): ReactElement =>
-  useSyncStatus().hasPulled ? children : <Spinner />;
+/** Holds back what would be untrue before the first pull, such as "nothing here". It lags as deferred records do. */
+export function OncePulled({children}: {children: ReactElement}): ReactElement {
+  return useDeferredValue(useSyncStatus().hasPulled) ? children : <Spinner />;
+}

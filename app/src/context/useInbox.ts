@@ -5,12 +5,12 @@ import {reportError} from '../services/device/crashReports';
 import type {Edit} from '../types';
 import {inboxItems, SEEN_KEYS, type InboxItem} from '../utils/inbox';
 import {useObservable} from './ClientContext';
-import {useAccount, useSession, useSnapshot} from './SessionContext';
+import {useSession} from './SessionContext';
 import {useToday} from './TodayContext';
+import {useDeferredSnapshot} from './useDeferredSnapshot';
 
 export function useInboxItems(): InboxItem[] {
-  const account = useAccount();
-  const records = useSnapshot(snapshot => snapshot.records);
+  const {account, records} = useDeferredSnapshot();
   const preferences = useObservable(useSession().preferences);
   const today = useToday();
   return useMemo(() => inboxItems({account, records}, preferences, today), [account, records, preferences, today]);

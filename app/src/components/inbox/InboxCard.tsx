@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {daysBetween, partyTo, quietSince} from '@rvt/rules';
-import type {ReactElement, ReactNode} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAccount} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
@@ -57,7 +57,7 @@ function useContent(item: InboxItem): {icon: IconName; title: string; body: Reac
   }
 }
 
-export function InboxCard({item, isNew}: {item: InboxItem; isNew: boolean}): ReactElement {
+export const InboxCard = memo(function InboxCard({item, isNew}: {item: InboxItem; isNew: boolean}): ReactElement {
   const navigation = useNavigation();
   const {icon, title, body} = useContent(item);
   const rv = item.record?.rv;
@@ -76,7 +76,7 @@ export function InboxCard({item, isNew}: {item: InboxItem; isNew: boolean}): Rea
       {body}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   head: {flexDirection: 'row', alignItems: 'center', gap: 6},

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {dashboardOf, INTEREST_LEVELS, STATUSES} from '@rvt/rules';
-import {useMemo, type ReactElement} from 'react';
+import {memo, useDeferredValue, useMemo, type ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
@@ -10,17 +10,16 @@ import {LapsedCard} from '../../components/overseer/LapsedCard';
 import {Row} from '../../components/Row';
 import {TabScreen} from '../../components/TabScreen';
 import {Text} from '../../components/Text';
-import {useAccount, useSnapshot} from '../../context/SessionContext';
+import {useSnapshot} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
+import type {Snapshot} from '../../types';
 import {nameOf} from '../../utils/people';
 
 const HIGHEST_FIRST = [...INTEREST_LEVELS].reverse();
 
-function Dashboard(): ReactElement {
+const Dashboard = memo(function Dashboard({account, records}: Pick<Snapshot, 'account' | 'records'>): ReactElement {
   const navigation = useNavigation();
-  const account = useAccount();
-  const records = useSnapshot(snapshot => snapshot.records);
   const today = useToday();
   const {moment, total, byInterest, byStatus, byMember, lapsed, uncoveredAreas} = useMemo(() => {
     const moment = {today, now: new Date().toISOString()};
@@ -90,13 +89,15 @@ function Dashboard(): ReactElement {
       </Card>
     </>
   );
-}
+});
 
 export function DashboardScreen(): ReactElement {
+  // This tab stays mounted, and must not slow a tap on another.
+  const {account, records} = useDeferredValue(useSnapshot(snapshot => snapshot));
   return (
     <TabScreen title={t('overseer.title')}>
       <OncePulled>
-        <Dashboard />
+        <Dashboard account={account} records={records} />
       </OncePulled>
     </TabScreen>
   );
