@@ -53,6 +53,7 @@ test('the levels are a radio group that names the person, works by keyboard and 
 }) => {
   const anna = await world.person('Anna');
   await anna.addRv({alias: 'Rosa'});
+  await anna.addRv({alias: 'Thanh', interest: 75});
   const page = await world.phoneOf(anna);
   const group = page.getByRole('radiogroup', {name: 'Interest of Rosa'});
   const chosen = group.getByRole('radio', {checked: true});
@@ -70,6 +71,8 @@ test('the levels are a radio group that names the person, works by keyboard and 
     await expect(chosen).toBeFocused();
   }
   await expect(page.getByRole('status')).toHaveText('Rosa is now 100%');
+  await expectListed(page, ['Rosa', 'Thanh']);
+  await expect(chosen).toBeFocused();
 
   await level(page, 'Rosa', 25).press('Space');
   await expect(chosen).toHaveAccessibleName('25%, Low');

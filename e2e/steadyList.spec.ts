@@ -104,7 +104,9 @@ test('neither a sync, a banner nor a pending mark moves the list under a resting
   await expect(shown(page, 'Sync failed, retrying')).toBeVisible();
 });
 
-test('a scroll that starts on a level is no tap', async ({world}) => {
+test('a slow press is a tap, but a scroll that starts on a level is not, nor is the touch that stops it', async ({
+  world,
+}) => {
   const anna = await world.person('Anna');
   await addPeople(anna, world.server, 12);
   const page = await world.phoneOf(anna);
@@ -118,8 +120,22 @@ test('a scroll that starts on a level is no tap', async ({world}) => {
   await finger.up();
 
   await expect.poll(() => scrollTop(page)).toBeGreaterThan(100);
+  // What a browser sends for a touch during a fling: the pointer's events, and no click.
+  await level(page, 'Person 04', 100).evaluate(radio => {
+    radio.closest('[data-testid=rv-list]')!.dispatchEvent(new Event('scroll'));
+    for (const type of ['pointerdown', 'pointerup']) {
+      radio.dispatchEvent(new PointerEvent(type, {pointerType: 'touch', bubbles: true}));
+    }
+  });
   await expect(page.getByRole('radio', {name: '100%', checked: true})).toHaveCount(0);
   await expect(button(page, 'Synced')).toBeVisible();
+
+  await level(page, 'Person 05', 75).hover();
+  await page.waitForTimeout(500);
+  await finger.down(await centreOf(level(page, 'Person 05', 75)));
+  await page.waitForTimeout(1000);
+  await finger.up();
+  await expect(level(page, 'Person 05', 75)).toBeChecked();
 });
 
 test('a card that no longer matches the filter stays for the pause, and Undo brings it back', async ({world}) => {

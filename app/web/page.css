@@ -20,3 +20,13 @@ body,
 textarea {
   field-sizing: content;
 }
+
+[role='radio'] {
+  -webkit-user-select: none;
+  user-select: none;
+  touch-action: manipulation;
+}
+
+[role='radio']:active {
+  opacity: 0.6;
+}

@@ -1,5 +1,5 @@
 import {INTEREST_LEVELS, type Interest} from '@rvt/rules';
-import {useRef, type ReactElement} from 'react';
+import {createRef, useState, type ReactElement, type RefObject} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../i18n';
 import {useTextScale} from '../../theme';
@@ -22,10 +22,17 @@ const PAIRS = [INTEREST_LEVELS.slice(0, 2), INTEREST_LEVELS.slice(2)];
 const PAIR_WIDTH = 132;
 
 /** How far each key of a browser's radio group moves the choice. */
-const KEY_STEPS: Record<string, number> = {ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1, ' ': 0};
+const KEY_STEPS: Record<string, number> = {ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1, ' ': 0, Enter: 0};
+
+const createButtonRefs = (): Record<Interest, RefObject<View | null>> => ({
+  25: createRef(),
+  50: createRef(),
+  75: createRef(),
+  100: createRef(),
+});
 
 export function InterestControl({value, onChange, personName, withWords = false}: Props): ReactElement {
-  const buttons = useRef(new Map<Interest, View | null>());
+  const [buttons] = useState(createButtonRefs);
   const flexBasis = PAIR_WIDTH * useTextScale();
   if (!onChange) {
     return (
@@ -37,20 +44,17 @@ export function InterestControl({value, onChange, personName, withWords = false}
   }
 
   const name = personName ? t('list.interest.of', {name: personName}) : t('list.interest.title');
-  const choose = (level: Interest): void => {
-    if (level !== value) {
-      onChange(level);
-    }
-  };
   const keyboard = {
     onKeyDown: (event: {key: string; target: unknown; preventDefault: () => void}) => {
       const step = KEY_STEPS[event.key];
       if (step !== undefined) {
         event.preventDefault();
-        const focused = INTEREST_LEVELS.findIndex(level => buttons.current.get(level) === event.target);
+        const focused = INTEREST_LEVELS.findIndex(level => buttons[level].current === event.target);
         const level = INTEREST_LEVELS.at((focused + step) % INTEREST_LEVELS.length) ?? value;
-        buttons.current.get(level)?.focus();
-        choose(level);
+        buttons[level].current?.focus();
+        if (level !== value) {
+          onChange(level);
+        }
       }
     },
   };
@@ -61,12 +65,12 @@ export function InterestControl({value, onChange, personName, withWords = false}
           {pair.map(level => (
             <LevelButton
               key={level}
-              ref={button => void buttons.current.set(level, button)}
+              ref={buttons[level]}
               level={level}
               checked={level === value}
               withWord={withWords}
               groupName={name}
-              onPress={() => choose(level)}
+              onChoose={onChange}
             />
           ))}
         </View>

@@ -1,5 +1,5 @@
 import type {Interest} from '@rvt/rules';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {t} from '../../i18n';
 import {TARGET, textSize, themedStyles, useColors, useScheme, useTextScale} from '../../theme';
@@ -9,12 +9,19 @@ import {Text} from '../Text';
 import {Radio} from './Radio';
 import type {RadioProps} from './radioProps';
 
-interface Props extends Pick<RadioProps, 'checked' | 'groupName' | 'onPress' | 'ref'> {
+interface Props extends Pick<RadioProps, 'checked' | 'groupName' | 'ref'> {
   level: Interest;
   withWord: boolean;
+  onChoose: (level: Interest) => void;
 }
 
-export function LevelButton({level, checked, withWord, ...radio}: Props): ReactElement {
+export const LevelButton = memo(function LevelButton({
+  level,
+  checked,
+  withWord,
+  onChoose,
+  ...radio
+}: Props): ReactElement {
   const styles = useStyles();
   const {secondary} = useColors();
   const {fill, ink, edge} = INTEREST_COLORS[useScheme()][level];
@@ -26,6 +33,7 @@ export function LevelButton({level, checked, withWord, ...radio}: Props): ReactE
       {...radio}
       testID={`interest-${level}`}
       checked={checked}
+      onPress={() => checked || onChoose(level)}
       label={t('list.interest.level', {level, word})}
       style={[styles.button, withWord && styles.tall, checked && {backgroundColor: fill, borderColor: edge}]}>
       <View style={styles.percent}>
@@ -35,7 +43,7 @@ export function LevelButton({level, checked, withWord, ...radio}: Props): ReactE
       {withWord && <Text style={[styles.word, {color}]}>{word}</Text>}
     </Radio>
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
   button: {

@@ -1,18 +1,39 @@
-import type {ReactElement} from 'react';
-import {Pressable} from 'react-native';
-import {PRESSED} from '../../theme';
+import type {PointerEvent, ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import type {RadioProps} from './radioProps';
 
-/** Gesture Handler's web button presses only with the role "button". A browser's own click already ignores a scroll. */
-export function Radio({checked, label, groupName: _, style, ...props}: RadioProps): ReactElement {
+/** A fling scrolls in every frame, so this long without a scroll means that nothing was moving. */
+const STILL_AFTER_MS = 300;
+
+let lastScrollAt = -Infinity;
+let touchBeganStill = false;
+addEventListener('scroll', ({timeStamp}) => (lastScrollAt = timeStamp), {capture: true, passive: true});
+
+/**
+ * Gesture Handler's web button presses only with the role "button", and a Pressable renders again on each hover, focus
+ * and press. `page.css` dims this one while it is pressed.
+ */
+export function Radio({checked, label, groupName: _, onPress, style, ...props}: RadioProps): ReactElement {
+  // The click comes a frame after the finger lifts, and never after a slow press. A scroll cancels the pointer, but
+  // only the click can tell a tap from the touch that stops a fling.
+  const presses: object = {
+    onPointerDown: ({timeStamp}: PointerEvent) => (touchBeganStill = timeStamp - lastScrollAt > STILL_AFTER_MS),
+    onPointerUp: ({pointerType}: PointerEvent) => pointerType === 'touch' && touchBeganStill && onPress(),
+    onClick: onPress,
+  };
   return (
-    <Pressable
+    <View
       {...props}
+      {...presses}
       role="radio"
       aria-label={label}
       aria-checked={checked}
       tabIndex={checked ? 0 : -1}
-      style={({pressed}) => [style, pressed && PRESSED]}
+      style={[style, styles.radio]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  radio: {cursor: 'pointer'},
+});

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {Interest} from '@rvt/rules';
-import {memo, type ReactElement} from 'react';
+import {memo, useCallback, type ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
 import {useSnapshot} from '../../context/SessionContext';
 import {PRESSED, RADIUS, themedStyles, useHasLargeText, useTextScale} from '../../theme';
@@ -29,6 +29,7 @@ export const RvCard = memo(function RvCard({record, onInterest, ownerName, query
   const {id, alias} = record.rv;
   const level = useSnapshot(({records}) => (records.get(id) ?? record).rv.interest);
   const pending = useSnapshot(({records}) => (records.get(id) ?? record).pending);
+  const onChange = useCallback((chosen: Interest) => onInterest?.(id, chosen), [onInterest, id]);
   const scale = useTextScale();
   // Beside the badge, large text would be left a word or two on each line.
   const stacked = useHasLargeText();
@@ -53,7 +54,7 @@ export const RvCard = memo(function RvCard({record, onInterest, ownerName, query
       </Pressable>
       {onInterest && (
         <View style={styles.levels}>
-          <InterestControl value={level} personName={alias} onChange={chosen => onInterest(id, chosen)} />
+          <InterestControl value={level} personName={alias} onChange={onChange} />
         </View>
       )}
     </View>
