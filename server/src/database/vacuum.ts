@@ -8,7 +8,8 @@ import type {Query} from './transactions.ts';
 /** The counters run from the last rewrite. A restart clears them and `last_analyze`, so every table is then due. */
 const DUE = `
   SELECT relid::regclass::text AS name FROM pg_stat_user_tables
-  WHERE last_analyze IS NULL OR n_tup_upd + n_tup_del + n_dead_tup > 0 OR n_tup_ins > n_live_tup / 10`;
+  WHERE pg_relation_size(relid) > 0
+    AND (last_analyze IS NULL OR n_tup_upd + n_tup_del + n_dead_tup > 0 OR n_tup_ins > n_live_tup / 10)`;
 
 export async function vacuum(query: Query): Promise<void> {
   await query('SELECT pg_stat_force_next_flush()');

@@ -12,4 +12,4 @@ export async function saveRv(person: Client, fields = {}): Promise<string> {
 }
 
 export const rvIds = async (person: Client): Promise<string[]> =>
-  (await person.get('/sync')).body.returnVisits.map(rv => rv.id);
+  (await person.get('/sync')).body.returnVisits.map(rv => rv.id).sort();
