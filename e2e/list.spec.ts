@@ -215,8 +215,10 @@ for (const [look, options] of [
 
     await filterBy(page, 'Active', 'Dormant', 'Inactive');
     await page.context().setOffline(true);
+    const frame = await page.getByTestId('rv-list').boundingBox();
     await level(page, LONG_NAME, 75).tap();
     await expect(button(page, 'Undo')).toBeInViewport({ratio: 1});
+    expect(await page.getByTestId('rv-list').boundingBox()).toEqual(frame);
     await expectSound();
 
     await cardOf(page, LONG_NAME).getByTestId('rv-alias').dispatchEvent('click');

@@ -35,9 +35,9 @@ export function SyncIndicator(): ReactElement {
       role="button"
       aria-label={words}
       onPress={() => navigation.navigate('Sync')}
-      style={({pressed}) => [styles.indicator, !hasRoom && styles.roomForCount, pressed && PRESSED]}>
+      style={({pressed}) => [styles.indicator, !hasRoom && styles.stacked, pressed && PRESSED]}>
       <Icon name={icon} tone={tone} />
-      <Text variant="small" tone={tone} numberOfLines={1}>
+      <Text variant="small" tone={tone} numberOfLines={1} maxFontSizeMultiplier={2}>
         {hasRoom ? words : count || ''}
       </Text>
     </Pressable>
@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
     minHeight: TARGET,
     paddingRight: 10,
   },
-  roomForCount: {minWidth: 70},
+  stacked: {flexDirection: 'column', justifyContent: 'center', gap: 0, paddingRight: 0},
 });
