@@ -6,7 +6,7 @@ import {reportError, startCrashReports} from '../services/device/crashReports';
 import {pushChannel} from '../services/device/push';
 import {useClient, useObservable} from './ClientContext';
 import {useSession} from './SessionContext';
-import {useInboxItems} from './useInbox';
+import {useInboxItems} from './InboxContext';
 
 /** For the app's root: crash reports follow the server's setting, and a sign-out clears the notifications. */
 export function useDeviceServices(): void {

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
 import {Icon} from '../components/Icon';
 import {Text} from '../components/Text';
-import {useUnreadCount} from '../context/useInbox';
+import {useUnreadCount} from '../context/InboxContext';
 import {t} from '../i18n';
 import {MAX_WIDTH, PRESSED, textSize, themedStyles, useTextScale} from '../theme';
 import {onSpaceKey} from '../utils/keyboard';

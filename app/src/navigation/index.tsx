@@ -5,6 +5,7 @@ import {Button} from '../components/Button';
 import {EmptyState} from '../components/EmptyState';
 import {Spinner} from '../components/Spinner';
 import {useClient, useObservable} from '../context/ClientContext';
+import {InboxProvider} from '../context/InboxContext';
 import {SessionProvider} from '../context/SessionContext';
 import {useDeviceServices} from '../context/useDeviceServices';
 import {t} from '../i18n';
@@ -36,7 +37,9 @@ export function AppNavigator(): ReactElement {
       return (
         <SessionProvider key={auth.session.userId} session={auth.session}>
           <NavigationContainer {...container}>
-            <SignedInStack />
+            <InboxProvider>
+              <SignedInStack />
+            </InboxProvider>
           </NavigationContainer>
         </SessionProvider>
       );

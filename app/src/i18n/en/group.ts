@@ -29,7 +29,7 @@ export const group = {
     code: 'Join code',
     codeHint: 'Eight letters and digits, from the group’s admin.',
     joinNotice:
-      'Once the admin approves you, the group’s overseers can read all your return visits. Other members see only your name. The admin sees your email address with your request, and overseers see your home area.',
+      'Once the admin approves you, the group’s overseers can read all your return visits. Other members see your name and how well you match as a partner. The admin sees your email address with your request, and overseers see your home area.',
     joinSubmit: 'Ask to join',
     askedTitle: 'Your request is sent',
     askedMessage: 'You are in the group once its admin approves. You can check in Profile, under Group.',

@@ -5,7 +5,7 @@ import {InboxCard} from '../../components/inbox/InboxCard';
 import {OncePulled} from '../../components/OncePulled';
 import {TabScreen} from '../../components/TabScreen';
 import {Text} from '../../components/Text';
-import {useInboxItems, useMarkAsRead} from '../../context/useInbox';
+import {useInboxItems, useMarkAsRead} from '../../context/InboxContext';
 import {t} from '../../i18n';
 import {GAP} from '../../theme';
 import {INBOX_SECTIONS, type InboxItem} from '../../utils/inbox';

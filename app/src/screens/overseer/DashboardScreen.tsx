@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {dashboardOf, INTEREST_LEVELS, STATUSES} from '@rvt/rules';
-import {memo, useDeferredValue, useMemo, type ReactElement} from 'react';
+import {memo, useMemo, type ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
@@ -10,8 +10,8 @@ import {LapsedCard} from '../../components/overseer/LapsedCard';
 import {Row} from '../../components/Row';
 import {TabScreen} from '../../components/TabScreen';
 import {Text} from '../../components/Text';
-import {useSnapshot} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
+import {useDeferredSnapshot} from '../../context/useDeferredSnapshot';
 import {t} from '../../i18n';
 import type {Snapshot} from '../../types';
 import {nameOf} from '../../utils/people';
@@ -93,7 +93,7 @@ const Dashboard = memo(function Dashboard({account, records}: Pick<Snapshot, 'ac
 
 export function DashboardScreen(): ReactElement {
   // This tab stays mounted, and must not slow a tap on another.
-  const {account, records} = useDeferredValue(useSnapshot(snapshot => snapshot));
+  const {account, records} = useDeferredSnapshot();
   return (
     <TabScreen title={t('overseer.title')}>
       <OncePulled>

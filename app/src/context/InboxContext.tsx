@@ -1,5 +1,14 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useMemo, useState, useSyncExternalStore} from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {AppState} from 'react-native';
 import {reportError} from '../services/device/crashReports';
 import type {Edit} from '../types';
@@ -9,12 +18,21 @@ import {useSession} from './SessionContext';
 import {useToday} from './TodayContext';
 import {useDeferredSnapshot} from './useDeferredSnapshot';
 
-export function useInboxItems(): InboxItem[] {
+const InboxContext = createContext<InboxItem[]>([]);
+
+/** Looks through the records once for the screen, the tab's count and the notifications. */
+export function InboxProvider({children}: {children: ReactNode}): ReactElement {
   const {account, records} = useDeferredSnapshot();
   const preferences = useObservable(useSession().preferences);
   const today = useToday();
-  return useMemo(() => inboxItems({account, records}, preferences, today), [account, records, preferences, today]);
+  const items = useMemo(
+    () => inboxItems({account, records}, preferences, today),
+    [account, records, preferences, today],
+  );
+  return <InboxContext value={items}>{children}</InboxContext>;
 }
+
+export const useInboxItems = (): InboxItem[] => useContext(InboxContext);
 
 export const useUnreadCount = (): number => useInboxItems().filter(item => item.unread).length;
 
