@@ -1,10 +1,7 @@
 import {goBack, openRv, save} from './support/forms.ts';
-import {button, cardOf, expect, expectAccessible, shown, syncNow, test} from './support/index.ts';
+import {button, cardOf, everythingStored, expect, expectAccessible, shown, syncNow, test} from './support/index.ts';
 
 const WITHIN_30_S = {timeout: 30_000};
-
-/** Everything in the browser's IndexedDB, as text. */
-const everythingStored = async page => JSON.stringify(await page.context().storageState({indexedDB: true}));
 
 test('Acceptance 4: Offline save', async ({world}) => {
   const [dan, ann] = await world.group('Dan', 'Ann');
