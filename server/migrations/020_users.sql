@@ -29,7 +29,7 @@ CREATE INDEX ON users (group_id);
 
 -- A user's row is theirs alone. Fellow members learn of each other through app.members().
 ALTER TABLE users ENABLE ROW LEVEL SECURITY;
-CREATE POLICY read_own ON users FOR SELECT TO rv_member USING (id = (SELECT app.user_id()));
+CREATE POLICY read_own ON users FOR SELECT TO rv_member USING (id = app.user_id());
 CREATE POLICY edit_own ON users FOR UPDATE TO rv_member USING (id = (SELECT app.user_id()));
 GRANT SELECT,
   UPDATE (display_name, home_area, home_lat, home_lng, languages, time_zone, fallback_zone, updated_at, stamps)

@@ -11,7 +11,7 @@ CREATE TABLE availability_slots (
 CREATE INDEX ON availability_slots (user_id);
 
 ALTER TABLE availability_slots ENABLE ROW LEVEL SECURITY;
-CREATE POLICY keep_own ON availability_slots TO rv_member USING (user_id = (SELECT app.user_id()));
+CREATE POLICY keep_own ON availability_slots TO rv_member USING (user_id = app.user_id());
 GRANT SELECT, DELETE,
   INSERT (id, weekday, start_min, end_min, stamps),
   UPDATE (weekday, start_min, end_min, stamps)

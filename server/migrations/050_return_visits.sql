@@ -57,12 +57,12 @@ RETURN owner_id = app.user_id() OR (holder_id = app.user_id() AND loan_ends_at >
 GRANT EXECUTE ON FUNCTION app.tends TO rv_member;
 
 ALTER TABLE return_visits ENABLE ROW LEVEL SECURITY;
--- The rule of sight, from which every record under an RV takes its own. It is three equalities against values
--- worked out once per statement, so that it runs as three index scans however large the table is.
+-- The rule of sight, from which every record under an RV takes its own. It is three equalities, so that it runs
+-- as three index scans however large the table is. The two that match most rows work their value out only once.
 CREATE POLICY read_in_sight ON return_visits FOR SELECT TO rv_member USING (
   owner_id = (SELECT app.user_id())
-  OR (holder_id = (SELECT app.user_id()) AND loan_ends_at > (SELECT app.now()))
   OR group_id = (SELECT app.overseen_group())
+  OR (holder_id = app.user_id() AND loan_ends_at > app.now())
 );
 CREATE POLICY add_own ON return_visits FOR INSERT TO rv_member WITH CHECK (owner_id = app.user_id());
 CREATE POLICY edit_tended ON return_visits FOR UPDATE TO rv_member USING (app.tends(owner_id, holder_id, loan_ends_at));

@@ -48,7 +48,7 @@ ALTER TABLE transfers ENABLE ROW LEVEL SECURITY;
 CREATE POLICY read_in_sight ON transfers FOR SELECT TO rv_member
 USING (EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id OFFSET 0));
 CREATE POLICY read_addressed ON transfers FOR SELECT TO rv_member
-USING (to_id = (SELECT app.user_id()) AND group_id = (SELECT app.active_group()) AND owner_approved_at IS NOT NULL);
+USING (to_id = app.user_id() AND group_id = (SELECT app.active_group()) AND owner_approved_at IS NOT NULL);
 GRANT SELECT ON transfers TO rv_member;
 
 -- Apart from its transfer, because the recipient never reads it, not even once the RV is theirs.

@@ -26,7 +26,7 @@ ALTER TABLE partner_requests ENABLE ROW LEVEL SECURITY;
 CREATE POLICY read_in_sight ON partner_requests FOR SELECT TO rv_member
 USING (EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id OFFSET 0));
 CREATE POLICY read_addressed ON partner_requests FOR SELECT TO rv_member
-USING (to_id = (SELECT app.user_id()) AND group_id = (SELECT app.active_group()));
+USING (to_id = app.user_id() AND group_id = (SELECT app.active_group()));
 GRANT SELECT ON partner_requests TO rv_member;
 
 CREATE TRIGGER derive BEFORE INSERT OR UPDATE ON partner_requests FOR EACH ROW

@@ -17,7 +17,7 @@ CREATE INDEX ON alerts (transfer_id) WHERE transfer_id IS NOT NULL;
 
 ALTER TABLE alerts ENABLE ROW LEVEL SECURITY;
 CREATE POLICY read_own ON alerts FOR SELECT TO rv_member
-USING (user_id = (SELECT app.user_id()) AND EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id OFFSET 0));
+USING (user_id = app.user_id() AND EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id OFFSET 0));
 CREATE POLICY mark_own ON alerts FOR UPDATE TO rv_member
 USING (user_id = (SELECT app.user_id()) AND EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id));
 GRANT SELECT, UPDATE (read_at, stamps) ON alerts TO rv_member;

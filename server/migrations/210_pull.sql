@@ -32,6 +32,7 @@ DECLARE
   revisions numeric;
   seen uuid[];
   changed uuid[];
+  no_id uuid;
   members json;
   slots json;
   rvs json;
@@ -51,9 +52,12 @@ BEGIN
 
   IF changed IS NOT NULL THEN
     rvs := (SELECT json_agg(r) FROM app.wire_return_visits r WHERE id = ANY (changed));
-    -- Planned afresh for a long list, the policy is worked out once instead of for each visit.
-    IF cardinality(changed) > 100 THEN
-      EXECUTE 'SELECT json_agg(v) FROM app.wire_visits v WHERE "rvId" = ANY ($1)' INTO visits USING changed;
+    IF whole THEN
+      -- The range between two nulls matches nothing. It makes the planner expect many rows, and so work the policy out
+      -- once instead of for each visit.
+      visits := (
+        SELECT json_agg(v) FROM app.wire_visits v WHERE "rvId" = ANY (changed) OR "rvId" BETWEEN no_id AND no_id
+      );
     ELSE
       visits := (SELECT json_agg(v) FROM app.wire_visits v WHERE "rvId" = ANY (changed));
     END IF;
