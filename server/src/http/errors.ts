@@ -78,6 +78,10 @@ export function errorHandler(log: Log): (error: Error, request: FastifyRequest, 
     if (error instanceof TooManyRequests) {
       reply.header('retry-after', Math.ceil(error.waitMs / 1000));
     }
+    if (status === 413) {
+      // Closing at once would reset a client that is still sending, and it would never read why. The rest is discarded.
+      reply.header('connection', 'keep-alive');
+    }
     if (status === 401) {
       reply.header('www-authenticate', 'Bearer');
     }

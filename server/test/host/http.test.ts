@@ -1,3 +1,6 @@
+import {once} from 'node:events';
+import {connect} from 'node:net';
+import {text} from 'node:stream/consumers';
 import {mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {brotliCompressSync} from 'node:zlib';
@@ -36,6 +39,22 @@ describe('bad input', () => {
     const reply = await ann.post('/groups', body);
     expect(reply).toMatchObject({status, body: {error: {code, message: expect.any(String)}}});
     expect(reply.text + server.logs.join()).not.toContain('SECRET');
+  });
+
+  test('a client that sends all of an oversized body before it reads still gets the 413', async () => {
+    const body = Buffer.alloc(30 * 2 ** 20, ' ');
+    const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+    const headers = [
+      'POST /sync HTTP/1.1',
+      'Host: localhost',
+      'Connection: close',
+      `Authorization: Bearer ${ann.accessToken}`,
+      'Content-Type: application/json',
+      `Content-Length: ${body.length}`,
+    ];
+    socket.write(`${headers.join('\r\n')}\r\n\r\n`);
+    await once(socket.end(body), 'finish');
+    expect(await text(socket)).toMatch(/^HTTP\/1.1 413 .*too_large/s);
   });
 
   test('brackets and quotes inside text are only text', async () => {
