@@ -17,8 +17,8 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-export async function runUpkeep(database: Database): Promise<void> {
-  await runDailyJob(database.unrestricted);
+export async function runUpkeep(database: Database, {serving = true} = {}): Promise<void> {
+  await runDailyJob(database.unrestricted, {serving});
   await forgetOldCodes(database.lookUp);
   await forgetIdleSessions(database.lookUp);
   await database.tidy();
@@ -37,7 +37,7 @@ export async function startServer(parts: AppParts): Promise<RunningServer> {
   const {database, settings, log} = parts;
   const {host, port} = settings;
   await assertPoliciesBind(database.lookUp);
-  await runUpkeep(database);
+  await runUpkeep(database, {serving: false});
 
   const app = await buildApp(parts);
   await app.ready();
