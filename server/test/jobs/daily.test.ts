@@ -55,6 +55,17 @@ onEachEngine(world => {
     expect(await afterJobOn(31)).toEqual(['dormant', ['dormant'], [], []]);
   });
 
+  test('a met visit that syncs after the next lapse has begun still ends the last one', async () => {
+    await afterJobOn(30);
+    const [alert] = (await ann.pull()).alerts;
+    goToDay(70);
+    await ann.logVisit(id, 2);
+    expect((await ann.pull()).alerts).toEqual([alert]);
+    await ann.logVisit(id, 35);
+    expect(await alertKinds(ann)).toEqual([]);
+    expect(await afterJobOn(70)).toEqual(['dormant', ['dormant'], [], []]);
+  });
+
   test('an alert that was read stays read, and a new overseer gets their own', async () => {
     await afterJobOn(90);
     const readAt = new Date().toISOString();
