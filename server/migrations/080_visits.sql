@@ -39,7 +39,7 @@ GRANT SELECT, DELETE,
   UPDATE (partner_id, visited_at, topic, outcome, is_introduction, notes, updated_at, stamps)
 ON visits TO rv_member;
 
--- This runs before the policies do, so its answers depend only on what the author already knows.
+-- This runs before the policies do, so it leaves to them anyone who may not log the visit at all.
 CREATE FUNCTION private.check_company() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
@@ -50,7 +50,7 @@ BEGIN
       OR EXISTS (SELECT FROM transfers WHERE from_id = NEW.publisher_id AND to_id = NEW.partner_id)
       OR EXISTS (SELECT FROM partner_requests WHERE from_id = NEW.publisher_id AND to_id = NEW.partner_id)
     )
-  ) THEN
+  ) AND (SELECT app.tends(owner_id, holder_id, loan_ends_at) FROM return_visits WHERE id = NEW.rv_id) THEN
     PERFORM app.refuse(400, 'not_a_member', 'Choose another active member of your group as the partner.', 'partnerId');
   END IF;
 

@@ -6,6 +6,7 @@
 CREATE TYPE app.change AS (change_id uuid, op text, entity text, id uuid, fields jsonb, stamp timestamptz);
 
 -- The fields that beat what is stored, with the row's new stamps. On equal stamps the later arrival wins.
+-- A stamp well into the future dates from a server clock that has since been put right, and protects nothing.
 -- A loop over so few fields is several times quicker than starting a query.
 CREATE FUNCTION app.winning_fields(change app.change, stamps jsonb DEFAULT '{}') RETURNS jsonb
 LANGUAGE plpgsql STABLE AS $$
@@ -16,7 +17,7 @@ DECLARE
 BEGIN
   FOR place IN 0 .. jsonb_array_length(names) - 1 LOOP
     name := names ->> place;
-    IF stamp < stamps ->> name THEN
+    IF stamp < stamps ->> name AND (stamps ->> name)::timestamptz < app.now() + interval '1 minute' THEN
       change.fields := change.fields - name;
     ELSE
       stamps := stamps || jsonb_build_object(name, stamp);

@@ -74,10 +74,10 @@ BEGIN
   IF caller.group_id = wanted AND caller.membership = 'pending' THEN
     RETURN;
   END IF;
-  PERFORM private.require_no_group(caller);
   IF wanted IS NULL THEN
     PERFORM app.refuse(404, 'unknown_join_code', 'No group has this code. Check it with the admin.', 'joinCode');
   END IF;
+  PERFORM private.require_no_group(caller);
   UPDATE users SET (group_id, membership, role) = (wanted, 'pending', 'publisher') WHERE id = caller.id;
 END $$;
 

@@ -7,11 +7,16 @@ import {filledText, instant, language, latitude, longitude, optionalText, timeZo
 
 const minute = Joi.number().integer().min(0).max(1440);
 
-const timeRange = Joi.object({
-  weekday: Joi.number().integer().min(0).max(6).required(),
-  startMin: minute.required(),
-  endMin: minute.greater(Joi.ref('startMin')).required(),
+const requiring = (fields: Joi.ObjectSchema, ...names: string[]): Joi.ObjectSchema =>
+  fields.fork(names, field => field.required());
+
+const rangeFields = Joi.object({
+  weekday: Joi.number().integer().min(0).max(6),
+  startMin: minute,
+  endMin: minute.greater(Joi.ref('startMin', {adjust: start => start ?? 0})),
 });
+
+const timeRange = requiring(rangeFields, 'weekday', 'startMin', 'endMin');
 
 export const timeRanges = Joi.array().max(LIMITS.timeRanges).items(timeRange);
 
@@ -65,8 +70,6 @@ export const userFields = withPin(
 
 export const noteFields = Joi.object({text: filledText(TEXT_LIMITS.notes)});
 
-const requiring = (fields: Joi.ObjectSchema, ...names: string[]): Joi.ObjectSchema =>
-  fields.fork(names, field => field.required());
 const under = (fields: Joi.ObjectSchema): Joi.ObjectSchema => fields.keys({rvId: uuid.required()});
 const noFields = Joi.object({});
 
@@ -79,7 +82,7 @@ export const FIELD_SCHEMAS: Record<Entity, Partial<Record<Op, Joi.ObjectSchema>>
   },
   visit: {create: under(requiring(visitFields, 'visitedAt', 'outcome')), update: visitFields, delete: noFields},
   user: {update: userFields},
-  availabilitySlot: {create: timeRange, update: timeRange, delete: noFields},
+  availabilitySlot: {create: timeRange, update: rangeFields, delete: noFields},
   alert: {update: Joi.object({readAt: instant.allow(null)})},
   interventionNote: {create: under(requiring(noteFields, 'text')), update: noteFields, delete: noFields},
 };

@@ -52,6 +52,7 @@ onEachEngine(world => {
     const cy = await world.person();
     expect(outcome(await cy.post('/groups/join', {joinCode}))).toBe('404 unknown_join_code joinCode');
     expect(outcome(await cy.post('/groups/join', {joinCode: renewed.joinCode}))).toBe('200');
+    expect(outcome(await cy.post('/groups/join', {joinCode}))).toBe('404 unknown_join_code joinCode');
   });
 
   test('only the admin appoints and stands down overseers, and never themselves', async () => {

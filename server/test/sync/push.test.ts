@@ -121,6 +121,20 @@ onEachEngine(world => {
     expect(Date.parse((await sendWithClock(0, -DAY, 100)).stamp)).toBeLessThanOrEqual(Date.now());
   });
 
+  test("an edit is not lost to one stamped while the server's clock was ahead", async () => {
+    const id = await ann.addRv();
+    clock.advance(30 * DAY);
+    await ann.editRv(id, {interest: 100});
+    clock.advance(-30 * DAY);
+    expect((await ann.editRv(id, {interest: 25})).row.interest).toBe(25);
+  });
+
+  test('one end of a free time can move alone, but not past the other', async () => {
+    const {row} = await ann.write('create', 'availabilitySlot', undefined, {weekday: 1, startMin: 60, endMin: 120});
+    expect((await ann.write('update', 'availabilitySlot', row.id, {endMin: 180})).row).toEqual({...row, endMin: 180});
+    expect(outcome(await ann.write('update', 'availabilitySlot', row.id, {startMin: 180}))).toBe('400 invalid');
+  });
+
   test('an edit beats the value that it is known to follow', async () => {
     const {row} = await ann.editRv(await ann.addRv(), {interest: 75});
     const stale = {updatedAt: secondsAgo(500)};
@@ -217,5 +231,12 @@ onEachEngine(world => {
     for (const partnerId of [owner.id, ann.id, randomUUID()]) {
       expect(outcome(await owner.logVisit(id, 0, {partnerId}))).toBe('400 not_a_member partnerId');
     }
+  });
+
+  test('sight and right are judged before the partner', async () => {
+    const {admin, ann: owner, bob} = await world.group();
+    const id = await owner.addRv();
+    expect(outcome(await ann.logVisit(id, 0, {partnerId: bob.id}))).toBe('404 not_found');
+    expect(outcome(await admin.logVisit(id, 0, {partnerId: ann.id}))).toBe('403 forbidden');
   });
 });
