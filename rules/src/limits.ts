@@ -18,6 +18,8 @@ export const LIMITS = {
   returnVisitsPerUser: 10_000,
   visitsPerReturnVisit: 5_000,
   notesPerReturnVisit: 500,
+  /** From one person: transfers, and likewise invitations. */
+  sentPerReturnVisit: 5_000,
   timeRanges: 168,
   languagesPerUser: 20,
   areasPerGroup: 200,

@@ -42,11 +42,19 @@ RETURN private.is_under_way(state) OR (state = 'completed' AND kind = 'temporary
 CREATE UNIQUE INDEX one_open_transfer ON transfers (rv_id)
 WHERE private.is_live(state, kind) AND owner_approved_at IS NOT NULL;
 
+-- Until the owner approves, the recipient knows nothing of someone else's suggestion, even if they see the RV.
+CREATE FUNCTION app.is_kept_from_caller(to_id uuid, suggested_by uuid, owner_approved_at timestamptz) RETURNS boolean
+LANGUAGE sql STABLE
+RETURN (owner_approved_at IS NULL AND to_id = app.user_id() AND to_id IS DISTINCT FROM suggested_by) IS TRUE;
+GRANT EXECUTE ON FUNCTION app.is_kept_from_caller TO rv_member;
+
 -- Members only read. Every step is a function that checks its caller.
 ALTER TABLE transfers ENABLE ROW LEVEL SECURITY;
 -- Here and on the other small tables, OFFSET 0 spares each statement the start-up of a second plan for the subquery.
-CREATE POLICY read_in_sight ON transfers FOR SELECT TO rv_member
-USING (EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id OFFSET 0));
+CREATE POLICY read_in_sight ON transfers FOR SELECT TO rv_member USING (
+  EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id OFFSET 0)
+  AND NOT app.is_kept_from_caller(to_id, suggested_by, owner_approved_at)
+);
 CREATE POLICY read_addressed ON transfers FOR SELECT TO rv_member
 USING (to_id = app.user_id() AND group_id = (SELECT app.active_group()) AND owner_approved_at IS NOT NULL);
 GRANT SELECT ON transfers TO rv_member;
@@ -83,6 +91,21 @@ END $$;
 CREATE TRIGGER derive BEFORE INSERT OR UPDATE ON transfers FOR EACH ROW EXECUTE FUNCTION private.derive_addressed();
 CREATE TRIGGER touch_return_visit AFTER INSERT OR UPDATE ON transfers FOR EACH ROW
 EXECUTE FUNCTION private.touch_return_visit();
+
+-- Counted for each sender, so that nobody can use up another's share.
+CREATE FUNCTION private.limit_transfers() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+  IF (
+    SELECT count(*) FROM transfers
+    WHERE rv_id = NEW.rv_id AND coalesce(suggested_by, from_id) = coalesce(NEW.suggested_by, NEW.from_id)
+  ) > 5000 THEN
+    PERFORM app.refuse(409, 'limit_reached', 'You can propose up to 5,000 transfers for one return visit.');
+  END IF;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER limit_transfers AFTER INSERT ON transfers FOR EACH ROW EXECUTE FUNCTION private.limit_transfers();
 
 -- One whose last day has passed is over, whether or not the job has said so yet.
 CREATE FUNCTION private.has_open_transfer(rv return_visits) RETURNS boolean LANGUAGE sql STABLE

@@ -119,7 +119,7 @@ DECLARE
 BEGIN
   SELECT * INTO t FROM transfers WHERE id = transfer_id;
   SELECT * INTO rv FROM return_visits WHERE id = t.rv_id;
-  IF NOT private.in_sight(rv)
+  IF (NOT private.in_sight(rv) OR app.is_kept_from_caller(t.to_id, t.suggested_by, t.owner_approved_at))
     AND (t.to_id = caller.id AND t.group_id = app.active_group() AND t.owner_approved_at IS NOT NULL) IS NOT TRUE
   THEN
     PERFORM app.refuse_unseen();

@@ -67,6 +67,9 @@ BEGIN
   WHERE rv_id = rv.id AND state = 'pending'
     AND (from_id, to_id, proposed_at, message) IS NOT DISTINCT FROM (caller.id, partner, for_time, note);
   IF NOT FOUND THEN
+    IF (SELECT count(*) FROM partner_requests WHERE rv_id = rv.id AND from_id = caller.id) >= 5000 THEN
+      PERFORM app.refuse(409, 'limit_reached', 'You can send up to 5,000 invitations for one return visit.');
+    END IF;
     INSERT INTO partner_requests (rv_id, from_id, to_id, proposed_at, message)
     VALUES (rv.id, caller.id, partner, for_time, note) RETURNING id INTO invited;
   END IF;

@@ -51,6 +51,9 @@ export const openTransfer = (rv: Rv): Transfer | undefined =>
 export const isAddressedTo = (person: Person, row: Addressed | Transfer): boolean =>
   row.to === person && activeGroup(person) === row.group && (!('approved' in row) || row.approved);
 
+const isKeptFrom = (person: Person, row: Addressed | Transfer): boolean =>
+  'approved' in row && !row.approved && row.to === person && row.suggestedBy !== person;
+
 const ids = (rows: {id: string}[]) => rows.map(row => row.id).sort();
 
 export class Model {
@@ -73,7 +76,11 @@ export class Model {
   sightOf(person: Person) {
     const seen = this.rvs.filter(rv => this.sees(person, rv));
     const seenOrAddressed = (list: 'transfers' | 'invitations') =>
-      ids(this.rvs.flatMap(rv => rv[list].filter(row => seen.includes(rv) || isAddressedTo(person, row))));
+      ids(
+        this.rvs.flatMap(rv =>
+          rv[list].filter(row => (seen.includes(rv) && !isKeptFrom(person, row)) || isAddressedTo(person, row)),
+        ),
+      );
     return {
       returnVisits: ids(seen),
       visits: seen.flatMap(rv => rv.visits).sort(),

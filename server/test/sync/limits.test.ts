@@ -54,4 +54,21 @@ onEachEngine(world => {
     const results = await ann.push(create(), create(), change('delete', entity, row.id), create(), create());
     expect(results.map(outcome)).toEqual(['200', '409 limit_reached', '200', '200', '409 limit_reached']);
   });
+
+  test('one suggestion too many is refused, and leaves the owner free to transfer', async () => {
+    const {admin, ann, bob} = await world.group();
+    const rvId = await ann.addRv();
+    const suggest = (reason: string) => admin.propose(rvId, bob, undefined, {reason});
+    await fillWith('transfers', (await suggest('First')).body.id, LIMITS.sentPerReturnVisit - 1);
+    const replies = [await suggest('Last'), await suggest('Too many'), await ann.propose(rvId, bob)];
+    expect(replies.map(outcome)).toEqual(['200', '409 limit_reached', '200']);
+  });
+
+  test('one invitation too many is refused', async () => {
+    const {ann, bob} = await world.group();
+    const rvId = await ann.addRv();
+    const invite = (message: string) => ann.post('/partner-requests', {rvId, toId: bob.id, message});
+    await fillWith('partner_requests', (await invite('First')).body.id, LIMITS.sentPerReturnVisit - 1);
+    expect([await invite('Last'), await invite('Too many')].map(outcome)).toEqual(['200', '409 limit_reached']);
+  });
 });

@@ -212,6 +212,14 @@ onEachEngine(world => {
       expect(await stateOf(suggestion)).toBe('cancelled');
     });
 
+    test('is unknown until then even to a recipient who sees the RV', async () => {
+      await admin.onMember(bob, 'promote');
+      expect(await bob.pull()).toMatchObject({returnVisits: [{id}], transfers: []});
+      expect(outcome(await bob.step(suggestion, 'accept'))).toBe('404 not_found');
+      await ann.step(suggestion, 'approve');
+      expect((await bob.pull()).transfers).toMatchObject([{id: suggestion.id, reason: null}]);
+    });
+
     test('cannot be accepted early by an overseer who suggests themselves', async () => {
       expect(outcome(await admin.step((await admin.propose(id, admin)).body, 'accept'))).toBe('409 not_approved');
     });
