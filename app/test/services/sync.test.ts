@@ -48,6 +48,18 @@ describe('two phones', () => {
     expect(phone.rv(id).notes).toBe('Second');
   });
 
+  test('a slow token refresh does not make an earlier tap beat a later one', async () => {
+    const [id, second] = await twoPhonesWithOneRv();
+    await phone.editRv(id, {interest: 25});
+    clock.advance(MINUTE);
+    await second.editRv(id, {interest: 100});
+    clock.advance(DAY);
+    phone.network = (route, send) => (route === 'POST /auth/refresh' && clock.advance(2 * MINUTE), send());
+    await second.sync();
+    await phone.sync();
+    expect(phone.rv(id).interest).toBe(100);
+  });
+
   test('a delete wins, and what the stale phone typed is under Not saved until dismissed', async () => {
     const [id, second] = await twoPhonesWithOneRv();
     await second.write('delete', 'returnVisit', id);

@@ -41,7 +41,10 @@ export function createExchange(
 
   async function push(batch: Entry[]): Promise<Verdict[]> {
     const data: Push = {
-      sentAt: platform.clock.now().toISOString(),
+      // Read at each attempt: after a slow token refresh, a stale time would make these changes seem later.
+      get sentAt() {
+        return platform.clock.now().toISOString();
+      },
       changes: batch.map(({change}) => after(replica.progress.lastStamp, change)),
     };
     const {results} = await call<{results: ChangeResult[]}>({method: 'POST', url: '/sync', data, expect: 'results'});

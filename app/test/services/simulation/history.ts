@@ -30,6 +30,8 @@ export async function runHistory(server, seed: number, count: (event: string, ti
   const busy = new Set();
   /** The client would swallow an error that is thrown inside its network. */
   const problems: unknown[] = [];
+  /** A fault outlives a phone that is killed during it, and must end before the next step begins. */
+  const faultsInPlay: Promise<unknown>[] = [];
   let calm = false;
 
   /** A minute dwarfs the real time that a request takes, so the order of two moments is never in doubt. */
@@ -89,7 +91,9 @@ export async function runHistory(server, seed: number, count: (event: string, ti
     }
     const name = dice.pick(Object.keys(faults));
     count(name);
-    return faults[name]();
+    const fault = Promise.resolve(faults[name]());
+    faultsInPlay.push(fault);
+    return fault;
   };
 
   const unlessKilled = (phone, work) => Promise.race([work, phone.killed.then(() => (phone.dead = true))]);
@@ -194,6 +198,9 @@ export async function runHistory(server, seed: number, count: (event: string, ti
       count(name);
       await events[name](phone);
     }
+    while (faultsInPlay.length > 0) {
+      await Promise.allSettled(faultsInPlay.splice(0));
+    }
   }
 
   calm = true;
@@ -206,6 +213,8 @@ export async function runHistory(server, seed: number, count: (event: string, ti
     await revive(phone);
     await (phone.snapshot.queue.length > 0 && sync(phone));
   }
+  // Otherwise the server's own hourly run could raise an alert between these pulls and the phones'.
+  await server.runJob();
   const pulls = await Promise.all(people.map(async person => (await person.get('/sync')).body));
   for (const phone of phones) {
     await sync(phone);
