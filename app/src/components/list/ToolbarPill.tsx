@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Pressable} from 'react-native';
-import {PRESSED, TARGET, textSize, themedStyles} from '../../theme';
+import {PRESSED, TARGET, textSize, themedStyles, useHasLargeText} from '../../theme';
 import {Icon, type IconName} from '../Icon';
 import {Text} from '../Text';
 
@@ -16,14 +16,15 @@ interface Props {
 
 export function ToolbarPill({icon, label, title, filled, ...props}: Props): ReactElement {
   const styles = useStyles();
+  const large = useHasLargeText();
   const tone = filled ? 'onPrimary' : 'accent';
   return (
     <Pressable
       {...props}
       role="button"
       aria-label={label}
-      style={({pressed}) => [styles.pill, filled && styles.filled, pressed && PRESSED]}>
-      <Icon name={icon} tone={tone} />
+      style={({pressed}) => [styles.pill, large && styles.tight, filled && styles.filled, pressed && PRESSED]}>
+      <Icon name={icon} size={large ? 34 : 22} tone={tone} />
       {title && (
         <Text tone={tone} style={styles.title}>
           {title}
@@ -45,6 +46,7 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  tight: {paddingHorizontal: 7},
   filled: {borderColor: colors.primary, backgroundColor: colors.primary},
   title: {fontSize: textSize(15), paddingRight: 2},
 }));

@@ -88,7 +88,10 @@ export function RvListScreen(): ReactElement {
           onInterest={onInterest}
         />
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.aboveAddButton}
+          contentContainerStyle={styles.empty}>
           <EmptyList searching={query !== ''} hidden={found} onChange={changeView} />
         </ScrollView>
       )}
@@ -111,5 +114,6 @@ export function RvListScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  empty: {flexGrow: 1, paddingHorizontal: GAP, paddingBottom: ADD_BUTTON_SPACE},
+  aboveAddButton: {marginBottom: ADD_BUTTON_SPACE},
+  empty: {flexGrow: 1, paddingHorizontal: GAP},
 });
