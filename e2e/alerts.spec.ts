@@ -15,8 +15,13 @@ test('Acceptance 6: Dormancy', async ({world}) => {
   const page = await world.phoneOf(ana);
   await expect(cardOf(page, 'Rosamund')).toContainText('Dormant');
   await expect(page.getByTestId('tab-inbox')).toHaveAccessibleName('Inbox, 1 unread');
-  const alert = await openInboxAt(page, 'Dormant return visit');
+  await page.context().setOffline(true);
+  await page.getByTestId('tab-inbox').click();
+  const alert = inboxItem(page, 'Dormant return visit');
   await expect(alert).toContainText('Not met for 31 days');
+  await expect(page.getByTestId('tab-inbox')).toHaveAccessibleName('Inbox');
+  await expect(button(page, 'Offline')).toBeVisible();
+  await page.context().setOffline(false);
   await expect.poll(async () => (await ana.pull()).alerts[0].readAt).not.toBeNull();
 
   await button(alert, 'Rosamund').click();

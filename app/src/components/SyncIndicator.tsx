@@ -5,6 +5,7 @@ import {useSnapshot, useSyncStatus} from '../context/SessionContext';
 import {t} from '../i18n';
 import {PRESSED, TARGET, useHasLargeText} from '../theme';
 import type {SyncStatus} from '../types';
+import {changesMade} from '../utils/describeChange';
 import {Icon, type IconName} from './Icon';
 import {Text, type Tone} from './Text';
 
@@ -23,7 +24,7 @@ function summarise({phase, hasPulled}: SyncStatus, pending: number, notSaved: nu
 
 export function SyncIndicator(): ReactElement {
   const navigation = useNavigation();
-  const pending = useSnapshot(snapshot => snapshot.queue.length);
+  const pending = useSnapshot(snapshot => changesMade(snapshot).length);
   const notSaved = useSnapshot(snapshot => snapshot.notSaved.length);
   const [icon, words, tone] = summarise(useSyncStatus(), pending, notSaved);
   // Beside a large title the words would wrap it, and the list would jump as they change.
@@ -36,7 +37,7 @@ export function SyncIndicator(): ReactElement {
       aria-label={words}
       onPress={() => navigation.navigate('Sync')}
       style={({pressed}) => [styles.indicator, !hasRoom && styles.stacked, pressed && PRESSED]}>
-      <Icon name={icon} tone={tone} />
+      <Icon name={icon} tone={tone} size={hasRoom || count > 0 ? undefined : 36} />
       <Text variant="small" tone={tone} numberOfLines={1} maxFontSizeMultiplier={2}>
         {hasRoom ? words : count || ''}
       </Text>

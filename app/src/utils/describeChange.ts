@@ -3,6 +3,9 @@ import {t} from '../i18n';
 import type {Snapshot} from '../types';
 import {formatDay} from './dates';
 
+/** Opening the Inbox queues a read mark for each alert, which nobody thinks of as a change of theirs. */
+export const changesMade = ({queue}: Snapshot): Change[] => queue.filter(({entity}) => entity !== 'alert');
+
 export const nameChange = ({entity, op}: Change): string =>
   entity === 'returnVisit' || entity === 'visit' || entity === 'interventionNote'
     ? t(`sync.change.${entity}.${op}`)

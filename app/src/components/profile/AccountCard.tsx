@@ -5,6 +5,7 @@ import {useDialogs} from '../../context/DialogContext';
 import {useSession} from '../../context/SessionContext';
 import {t} from '../../i18n';
 import {fixedServerUrl} from '../../services';
+import {changesMade} from '../../utils/describeChange';
 import {Button} from '../Button';
 import {Card} from '../Card';
 import {OnlineButton} from '../OnlineButton';
@@ -18,8 +19,8 @@ export function AccountCard(): ReactElement {
   const {confirm, tell, showFailure} = useDialogs();
 
   const signOut = async (): Promise<void> => {
-    const {queue, notSaved, missingOnServer} = store.getState();
-    const count = queue.length + notSaved.length + missingOnServer;
+    const snapshot = store.getState();
+    const count = changesMade(snapshot).length + snapshot.notSaved.length + snapshot.missingOnServer;
     const sure = await confirm({
       title: t('account.signOut.title'),
       message: count > 0 ? t('account.signOut.unsynced', {count}) : t('account.signOut.message'),

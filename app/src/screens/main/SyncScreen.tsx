@@ -14,7 +14,7 @@ import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import type {Snapshot, SyncStatus} from '../../types';
 import {formatWhen} from '../../utils/dates';
-import {aliasIn, nameChange} from '../../utils/describeChange';
+import {aliasIn, changesMade, nameChange} from '../../utils/describeChange';
 
 function summarise({phase, hasPulled}: SyncStatus, {queue, notSaved, missingOnServer}: Snapshot): [string, SoftTone] {
   if (phase === 'offline' || phase === 'failed') {
@@ -37,6 +37,7 @@ export function SyncScreen(): ReactElement {
   const snapshot = useSnapshot(whole => whole);
   const today = useToday();
   const [words, tone] = summarise(status, snapshot);
+  const waiting = changesMade(snapshot);
   return (
     <Screen title={t('sync.title')}>
       <Card>
@@ -55,9 +56,9 @@ export function SyncScreen(): ReactElement {
       </Card>
       <MissingCard />
       <NotSavedCard />
-      {snapshot.queue.length > 0 && (
+      {waiting.length > 0 && (
         <Card testID="waiting" icon="schedule" title={t('sync.waiting')}>
-          <ShowMore items={snapshot.queue}>
+          <ShowMore items={waiting}>
             {change => (
               <Row key={change.changeId} label={nameChange(change)} value={aliasIn(change, snapshot.records)} />
             )}
