@@ -105,6 +105,9 @@ test('an introduction says what it lacks, and its changes arrive before the hand
   const page = await world.phoneOf(ann);
   await openRv(page, 'Rosa');
   await page.context().setOffline(true);
+  await button(page, 'Log visit').click();
+  await expect(shown(page, 'To hand over to Bea, go back')).toBeVisible();
+  await goBack(page);
   await button(page, 'Log introduction').click();
   await page.getByTestId('outcome').selectOption('not_home');
   await expect(shown(page, 'counts only if you met the householder')).toBeVisible();

@@ -46,14 +46,15 @@ function VisitForm({gone, onSaved, ...context}: VisitContext & {gone: boolean; o
   const today = useToday();
   const form = useVisitForm(context, onSaved);
   const lastTalk = visit ? undefined : record.visits.find(({topic}) => topic);
-  const awaitsThisPartner = record.transfers.some(
-    ({state, fromId, toId}) => state === 'accepted' && fromId === account.me.id && toId === form.values.partnerId,
-  );
+  const awaited = record.transfers.find(({state, fromId}) => state === 'accepted' && fromId === account.me.id);
   const title = visit ? 'correctTitle' : transfer ? 'introductionTitle' : 'title';
   return (
     <FormScreen title={t(`rv.log.${title}`)} form={form}>
       {gone && <Notice tone="warning" text={t('rv.form.gone')} />}
       {transfer && <IntroductionNotice transfer={transfer} values={form.values} />}
+      {!transfer && !visit && awaited && (
+        <Notice text={t('rv.log.notIntroduction', {name: nameOf(account, awaited.toId)})} />
+      )}
       <Card icon="person" title={record.rv.alias}>
         {lastTalk?.topic ? (
           <Text>{t('rv.log.lastTopic', {day: formatAgo(lastTalk.visitedAt, today), topic: lastTalk.topic})}</Text>
@@ -74,9 +75,6 @@ function VisitForm({gone, onSaved, ...context}: VisitContext & {gone: boolean; o
         <TextField name="notes" testID="visit-notes" label={t('rv.log.visitNotes')} optional multiline />
         {!visit && <StageField />}
         {!transfer && <PartnerField current={form.initialValues.partnerId} />}
-        {!transfer && !visit && awaitsThisPartner && (
-          <Notice text={t('rv.log.notIntroduction', {name: nameOf(account, form.values.partnerId)})} />
-        )}
       </MoreFields>
     </FormScreen>
   );
