@@ -79,7 +79,7 @@ test('Acceptance 12: Account deletion', async ({world}) => {
 });
 
 test('an admin in the middle of a transfer is asked about both before deletion', async ({world}) => {
-  const [dan, ann] = await world.group('Dan', 'Ann');
+  const [dan, ann] = await world.group('Dan', 'Ann', 'Bea', 'Cal', 'Eve', 'Fay', 'Gus', 'Hal');
   const rvId = await dan.addRv({alias: 'Rosa'});
   const page = await world.phoneOf(dan);
   await openDeletion(page);
@@ -87,7 +87,7 @@ test('an admin in the middle of a transfer is asked about both before deletion',
   await page.getByTestId('delete-account').click();
   await expect(page.getByRole('dialog')).toContainText('Choose someone to look after the group');
   await button(page, 'OK').click();
-  await page.getByRole('radio', {name: 'Ann'}).click();
+  await page.getByRole('combobox', {name: 'Who takes over'}).selectOption({label: 'Ann'});
 
   await page.getByTestId('delete-account').click();
   await expect(page.getByRole('dialog')).toContainText('would be deleted too: Rosa');
@@ -131,6 +131,11 @@ test('details, availability and dark mode can be changed at 320 dp with text at 
     early,
   ]);
 
+  await page.getByTestId('open-availability').click();
+  await button(page, 'Remove these extra times').click();
+  await save(page);
+  await expect.poll(async () => (await ann.pull()).availabilitySlots).toMatchObject([{weekday: 4}]);
+
   await page.getByRole('radio', {name: 'Dark'}).click();
   await page.getByTestId('open-privacy').click();
   await look();
@@ -166,16 +171,23 @@ test('signing out warns of changes that wait, which the Sync screen lists', asyn
   expect((await ann.pull()).returnVisits).toMatchObject([{interest: 100}]);
 });
 
-test('"Sign out my other devices" ends every session but this one', async ({world}) => {
+test('"Sign out my other devices" ends the other sessions, and an open form waits for its user', async ({world}) => {
   const ann = await world.person('Ann');
   const [kept, lost] = [await world.phoneOf(ann), await world.phoneOf(ann)];
+  await lost.getByTestId('add-rv').first().click();
+  await lost.getByTestId('notes').fill('Half a thought');
+  await goBack(lost);
+  await button(lost, 'Keep editing').waitFor();
   await kept.getByTestId('tab-profile').click();
   await button(kept, 'Sign out my other devices').click();
   await kept.getByTestId('confirm').click();
   await expect(kept.getByRole('dialog')).toContainText('Your other devices are signed out');
 
-  await lost.reload();
+  await lost.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(shown(lost, 'You were signed out')).toBeVisible();
+  await expect(lost.getByRole('dialog')).toHaveCount(0);
+  await world.signIn(lost, ann.email);
+  await expect(lost.getByTestId('notes')).toHaveValue('Half a thought');
   await kept.reload();
   await expect(button(kept, 'Synced')).toBeVisible();
 });

@@ -1,6 +1,15 @@
 import {openRv} from './support/forms.ts';
 import {inboxItem, openInboxAt} from './support/inbox.ts';
-import {button, cardOf, expect, expectAccessible, shown, syncNow, test} from './support/index.ts';
+import {
+  button,
+  cardOf,
+  expect,
+  expectAccessible,
+  shown,
+  SMALL_PHONE_LARGE_TEXT,
+  syncNow,
+  test,
+} from './support/index.ts';
 
 async function scene(world) {
   const [, ana, ben] = await world.group('Dan', 'Ana', 'Ben');
@@ -73,12 +82,13 @@ test('Acceptance 9: Temporary transfer return', async ({world}) => {
 
 test('a transfer that cannot be sent says why and keeps what was typed', async ({world}) => {
   const {ana, propose} = await scene(world);
-  const page = await world.phoneOf(ana);
+  const page = await world.phoneOf(ana, SMALL_PHONE_LARGE_TEXT);
   await openRv(page, 'Rosamund');
   await button(page, 'Transfer').click();
   await page.getByLabel('Reason').fill('Away for a week');
   await button(page, 'Send').click();
   await expect(page.getByTestId('toId-error')).toHaveText('Choose who is to take it on.');
+  await expect(page.getByTestId('toId-error')).toBeInViewport();
   await expect(page.getByTestId('endsAt-error')).toContainText('from tomorrow up to 365 days');
 
   await choose(page, 'Ben');

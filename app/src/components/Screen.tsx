@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement, ReactNode, Ref} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {t} from '../i18n';
@@ -17,6 +17,7 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** False for a screen that brings its own list. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   /** A tab has no way back, and its tab bar clears the home bar. */
   inTab?: boolean;
   children: ReactNode;
@@ -29,6 +30,7 @@ export function Screen({
   banner,
   footer,
   scroll = true,
+  scrollRef,
   inTab = false,
   children,
 }: ScreenProps): ReactElement {
@@ -61,6 +63,7 @@ export function Screen({
         {banner}
         {scroll ? (
           <ScrollView
+            ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.column, styles.content]}>

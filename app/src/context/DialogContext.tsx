@@ -19,6 +19,8 @@ interface Dialogs {
   tell: (news: Pick<Question, 'title' | 'message'>) => void;
   /** Tells the user why something that they asked for did not happen. */
   showFailure: (error: unknown) => void;
+  /** Takes away an open question, which is then never answered. */
+  withdraw: () => void;
 }
 
 const DialogContext = createContext<Dialogs | null>(null);
@@ -38,6 +40,7 @@ export function DialogProvider({children}: {children: ReactNode}): ReactElement 
       confirm: question => new Promise(resolve => setOpen({...question, resolve})),
       tell: news => setOpen({...news, cancel: t('common.ok')}),
       showFailure: error => setOpen({title: t('common.didNotWork'), message: explain(error), cancel: t('common.ok')}),
+      withdraw: () => setOpen(undefined),
     }),
     [],
   );

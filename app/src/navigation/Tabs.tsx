@@ -1,5 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
+import {useReopenInterruptedForm} from '../context/interruptedForm';
 import {useAccount} from '../context/SessionContext';
 import {useInboxNotifications} from '../context/useDeviceServices';
 import {InboxScreen} from '../screens/main/InboxScreen';
@@ -14,6 +15,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function Tabs(): ReactElement {
   const {me} = useAccount();
   useInboxNotifications();
+  useReopenInterruptedForm();
   return (
     <Tab.Navigator screenOptions={{headerShown: false}} tabBar={props => <TabBar {...props} />}>
       <Tab.Screen name="Visits" component={RvListScreen} />

@@ -5,6 +5,7 @@ import {Button} from '../components/Button';
 import {EmptyState} from '../components/EmptyState';
 import {Spinner} from '../components/Spinner';
 import {useClient, useObservable} from '../context/ClientContext';
+import {useDialogs} from '../context/DialogContext';
 import {InboxProvider} from '../context/InboxContext';
 import {SessionProvider} from '../context/SessionContext';
 import {useDeviceServices} from '../context/useDeviceServices';
@@ -30,6 +31,9 @@ export function AppNavigator(): ReactElement {
   const auth = useObservable(client);
   useEffect(() => void client.open(), [client]);
   useDeviceServices();
+  // A question can name a householder, so it must not outlast the session.
+  const {withdraw} = useDialogs();
+  useEffect(() => withdraw, [auth.phase, withdraw]);
 
   const container = {linking, documentTitle, theme: {...base, colors: {...base.colors, background: colors.ground}}};
   switch (auth.phase) {

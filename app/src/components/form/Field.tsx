@@ -1,8 +1,9 @@
-import {useField} from 'formik';
-import type {ReactElement, ReactNode} from 'react';
+import {useField, useFormikContext} from 'formik';
+import {useEffect, useEffectEvent, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../i18n';
 import {Text} from '../Text';
+import {useReveal} from './useReveal';
 
 export interface FieldProps {
   name: string;
@@ -11,11 +12,25 @@ export interface FieldProps {
   hint?: string;
 }
 
+interface Props extends FieldProps {
+  /** Leads the user to this field, when a save is turned down and its fault is the first. By default it scrolls. */
+  onFirstFault?: () => void;
+  children: ReactNode;
+}
+
 /** A control's label, hint and error. */
-export function Field({name, label, optional, hint, children}: FieldProps & {children: ReactNode}): ReactElement {
+export function Field({name, label, optional, hint, onFirstFault, children}: Props): ReactElement {
   const [, {touched, error}] = useField(name);
+  const {errors, isSubmitting} = useFormikContext();
+  const [ref, reveal] = useReveal();
+  const leadHere = useEffectEvent(() => touched && Object.keys(errors)[0] === name && (onFirstFault ?? reveal)());
+  useEffect(() => {
+    if (!isSubmitting) {
+      leadHere();
+    }
+  }, [isSubmitting]);
   return (
-    <View style={styles.field}>
+    <View ref={ref} style={styles.field}>
       <Text variant="strong">{optional ? t('common.form.optional', {label}) : label}</Text>
       {hint !== undefined && (
         <Text variant="small" tone="secondary">

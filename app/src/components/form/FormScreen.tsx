@@ -1,12 +1,16 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {FormikProvider, type FormikProps} from 'formik';
-import type {ReactElement, ReactNode} from 'react';
+import {createRef, useState, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, View, type ScrollView} from 'react-native';
 import {useDialogs} from '../../context/DialogContext';
+import {useOutliveSession} from '../../context/interruptedForm';
 import {t} from '../../i18n';
+import {GAP} from '../../theme';
 import {Button} from '../Button';
 import {Notice} from '../Notice';
 import {OnlineButton} from '../OnlineButton';
 import {Screen} from '../Screen';
+import {FormScrollContext} from './useReveal';
 import {useUnloadWarning} from './useUnloadWarning';
 
 interface Props<Values> {
@@ -20,7 +24,7 @@ interface Props<Values> {
 }
 
 /** A form whose button stays in view, and which asks before it drops what the user entered. */
-export function FormScreen<Values>({
+export function FormScreen<Values extends object>({
   title,
   form,
   submitTitle,
@@ -30,6 +34,7 @@ export function FormScreen<Values>({
 }: Props<Values>): ReactElement {
   const navigation = useNavigation();
   const {confirm} = useDialogs();
+  const [views] = useState(() => ({scroller: createRef<ScrollView>(), fields: createRef<View>()}));
   const mayDiscard = (): Promise<boolean> =>
     confirm({
       title: t('common.form.discardTitle'),
@@ -45,6 +50,7 @@ export function FormScreen<Values>({
   });
   // Sign-in and setup have no way back, and nothing in them is worth a question.
   useUnloadWarning(form.dirty && navigation.canGoBack());
+  useOutliveSession(form);
 
   const Submit = online ? OnlineButton : Button;
   const failure: string | undefined = form.submitCount > 0 && !form.isValid ? t('common.form.check') : form.status;
@@ -61,9 +67,15 @@ export function FormScreen<Values>({
   );
   return (
     <FormikProvider value={form}>
-      <Screen title={title} footer={footer}>
-        {children}
+      <Screen title={title} footer={footer} scrollRef={views.scroller}>
+        <View ref={views.fields} style={styles.fields}>
+          <FormScrollContext value={views}>{children}</FormScrollContext>
+        </View>
       </Screen>
     </FormikProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: {gap: GAP},
+});

@@ -1,4 +1,4 @@
-import {covers, DAY_BLOCKS, toggleBlock, type TimeRange} from '@rvt/rules';
+import {blocksCovered, covers, DAY_BLOCKS, toggleBlock, type TimeRange} from '@rvt/rules';
 import {useField} from 'formik';
 import type {ReactElement} from 'react';
 import {Pressable, useWindowDimensions, View} from 'react-native';
@@ -6,6 +6,7 @@ import {t} from '../../i18n';
 import {MAX_WIDTH, PRESSED, TARGET, themedStyles, useTextScale} from '../../theme';
 import {onSpaceKey} from '../../utils/keyboard';
 import {describeOddTimes, formatHours, WEEK, weekdayName} from '../../utils/week';
+import {Button} from '../Button';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {Field, type FieldProps} from './Field';
@@ -90,7 +91,12 @@ export function WeekField(field: FieldProps): ReactElement {
           </View>
         ))}
       </View>
-      {oddTimes.length > 0 && <Text tone="secondary">{t('rv.week.also', {times: oddTimes.join(', ')})}</Text>}
+      {oddTimes.length > 0 && (
+        <>
+          <Text tone="secondary">{t('rv.week.also', {times: oddTimes.join(', ')})}</Text>
+          <Button kind="outline" title={t('rv.week.removeOdd')} onPress={() => void setValue(blocksCovered(ranges))} />
+        </>
+      )}
     </Field>
   );
 }

@@ -2,12 +2,12 @@ import type {ReactElement} from 'react';
 import {useAccount} from '../../context/SessionContext';
 import {t} from '../../i18n';
 import {otherMembers} from '../../utils/people';
-import {Choices} from '../Choices';
 import {Text} from '../Text';
+import {MemberChoice} from './MemberChoice';
 
 interface Props {
   value: string | null;
-  onChange: (userId: string) => void;
+  onChange: (userId: string | null) => void;
 }
 
 /** Asks an admin who is going to name the next one. */
@@ -19,7 +19,12 @@ export function SuccessorChoice({value, onChange}: Props): ReactElement {
       <Text variant="small" tone="secondary">
         {t('group.successor.hint')}
       </Text>
-      <Choices label={t('group.successor.label')} options={options} chosen={value ?? ''} onPress={onChange} />
+      <MemberChoice
+        label={t('group.successor.label')}
+        options={options}
+        value={value ?? ''}
+        onChange={id => onChange(id || null)}
+      />
     </>
   );
 }

@@ -53,7 +53,7 @@ export function PartnerCard({partner, record}: {partner: Partner; record: RvReco
       <OnlineButton
         kind="outline"
         icon="send"
-        title={t('transfer.partner.invite')}
+        title={t(asked?.state === 'pending' ? 'transfer.partner.inviteAgain' : 'transfer.partner.invite')}
         onPress={() => navigation.navigate('PartnerInvite', {rvId: record.rv.id, toId: userId})}
       />
     </Card>

@@ -47,7 +47,7 @@ export const account = {
     waiting: 'Waiting for approval',
     privacy: 'Privacy: who sees what',
     appearance: 'Appearance',
-    scheme: {system: 'As the phone', light: 'Light', dark: 'Dark'},
+    scheme: {system: 'Automatic', light: 'Light', dark: 'Dark'},
     account: 'Account',
     server: 'Server: {{url}}',
   },

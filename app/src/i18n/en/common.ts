@@ -19,7 +19,7 @@ export const common = {
     message: 'This phone’s storage did not answer. Nothing has been changed or deleted.',
   },
   failure: {
-    unreachable: 'You seem to be offline, or the server is not answering. Try again when you have a connection.',
+    unreachable: 'You seem to be offline, or the server is down. Try again later.',
     refused: 'The server did not accept that.',
     storage: 'This phone could not save that. Its storage may be full: free some space and try again.',
     unexpected: 'Something went wrong. Please try again.',

@@ -42,6 +42,7 @@ export const group = {
   members: 'Members ({{count}})',
   membersHint: 'Tap a member to change their role or remove them.',
   you: '{{name}} (you)',
+  chooseMember: 'Choose someone',
   asks: '{{name}} asks to join',
   code: {
     title: 'Join code',

@@ -26,7 +26,7 @@ export const overseer = {
     title: 'Areas',
     edit: 'Edit the list of areas',
     intro:
-      'Members pick from this list when they add a return visit. The dashboard shows which areas have no active one.',
+      'Members pick from this list when they add a return visit. The Overseer tab shows which areas have no active one.',
     name: 'New area',
     add: 'Add area',
     listed: 'Listed areas ({{count}})',

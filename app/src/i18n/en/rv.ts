@@ -112,5 +112,6 @@ export const rv = {
     on: {morning: 'Mornings: {{days}}', afternoon: 'Afternoons: {{days}}', evening: 'Evenings: {{days}}'},
     everyDay: 'every day',
     also: 'Also: {{times}}',
+    removeOdd: 'Remove these extra times',
   },
 } as const;

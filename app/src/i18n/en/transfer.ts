@@ -79,7 +79,8 @@ export const transfer = {
   form: {
     suggestTitle: 'Suggest transfer',
     send: 'Send',
-    intro: 'They are asked first. If they accept, you introduce them to {{alias}}, and only then does the record move.',
+    intro:
+      'Ask someone to take this on. If they accept, you introduce them to {{alias}}, and only then does the record move.',
     suggestIntro: '{{owner}} decides whether to pass on {{alias}}. Nobody else is asked until they approve.',
     kind: 'For how long?',
     temporary: 'Temporary',
@@ -116,6 +117,7 @@ export const transfer = {
     noTimes: 'This return visit has no best times, so being free counts as 50% for everyone.',
     failed: 'Partners could not be found',
     invite: 'Invite',
+    inviteAgain: 'Invite again',
     inviteTitle: 'Invite a partner',
     invited: {pending: 'Invited, no answer yet', accepted: 'Coming {{when}}'},
     inviteIntro:

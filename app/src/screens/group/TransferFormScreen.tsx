@@ -3,9 +3,11 @@ import type {ReactElement} from 'react';
 import {Card} from '../../components/Card';
 import {ChoiceField} from '../../components/form/ChoiceField';
 import {DayField} from '../../components/form/DayField';
+import {Field} from '../../components/form/Field';
 import {FormScreen} from '../../components/form/FormScreen';
 import {TextField} from '../../components/form/TextField';
 import {useForm} from '../../components/form/useForm';
+import {MemberChoice} from '../../components/group/MemberChoice';
 import {NobodyToAsk} from '../../components/group/NobodyToAsk';
 import {Notice} from '../../components/Notice';
 import {RvGone} from '../../components/rv/RvGone';
@@ -70,13 +72,20 @@ export function TransferFormScreen({navigation, route}: ScreenOf<'TransferForm'>
     return <NobodyToAsk title={title} />;
   }
   const words = {alias: rv.alias, owner: nameOf(account, rv.ownerId)};
-  const {kind} = form.values;
+  const {kind, toId} = form.values;
   const outcome = kind === 'permanent' && isOverseer(account) ? 'permanentOverseer' : kind;
   return (
     <FormScreen title={title} form={form} submitTitle={t('transfer.form.send')} online>
       <Card>
         <Text>{t(suggesting ? 'transfer.form.suggestIntro' : 'transfer.form.intro', words)}</Text>
-        <ChoiceField name="toId" label={t('transfer.form.to')} options={recipients} />
+        <Field name="toId" label={t('transfer.form.to')}>
+          <MemberChoice
+            label={t('transfer.form.to')}
+            options={recipients}
+            value={toId}
+            onChange={id => void form.setFieldValue('toId', id)}
+          />
+        </Field>
       </Card>
       <Card>
         <ChoiceField

@@ -22,10 +22,10 @@ export function DeleteAccountScreen(): ReactElement {
   const {confirm, tell} = useDialogs();
   const mustHandOver = needsSuccessor(useAccount());
   const owned = useSnapshot(snapshot => ownedIn(snapshot).length);
-  const [successorId, setSuccessorId] = useState<string>();
+  const [successorId, setSuccessorId] = useState<string | null>(null);
 
   const deleteAccount = async (): Promise<void> => {
-    if (mustHandOver && successorId === undefined) {
+    if (mustHandOver && successorId === null) {
       return tell({title: t('account.deletion.chooseSuccessor')});
     }
     // The question about transfers must rest on what the server holds now.
@@ -41,7 +41,7 @@ export function DeleteAccountScreen(): ReactElement {
       destructive: true,
     });
     if (sure) {
-      await client.deleteAccount({cancelTransfers, successorId: mustHandOver ? successorId : undefined});
+      await client.deleteAccount({cancelTransfers, successorId: (mustHandOver && successorId) || undefined});
     }
   };
 
@@ -58,7 +58,7 @@ export function DeleteAccountScreen(): ReactElement {
       </Card>
       {mustHandOver && (
         <Card>
-          <SuccessorChoice value={successorId ?? null} onChange={setSuccessorId} />
+          <SuccessorChoice value={successorId} onChange={setSuccessorId} />
         </Card>
       )}
       <OnlineButton

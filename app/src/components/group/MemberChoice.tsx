@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+import {t} from '../../i18n';
+import {Choices, type Option} from '../Choices';
+import {Select} from '../Select';
+
+/** More names than this would push the rest of a form off the screen. */
+const MOST_IN_VIEW = 6;
+
+interface Props {
+  label: string;
+  options: readonly Option<string>[];
+  /** Empty until someone is chosen. */
+  value: string;
+  onChange: (userId: string) => void;
+}
+
+export function MemberChoice({label, options, value, onChange}: Props): ReactElement {
+  return options.length <= MOST_IN_VIEW ? (
+    <Choices label={label} options={options} chosen={value} onPress={onChange} />
+  ) : (
+    <Select
+      label={label}
+      options={[{value: '', label: t('group.chooseMember')}, ...options]}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}
