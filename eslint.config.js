@@ -10,7 +10,7 @@ const forbid = (files, message, ...patterns) => ({
 });
 const layers = (...names) => `(^|/)(${names.join('|')})(/|$)`;
 const SERVER = '(^|/)server/';
-const REACT = '^react(-dom|-i18next)?$';
+const REACT = '^react(-dom)?$';
 const HTTP_AND_STORAGE = '^axios$|async-storage|keychain';
 
 export default defineConfig(
