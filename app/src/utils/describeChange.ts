@@ -1,7 +1,10 @@
-import type {Change, Day, Fields} from '@rvt/rules';
+import {formatPin, type Change, type Day, type Fields} from '@rvt/rules';
 import {t} from '../i18n';
 import type {Snapshot} from '../types';
 import {formatDay} from './dates';
+import {languageName} from './languages';
+import {pinAt} from './pins';
+import {describeTimes} from './week';
 
 /** Opening the Inbox queues a read mark for each alert, which nobody thinks of as a change of theirs. */
 export const changesMade = ({queue}: Snapshot): Change[] => queue.filter(({entity}) => entity !== 'alert');
@@ -27,11 +30,15 @@ const OWN_TEXTS = ['displayName', 'homeArea'] as const;
 export function enteredIn(change: Change, today: Day): [label: string, value: string][] {
   const fields: Partial<Fields['returnVisit'] & Fields['visit'] & Fields['interventionNote'] & Fields['user']> =
     change.fields as object;
-  const {outcome, interest, progressStage} = fields;
+  const {outcome, interest, progressStage, language, bestTimes} = fields;
+  const pin = pinAt(fields.lat ?? null, fields.lng ?? null);
   const entries = [
     ...RV_DAYS.map(name => [t(`rv.field.${name}`), fields[name] && formatDay(fields[name], today)]),
     [t('rv.field.outcome'), outcome && t(`rv.outcome.${outcome}`)],
     ...RV_TEXTS.map(name => [t(`rv.field.${name}`), fields[name]]),
+    [t('rv.field.pin'), pin && formatPin(pin)],
+    [t('rv.field.language'), language && languageName(language)],
+    [t('rv.field.bestTimes'), bestTimes && describeTimes(bestTimes).join('; ')],
     [t('rv.field.interest'), interest && `${interest}%`],
     [t('rv.field.progressStage'), progressStage && t(`common.stage.${progressStage}`)],
     ...OWN_TEXTS.map(name => [t(`account.field.${name}`), fields[name]]),
