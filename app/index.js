@@ -1,5 +1,3 @@
-// Hermes has no crypto.getRandomValues, which UUIDs need.
-import 'react-native-get-random-values';
 import {AppRegistry} from 'react-native';
 import App from './App';
 import {name} from './app.json';

@@ -1,5 +1,5 @@
 /** The overseer's counts. Each is the length of the list that `matchesFilter` picks for it. */
-import {statusOn} from './dormancy.ts';
+import {quietSince, statusOn} from './dormancy.ts';
 import {NO_FILTER, passesFilter, type Filter} from './filter.ts';
 import {fold} from './fold.ts';
 import type {Day, Instant, Interest, Member, ReturnVisit, Status} from './model.ts';
@@ -26,8 +26,6 @@ export interface Dashboard {
   /** Listed areas and members' home areas with no active RV. */
   uncoveredAreas: string[];
 }
-
-export const quietSince = (rv: ReturnVisit): string => rv.lastMetAt ?? rv.createdOn;
 
 export const matchesFilter = (rv: ReturnVisit, {memberId, ...filter}: GroupFilter, {today, now}: Moment): boolean =>
   passesFilter(rv, {...NO_FILTER, ...filter}, today) && (!memberId || holderAt(rv, now) === memberId);

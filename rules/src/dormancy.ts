@@ -4,11 +4,13 @@ import type {Day, ReturnVisit, Status, Visit, WallClock} from './model.ts';
 export const DORMANT_AFTER_DAYS = 30;
 export const INACTIVE_AFTER_DAYS = 90;
 
+export const quietSince = (rv: Pick<ReturnVisit, 'lastMetAt' | 'createdOn'>): WallClock => rv.lastMetAt ?? rv.createdOn;
+
 export function statusOn(rv: Pick<ReturnVisit, 'status' | 'lastMetAt' | 'createdOn'>, today: Day): Status {
   if (rv.status === 'archived') {
     return 'archived';
   }
-  const quietDays = daysBetween(rv.lastMetAt ?? rv.createdOn, today);
+  const quietDays = daysBetween(quietSince(rv), today);
   if (quietDays >= INACTIVE_AFTER_DAYS) {
     return 'inactive';
   }

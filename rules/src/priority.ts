@@ -11,9 +11,10 @@ export const MAX_WAITING_POINTS = 60;
 type Waiting = Pick<ReturnVisit, 'lastVisitAt' | 'createdOn'>;
 type Ranked = Waiting & Planned & Pick<ReturnVisit, 'id' | 'interest'>;
 
+export const waitingSince = (rv: Waiting): WallClock => rv.lastVisitAt ?? rv.createdOn;
+
 /** Never negative, though a visit logged in a zone further east can be dated tomorrow. */
-export const daysWaiting = (rv: Waiting, today: Day): number =>
-  Math.max(0, daysBetween(rv.lastVisitAt ?? rv.createdOn, today));
+export const daysWaiting = (rv: Waiting, today: Day): number => Math.max(0, daysBetween(waitingSince(rv), today));
 
 export const priorityOf = (rv: Waiting & Pick<ReturnVisit, 'interest'>, today: Day): number =>
   rv.interest + Math.min(daysWaiting(rv, today), MAX_WAITING_POINTS);
@@ -33,7 +34,7 @@ const rankOf = (rv: Ranked, today: Day): Rank => ({
   id: rv.id,
   interest: rv.interest,
   priority: priorityOf(rv, today),
-  last: rv.lastVisitAt ?? rv.createdOn,
+  last: waitingSince(rv),
   next: plannedVisit(rv) ?? AFTER_EVERY_DATE,
 });
 

@@ -1,14 +1,11 @@
-import {holderAt, NO_FILTER, sortRecords, type Filter, type ReturnVisit, type Sort} from '@rvt/rules';
+import {NO_FILTER, sortRecords, type Filter, type Sort} from '@rvt/rules';
 import {useMemo} from 'react';
 import type {RvRecord} from '../types';
+import {isMine} from '../utils/people';
 import {useSession} from './SessionContext';
 import {useToday} from './TodayContext';
 import {useDeferredSnapshot} from './useDeferredSnapshot';
 import {usePreference} from './usePreference';
-
-/** An overseer's phone also holds the group's RVs, which are not theirs to visit. */
-export const isMine = (rv: ReturnVisit, userId: string): boolean =>
-  rv.ownerId === userId || (rv.holderId === userId && holderAt(rv, new Date().toISOString()) === userId);
 
 export const useListSort = (): [Sort, (sort: Sort) => void] =>
   usePreference<Sort>(useSession().preferences, 'listSort', 'priority');

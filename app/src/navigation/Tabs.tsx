@@ -2,7 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {useReopenInterruptedForm} from '../context/interruptedForm';
 import {useAccount} from '../context/SessionContext';
-import {useInboxNotifications} from '../context/useDeviceServices';
+import {useInboxNotifications} from '../context/useInboxNotifications';
 import {InboxScreen} from '../screens/main/InboxScreen';
 import {ProfileScreen} from '../screens/main/ProfileScreen';
 import {RvListScreen} from '../screens/main/RvListScreen';

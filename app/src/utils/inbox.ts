@@ -21,7 +21,7 @@ import {
   type TransferStep,
 } from '@rvt/rules';
 import type {Account, RvRecord, Snapshot} from '../types';
-import {askingToJoin, isOverseer} from './people';
+import {askingToJoin, isMine, isOverseer} from './people';
 
 /** The session preference that holds the keys of the items that the user has seen. */
 export const SEEN_KEYS = 'inboxSeen';
@@ -127,14 +127,12 @@ function partnerItems(request: PartnerRequest, {me}: Account, today: Day, record
   ];
 }
 
-const looksAfter = ({rv}: RvRecord, {me}: Account): boolean => rv.ownerId === me.id || rv.holderId === me.id;
-
 function lapseItems(record: RvRecord, account: Account, today: Day): InboxItem[] {
   const status = statusOn(record.rv, today);
   if (status !== 'dormant' && status !== 'inactive') {
     return [];
   }
-  const told = looksAfter(record, account) || (status === 'inactive' && isOverseer(account));
+  const told = isMine(record.rv, account.me.id) || (status === 'inactive' && isOverseer(account));
   const alert = record.alerts.find(({kind}) => kind === status);
   if (!told || (alert?.readAt && !isRecent(alert.readAt, today))) {
     return [];
@@ -146,7 +144,9 @@ function lapseItems(record: RvRecord, account: Account, today: Day): InboxItem[]
 
 const noteItems = (record: RvRecord, account: Account, today: Day): InboxItem[] =>
   record.interventionNotes
-    .filter(note => looksAfter(record, account) && note.overseerId !== account.me.id && isRecent(note.createdAt, today))
+    .filter(
+      note => isMine(record.rv, account.me.id) && note.overseerId !== account.me.id && isRecent(note.createdAt, today),
+    )
     .map(note => ({
       kind: 'note',
       note,

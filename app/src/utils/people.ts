@@ -1,4 +1,4 @@
-import type {Member} from '@rvt/rules';
+import {holderAt, type Member, type ReturnVisit} from '@rvt/rules';
 import {t} from '../i18n';
 import type {Account} from '../types';
 
@@ -13,6 +13,10 @@ export const otherMembers = ({me, members}: Account): Member[] =>
   members
     .filter(member => member.membership === 'active' && member.id !== me.id)
     .sort((a, b) => a.displayName.localeCompare(b.displayName));
+
+/** Owned, or held while the loan runs. An overseer's phone also holds the group's RVs, which are not theirs to visit. */
+export const isMine = (rv: ReturnVisit, userId: string): boolean =>
+  rv.ownerId === userId || (rv.holderId === userId && holderAt(rv, new Date().toISOString()) === userId);
 
 export const isOverseer = ({me}: Account): boolean => me.membership === 'active' && me.role === 'overseer';
 

@@ -93,6 +93,12 @@ test('a lapse is one item with or without the server’s alert, whose read mark 
   expect(summary('ana', {...withAlert(null), ...quietFor(0)})).toBe('');
 });
 
+test('a loan that has run out stops nudging its holder, with no word from the server', () => {
+  const lentToDan = loanEndsAt => ({rv: {...quietFor(30).rv, holderId: 'dan', loanEndsAt}});
+  expect(summary('dan', lentToDan('2999-01-01T00:00:00.000Z'))).toBe('news!');
+  expect(summary('dan', lentToDan('2020-01-01T00:00:00.000Z'))).toBe('');
+});
+
 test('only the admin is asked about someone who wants to join', () => {
   const others = [...members, {id: 'pat', membership: 'pending'}];
   expect([summary('dan', {}, {others}), summary('ana', {}, {others})]).toEqual(['yourMove!', '']);

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {daysBetween, partyTo, quietSince} from '@rvt/rules';
+import {daysBetween, holderAt, partyTo, quietSince} from '@rvt/rules';
 import {memo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAccount} from '../../context/SessionContext';
@@ -34,8 +34,9 @@ function useContent(item: InboxItem): {icon: IconName; title: string; body: Reac
       return {icon: 'people', title: t('inbox.partner.title'), body: <PartnerRequestStatus request={item.request} />};
     case 'lapse': {
       const {rv} = item.record;
-      const words = {count: daysBetween(quietSince(rv), today), name: nameOf(account, rv.holderId)};
-      const whose = rv.holderId === account.me.id ? 'mine' : 'theirs';
+      const holderId = holderAt(rv, new Date().toISOString());
+      const words = {count: daysBetween(quietSince(rv), today), name: nameOf(account, holderId)};
+      const whose = holderId === account.me.id ? 'mine' : 'theirs';
       return {
         icon: 'notifications-paused',
         title: t(`inbox.lapse.${item.status}`),

@@ -1,4 +1,12 @@
-import {daysWaiting, MAX_WAITING_POINTS, NO_FILTER, passesFilter, plannedVisit, priorityOf} from '@rvt/rules';
+import {
+  daysWaiting,
+  MAX_WAITING_POINTS,
+  NO_FILTER,
+  passesFilter,
+  plannedVisit,
+  priorityOf,
+  waitingSince,
+} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useToday} from '../../context/TodayContext';
@@ -21,7 +29,7 @@ export function PlaceOnList({rvId}: {rvId: string}): ReactElement | null {
 
   const planned = plannedVisit(rv);
   const priority = priorityOf(rv, today);
-  const ago = formatAgo(rv.lastVisitAt ?? rv.createdOn, today);
+  const ago = formatAgo(waitingSince(rv), today);
   const facts = {
     place: ordinal(index + 1),
     level: rv.interest,

@@ -24,7 +24,7 @@ interface Props {
 const DUE_TONES = {none: 'secondary', upcoming: 'secondary', today: 'accent', overdue: 'warning'} as const;
 
 function describeLoan(rv: ReturnVisit, account: Account): string | null {
-  if (rv.holderId === rv.ownerId || holderAt(rv, new Date().toISOString()) === rv.ownerId) {
+  if (holderAt(rv, new Date().toISOString()) === rv.ownerId) {
     return null;
   }
   const heldByMe = rv.holderId === account.me.id;

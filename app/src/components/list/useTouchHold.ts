@@ -2,7 +2,7 @@ import {useEffect, useMemo, useRef, useState} from 'react';
 import type {ScrollViewProps} from 'react-native';
 
 /** Long enough to see a slip and tap again. */
-export const PAUSE_MS = 1500;
+const PAUSE_MS = 1500;
 
 export interface TouchWatcher {
   /** For the scroll view. */
