@@ -73,6 +73,10 @@ test('offline, each count opens its list, and a note reaches the owner later', a
   await page.context().setOffline(false);
   await expect.poll(async () => (await ana.pull()).interventionNotes).toHaveLength(1);
   await expect(await openInboxAt(await world.phoneOf(ana), 'Note from Dan')).toContainText('Shall we go together?');
+
+  await button(page, 'Delete note').click();
+  await page.getByTestId('confirm').click();
+  await expect.poll(async () => (await ana.pull()).interventionNotes).toEqual([]);
 });
 
 test('the overseer keeps the list of areas and sees which have no active return visit', async ({world}) => {

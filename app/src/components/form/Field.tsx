@@ -1,9 +1,9 @@
 import {useField, useFormikContext} from 'formik';
-import {useEffect, useEffectEvent, type ReactElement, type ReactNode} from 'react';
+import {useContext, useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../i18n';
 import {Text} from '../Text';
-import {useReveal} from './useReveal';
+import {RevealContext} from './RevealContext';
 
 export interface FieldProps {
   name: string;
@@ -22,8 +22,11 @@ interface Props extends FieldProps {
 export function Field({name, label, optional, hint, onFirstFault, children}: Props): ReactElement {
   const [, {touched, error}] = useField(name);
   const {errors, isSubmitting} = useFormikContext();
-  const [ref, reveal] = useReveal();
-  const leadHere = useEffectEvent(() => touched && Object.keys(errors)[0] === name && (onFirstFault ?? reveal)());
+  const ref = useRef<View>(null);
+  const reveal = useContext(RevealContext);
+  const leadHere = useEffectEvent(
+    () => touched && Object.keys(errors)[0] === name && (onFirstFault ?? reveal)?.(ref.current),
+  );
   useEffect(() => {
     if (!isSubmitting) {
       leadHere();

@@ -1,6 +1,6 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {FormikProvider, type FormikProps} from 'formik';
-import {createRef, useState, type ReactElement, type ReactNode} from 'react';
+import {useCallback, useRef, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View, type ScrollView} from 'react-native';
 import {useDialogs} from '../../context/DialogContext';
 import {useOutliveSession} from '../../context/interruptedForm';
@@ -10,7 +10,7 @@ import {Button} from '../Button';
 import {Notice} from '../Notice';
 import {OnlineButton} from '../OnlineButton';
 import {Screen} from '../Screen';
-import {FormScrollContext} from './useReveal';
+import {RevealContext} from './RevealContext';
 import {useUnloadWarning} from './useUnloadWarning';
 
 interface Props<Values> {
@@ -34,7 +34,6 @@ export function FormScreen<Values extends object>({
 }: Props<Values>): ReactElement {
   const navigation = useNavigation();
   const {confirm} = useDialogs();
-  const [views] = useState(() => ({scroller: createRef<ScrollView>(), fields: createRef<View>()}));
   const mayDiscard = (): Promise<boolean> =>
     confirm({
       title: t('common.form.discardTitle'),
@@ -52,6 +51,14 @@ export function FormScreen<Values extends object>({
   useUnloadWarning(form.dirty && navigation.canGoBack());
   useOutliveSession(form);
 
+  const scroller = useRef<ScrollView>(null);
+  const fields = useRef<View>(null);
+  const reveal = useCallback((field: View | null) => {
+    if (fields.current) {
+      field?.measureLayout(fields.current, (_, y) => scroller.current?.scrollTo({y, animated: false}));
+    }
+  }, []);
+
   const Submit = online ? OnlineButton : Button;
   const failure: string | undefined = form.submitCount > 0 && !form.isValid ? t('common.form.check') : form.status;
   const footer = (
@@ -67,9 +74,9 @@ export function FormScreen<Values extends object>({
   );
   return (
     <FormikProvider value={form}>
-      <Screen title={title} footer={footer} scrollRef={views.scroller}>
-        <View ref={views.fields} style={styles.fields}>
-          <FormScrollContext value={views}>{children}</FormScrollContext>
+      <Screen title={title} footer={footer} scrollRef={scroller}>
+        <View ref={fields} style={styles.fields}>
+          <RevealContext value={reveal}>{children}</RevealContext>
         </View>
       </Screen>
     </FormikProvider>
