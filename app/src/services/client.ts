@@ -1,10 +1,10 @@
 /** Who is signed in on this phone, and the ways in and out. */
-import type {Instant, PublicConfig, SignIn, Tokens, User} from '@rvt/rules';
+import type {PublicConfig, SignIn, Tokens, User} from '@rvt/rules';
 import isEqual from 'lodash/isEqual';
 import pLimit from 'p-limit';
 import type {Account} from '../types';
 import type {Platform} from '../types/platform';
-import type {AuthState, Client} from '../types/services';
+import type {AuthState, Client, Session} from '../types/services';
 import {Failure} from './failure';
 import {createCall} from './http/call';
 import {serverUrlFrom} from './http/serverUrl';
@@ -30,9 +30,13 @@ interface Device {
 interface SignedIn extends RunningSession {
   name: string;
   serverUrl: string;
-  /** The time of the last sync before a deletion that got no answer. A later sync shows that the account lives. */
-  mayBeDeletedSince?: Instant | null;
+  /** The `lastActivity` before a deletion that got no answer. */
+  mayBeDeletedAfter?: string;
 }
+
+/** Changes with a sync, which shows that the account lives, and with a write, which shows that it is still wanted. */
+const lastActivity = ({sync, store}: Session): string =>
+  `${sync.getState().lastSyncedAt} ${store.getState().queue.at(-1)?.changeId}`;
 
 export function createClient(platform: Platform): Client {
   const disk = createDisk(platform.storage);
@@ -71,7 +75,7 @@ export function createClient(platform: Platform): Client {
     if (current?.session !== session) {
       return;
     }
-    if (current.mayBeDeletedSince === session.sync.getState().lastSyncedAt) {
+    if (current.mayBeDeletedAfter === lastActivity(session)) {
       return wipe().catch(platform.reportError);
     }
     const {stop, serverUrl, name} = current;
@@ -168,7 +172,7 @@ export function createClient(platform: Platform): Client {
       await current?.call({method: 'DELETE', url: '/me', params});
     } catch (error) {
       if (current && error instanceof Failure && error.kind === 'unreachable') {
-        current.mayBeDeletedSince = current.session.sync.getState().lastSyncedAt;
+        current.mayBeDeletedAfter = lastActivity(current.session);
       }
       throw error;
     }

@@ -184,6 +184,16 @@ describe('signing out', () => {
     expectWiped();
   });
 
+  test('spares what was written after a deletion that never reached the server', async () => {
+    phone.connected.set(false);
+    await expect(phone.client.deleteAccount({})).rejects.toMatchObject({kind: 'unreachable'});
+    const id = await phone.addRv({alias: 'Second thoughts'});
+    phone.connected.set(true);
+    await endSessionOf(phone);
+    await (await phone.signIn(email)).sync();
+    expect(phone.rv(id)?.alias).toBe('Second thoughts');
+  });
+
   test('follows the deletion of the account, but not a failed one', async () => {
     phone.connected.set(false);
     await expect(phone.client.deleteAccount({})).rejects.toMatchObject({kind: 'unreachable'});
