@@ -10,7 +10,6 @@ import {keychain} from './platform/keychain';
 import {connected, fixedServerUrl} from './platform/network';
 import {newId} from './platform/newId';
 
-export {parseServerUrl} from './http/serverUrl';
 export {fixedServerUrl, newId};
 
 export const client: Client = createClient({

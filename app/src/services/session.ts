@@ -9,7 +9,7 @@ import {createPreferences} from './storage/preferences';
 import type {TokenVault} from './storage/tokenVault';
 import {createLocalActions} from './store/localActions';
 import type {Store} from './store/store';
-import {createExchange} from './sync/exchange';
+import {exchange} from './sync/exchange';
 import {startSyncer} from './sync/scheduler';
 
 export interface OpenAccount {
@@ -37,7 +37,7 @@ export function startSession(
     save: async renewed => (stopped ? undefined : vault.write(renewed)),
     onRejected: () => stopped || onEnded(),
   });
-  const sync = startSyncer(createExchange(store, call, platform), store, platform);
+  const sync = startSyncer(() => exchange(store, call, platform), store, platform);
   const actions = createLocalActions(store, platform, sync.soon);
   const preferences = createPreferences(folder);
   preferences.load(folder.contents);

@@ -1,0 +1,87 @@
+/** Sends the queue in batches, and acts on each change's verdict. */
+import {LIMITS, type Change, type ChangeResult, type Instant, type Push} from '@rvt/rules';
+import type {Clock} from '../../types/platform';
+import {Failure} from '../failure';
+import type {Call} from '../http/call';
+import type {Entry} from '../store/outbox';
+import type {Store} from '../store/store';
+
+/** At three bytes a character this is under 1 MB, which is where proxies commonly draw the line. */
+const CHARACTERS_PER_BATCH = 300_000;
+
+export interface Verdict {
+  entry: Entry;
+  result: ChangeResult;
+}
+
+function firstBatch(entries: Entry[]): Entry[] {
+  let characters = 0;
+  return entries
+    .slice(0, LIMITS.changesPerBatch)
+    .filter((entry, index) => (characters += JSON.stringify(entry).length) <= CHARACTERS_PER_BATCH || index === 0);
+}
+
+/** A create has no earlier value to beat, and its stamp is the record's age. */
+const after = (lastStamp: Instant | null, change: Change): Change =>
+  change.op !== 'create' && lastStamp && lastStamp > (change.notBefore ?? '')
+    ? {...change, notBefore: lastStamp}
+    : change;
+
+/** Refusals that hold nothing of the user's, and that they could do nothing about. */
+const isHousekeeping = ({entity, op, fields}: Change): boolean =>
+  entity === 'alert' || (entity === 'availabilitySlot' && op === 'delete') || Object.keys(fields).join() === 'timeZone';
+
+async function send(batch: Entry[], {replica}: Store, call: Call, clock: Clock): Promise<Verdict[]> {
+  const data: Push = {
+    // Read at each attempt: after a slow token refresh, a stale time would make these changes seem later.
+    get sentAt() {
+      return clock.now().toISOString();
+    },
+    changes: batch.map(({change}) => after(replica.progress.lastStamp, change)),
+  };
+  const {results} = await call<{results: ChangeResult[]}>({method: 'POST', url: '/sync', data, expect: 'results'});
+  return batch.map((entry, index) => {
+    const result = results[index];
+    if (result?.changeId !== entry.change.changeId) {
+      throw new Failure('unreachable');
+    }
+    return {entry, result};
+  });
+}
+
+/** The replica is saved before the queue lets go, so a kill in between costs only a resend. */
+async function accept(verdicts: Verdict[], {replica, outbox}: Store): Promise<void> {
+  for (const {entry, result} of verdicts) {
+    replica.fold(entry.rvId, entry.change, result.stamp!);
+  }
+  await replica.save();
+  await outbox.remove(verdicts.map(({entry}) => entry));
+}
+
+export async function refuse(verdicts: Verdict[], {outbox}: Store): Promise<void> {
+  const refused = verdicts.map(({entry, result}): Entry => ({...entry, state: 'refused', problem: result.error}));
+  await outbox.replace(refused.filter(({change}) => !isHousekeeping(change)));
+  await outbox.remove(refused.filter(({change}) => isHousekeeping(change)));
+}
+
+/** Returns the changes whose record the server did not find, which are still queued. */
+export async function push(store: Store, call: Call, clock: Clock): Promise<Verdict[]> {
+  const notFound: Verdict[] = [];
+  let waiting = store.outbox.queue().ready;
+  while (waiting.length > 0) {
+    const batch = firstBatch(waiting);
+    const verdicts = await send(batch, store, call, clock);
+    await accept(
+      verdicts.filter(({result}) => result.status === 200),
+      store,
+    );
+    await refuse(
+      verdicts.filter(({result}) => result.status !== 200 && result.status !== 404),
+      store,
+    );
+    notFound.push(...verdicts.filter(({result}) => result.status === 404));
+    waiting = waiting.slice(batch.length);
+    store.publish();
+  }
+  return notFound;
+}
