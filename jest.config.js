@@ -9,9 +9,5 @@ const inNode = (displayName, folder) => ({
 
 export default {
   testTimeout: 120_000,
-  projects: [
-    inNode('rules', 'rules/test'),
-    inNode('server', 'server/test'),
-    inNode('services', 'app/test/services'),
-  ],
+  projects: [inNode('rules', 'rules/test'), inNode('server', 'server/test'), inNode('services', 'app/test/services')],
 };
