@@ -105,6 +105,8 @@ describe.each(engines)('on the %s database, with a pool of one', engine => {
     const rvId = scene.rvs.lent;
     const [mine, theirs] = [await granted(owner.get('/sync')), await granted(overseer.get('/sync'))];
     const targets = [
+      // Before the visit, since a met visit deletes its RV's alerts.
+      [owner, 'alert', mine.alerts[0].id, {readAt: new Date().toISOString()}],
       [holder, 'returnVisit', rvId, {alias: 'A', locationText: 'B'}],
       [owner, 'returnVisit', scene.rvs.plain, {alias: 'A', locationText: 'B'}],
       [
@@ -115,7 +117,6 @@ describe.each(engines)('on the %s database, with a pool of one', engine => {
       ],
       [overseer, 'interventionNote', theirs.interventionNotes.find(note => note.rvId === rvId).id, {text: 'A'}],
       [owner, 'availabilitySlot', mine.availabilitySlots[0].id, {weekday: 1, startMin: 0, endMin: 60}],
-      [owner, 'alert', mine.alerts[0].id, {readAt: new Date().toISOString()}],
       [owner, 'user', owner.id, {displayName: 'A'}],
     ] as const;
     const serverSet = {
