@@ -27,6 +27,7 @@ textarea {
   touch-action: manipulation;
 }
 
+/* Not opacity, which would have the browser sort the page into layers again on each press. */
 [role='radio']:active {
-  opacity: 0.6;
+  box-shadow: inset 0 0 0 100px rgb(128 128 128 / 30%);
 }

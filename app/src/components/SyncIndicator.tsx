@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
-import {useSnapshot, useSyncStatus} from '../context/SessionContext';
+import {useSyncStatus} from '../context/SessionContext';
+import {useDeferredSnapshot} from '../context/useDeferredSnapshot';
 import {t} from '../i18n';
 import {PRESSED, TARGET, useHasLargeText} from '../theme';
 import type {SyncStatus} from '../types';
@@ -24,8 +25,10 @@ function summarise({phase, hasPulled}: SyncStatus, pending: number, notSaved: nu
 
 export function SyncIndicator(): ReactElement {
   const navigation = useNavigation();
-  const pending = useSnapshot(snapshot => changesMade(snapshot).length);
-  const notSaved = useSnapshot(snapshot => snapshot.notSaved.length);
+  // A new count lays the header out again, which can wait until the tap that caused it is painted.
+  const snapshot = useDeferredSnapshot();
+  const pending = changesMade(snapshot).length;
+  const notSaved = snapshot.notSaved.length;
   const [icon, words, tone] = summarise(useSyncStatus(), pending, notSaved);
   // Beside a large title the words would wrap it, and the list would jump as they change.
   const hasRoom = !useHasLargeText();

@@ -167,27 +167,40 @@ const joinItems = (account: Account, today: Day): InboxItem[] =>
     unread: true,
   }));
 
+const addressedItems = (lists: Account | RvRecord, account: Account, today: Day, record?: RvRecord): InboxItem[] => [
+  ...lists.transfers.flatMap(transfer => transferItems(transfer, account, today, record)),
+  ...lists.partnerRequests.flatMap(request => partnerItems(request, account, today, record)),
+];
+
+/** A tap changes one record in thousands, and the others keep their identity. */
+const workedOut = new WeakMap<RvRecord, {account: Account; today: Day; items: InboxItem[]}>();
+
+function recordItems(record: RvRecord, account: Account, today: Day): InboxItem[] {
+  const known = workedOut.get(record);
+  if (known?.account === account && known.today === today) {
+    return known.items;
+  }
+  const items = [
+    ...addressedItems(record, account, today, record),
+    ...lapseItems(record, account, today),
+    ...noteItems(record, account, today),
+  ];
+  workedOut.set(record, {account, today, items});
+  return items;
+}
+
 /** Newest first. */
 export function inboxItems(
   {account, records}: Pick<Snapshot, 'account' | 'records'>,
   preferences: Readonly<Record<string, unknown>>,
   today: Day,
 ): InboxItem[] {
-  const addressed = (lists: Account | RvRecord, record?: RvRecord): InboxItem[] => [
-    ...lists.transfers.flatMap(transfer => transferItems(transfer, account, today, record)),
-    ...lists.partnerRequests.flatMap(request => partnerItems(request, account, today, record)),
-  ];
-  const items = [...joinItems(account, today), ...addressed(account)];
-  for (const record of records.values()) {
-    items.push(
-      ...addressed(record, record),
-      ...lapseItems(record, account, today),
-      ...noteItems(record, account, today),
-    );
-  }
   const seen = new Set(preferences[SEEN_KEYS] as string[] | undefined);
-  for (const item of items) {
-    item.unread &&= !seen.has(item.key) && !item.alert?.readAt;
-  }
-  return items.sort((a, b) => ((a.at === b.at ? a.key < b.key : a.at > b.at) ? -1 : 1));
+  return [
+    ...joinItems(account, today),
+    ...addressedItems(account, account, today),
+    ...[...records.values()].flatMap(record => recordItems(record, account, today)),
+  ]
+    .map(item => (item.unread && (seen.has(item.key) || item.alert?.readAt) ? {...item, unread: false} : item))
+    .sort((a, b) => ((a.at === b.at ? a.key < b.key : a.at > b.at) ? -1 : 1));
 }

@@ -1,10 +1,10 @@
 import type {Interest} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {t} from '../../i18n';
 import {textSize, useScheme, useTextScale} from '../../theme';
 import {INTEREST_COLORS} from '../../theme/interest';
 import {Text} from '../Text';
+import {levelWords} from './levelWords';
 
 const SIZE = 52;
 
@@ -14,7 +14,7 @@ export function InterestBadge({level}: {level: Interest}): ReactElement {
   const width = SIZE * Math.max(1, useTextScale());
   return (
     <View testID="level-badge" style={[styles.badge, {width, backgroundColor: fill}]}>
-      <Text style={[styles.percent, {color: ink}]}>{t('list.percent', {level})}</Text>
+      <Text style={[styles.percent, {color: ink}]}>{levelWords(level).percent}</Text>
     </View>
   );
 }

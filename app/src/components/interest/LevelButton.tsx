@@ -1,11 +1,11 @@
 import type {Interest} from '@rvt/rules';
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {t} from '../../i18n';
 import {TARGET, textSize, themedStyles, useColors, useScheme, useTextScale} from '../../theme';
 import {INTEREST_COLORS} from '../../theme/interest';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
+import {levelWords} from './levelWords';
 import {Radio} from './Radio';
 import type {RadioProps} from './radioProps';
 
@@ -26,7 +26,7 @@ export const LevelButton = memo(function LevelButton({
   const {secondary} = useColors();
   const {fill, ink, edge} = INTEREST_COLORS[useScheme()][level];
   const checkSize = 16 * useTextScale();
-  const word = t(`common.interest.${level}`);
+  const {percent, word, spoken} = levelWords(level);
   const color = checked ? ink : secondary;
   return (
     <Radio
@@ -34,11 +34,11 @@ export const LevelButton = memo(function LevelButton({
       testID={`interest-${level}`}
       checked={checked}
       onPress={() => checked || onChoose(level)}
-      label={t('list.interest.level', {level, word})}
+      label={spoken}
       style={[styles.button, withWord && styles.tall, checked && {backgroundColor: fill, borderColor: edge}]}>
       <View style={styles.percent}>
         {checked && <Icon name="check" size={checkSize} color={color} />}
-        <Text style={[checked && styles.bold, {color}]}>{t('list.percent', {level})}</Text>
+        <Text style={[checked && styles.bold, {color}]}>{percent}</Text>
       </View>
       {withWord && <Text style={[styles.word, {color}]}>{word}</Text>}
     </Radio>

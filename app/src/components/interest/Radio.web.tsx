@@ -11,7 +11,7 @@ addEventListener('scroll', ({timeStamp}) => (lastScrollAt = timeStamp), {capture
 
 /**
  * Gesture Handler's web button presses only with the role "button", and a Pressable renders again on each hover, focus
- * and press. `page.css` dims this one while it is pressed.
+ * and press. `page.css` shades this one while it is pressed.
  */
 export function Radio({checked, label, groupName: _, onPress, style, ...props}: RadioProps): ReactElement {
   // The click comes a frame after the finger lifts, and never after a slow press. A scroll cancels the pointer, but

@@ -21,14 +21,22 @@ export function useTouchHold(): [boolean, TouchWatcher] {
   // A phone cancels the touch when its scroll view takes over, so a drag counts as a contact of its own.
   const contacts = useRef(new Set<'touch' | 'drag' | 'mouse'>());
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const holding = useRef(false);
   const y = useRef(0);
   useEffect(() => () => clearTimeout(timer.current), []);
 
   const watcher = useMemo<TouchWatcher>(() => {
+    // Setting an equal state still renders the screen when a transition is waiting, as one is after each tap.
+    const hold = (next: boolean): void => {
+      if (next !== holding.current) {
+        holding.current = next;
+        setHeld(next);
+      }
+    };
     const pause = (): void => {
-      setHeld(true);
+      hold(true);
       clearTimeout(timer.current);
-      timer.current = setTimeout(() => setHeld(contacts.current.size > 0), PAUSE_MS);
+      timer.current = setTimeout(() => hold(contacts.current.size > 0), PAUSE_MS);
     };
     const begin = (contact: 'touch' | 'drag' | 'mouse', pageY = y.current): void => {
       y.current = pageY;
@@ -46,7 +54,7 @@ export function useTouchHold(): [boolean, TouchWatcher] {
       release: () => {
         contacts.current.clear();
         clearTimeout(timer.current);
-        setHeld(false);
+        hold(false);
       },
       handlers: {
         onTouchStart: ({nativeEvent}) => begin('touch', nativeEvent.changedTouches[0]?.pageY),
