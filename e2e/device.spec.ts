@@ -102,7 +102,7 @@ test('with a DSN, an unhandled error and a failed sync are reported without a ho
     const page = await world.phoneOf(ana);
     const types = () => sentry.items().map(report => report.exception.values[0].type);
 
-    await page.route('**/sync', route => route.fulfill({status: 500, body: 'Zebulon'}));
+    await page.route('**/sync*', route => route.fulfill({status: 500, body: 'Zebulon'}));
     await cardOf(page, 'Zebulon').getByTestId('interest-100').click();
     await expect.poll(types).toContain('Failure');
     await page.evaluate(() => void Promise.reject(new RangeError('Zebulon\nFlat 3/Zebulon Road')));

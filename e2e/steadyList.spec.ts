@@ -84,7 +84,7 @@ test('neither a sync, a banner nor a pending mark moves the list under a resting
   const page = await world.phoneOf(anna);
   const places = await follow(page, 'Person 02');
   const finger = await fingerOn(page);
-  await page.route('**/sync', route => (route.request().method() === 'POST' ? route.abort() : route.continue()));
+  await page.route('**/sync*', route => (route.request().method() === 'POST' ? route.abort() : route.continue()));
   const {x, y} = await centreOf(cardOf(page, 'Person 02'));
   await finger.down({x, y});
   // A short way sideways, so that lifting it is no tap.

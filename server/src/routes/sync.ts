@@ -12,6 +12,10 @@ const batch = Joi.object({
     .description('Each is {changeId, op, entity, id, fields, updatedAt, notBefore?}, and gets its own verdict.'),
 });
 
+const pushOptions = Joi.object({
+  rows: Joi.string().valid('none').description('Leaves out the merged rows, for a client that pulls next.'),
+});
+
 export async function syncRoutes(app: FastifyInstance): Promise<void> {
   app.get<{Querystring: {since?: Instant}}>(
     '/sync',
@@ -25,9 +29,9 @@ export async function syncRoutes(app: FastifyInstance): Promise<void> {
     },
   );
 
-  app.post<{Body: Batch}>(
+  app.post<{Body: Batch; Querystring: {rows?: 'none'}}>(
     '/sync',
-    {schema: {summary: 'Apply queued changes, in order', body: batch}},
-    async ({asMember, body}) => ({results: await push(asMember, body)}),
+    {schema: {summary: 'Apply queued changes, in order', body: batch, querystring: pushOptions}},
+    async ({asMember, body, query: {rows}}) => ({results: await push(asMember, body, rows !== 'none')}),
   );
 }

@@ -8,7 +8,11 @@ export interface Batch {
   changes: unknown[];
 }
 
-export async function push(asMember: Transaction, {sentAt, changes}: Batch): Promise<ChangeResult[]> {
+export async function push(
+  asMember: Transaction,
+  {sentAt, changes}: Batch,
+  withRows: boolean,
+): Promise<ChangeResult[]> {
   const now = Date.now();
   const read = changes.map(change => readChange(change, sentAt, now));
 
@@ -20,7 +24,10 @@ export async function push(asMember: Transaction, {sentAt, changes}: Batch): Pro
     }
   }
   const [reply] = await asMember(query =>
-    query<{results: ChangeResult[]}>('SELECT app.push($1) AS results', [JSON.stringify([...distinct.values()])]),
+    query<{results: ChangeResult[]}>('SELECT app.push($1, $2) AS results', [
+      JSON.stringify([...distinct.values()]),
+      withRows,
+    ]),
   );
   const verdicts = new Map(reply?.results.map(result => [result.changeId, result]));
 

@@ -21,6 +21,13 @@ onEachEngine(world => {
     });
   });
 
+  test('rows=none gives the verdict and the stamp without the row', async () => {
+    const created = change('create', 'returnVisit', undefined, ROSA);
+    const {body} = await ann.post('/sync?rows=none', {sentAt: secondsAgo(0), changes: [created]});
+    expect(body.results).toEqual([{changeId: created.changeId, status: 200, stamp: expect.any(String)}]);
+    expect(await ann.rv(created.id)).toMatchObject(ROSA);
+  });
+
   test('every field round-trips, in any script', async () => {
     const fields = {
       ...{

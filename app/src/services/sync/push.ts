@@ -39,7 +39,13 @@ async function send(batch: Entry[], {replica}: Store, call: Call, clock: Clock):
     },
     changes: batch.map(({change}) => after(replica.progress.lastStamp, change)),
   };
-  const {results} = await call<{results: ChangeResult[]}>({method: 'POST', url: '/sync', data, expect: 'results'});
+  const {results} = await call<{results: ChangeResult[]}>({
+    method: 'POST',
+    url: '/sync',
+    params: {rows: 'none'},
+    data,
+    expect: 'results',
+  });
   return batch.map((entry, index) => {
     const result = results[index];
     if (result?.changeId !== entry.change.changeId) {
