@@ -1,5 +1,6 @@
-import {startTransition, useEffect, useState} from 'react';
+import {useEffect, useState} from 'react';
 import type {Snapshot} from '../types';
+import {afterPaint} from './afterPaint';
 import {useSession} from './SessionContext';
 
 /**
@@ -10,7 +11,7 @@ export function useDeferredSnapshot(): Snapshot {
   const {store} = useSession();
   const [snapshot, setSnapshot] = useState(store.getState);
   useEffect(() => {
-    const catchUp = (): void => startTransition(() => setSnapshot(store.getState()));
+    const catchUp = (): void => afterPaint(() => setSnapshot(store.getState()));
     catchUp();
     return store.subscribe(catchUp);
   }, [store]);

@@ -1,6 +1,7 @@
 import type {Interest} from '@rvt/rules';
-import {startTransition, useCallback, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {t} from '../i18n';
+import {afterPaint} from './afterPaint';
 import {useSession} from './SessionContext';
 import {useDeferredSnapshot} from './useDeferredSnapshot';
 import {useWrite} from './useWrite';
@@ -36,7 +37,7 @@ export function useInterestChange(): InterestChanger {
       if (rv && rv.interest !== to) {
         void write({op: 'update', entity: 'returnVisit', id: rvId, fields: {interest: to}});
         // Shown together with the deferred records, and so never beside a place that is out of date.
-        startTransition(() => {
+        afterPaint(() => {
           setLast({rvId, from: rv.interest, to});
           setAnnouncement(t('list.interest.changed', {name: rv.alias, level: to}));
         });
@@ -51,7 +52,7 @@ export function useInterestChange(): InterestChanger {
   const undo = useCallback(
     ({rvId, from}: InterestChange) => {
       setInterest(rvId, from);
-      startTransition(() => setLast(null));
+      afterPaint(() => setLast(null));
     },
     [setInterest],
   );

@@ -1,4 +1,4 @@
-import type {PointerEvent, ReactElement} from 'react';
+import type {PointerEvent, ReactElement, TouchEvent} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {RadioProps} from './radioProps';
 
@@ -19,6 +19,8 @@ export function Radio({checked, label, groupName: _, onPress, style, ...props}: 
   const presses: object = {
     onPointerDown: ({timeStamp}: PointerEvent) => (touchBeganStill = timeStamp - lastScrollAt > STILL_AFTER_MS),
     onPointerUp: ({pointerType}: PointerEvent) => pointerType === 'touch' && touchBeganStill && onPress(),
+    // That touch has been dealt with, so the mouse events that would imitate it need not hold up the frame.
+    onTouchEnd: (event: TouchEvent) => touchBeganStill && event.cancelable && event.preventDefault(),
     onClick: onPress,
   };
   return (

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {passesFilter, prepareSearch, searchRecords, type Interest} from '@rvt/rules';
-import {startTransition, useCallback, useDeferredValue, useEffect, useMemo, useState, type ReactElement} from 'react';
+import {useCallback, useDeferredValue, useEffect, useMemo, useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Announcer} from '../../components/Announcer';
 import {ADD_BUTTON_SPACE, AddButton} from '../../components/list/AddButton';
@@ -10,6 +10,7 @@ import {RvList} from '../../components/list/RvList';
 import {UndoToast} from '../../components/list/UndoToast';
 import {useTouchHold} from '../../components/list/useTouchHold';
 import {TabScreen} from '../../components/TabScreen';
+import {afterPaint} from '../../context/afterPaint';
 import {useToday} from '../../context/TodayContext';
 import {useHeld} from '../../context/useHeld';
 import {useInterestChange} from '../../context/useInterestChange';
@@ -46,7 +47,7 @@ export function RvListScreen(): ReactElement {
   const onInterest = useCallback(
     (rvId: string, level: Interest) => {
       touches.pause();
-      startTransition(() => setTouchY(touches.lastY()));
+      afterPaint(() => setTouchY(touches.lastY()));
       setInterest(rvId, level);
     },
     [touches, setInterest],
