@@ -27,12 +27,19 @@ CREATE TABLE private.instance (id uuid PRIMARY KEY);
 ALTER TABLE private.instance ENABLE ROW LEVEL SECURITY;
 INSERT INTO private.instance VALUES (gen_random_uuid());
 
--- A local setting reads as '' once its transaction has ended.
-CREATE FUNCTION app.user_id() RETURNS uuid LANGUAGE sql STABLE
-RETURN nullif(current_setting('app.user_id', true), '')::uuid;
+-- A local setting reads as '' once its transaction has ended. These two are not SQL functions, which would be
+-- inlined into every policy and set up anew by each statement.
+CREATE FUNCTION app.user_id() RETURNS uuid
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN nullif(current_setting('app.user_id', true), '')::uuid;
+END $$;
 
-CREATE FUNCTION app.now() RETURNS timestamptz LANGUAGE sql STABLE
-RETURN coalesce(nullif(current_setting('app.now', true), '')::timestamptz, now());
+CREATE FUNCTION app.now() RETURNS timestamptz
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN coalesce(nullif(current_setting('app.now', true), '')::timestamptz, now());
+END $$;
 
 CREATE FUNCTION app.instant(moment timestamptz) RETURNS text LANGUAGE sql STABLE
 RETURN to_char(moment AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');

@@ -40,14 +40,20 @@ CREATE TRIGGER draw_revision BEFORE UPDATE ON users FOR EACH ROW EXECUTE FUNCTIO
 -- Policies ask these once per statement, so role and membership are never older than the request.
 CREATE FUNCTION app.active_group() RETURNS uuid
 LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  found_group uuid;
 BEGIN
-  RETURN (SELECT group_id FROM users WHERE id = app.user_id() AND membership = 'active');
+  SELECT group_id INTO found_group FROM users WHERE id = app.user_id() AND membership = 'active';
+  RETURN found_group;
 END $$;
 
 CREATE FUNCTION app.overseen_group() RETURNS uuid
 LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  found_group uuid;
 BEGIN
-  RETURN (SELECT group_id FROM users WHERE id = app.user_id() AND membership = 'active' AND role = 'overseer');
+  SELECT group_id INTO found_group FROM users WHERE id = app.user_id() AND membership = 'active' AND role = 'overseer';
+  RETURN found_group;
 END $$;
 
 -- False for a row that goes along with its parent. Depth alone could be faked with a trigger on a temporary table.

@@ -9,9 +9,10 @@ export interface Database extends Transactions {
   close(): Promise<void>;
 }
 
-// JIT compiling a policy's plan takes far longer than running it.
+// JIT compiling a policy's plan takes far longer than running it. The path is the one that the definer functions
+// pin, so that calling them does not make PostgreSQL check its cached plans again.
 const SESSION = `
-  SET jit = off; SET timezone = 'UTC'; SET datestyle = 'ISO'; SET search_path = public;
+  SET jit = off; SET timezone = 'UTC'; SET datestyle = 'ISO'; SET search_path = public, pg_temp;
   SET default_transaction_isolation = 'read committed'`;
 
 const ignore = (): void => {};
