@@ -59,15 +59,17 @@ const tap = element => act(async () => fireEvent.press(element));
 test('a tap is announced, holds the list for a second, and has re-sorted it by three', async () => {
   await openList();
   await tap(levelOfSecond(100));
+  await wait(100);
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Rosa is now 100%');
-  await wait(1000);
+  await wait(900);
   expect(names()).toEqual(['Thanh', 'Rosa']);
   await wait(2000);
   expect(names()).toEqual(['Rosa', 'Thanh']);
 
   await tap(screen.getByText('Undo'));
+  await wait(100);
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Rosa is now 50%');
-  await wait(3000);
+  await wait(2900);
   expect(names()).toEqual(['Thanh', 'Rosa']);
 });
 
