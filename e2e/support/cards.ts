@@ -9,26 +9,28 @@ import type {BuiltServer} from './server.ts';
 export const listed = (page: Page): Promise<string[]> =>
   page.getByTestId('rv-list').getByTestId('rv-alias').allTextContents();
 
-/** The names on the cards that React rendered again during `action`. Each render hands a card's element new props. */
+/** The names on the cards of which React rendered any part during `action`. A render hands an element new props. */
 export async function cardsRenderedBy(page: Page, action: () => Promise<unknown>): Promise<string[]> {
-  const propsByCard = () =>
+  const propsByElement = () =>
     page.evaluateHandle(
       () =>
         new Map(
-          [...document.querySelectorAll('[data-testid=rv-card]')].map(card => [
-            card,
-            Object.entries(card).find(([key]) => key.startsWith('__reactProps'))?.[1],
+          [...document.querySelectorAll('[data-testid=rv-card], [data-testid=rv-card] *')].map(element => [
+            element,
+            Object.entries(element).find(([key]) => key.startsWith('__reactProps'))?.[1],
           ]),
         ),
     );
-  const before = await propsByCard();
+  const before = await propsByElement();
   await action();
   return page.evaluate(
-    ([old, now]) =>
-      [...now]
-        .filter(([card, props]) => old.has(card) && old.get(card) !== props)
-        .map(([card]) => card.querySelector('[data-testid=rv-alias]')?.textContent ?? ''),
-    [before, await propsByCard()],
+    ([old, now]) => {
+      const cards = [...now]
+        .filter(([element, props]) => old.has(element) && old.get(element) !== props)
+        .map(([element]) => element.closest('[data-testid=rv-card]'));
+      return [...new Set(cards)].map(card => card?.querySelector('[data-testid=rv-alias]')?.textContent ?? '');
+    },
+    [before, await propsByElement()],
   );
 }
 

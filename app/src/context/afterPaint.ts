@@ -1,7 +1,15 @@
 import {startTransition} from 'react';
 
+const waiting: (() => void)[] = [];
+
+const flush = (): void => startTransition(() => waiting.splice(0).forEach(update => update()));
+
 /**
- * Renders a state change after the coming frame, and interruptibly. A transition alone can start before that frame on
- * a slow phone, and a sort cannot be interrupted.
+ * Renders a state change after the coming frame, interruptibly, and in one go with the others that wait for it.
+ * A transition alone can start before that frame on a slow phone, and a sort cannot be interrupted.
  */
-export const afterPaint = (update: () => void): void => void requestAnimationFrame(() => startTransition(update));
+export function afterPaint(update: () => void): void {
+  if (waiting.push(update) === 1) {
+    requestAnimationFrame(() => setTimeout(flush));
+  }
+}

@@ -8,6 +8,7 @@ import {useWrite} from './useWrite';
 
 export interface InterestChange {
   rvId: string;
+  alias: string;
   from: Interest;
   to: Interest;
 }
@@ -38,7 +39,7 @@ export function useInterestChange(): InterestChanger {
         void write({op: 'update', entity: 'returnVisit', id: rvId, fields: {interest: to}});
         // Shown together with the deferred records, and so never beside a place that is out of date.
         afterPaint(() => {
-          setLast({rvId, from: rv.interest, to});
+          setLast({rvId, alias: rv.alias, from: rv.interest, to});
           setAnnouncement(t('list.interest.changed', {name: rv.alias, level: to}));
         });
       }

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {textSize, useScheme, useTextScale} from '../../theme';
 import {INTEREST_COLORS} from '../../theme/interest';
 import {Text} from '../Text';
+import {FixedLine} from './FixedLine';
 import {levelWords} from './levelWords';
 
 const SIZE = 52;
@@ -14,12 +15,14 @@ export function InterestBadge({level}: {level: Interest}): ReactElement {
   const width = SIZE * Math.max(1, useTextScale());
   return (
     <View testID="level-badge" style={[styles.badge, {width, backgroundColor: fill}]}>
-      <Text style={[styles.percent, {color: ink}]}>{levelWords(level).percent}</Text>
+      <FixedLine>
+        <Text style={[styles.percent, {color: ink}]}>{levelWords(level).percent}</Text>
+      </FixedLine>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: {minHeight: SIZE, borderRadius: SIZE / 2, alignItems: 'center', justifyContent: 'center'},
+  badge: {minHeight: SIZE, borderRadius: SIZE / 2, justifyContent: 'center'},
   percent: {fontSize: textSize(15), fontWeight: '700'},
 });

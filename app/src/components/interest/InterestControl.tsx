@@ -1,5 +1,5 @@
 import {INTEREST_LEVELS, type Interest} from '@rvt/rules';
-import {createRef, useState, type ReactElement, type RefObject} from 'react';
+import {createRef, useMemo, useState, type ReactElement, type RefObject} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../i18n';
 import {useTextScale} from '../../theme';
@@ -34,6 +34,10 @@ const createButtonRefs = (): Record<Interest, RefObject<View | null>> => ({
 export function InterestControl({value, onChange, personName, withWords = false}: Props): ReactElement {
   const [buttons] = useState(createButtonRefs);
   const flexBasis = PAIR_WIDTH * useTextScale();
+  const name = useMemo(
+    () => (personName ? t('list.interest.of', {name: personName}) : t('list.interest.title')),
+    [personName],
+  );
   if (!onChange) {
     return (
       <Cluster>
@@ -43,7 +47,6 @@ export function InterestControl({value, onChange, personName, withWords = false}
     );
   }
 
-  const name = personName ? t('list.interest.of', {name: personName}) : t('list.interest.title');
   const keyboard = {
     onKeyDown: (event: {key: string; target: unknown; preventDefault: () => void}) => {
       const step = KEY_STEPS[event.key];

@@ -1,10 +1,10 @@
 import type {Interest} from '@rvt/rules';
 import {memo, type ReactElement} from 'react';
-import {View} from 'react-native';
 import {TARGET, textSize, themedStyles, useColors, useScheme, useTextScale} from '../../theme';
 import {INTEREST_COLORS} from '../../theme/interest';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
+import {FixedLine} from './FixedLine';
 import {levelWords} from './levelWords';
 import {Radio} from './Radio';
 import type {RadioProps} from './radioProps';
@@ -36,10 +36,10 @@ export const LevelButton = memo(function LevelButton({
       onPress={() => checked || onChoose(level)}
       label={spoken}
       style={[styles.button, withWord && styles.tall, checked && {backgroundColor: fill, borderColor: edge}]}>
-      <View style={styles.percent}>
+      <FixedLine>
         {checked && <Icon name="check" size={checkSize} color={color} />}
         <Text style={[checked && styles.bold, {color}]}>{percent}</Text>
-      </View>
+      </FixedLine>
       {withWord && <Text style={[styles.word, {color}]}>{word}</Text>}
     </Radio>
   );
@@ -58,7 +58,6 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
   },
   tall: {minHeight: 68},
-  percent: {flexDirection: 'row', alignItems: 'center', gap: 1},
   bold: {fontWeight: '700'},
   word: {fontSize: textSize(13)},
 }));

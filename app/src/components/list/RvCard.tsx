@@ -2,12 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import type {Interest} from '@rvt/rules';
 import {memo, useCallback, type ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
-import {useSnapshot} from '../../context/SessionContext';
 import {PRESSED, RADIUS, themedStyles, useHasLargeText, useTextScale} from '../../theme';
 import type {RvRecord} from '../../types';
 import {InterestBadge} from '../interest/InterestBadge';
 import {InterestControl} from '../interest/InterestControl';
-import {PendingMark} from '../PendingMark';
+import {LatestLevel} from './LatestLevel';
+import {PendingCorner} from './PendingCorner';
 import {RvSummary} from './RvSummary';
 
 interface Props {
@@ -27,8 +27,6 @@ export const RvCard = memo(function RvCard({record, onInterest, ownerName, query
   const styles = useStyles();
   const navigation = useNavigation();
   const {id, alias} = record.rv;
-  const level = useSnapshot(({records}) => (records.get(id) ?? record).rv.interest);
-  const pending = useSnapshot(({records}) => (records.get(id) ?? record).pending);
   const onChange = useCallback((chosen: Interest) => onInterest?.(id, chosen), [onInterest, id]);
   const scale = useTextScale();
   // Beside the badge, large text would be left a word or two on each line.
@@ -39,22 +37,20 @@ export const RvCard = memo(function RvCard({record, onInterest, ownerName, query
         role="button"
         onPress={() => navigation.navigate('RvDetail', {rvId: id})}
         style={({pressed}) => [styles.top, !stacked && styles.beside, pressed && PRESSED]}>
-        <InterestBadge level={level} />
+        <LatestLevel rv={record.rv}>{level => <InterestBadge level={level} />}</LatestLevel>
         <RvSummary
           record={record}
           ownerName={ownerName}
           query={query}
           cornerWidth={stacked ? 0 : PENDING_WIDTH * scale}
         />
-        {pending && (
-          <View style={[styles.corner, stacked ? styles.topCorner : styles.bottomCorner]}>
-            <PendingMark />
-          </View>
-        )}
+        <PendingCorner rvId={id} edge={stacked ? 'top' : 'bottom'} />
       </Pressable>
       {onInterest && (
         <View style={styles.levels}>
-          <InterestControl value={level} personName={alias} onChange={onChange} />
+          <LatestLevel rv={record.rv}>
+            {level => <InterestControl value={level} personName={alias} onChange={onChange} />}
+          </LatestLevel>
         </View>
       )}
     </View>
@@ -65,8 +61,5 @@ const useStyles = themedStyles(colors => ({
   card: {borderRadius: RADIUS, backgroundColor: colors.card},
   top: {columnGap: 12, rowGap: 6, padding: 12, borderRadius: RADIUS},
   beside: {flexDirection: 'row', alignItems: 'center'},
-  corner: {position: 'absolute', right: 12},
-  topCorner: {top: 20},
-  bottomCorner: {bottom: 12},
   levels: {paddingHorizontal: 12, paddingBottom: 12},
 }));

@@ -1,6 +1,5 @@
 import {useEffect, type ReactElement} from 'react';
 import {Pressable, useWindowDimensions, View} from 'react-native';
-import {useRecord} from '../../context/SessionContext';
 import type {InterestChange} from '../../context/useInterestChange';
 import {t} from '../../i18n';
 import {GAP, PRESSED, TARGET, themedStyles, useHasLargeText, useTextScale} from '../../theme';
@@ -25,7 +24,6 @@ interface Props {
 /** Stands at the foot of the list, or over the toolbar when the finger is down there and could hit Undo by mistake. */
 export function UndoToast({change, index, touchY, onUndo, onTimeout}: Props): ReactElement {
   const styles = useStyles();
-  const name = useRecord(change.rvId)?.rv.alias ?? '';
   const {height} = useWindowDimensions();
   const atTop = touchY > Math.max(height / 2, height - BOTTOM_ZONE * useTextScale());
   const large = useHasLargeText();
@@ -37,7 +35,7 @@ export function UndoToast({change, index, touchY, onUndo, onTimeout}: Props): Re
   return (
     <View testID="toast" style={[styles.toast, atTop ? styles.top : styles.bottom, large && styles.wide]}>
       <View style={styles.message}>
-        <Text style={styles.words}>{t('list.interest.changed', {name, level: change.to})}</Text>
+        <Text style={styles.words}>{t('list.interest.changed', {name: change.alias, level: change.to})}</Text>
         {!large && (
           <Text variant="small" style={styles.words}>
             {index < 0 ? t('list.interest.filteredOut') : t('list.interest.place', {place: ordinal(index + 1)})}

@@ -1,11 +1,12 @@
 import {INTEREST_LEVELS, PROGRESS_STAGES, STATUSES, type Filter} from '@rvt/rules';
 import {t} from '../../i18n';
 import type {Option} from '../Choices';
+import {levelWords} from '../interest/levelWords';
 
 /** Each part of a filter, with what it offers. */
 export const filterOptions = (): [keyof Filter, Option<string | number>[]][] => [
   ['statuses', STATUSES.map(value => ({value, label: t(`common.status.${value}`)}))],
-  ['levels', INTEREST_LEVELS.map(value => ({value, label: t('list.percent', {level: value})}))],
+  ['levels', INTEREST_LEVELS.map(value => ({value, label: levelWords(value).percent}))],
   ['stages', PROGRESS_STAGES.map(value => ({value, label: t(`common.stage.${value}`)}))],
 ];
 

@@ -1,0 +1,21 @@
+import {useDeferredValue, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSnapshot} from '../../context/SessionContext';
+import {PendingMark} from '../PendingMark';
+
+/** A card's pending mark. It lies over the card, so it adds no height. */
+export function PendingCorner({rvId, edge}: {rvId: string; edge: 'top' | 'bottom'}): ReactElement | null {
+  // Mounting it lays the list out again, which can wait until the tap is painted.
+  const pending = useDeferredValue(useSnapshot(({records}) => records.get(rvId)?.pending));
+  return pending ? (
+    <View style={[styles.corner, styles[edge]]}>
+      <PendingMark />
+    </View>
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  corner: {position: 'absolute', right: 12},
+  top: {top: 20},
+  bottom: {bottom: 12},
+});
