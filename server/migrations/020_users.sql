@@ -37,23 +37,19 @@ ON users TO rv_member;
 
 CREATE TRIGGER draw_revision BEFORE UPDATE ON users FOR EACH ROW EXECUTE FUNCTION private.draw_revision();
 
--- Policies ask these once per statement, so role and membership are never older than the request.
-CREATE FUNCTION app.active_group() RETURNS uuid
-LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
-DECLARE
-  found_group uuid;
+-- Policies ask these once per statement, so role and membership are never older than the request. They run as the
+-- caller, who may read their own row, and name their schema because a pinned path costs time on every call.
+CREATE FUNCTION app.active_group(OUT found_group uuid)
+LANGUAGE plpgsql STABLE AS $$
 BEGIN
-  SELECT group_id INTO found_group FROM users WHERE id = app.user_id() AND membership = 'active';
-  RETURN found_group;
+  SELECT group_id INTO found_group FROM public.users WHERE id = app.user_id() AND membership = 'active';
 END $$;
 
-CREATE FUNCTION app.overseen_group() RETURNS uuid
-LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
-DECLARE
-  found_group uuid;
+CREATE FUNCTION app.overseen_group(OUT found_group uuid)
+LANGUAGE plpgsql STABLE AS $$
 BEGIN
-  SELECT group_id INTO found_group FROM users WHERE id = app.user_id() AND membership = 'active' AND role = 'overseer';
-  RETURN found_group;
+  SELECT group_id INTO found_group FROM public.users
+  WHERE id = app.user_id() AND membership = 'active' AND role = 'overseer';
 END $$;
 
 -- False for a row that goes along with its parent. Depth alone could be faked with a trigger on a temporary table.

@@ -26,9 +26,16 @@ CREATE TABLE join_codes (
   code varchar(8) NOT NULL UNIQUE
 );
 
+-- As a subquery, this and the policies under it would be set up by every pull.
+CREATE FUNCTION app.administered_group(OUT found_group uuid)
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  SELECT id INTO found_group FROM public.groups WHERE created_by = app.user_id();
+END $$;
+GRANT EXECUTE ON FUNCTION app.administered_group TO rv_member;
+
 ALTER TABLE join_codes ENABLE ROW LEVEL SECURITY;
-CREATE POLICY read_as_admin ON join_codes FOR SELECT TO rv_member
-USING (group_id = (SELECT id FROM groups WHERE created_by = app.user_id()));
+CREATE POLICY read_as_admin ON join_codes FOR SELECT TO rv_member USING (group_id = app.administered_group());
 GRANT SELECT ON join_codes TO rv_member;
 
 -- All that one member may know of the others.

@@ -51,12 +51,14 @@ GRANT EXECUTE ON FUNCTION app.is_kept_from_caller TO rv_member;
 -- Members only read. Every step is a function that checks its caller.
 ALTER TABLE transfers ENABLE ROW LEVEL SECURITY;
 -- Here and on the other small tables, OFFSET 0 spares each statement the start-up of a second plan for the subquery.
-CREATE POLICY read_in_sight ON transfers FOR SELECT TO rv_member USING (
-  EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id OFFSET 0)
-  AND NOT app.is_kept_from_caller(to_id, suggested_by, owner_approved_at)
+-- It is one policy and not two, so that the cheaper half is tried first.
+CREATE POLICY read_addressed_or_in_sight ON transfers FOR SELECT TO rv_member USING (
+  (to_id = app.user_id() AND group_id = (SELECT app.active_group()) AND owner_approved_at IS NOT NULL)
+  OR (
+    EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id OFFSET 0)
+    AND NOT app.is_kept_from_caller(to_id, suggested_by, owner_approved_at)
+  )
 );
-CREATE POLICY read_addressed ON transfers FOR SELECT TO rv_member
-USING (to_id = app.user_id() AND group_id = (SELECT app.active_group()) AND owner_approved_at IS NOT NULL);
 GRANT SELECT ON transfers TO rv_member;
 
 -- Apart from its transfer, because the recipient never reads it, not even once the RV is theirs.
@@ -65,9 +67,17 @@ CREATE TABLE suggestion_reasons (
   reason varchar(500) NOT NULL
 );
 
+-- Few transfers have such a reason. As a subquery, this and the policies under it would be set up by every pull.
+CREATE FUNCTION app.sees_transfer_to_another(transfer_id uuid) RETURNS boolean
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN EXISTS (SELECT FROM public.transfers WHERE id = transfer_id AND to_id IS DISTINCT FROM app.user_id());
+END $$;
+GRANT EXECUTE ON FUNCTION app.sees_transfer_to_another TO rv_member;
+
 ALTER TABLE suggestion_reasons ENABLE ROW LEVEL SECURITY;
 CREATE POLICY read_unless_recipient ON suggestion_reasons FOR SELECT TO rv_member
-USING (EXISTS (SELECT FROM transfers WHERE id = transfer_id AND to_id IS DISTINCT FROM app.user_id() OFFSET 0));
+USING (app.sees_transfer_to_another(transfer_id));
 GRANT SELECT ON suggestion_reasons TO rv_member;
 
 -- For transfers and partner requests. A name goes when its account does.

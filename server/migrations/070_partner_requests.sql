@@ -23,10 +23,10 @@ CREATE INDEX ON partner_requests (from_id);
 CREATE INDEX ON partner_requests (to_id);
 
 ALTER TABLE partner_requests ENABLE ROW LEVEL SECURITY;
-CREATE POLICY read_in_sight ON partner_requests FOR SELECT TO rv_member
-USING (EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id OFFSET 0));
-CREATE POLICY read_addressed ON partner_requests FOR SELECT TO rv_member
-USING (to_id = app.user_id() AND group_id = (SELECT app.active_group()));
+CREATE POLICY read_addressed_or_in_sight ON partner_requests FOR SELECT TO rv_member USING (
+  (to_id = app.user_id() AND group_id = (SELECT app.active_group()))
+  OR EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id OFFSET 0)
+);
 GRANT SELECT ON partner_requests TO rv_member;
 
 CREATE TRIGGER derive BEFORE INSERT OR UPDATE ON partner_requests FOR EACH ROW

@@ -6,9 +6,11 @@ SELECT id, email, display_name AS "displayName", home_area AS "homeArea", home_l
   app.instant(created_at) AS "createdAt", app.instant(updated_at) AS "updatedAt"
 FROM users;
 
+-- The CASE only spares other members a lookup that the policy would answer with nothing.
 CREATE VIEW app.wire_groups WITH (security_invoker) AS
-SELECT id, name, (SELECT code FROM join_codes WHERE group_id = id) AS "joinCode", created_by AS "createdBy", areas,
-  app.instant(created_at) AS "createdAt"
+SELECT id, name,
+  CASE WHEN created_by = app.user_id() THEN (SELECT code FROM join_codes WHERE group_id = id) END AS "joinCode",
+  created_by AS "createdBy", areas, app.instant(created_at) AS "createdAt"
 FROM groups;
 
 CREATE VIEW app.wire_availability_slots WITH (security_invoker) AS

@@ -29,6 +29,7 @@ DECLARE
   whole boolean := since IS NULL;
   account record := app.account_state();
   account_changed boolean := whole OR account.changed_at >= since;
+  addressee uuid := CASE WHEN account_changed THEN app.user_id() END;
   revisions numeric;
   seen uuid[];
   changed uuid[];
@@ -61,18 +62,19 @@ BEGIN
     ELSE
       visits := (SELECT json_agg(v) FROM app.wire_visits v WHERE "rvId" = ANY (changed));
     END IF;
-    alerts := (SELECT json_agg(a) FROM app.wire_alerts a WHERE "rvId" = ANY (changed));
+    -- The OR keeps this on the index of the caller's alerts, which is one lookup instead of one for each RV.
+    alerts := (SELECT json_agg(a) FROM app.wire_alerts a WHERE whole OR "rvId" = ANY (changed));
     notes := (SELECT json_agg(n) FROM app.wire_intervention_notes n WHERE "rvId" = ANY (changed));
   END IF;
 
   IF changed IS NOT NULL OR account_changed THEN
     transfers := (
       SELECT json_agg(t) FROM app.wire_transfers t
-      WHERE "rvId" = ANY (changed) OR (account_changed AND "toId" = app.user_id() AND ("rvId" = ANY (seen)) IS NOT TRUE)
+      WHERE "rvId" = ANY (changed) OR ("toId" = addressee AND ("rvId" = ANY (seen)) IS NOT TRUE)
     );
     requests := (
       SELECT json_agg(r) FROM app.wire_partner_requests r
-      WHERE "rvId" = ANY (changed) OR (account_changed AND "toId" = app.user_id() AND ("rvId" = ANY (seen)) IS NOT TRUE)
+      WHERE "rvId" = ANY (changed) OR ("toId" = addressee AND ("rvId" = ANY (seen)) IS NOT TRUE)
     );
   END IF;
 

@@ -119,6 +119,17 @@ describe.each(engines)('on the %s database', engine => {
     expect(unnoticed).toEqual([]);
   });
 
+  test('cannot become an overseer through a temporary table that is named like a real one', async () => {
+    const seen = await server.database.asMember(everyone.fellow)(query =>
+      query(`
+        CREATE TEMP TABLE users ON COMMIT DROP AS SELECT id, group_id, membership, 'overseer' AS role FROM users;
+        SET LOCAL search_path = pg_temp, public;
+        SELECT app.overseen_group() AS overseen, (SELECT role FROM users),
+          EXISTS (SELECT FROM return_visits WHERE id = '${scene.rvs.plain}') AS sees`),
+    );
+    expect(seen).toEqual([{overseen: null, role: 'overseer', sees: false}]);
+  });
+
   describe('functions that run past the policies', () => {
     const GROUPLESS = ['removed', 'loner'];
     const ADMINS = ['admin', 'otherAdmin'];
@@ -126,8 +137,6 @@ describe.each(engines)('on the %s database', engine => {
 
     /** Each call, and all for whom it gives a row. `{name}` is that person's id, or the id of that RV or transfer. */
     const CALLS: Record<string, string[]> = {
-      'active_group() g WHERE g IS NOT NULL': [...ACTIVE, 'otherAdmin'],
-      'overseen_group() g WHERE g IS NOT NULL': [...ADMINS, 'overseer'],
       'account_state() WHERE revision IS NOT NULL': SIGNED_IN,
       'take_turn()': SIGNED_IN,
       'members() WHERE id = {owner}': ACTIVE,
