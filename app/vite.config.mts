@@ -42,10 +42,23 @@ const offlineStart = VitePWA({
   },
 });
 
+/** Chromium keeps the compiled code of a classic script that a service worker stores, but compiles a module anew. */
+const classicScript: Plugin = {
+  name: 'classic-script',
+  apply: 'build',
+  config: () => ({
+    build: {
+      cssCodeSplit: false,
+      rolldownOptions: {output: {format: 'iife', strict: true}, transform: {define: {'import.meta': '{}'}}},
+    },
+  }),
+  transformIndexHtml: html => html.replace('type="module" crossorigin', 'defer'),
+};
+
 export default defineConfig(({mode}) => ({
   root: path.join(import.meta.dirname, 'web'),
   logLevel: 'warn',
-  plugins: [workletsPlugin, react(), offlineStart],
+  plugins: [workletsPlugin, react(), classicScript, offlineStart],
   define: {__DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis'},
   resolve: {
     extensions,

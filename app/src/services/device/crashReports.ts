@@ -1,4 +1,4 @@
-/** Crash reports. The SDK is loaded only once the server has named a DSN. */
+/** Crash reports. The SDK runs only once the server has named a DSN. */
 import {allowListed} from './crashAllowList';
 
 type Sdk = typeof import('./sentry');
