@@ -162,3 +162,34 @@ test('Undo is withdrawn once another phone has set the level', async ({world}) =
   await expect(card.getByTestId('interest-25')).toBeChecked();
   await expect(button(card, 'Undo')).toBeHidden();
 });
+
+test('a stylus sets a level', async ({world}) => {
+  const anna = await world.person('Anna');
+  await anna.addRv({alias: 'Rosa'});
+  const page = await world.phoneOf(anna);
+  // On a touchscreen a stylus sends touch events too, which Chromium's emulated pen does not.
+  await page.evaluate(() => void Object.defineProperty(PointerEvent.prototype, 'pointerType', {get: () => 'pen'}));
+
+  await level(page, 'Rosa', 100).tap();
+
+  await expect(level(page, 'Rosa', 100)).toBeChecked();
+});
+
+for (const textScale of [1, 2, 2.625, 3.5]) {
+  test(`at 320 wide with text at ${textScale * 100}%, a ticked 100% stays inside its button`, async ({world}) => {
+    const anna = await world.person('Anna');
+    await anna.addRv({alias: 'Rosa', interest: 100});
+    const page = await world.phoneOf(anna, {viewport: {width: 320, height: 640}, textScale});
+
+    const inside = await level(page, 'Rosa', 100).evaluate(radio => {
+      const box = radio.getBoundingClientRect();
+      return [...radio.querySelectorAll('[dir=auto]')]
+        .map(text => text.getBoundingClientRect())
+        .map(
+          ({left, right, top, bottom}) =>
+            left >= box.left && right <= box.right && top >= box.top && bottom <= box.bottom,
+        );
+    });
+    expect(inside).toEqual([true, true]);
+  });
+}

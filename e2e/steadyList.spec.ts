@@ -57,6 +57,28 @@ test('a second tap within a second lands on the same person, and by three second
   await expect(level(page, 'Person 02', 50)).toBeChecked();
 });
 
+test('the second half of a double tap on Undo reaches no card', async ({world}) => {
+  const anna = await world.person('Anna');
+  await addPeople(anna, world.server, 8);
+  const page = await world.phoneOf(anna, {viewport: {width: 360, height: 800}});
+  await page.clock.install();
+  await page.reload();
+  await level(page, 'Person 01', 75).tap();
+  const undo = await centreOf(button(page, 'Undo'));
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+
+  await page.touchscreen.tap(undo.x, undo.y);
+  await page.clock.runFor(300);
+  await expect(page.getByTestId('toast')).toContainText('Person 01 is now 50%');
+  await page.touchscreen.tap(undo.x, undo.y);
+  await page.clock.resume();
+
+  await expect(page.getByTestId('toast')).toBeHidden();
+  await expect(level(page, 'Person 01', 50)).toBeChecked();
+  await syncNow(page);
+  expect((await anna.pull()).returnVisits.filter(({interest}) => interest !== 50)).toEqual([]);
+});
+
 for (const reducedMotion of ['no-preference', 'reduce'] as const) {
   test(`with motion set to ${reducedMotion}, the card ${reducedMotion === 'reduce' ? 'jumps' : 'glides'}`, async ({
     world,

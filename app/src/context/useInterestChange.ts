@@ -11,6 +11,8 @@ export interface InterestChange {
   alias: string;
   from: Interest;
   to: Interest;
+  /** It took back the change before it, and cannot itself be taken back. */
+  isUndo: boolean;
 }
 
 interface InterestChanger {
@@ -33,13 +35,13 @@ export function useInterestChange(): InterestChanger {
   const stands = last !== null && records.get(last.rvId)?.rv.interest === last.to;
 
   const setInterest = useCallback(
-    (rvId: string, to: Interest) => {
+    (rvId: string, to: Interest, isUndo = false) => {
       const rv = store.getState().records.get(rvId)?.rv;
       if (rv && rv.interest !== to) {
         void write({op: 'update', entity: 'returnVisit', id: rvId, fields: {interest: to}});
         // Shown together with the deferred records, and so never beside a place that is out of date.
         afterPaint(() => {
-          setLast({rvId, alias: rv.alias, from: rv.interest, to});
+          setLast({rvId, alias: rv.alias, from: rv.interest, to, isUndo});
           setAnnouncement(t('list.interest.changed', {name: rv.alias, level: to}));
         });
       }
@@ -50,12 +52,6 @@ export function useInterestChange(): InterestChanger {
     setLast(null);
     setAnnouncement('');
   }, []);
-  const undo = useCallback(
-    ({rvId, from}: InterestChange) => {
-      setInterest(rvId, from);
-      afterPaint(() => setLast(null));
-    },
-    [setInterest],
-  );
+  const undo = useCallback(({rvId, from}: InterestChange) => setInterest(rvId, from, true), [setInterest]);
   return {change: stands ? last : null, announcement, setInterest, undo, forget};
 }

@@ -24,5 +24,5 @@ export function InterestBadge({level}: {level: Interest}): ReactElement {
 
 const styles = StyleSheet.create({
   badge: {minHeight: SIZE, borderRadius: SIZE / 2, justifyContent: 'center'},
-  percent: {fontSize: textSize(15), fontWeight: '700'},
+  percent: {flexShrink: 0, fontSize: textSize(15), fontWeight: '700'},
 });

@@ -16,6 +16,7 @@ import {PlaceOnList} from './PlaceOnList';
 export function InterestCard({record: {rv}}: {record: RvRecord}): ReactElement {
   const mine = isMine(rv, useSession().userId);
   const {change, announcement, setInterest, undo} = useInterestChange();
+  const undoable = change && !change.isUndo;
   const scale = useTextScale();
   const large = useHasLargeText();
   return (
@@ -25,12 +26,12 @@ export function InterestCard({record: {rv}}: {record: RvRecord}): ReactElement {
         <Text variant="heading" role="heading" aria-level={2} style={styles.heading}>
           {t('list.interest.title')}
         </Text>
-        {change && !large && (
+        {undoable && !large && (
           <Text variant="small" tone="secondary">
             {t('list.interest.was', {level: change.from})}
           </Text>
         )}
-        {change && <Button testID="undo" kind="plain" title={t('list.interest.undo')} onPress={() => undo(change)} />}
+        {undoable && <Button testID="undo" kind="plain" title={t('list.interest.undo')} onPress={() => undo(change)} />}
       </View>
       <InterestControl
         withWords

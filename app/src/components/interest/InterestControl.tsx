@@ -17,7 +17,7 @@ interface Props {
   withWords?: boolean;
 }
 
-/** The buttons wrap in pairs, so large text gives two rows of two and never three and one. */
+/** The buttons wrap in pairs, so large text gives two rows of two, or four of one, and never three and one. */
 const PAIRS = [INTEREST_LEVELS.slice(0, 2), INTEREST_LEVELS.slice(2)];
 const PAIR_WIDTH = 132;
 
@@ -84,5 +84,5 @@ export function InterestControl({value, onChange, personName, withWords = false}
 
 const styles = StyleSheet.create({
   group: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
-  pair: {flexDirection: 'row', flexGrow: 1, flexShrink: 1, gap: 6},
+  pair: {flexDirection: 'row', flexWrap: 'wrap', flexGrow: 1, flexShrink: 1, gap: 6},
 });

@@ -15,6 +15,9 @@ interface Props extends Pick<RadioProps, 'checked' | 'groupName' | 'ref'> {
   onChoose: (level: Interest) => void;
 }
 
+/** Room for the tick and a bold 100%. */
+const MIN_WIDTH = 62;
+
 export const LevelButton = memo(function LevelButton({
   level,
   checked,
@@ -25,7 +28,7 @@ export const LevelButton = memo(function LevelButton({
   const styles = useStyles();
   const {secondary} = useColors();
   const {fill, ink, edge} = INTEREST_COLORS[useScheme()][level];
-  const checkSize = 16 * useTextScale();
+  const scale = useTextScale();
   const {percent, word, spoken} = levelWords(level);
   const color = checked ? ink : secondary;
   return (
@@ -35,10 +38,15 @@ export const LevelButton = memo(function LevelButton({
       checked={checked}
       onPress={() => checked || onChoose(level)}
       label={spoken}
-      style={[styles.button, withWord && styles.tall, checked && {backgroundColor: fill, borderColor: edge}]}>
+      style={[
+        styles.button,
+        {minWidth: MIN_WIDTH * scale},
+        withWord && styles.tall,
+        checked && {backgroundColor: fill, borderColor: edge},
+      ]}>
       <FixedLine>
-        {checked && <Icon name="check" size={checkSize} color={color} />}
-        <Text style={[checked && styles.bold, {color}]}>{percent}</Text>
+        {checked && <Icon name="check" size={16 * scale} color={color} />}
+        <Text style={[styles.percent, checked && styles.bold, {color}]}>{percent}</Text>
       </FixedLine>
       {withWord && <Text style={[styles.word, {color}]}>{word}</Text>}
     </Radio>
@@ -58,6 +66,7 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
   },
   tall: {minHeight: 68},
+  percent: {flexShrink: 0},
   bold: {fontWeight: '700'},
   word: {fontSize: textSize(13)},
 }));

@@ -17,8 +17,9 @@ export function Radio({checked, label, groupName: _, onPress, style, ...props}: 
   // The click comes a frame after the finger lifts, and never after a slow press. A scroll cancels the pointer, but
   // only the click can tell a tap from the touch that stops a fling.
   const presses: object = {
-    onPointerDown: ({timeStamp}: PointerEvent) => (touchBeganStill = timeStamp - lastScrollAt > STILL_AFTER_MS),
-    onPointerUp: ({pointerType}: PointerEvent) => pointerType === 'touch' && touchBeganStill && onPress(),
+    onPointerDown: ({pointerType, timeStamp}: PointerEvent) =>
+      (touchBeganStill = pointerType === 'touch' && timeStamp - lastScrollAt > STILL_AFTER_MS),
+    onPointerUp: () => touchBeganStill && onPress(),
     // That touch has been dealt with, so the mouse events that would imitate it need not hold up the frame.
     onTouchEnd: (event: TouchEvent) => touchBeganStill && event.cancelable && event.preventDefault(),
     onClick: onPress,

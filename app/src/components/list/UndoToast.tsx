@@ -8,6 +8,8 @@ import {Text} from '../Text';
 import {ADD_BUTTON_SPACE} from './AddButton';
 
 const SHOWN_FOR_MS = 8_000;
+/** It stays after Undo, or the second half of a double tap would land on the card underneath. */
+const AFTER_UNDO_MS = 2_000;
 /** The tab bar and a toast of three lines, at the usual text size. */
 const BOTTOM_ZONE = 210;
 
@@ -28,7 +30,7 @@ export function UndoToast({change, index, touchY, onUndo, onTimeout}: Props): Re
   const atTop = touchY > Math.max(height / 2, height - BOTTOM_ZONE * useTextScale());
   const large = useHasLargeText();
   useEffect(() => {
-    const timer = setTimeout(onTimeout, SHOWN_FOR_MS);
+    const timer = setTimeout(onTimeout, change.isUndo ? AFTER_UNDO_MS : SHOWN_FOR_MS);
     return () => clearTimeout(timer);
   }, [change, onTimeout]);
 
@@ -42,9 +44,19 @@ export function UndoToast({change, index, touchY, onUndo, onTimeout}: Props): Re
           </Text>
         )}
       </View>
-      <Pressable testID="undo" role="button" onPress={onUndo} style={({pressed}) => [styles.undo, pressed && PRESSED]}>
-        <Text style={styles.action}>{t('list.interest.undo')}</Text>
-      </Pressable>
+      {change.isUndo ? (
+        <View style={styles.undo}>
+          <Text style={styles.words}>{t('list.interest.undone')}</Text>
+        </View>
+      ) : (
+        <Pressable
+          testID="undo"
+          role="button"
+          onPress={onUndo}
+          style={({pressed}) => [styles.undo, pressed && PRESSED]}>
+          <Text style={styles.action}>{t('list.interest.undo')}</Text>
+        </Pressable>
+      )}
     </View>
   );
 }

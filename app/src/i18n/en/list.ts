@@ -14,6 +14,7 @@ export const list = {
     changed: '{{name}} is now {{level}}%',
     was: 'Was {{level}}%',
     undo: 'Undo',
+    undone: 'Undone',
     place: '{{place}} on the list',
     filteredOut: 'Hidden by your filter',
   },
