@@ -1,7 +1,7 @@
 import {OperatorError} from '../operator-error.ts';
 import type {Query} from './transactions.ts';
 
-/** Every way in which PostgreSQL lets a role pass the policies without a word. */
+/** The settings that let a role pass the policies without a word. It does not judge what a policy says. */
 const FAULTS = `
   WITH ours AS (
     SELECT c.*, has_any_column_privilege('rv_member', c.oid, 'SELECT, INSERT, UPDATE')
@@ -25,6 +25,15 @@ const FAULTS = `
   SELECT format('the view %s reads with its owner''s rights', oid::regclass)
   FROM ours WHERE relkind IN ('v', 'm') AND granted AND NOT EXISTS (
     SELECT FROM pg_options_to_table(reloptions) WHERE option_name = 'security_invoker' AND option_value::boolean)
+  UNION ALL
+  SELECT format('the policy %I opens %s to everyone', polname, ours.oid::regclass)
+  FROM ours JOIN pg_policy ON polrelid = ours.oid
+  WHERE polpermissive AND 'true' IN (pg_get_expr(polqual, polrelid), pg_get_expr(polwithcheck, polrelid))
+    AND (0 = ANY (polroles) OR EXISTS (SELECT FROM unnest(polroles) role WHERE pg_has_role('rv_member', role, 'USAGE')))
+  UNION ALL
+  SELECT format('the function %s runs with its owner''s rights and pins no search path', oid::regproc)
+  FROM pg_proc WHERE pronamespace = 'app'::regnamespace AND prosecdef
+    AND NOT EXISTS (SELECT FROM unnest(proconfig) setting WHERE starts_with(setting, 'search_path='))
   UNION ALL
   SELECT format('%I cannot take the role rv_member; run GRANT rv_member TO %1$I', current_user)
   WHERE NOT pg_has_role('rv_member', CASE WHEN current_setting('server_version_num')::int < 160000 THEN 'MEMBER' ELSE 'SET' END)`;

@@ -59,6 +59,9 @@ describe.each(engines)('on %s', engine => {
     ['ALTER TABLE visits DISABLE ROW LEVEL SECURITY', 'row-level security is off on visits'],
     ['ALTER TABLE return_visits OWNER TO rv_member', 'rv_member owns return_visits'],
     ['ALTER ROLE rv_member BYPASSRLS', 'has BYPASSRLS'],
+    ['CREATE POLICY extra ON return_visits FOR SELECT USING (true)', 'the policy extra opens return_visits'],
+    ['ALTER POLICY log_on_tended ON visits WITH CHECK (true)', 'the policy log_on_tended opens visits'],
+    ['ALTER FUNCTION app.pull SECURITY DEFINER', 'the function app.pull'],
     ['GRANT TRUNCATE ON visits TO PUBLIC', 'may truncate visits'],
     ['CREATE VIEW everything AS TABLE return_visits; GRANT SELECT ON everything TO rv_member', 'the view everything'],
   ])('the start-up check refuses a database after %s', async (weakening, cause) => {

@@ -119,6 +119,27 @@ describe.each(engines)('on the %s database', engine => {
     expect(unnoticed).toEqual([]);
   });
 
+  test.each(['transfers', 'partner_requests'])('cannot read an old group’s %s from a new group', async table => {
+    const {removed, otherAdmin} = everyone;
+    const joinAnother = `UPDATE users SET membership = 'active',
+      group_id = (SELECT id FROM groups WHERE created_by = '${otherAdmin}') WHERE id = '${removed}'`;
+    const {denied} = await cell(table, 'select', joinAnother);
+    expect(denied.filter(({person, row}) => person === 'removed' && row.to_id === removed)).not.toEqual([]);
+    expect(denied.filter(attempt => !wasStopped(attempt))).toEqual([]);
+  });
+
+  test('cannot read an unapproved suggestion as its recipient, even one who sees the RV', async () => {
+    const suggestion = `id = '${scene.transfers.suggestedTo}'`;
+    const attempts = await probe(
+      server,
+      `transfers t WHERE ${suggestion}`,
+      `SELECT FROM transfers WHERE ${suggestion}`,
+      everyone,
+      `UPDATE transfers SET to_id = '${everyone.admin}' WHERE ${suggestion}`,
+    );
+    expect(attempts.filter(attempt => !wasStopped(attempt)).map(({person}) => person)).toEqual(['overseer', 'owner']);
+  });
+
   test('cannot become an overseer through a temporary table that is named like a real one', async () => {
     const seen = await server.database.asMember(everyone.fellow)(query =>
       query(`
