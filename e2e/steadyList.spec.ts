@@ -69,7 +69,7 @@ test('the second half of a double tap on Undo reaches no card', async ({world}) 
 
   await page.touchscreen.tap(undo.x, undo.y);
   await page.clock.runFor(300);
-  await expect(page.getByTestId('toast')).toContainText('Person 01 is now 50%');
+  await expect(page.getByTestId('toast')).toContainText('Person 01 is back at 50%');
   await page.touchscreen.tap(undo.x, undo.y);
   await page.clock.resume();
 

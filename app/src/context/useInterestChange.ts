@@ -8,11 +8,11 @@ import {useWrite} from './useWrite';
 
 export interface InterestChange {
   rvId: string;
-  alias: string;
   from: Interest;
   to: Interest;
   /** It took back the change before it, and cannot itself be taken back. */
   isUndo: boolean;
+  message: string;
 }
 
 interface InterestChanger {
@@ -30,7 +30,6 @@ export function useInterestChange(): InterestChanger {
   const {store} = useSession();
   const write = useWrite();
   const [last, setLast] = useState<InterestChange | null>(null);
-  const [announcement, setAnnouncement] = useState('');
   const {records} = useDeferredSnapshot();
   const stands = last !== null && records.get(last.rvId)?.rv.interest === last.to;
 
@@ -41,17 +40,17 @@ export function useInterestChange(): InterestChanger {
         void write({op: 'update', entity: 'returnVisit', id: rvId, fields: {interest: to}});
         // Shown together with the deferred records, and so never beside a place that is out of date.
         afterPaint(() => {
-          setLast({rvId, alias: rv.alias, from: rv.interest, to, isUndo});
-          setAnnouncement(t('list.interest.changed', {name: rv.alias, level: to}));
+          const message = t(isUndo ? 'list.interest.changedBack' : 'list.interest.changed', {
+            name: rv.alias,
+            level: to,
+          });
+          setLast({rvId, from: rv.interest, to, isUndo, message});
         });
       }
     },
     [store, write],
   );
-  const forget = useCallback(() => {
-    setLast(null);
-    setAnnouncement('');
-  }, []);
+  const forget = useCallback(() => setLast(null), []);
   const undo = useCallback(({rvId, from}: InterestChange) => setInterest(rvId, from, true), [setInterest]);
-  return {change: stands ? last : null, announcement, setInterest, undo, forget};
+  return {change: stands ? last : null, announcement: last?.message ?? '', setInterest, undo, forget};
 }

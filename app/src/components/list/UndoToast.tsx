@@ -37,7 +37,7 @@ export function UndoToast({change, index, touchY, onUndo, onTimeout}: Props): Re
   return (
     <View testID="toast" style={[styles.toast, atTop ? styles.top : styles.bottom, large && styles.wide]}>
       <View style={styles.message}>
-        <Text style={styles.words}>{t('list.interest.changed', {name: change.alias, level: change.to})}</Text>
+        <Text style={styles.words}>{change.message}</Text>
         {!large && (
           <Text variant="small" style={styles.words}>
             {index < 0 ? t('list.interest.filteredOut') : t('list.interest.place', {place: ordinal(index + 1)})}

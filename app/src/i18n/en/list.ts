@@ -13,6 +13,7 @@ export const list = {
     level: '{{level}}%, {{word}}',
     changed: '{{name}} is now {{level}}%',
     was: 'Was {{level}}%',
+    changedBack: '{{name}} is back at {{level}}%',
     undo: 'Undo',
     undone: 'Undone',
     place: '{{place}} on the list',
