@@ -68,7 +68,7 @@ test('a tap is announced, holds the list for a second, and has re-sorted it by t
 
   await tap(screen.getByText('Undo'));
   await wait(100);
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Rosa is now 50%');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Rosa is back at 50%');
   await wait(2900);
   expect(names()).toEqual(['Thanh', 'Rosa']);
 });
