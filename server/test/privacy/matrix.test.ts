@@ -199,7 +199,14 @@ describe.each(engines)('on the %s database', engine => {
       'answer_partner_request({invitation}, true)': ['partner'],
     };
 
-    test.each(Object.entries(CALLS))('cannot call %s without the right', async (call, allowed) => {
+    /** These run as their caller, but the policies rest on their answers. */
+    const HELPERS: Record<string, string[]> = {
+      'active_group() g WHERE g IS NOT NULL': [...ACTIVE, 'otherAdmin'],
+      'overseen_group() g WHERE g IS NOT NULL': [...ADMINS, 'overseer'],
+      'administered_group() g WHERE g IS NOT NULL': ADMINS,
+    };
+
+    test.each(Object.entries({...CALLS, ...HELPERS}))('cannot call %s without the right', async (call, allowed) => {
       const lists = {rv: scene.rvs, to: scene.transfers};
       const statement = call.replace(
         /\{(?:(rv|to) )?(\w+)\}/g,
