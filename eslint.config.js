@@ -12,6 +12,8 @@ const layers = (...names) => `(^|/)(${names.join('|')})(/|$)`;
 const SERVER = '(^|/)server/';
 const REACT = '^react(-dom)?$';
 const HTTP_AND_STORAGE = '^axios$|async-storage|keychain';
+const NAVIGATORS = '/navigation(/(?!types$)|$)';
+const DOWNWARDS = 'Imports point down the layers.';
 
 export default defineConfig(
   globalIgnores(['dist*/', 'app/android/', 'app/ios/', 'test-results/']),
@@ -32,36 +34,31 @@ export default defineConfig(
     rules: {'@typescript-eslint/explicit-module-boundary-types': 'error'},
   },
 
-  // app → rules ← server, and in the app: navigation → screens → components, context → services → utils.
+  // app → rules ← server, and in the app: navigation → screens → components → hooks, context → services → utils.
   forbid(['rules/src/**'], 'Rules are pure: they import joi and each other.', '^(?!joi$|\\.)', layers('app', 'server')),
   forbid(['server/src/**'], 'The server shares only rules with the app.', '(^|/)app/'),
+  forbid(['app/src/screens/**'], 'Screens reach data through hooks and context.', SERVER, HTTP_AND_STORAGE, NAVIGATORS),
+  forbid(['app/src/components/**'], DOWNWARDS, SERVER, HTTP_AND_STORAGE, NAVIGATORS, layers('screens')),
   forbid(
-    ['app/src/screens/**'],
-    'Screens reach data through context.',
+    ['app/src/{hooks,context}/**'],
+    DOWNWARDS,
     SERVER,
     HTTP_AND_STORAGE,
-    '/navigation(/(?!types$)|$)',
-  ),
-  forbid(
-    ['app/src/{components,context}/**'],
-    'Imports point down the layers.',
-    SERVER,
-    HTTP_AND_STORAGE,
-    layers('screens'),
-    '/navigation(/(?!types$)|$)',
+    NAVIGATORS,
+    layers('screens', 'components'),
   ),
   forbid(
     ['app/src/services/**'],
     'Services know nothing of React.',
     SERVER,
     REACT,
-    layers('navigation', 'screens', 'components', 'context'),
+    layers('navigation', 'screens', 'components', 'hooks', 'context'),
   ),
   forbid(
     ['app/src/utils/**'],
     'Utils import no other layer.',
     SERVER,
     REACT,
-    layers('navigation', 'screens', 'components', 'context', 'services'),
+    layers('navigation', 'screens', 'components', 'hooks', 'context', 'services'),
   ),
 );

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
-import {ErrorBoundary} from './src/components/ErrorBoundary';
+import {DialogProvider} from './src/components/dialog/DialogProvider';
+import {ErrorBoundary} from './src/components/layout/ErrorBoundary';
 import {ClientContext} from './src/context/ClientContext';
-import {DialogProvider} from './src/context/DialogContext';
 import {ThemeProvider} from './src/context/ThemeContext';
 import {TodayProvider} from './src/context/TodayContext';
 import {AppNavigator} from './src/navigation';

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View, useColorScheme} from 'react-native';
-import {EmptyState} from '../src/components/EmptyState';
-import {Text} from '../src/components/Text';
+import {EmptyState} from '../src/components/display/EmptyState';
+import {Text} from '../src/components/display/Text';
 import {t} from '../src/i18n';
 import {GAP, SchemeContext} from '../src/theme';
 import {PALETTES} from '../src/theme/colors';

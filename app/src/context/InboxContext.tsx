@@ -10,13 +10,13 @@ import {
   type ReactNode,
 } from 'react';
 import {AppState} from 'react-native';
+import {useDeferredSnapshot} from '../hooks/useDeferredSnapshot';
 import {reportError} from '../services/device/crashReports';
+import {inboxItems, SEEN_KEYS, type InboxItem} from '../services/inbox/items';
 import type {Edit} from '../types';
-import {inboxItems, SEEN_KEYS, type InboxItem} from '../utils/inbox';
 import {useObservable} from './ClientContext';
 import {useSession} from './SessionContext';
 import {useToday} from './TodayContext';
-import {useDeferredSnapshot} from './useDeferredSnapshot';
 
 const InboxContext = createContext<InboxItem[]>([]);
 

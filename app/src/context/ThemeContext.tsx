@@ -1,10 +1,10 @@
 import {ThemeProvider as ControlsProvider} from '@rneui/themed';
 import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
+import {usePreference} from '../hooks/usePreference';
 import {SchemeContext, type Scheme} from '../theme';
 import {controlsTheme} from '../theme/controls';
 import {useClient} from './ClientContext';
-import {usePreference} from './usePreference';
 
 export type Appearance = Scheme | 'system';
 

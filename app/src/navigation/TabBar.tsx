@@ -1,8 +1,8 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
-import {Icon} from '../components/Icon';
-import {Text} from '../components/Text';
+import {Icon} from '../components/display/Icon';
+import {Text} from '../components/display/Text';
 import {useUnreadCount} from '../context/InboxContext';
 import {t} from '../i18n';
 import {MAX_WIDTH, PRESSED, textSize, themedStyles, useTextScale} from '../theme';

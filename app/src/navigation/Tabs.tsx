@@ -1,8 +1,8 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
-import {useReopenInterruptedForm} from '../context/interruptedForm';
 import {useAccount} from '../context/SessionContext';
-import {useInboxNotifications} from '../context/useInboxNotifications';
+import {useReopenInterruptedForm} from '../hooks/interruptedForm';
+import {useInboxNotifications} from '../hooks/useInboxNotifications';
 import {InboxScreen} from '../screens/main/InboxScreen';
 import {ProfileScreen} from '../screens/main/ProfileScreen';
 import {RvListScreen} from '../screens/main/RvListScreen';

@@ -1,14 +1,14 @@
 import {DarkTheme, DefaultTheme, NavigationContainer, type LinkingOptions} from '@react-navigation/native';
 import {useEffect, type ReactElement} from 'react';
 import {Platform, View} from 'react-native';
-import {Button} from '../components/Button';
-import {EmptyState} from '../components/EmptyState';
-import {Spinner} from '../components/Spinner';
+import {Button} from '../components/controls/Button';
+import {EmptyState} from '../components/display/EmptyState';
+import {Spinner} from '../components/display/Spinner';
 import {useClient, useObservable} from '../context/ClientContext';
 import {useDialogs} from '../context/DialogContext';
 import {InboxProvider} from '../context/InboxContext';
 import {SessionProvider} from '../context/SessionContext';
-import {useDeviceServices} from '../context/useDeviceServices';
+import {useDeviceServices} from '../hooks/useDeviceServices';
 import {t} from '../i18n';
 import {GAP, themedStyles, useColors, useScheme} from '../theme';
 import {SignedInStack, SignedOutStack} from './stacks';

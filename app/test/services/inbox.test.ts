@@ -1,5 +1,5 @@
 import {addDays} from '@rvt/rules';
-import {inboxItems, SEEN_KEYS} from '../../src/utils/inbox';
+import {inboxItems, SEEN_KEYS} from '../../src/services/inbox/items';
 
 const TODAY = '2027-03-10';
 const NOON = `${TODAY}T12:00:00.000Z`;

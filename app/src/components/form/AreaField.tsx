@@ -3,7 +3,7 @@ import {useField} from 'formik';
 import type {ReactElement} from 'react';
 import {useAccount} from '../../context/SessionContext';
 import {t} from '../../i18n';
-import {Choices} from '../Choices';
+import {Choices} from '../controls/Choices';
 import {TextField} from './TextField';
 
 const MOST_OFFERED = 8;

@@ -1,6 +1,6 @@
 import {useField} from 'formik';
 import type {ReactElement} from 'react';
-import {Choices, type Option} from '../Choices';
+import {Choices, type Option} from '../controls/Choices';
 import {Field, type FieldProps} from './Field';
 
 export function ChoiceField<Value extends string | number | null>({

@@ -7,12 +7,12 @@ import {t} from '../../i18n';
 import {GAP, PRESSED, RADIUS, TARGET, themedStyles} from '../../theme';
 import {formatDay} from '../../utils/dates';
 import {clockAt, formatClock} from '../../utils/week';
-import {Button} from '../Button';
-import {Cluster} from '../Cluster';
-import {Dialog} from '../Dialog';
-import {Icon} from '../Icon';
-import {Select} from '../Select';
-import {Text} from '../Text';
+import {Button} from '../controls/Button';
+import {Select} from '../controls/Select';
+import {Dialog} from '../dialog/Dialog';
+import {Icon} from '../display/Icon';
+import {Text} from '../display/Text';
+import {Cluster} from '../layout/Cluster';
 import {Field, type FieldProps} from './Field';
 import {MonthCalendar} from './MonthCalendar';
 

@@ -2,7 +2,7 @@ import {useField, useFormikContext} from 'formik';
 import {useContext, useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../i18n';
-import {Text} from '../Text';
+import {Text} from '../display/Text';
 import {RevealContext} from './RevealContext';
 
 export interface FieldProps {

@@ -3,13 +3,13 @@ import {FormikProvider, type FormikProps} from 'formik';
 import {useCallback, useRef, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View, type ScrollView} from 'react-native';
 import {useDialogs} from '../../context/DialogContext';
-import {useOutliveSession} from '../../context/interruptedForm';
+import {useOutliveSession} from '../../hooks/interruptedForm';
 import {t} from '../../i18n';
 import {GAP} from '../../theme';
-import {Button} from '../Button';
-import {Notice} from '../Notice';
-import {OnlineButton} from '../OnlineButton';
-import {Screen} from '../Screen';
+import {Button} from '../controls/Button';
+import {OnlineButton} from '../controls/OnlineButton';
+import {Notice} from '../display/Notice';
+import {Screen} from '../layout/Screen';
 import {RevealContext} from './RevealContext';
 import {useUnloadWarning} from './useUnloadWarning';
 

@@ -3,8 +3,8 @@ import xor from 'lodash/xor';
 import type {ReactElement} from 'react';
 import {t} from '../../i18n';
 import {languageName, languageOptions} from '../../utils/languages';
-import {Choices} from '../Choices';
-import {Select} from '../Select';
+import {Choices} from '../controls/Choices';
+import {Select} from '../controls/Select';
 import {Field, type FieldProps} from './Field';
 
 export function LanguagesField(field: FieldProps): ReactElement {

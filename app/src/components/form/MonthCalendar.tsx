@@ -7,8 +7,8 @@ import {t} from '../../i18n';
 import {PRESSED, TARGET, textSize, themedStyles, useTextScale} from '../../theme';
 import {wallClockFormat} from '../../utils/dates';
 import {WEEK, weekdayName} from '../../utils/week';
-import {IconButton} from '../IconButton';
-import {Text} from '../Text';
+import {IconButton} from '../controls/IconButton';
+import {Text} from '../display/Text';
 
 const monthName = wallClockFormat({month: 'long', year: 'numeric'});
 const fullDate = wallClockFormat({weekday: 'long', day: 'numeric', month: 'long', year: 'numeric'});

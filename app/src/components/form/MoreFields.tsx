@@ -1,6 +1,6 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
-import {Button} from '../Button';
-import {Card} from '../Card';
+import {Button} from '../controls/Button';
+import {Card} from '../layout/Card';
 
 /** Keeps a form short. It never closes again, so a field with an error cannot be hidden. */
 export function MoreFields({

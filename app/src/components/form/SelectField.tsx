@@ -1,7 +1,7 @@
 import {useField} from 'formik';
 import type {ReactElement} from 'react';
-import type {Option} from '../Choices';
-import {Select} from '../Select';
+import type {Option} from '../controls/Choices';
+import {Select} from '../controls/Select';
 import {Field, type FieldProps} from './Field';
 
 export function SelectField({options, ...field}: FieldProps & {options: readonly Option<string>[]}): ReactElement {

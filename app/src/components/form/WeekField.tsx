@@ -6,9 +6,9 @@ import {t} from '../../i18n';
 import {MAX_WIDTH, PRESSED, TARGET, themedStyles, useTextScale} from '../../theme';
 import {onSpaceKey} from '../../utils/keyboard';
 import {describeOddTimes, formatHours, WEEK, weekdayName} from '../../utils/week';
-import {Button} from '../Button';
-import {Icon} from '../Icon';
-import {Text} from '../Text';
+import {Button} from '../controls/Button';
+import {Icon} from '../display/Icon';
+import {Text} from '../display/Text';
 import {Field, type FieldProps} from './Field';
 
 /** At the usual text size. Where the column headings do not fit, each day lists its blocks in words. */

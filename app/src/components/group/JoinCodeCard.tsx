@@ -4,9 +4,9 @@ import {useDialogs} from '../../context/DialogContext';
 import {useSession} from '../../context/SessionContext';
 import {t} from '../../i18n';
 import {textSize} from '../../theme';
-import {Card} from '../Card';
-import {OnlineButton} from '../OnlineButton';
-import {Text} from '../Text';
+import {OnlineButton} from '../controls/OnlineButton';
+import {Text} from '../display/Text';
+import {Card} from '../layout/Card';
 
 export function JoinCodeCard({code}: {code: string}): ReactElement {
   const {online} = useSession();

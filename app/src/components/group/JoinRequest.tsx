@@ -1,7 +1,7 @@
 import type {Member} from '@rvt/rules';
 import type {ReactElement} from 'react';
-import {Cluster} from '../Cluster';
-import {Text} from '../Text';
+import {Text} from '../display/Text';
+import {Cluster} from '../layout/Cluster';
 import {MemberActionButton} from './MemberActionButton';
 
 /** Anyone can choose any name, so the admin is shown the email address too. */

@@ -4,11 +4,11 @@ import {useAccount, useSession} from '../../context/SessionContext';
 import {t} from '../../i18n';
 import {explain} from '../../services/explain';
 import {isAdmin, needsSuccessor} from '../../utils/people';
-import {Button} from '../Button';
-import {Dialog} from '../Dialog';
-import {Notice} from '../Notice';
-import {OnlineButton} from '../OnlineButton';
-import {Text} from '../Text';
+import {Button} from '../controls/Button';
+import {OnlineButton} from '../controls/OnlineButton';
+import {Dialog} from '../dialog/Dialog';
+import {Notice} from '../display/Notice';
+import {Text} from '../display/Text';
 import {SuccessorChoice} from './SuccessorChoice';
 
 /** A failure shows inside the dialog, since iOS cannot raise a second one over it. */

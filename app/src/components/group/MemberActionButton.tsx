@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useDialogs} from '../../context/DialogContext';
 import {useSession} from '../../context/SessionContext';
 import {t} from '../../i18n';
-import {OnlineButton} from '../OnlineButton';
+import {OnlineButton} from '../controls/OnlineButton';
 
 const KINDS = {
   approve: 'primary',

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {t} from '../../i18n';
-import {Choices, type Option} from '../Choices';
-import {Select} from '../Select';
+import {Choices, type Option} from '../controls/Choices';
+import {Select} from '../controls/Select';
 
 /** More names than this would push the rest of a form off the screen. */
 const MOST_IN_VIEW = 6;

@@ -5,10 +5,10 @@ import {useAccount} from '../../context/SessionContext';
 import {t} from '../../i18n';
 import {GAP, themedStyles} from '../../theme';
 import {isAdmin, otherMembers} from '../../utils/people';
-import {Card} from '../Card';
-import {Cluster} from '../Cluster';
-import {Row} from '../Row';
-import {Text} from '../Text';
+import {Text} from '../display/Text';
+import {Card} from '../layout/Card';
+import {Cluster} from '../layout/Cluster';
+import {Row} from '../layout/Row';
 import {MemberActionButton} from './MemberActionButton';
 
 /** For the admin, a member's row opens to show what can be done. */

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {t} from '../../i18n';
-import {Button} from '../Button';
-import {EmptyState} from '../EmptyState';
-import {Screen} from '../Screen';
+import {Button} from '../controls/Button';
+import {EmptyState} from '../display/EmptyState';
+import {Screen} from '../layout/Screen';
 
 /** Stands in for a screen that needs a fellow member, when the user has none. */
 export function NobodyToAsk({title}: {title: string}): ReactElement {

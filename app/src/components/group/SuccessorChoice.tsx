@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useAccount} from '../../context/SessionContext';
 import {t} from '../../i18n';
 import {otherMembers} from '../../utils/people';
-import {Text} from '../Text';
+import {Text} from '../display/Text';
 import {MemberChoice} from './MemberChoice';
 
 interface Props {

@@ -4,9 +4,9 @@ import {useSession} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import {formatWhen} from '../../utils/dates';
-import {Cluster} from '../Cluster';
-import {OnlineButton} from '../OnlineButton';
-import {Text} from '../Text';
+import {OnlineButton} from '../controls/OnlineButton';
+import {Text} from '../display/Text';
+import {Cluster} from '../layout/Cluster';
 
 export function PartnerRequestStatus({request}: {request: PartnerRequest}): ReactElement {
   const {userId, online} = useSession();

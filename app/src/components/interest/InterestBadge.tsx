@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {textSize, useScheme, useTextScale} from '../../theme';
 import {INTEREST_COLORS} from '../../theme/interest';
-import {Text} from '../Text';
+import {Text} from '../display/Text';
 import {FixedLine} from './FixedLine';
 import {levelWords} from './levelWords';
 

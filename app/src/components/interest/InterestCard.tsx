@@ -1,15 +1,15 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSession} from '../../context/SessionContext';
-import {useInterestChange} from '../../context/useInterestChange';
+import {useInterestChange} from '../../hooks/useInterestChange';
 import {t} from '../../i18n';
 import {GAP, TARGET, useHasLargeText, useTextScale} from '../../theme';
 import type {RvRecord} from '../../types';
 import {isMine} from '../../utils/people';
-import {Announcer} from '../Announcer';
-import {Button} from '../Button';
-import {Card} from '../Card';
-import {Text} from '../Text';
+import {Button} from '../controls/Button';
+import {Announcer} from '../display/Announcer';
+import {Text} from '../display/Text';
+import {Card} from '../layout/Card';
 import {InterestControl} from './InterestControl';
 import {PlaceOnList} from './PlaceOnList';
 

@@ -3,8 +3,8 @@ import {createRef, useMemo, useState, type ReactElement, type RefObject} from 'r
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../i18n';
 import {useTextScale} from '../../theme';
-import {Cluster} from '../Cluster';
-import {Text} from '../Text';
+import {Text} from '../display/Text';
+import {Cluster} from '../layout/Cluster';
 import {InterestBadge} from './InterestBadge';
 import {LevelButton} from './LevelButton';
 

@@ -10,11 +10,11 @@ import {
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useToday} from '../../context/TodayContext';
-import {useListSort, useMyList} from '../../context/useMyList';
+import {useListSort, useMyList} from '../../hooks/useMyList';
 import {t} from '../../i18n';
 import {formatAgo, formatWhen} from '../../utils/dates';
 import {ordinal} from '../../utils/ordinal';
-import {Text} from '../Text';
+import {Text} from '../display/Text';
 
 /** Says in plain words where an RV stands on the user's list, and why. */
 export function PlaceOnList({rvId}: {rvId: string}): ReactElement | null {

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {Pressable} from 'react-native';
 import {t} from '../../i18n';
 import {GAP, PRESSED, themedStyles} from '../../theme';
-import {Icon} from '../Icon';
+import {Icon} from '../display/Icon';
 
 const SIZE = 56;
 const MARGIN = 16;

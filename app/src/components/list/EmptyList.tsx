@@ -5,9 +5,9 @@ import {useSession, useSnapshot, useSyncStatus} from '../../context/SessionConte
 import {t} from '../../i18n';
 import type {RvRecord} from '../../types';
 import {isMine} from '../../utils/people';
-import {Button} from '../Button';
-import {EmptyState} from '../EmptyState';
-import {Spinner} from '../Spinner';
+import {Button} from '../controls/Button';
+import {EmptyState} from '../display/EmptyState';
+import {Spinner} from '../display/Spinner';
 import type {ListView} from './ListToolbar';
 
 interface Props {

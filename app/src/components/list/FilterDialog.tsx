@@ -2,10 +2,10 @@ import {NO_FILTER, type Filter} from '@rvt/rules';
 import xor from 'lodash/xor';
 import {Fragment, type ReactElement} from 'react';
 import {t} from '../../i18n';
-import {Button} from '../Button';
-import {Choices} from '../Choices';
-import {Dialog} from '../Dialog';
-import {Text} from '../Text';
+import {Button} from '../controls/Button';
+import {Choices} from '../controls/Choices';
+import {Dialog} from '../dialog/Dialog';
+import {Text} from '../display/Text';
 import {filterOptions} from './filterOptions';
 
 interface Props {

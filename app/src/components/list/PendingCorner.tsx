@@ -1,7 +1,7 @@
 import {useDeferredValue, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSnapshot} from '../../context/SessionContext';
-import {PendingMark} from '../PendingMark';
+import {PendingMark} from '../sync/PendingMark';
 
 /** A card's pending mark. It lies over the card, so it adds no height. */
 export function PendingCorner({rvId, edge}: {rvId: string; edge: 'top' | 'bottom'}): ReactElement | null {

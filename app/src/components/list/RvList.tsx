@@ -2,7 +2,7 @@ import {useIsFocused, useScrollToTop} from '@react-navigation/native';
 import type {Interest} from '@rvt/rules';
 import {memo, useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement} from 'react';
 import {FlatList, StyleSheet, type ListRenderItem, type NativeScrollEvent, type ViewStyle} from 'react-native';
-import {useReducedMotion} from '../../context/useReducedMotion';
+import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {GAP} from '../../theme';
 import type {RvRecord} from '../../types';
 import {ADD_BUTTON_SPACE} from './AddButton';
@@ -10,7 +10,7 @@ import {GlidingRow, RowContext} from './GlidingRow';
 import {RowLayout} from './RowLayout';
 import {RvCard} from './RvCard';
 import {useGlide} from './useGlide';
-import type {TouchWatcher} from './useTouchHold';
+import type {TouchWatcher} from './useTouchPause';
 
 interface Props {
   rows: readonly RvRecord[];

@@ -9,9 +9,9 @@ import type {Account, RvRecord} from '../../types';
 import {formatAgo} from '../../utils/dates';
 import {describeNextVisit} from '../../utils/nextVisit';
 import {nameOf} from '../../utils/people';
-import {Cluster} from '../Cluster';
-import {StatusBadge} from '../StatusBadge';
-import {Text} from '../Text';
+import {Text} from '../display/Text';
+import {Cluster} from '../layout/Cluster';
+import {StatusBadge} from '../rv/StatusBadge';
 
 interface Props {
   record: RvRecord;

@@ -2,8 +2,8 @@ import {useState, type ReactElement} from 'react';
 import {TextInput, View} from 'react-native';
 import {t} from '../../i18n';
 import {TARGET, textSize, themedStyles, useColors} from '../../theme';
-import {Icon} from '../Icon';
-import {IconButton} from '../IconButton';
+import {IconButton} from '../controls/IconButton';
+import {Icon} from '../display/Icon';
 
 interface Props {
   query: string;

@@ -4,10 +4,10 @@ import {Pressable, View} from 'react-native';
 import {t} from '../../i18n';
 import {GAP, PRESSED, themedStyles} from '../../theme';
 import {onSpaceKey} from '../../utils/keyboard';
-import {Button} from '../Button';
-import {Dialog} from '../Dialog';
-import {Icon} from '../Icon';
-import {Text} from '../Text';
+import {Button} from '../controls/Button';
+import {Dialog} from '../dialog/Dialog';
+import {Icon} from '../display/Icon';
+import {Text} from '../display/Text';
 
 interface Props {
   chosen: Sort;

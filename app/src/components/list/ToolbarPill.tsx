@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {Pressable} from 'react-native';
 import {PRESSED, TARGET, textSize, themedStyles, useHasLargeText} from '../../theme';
-import {Icon, type IconName} from '../Icon';
-import {Text} from '../Text';
+import {Icon, type IconName} from '../display/Icon';
+import {Text} from '../display/Text';
 
 interface Props {
   icon: IconName;

@@ -1,10 +1,10 @@
 import {useEffect, type ReactElement} from 'react';
 import {Pressable, useWindowDimensions, View} from 'react-native';
-import type {InterestChange} from '../../context/useInterestChange';
+import type {InterestChange} from '../../hooks/useInterestChange';
 import {t} from '../../i18n';
 import {GAP, PRESSED, TARGET, themedStyles, useHasLargeText, useTextScale} from '../../theme';
 import {ordinal} from '../../utils/ordinal';
-import {Text} from '../Text';
+import {Text} from '../display/Text';
 import {ADD_BUTTON_SPACE} from './AddButton';
 
 const SHOWN_FOR_MS = 8_000;

@@ -1,6 +1,6 @@
 import {INTEREST_LEVELS, PROGRESS_STAGES, STATUSES, type Filter} from '@rvt/rules';
 import {t} from '../../i18n';
-import type {Option} from '../Choices';
+import type {Option} from '../controls/Choices';
 import {levelWords} from '../interest/levelWords';
 
 /** Each part of a filter, with what it offers. */

@@ -3,9 +3,9 @@ import type {GroupFilter} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {themedStyles} from '../../theme';
-import {Card} from '../Card';
-import type {IconName} from '../Icon';
-import {Row} from '../Row';
+import type {IconName} from '../display/Icon';
+import {Card} from '../layout/Card';
+import {Row} from '../layout/Row';
 
 interface Props {
   title: string;

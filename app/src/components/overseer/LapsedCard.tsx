@@ -4,12 +4,12 @@ import type {ReactElement} from 'react';
 import {useAccount} from '../../context/SessionContext';
 import {t} from '../../i18n';
 import {nameOf} from '../../utils/people';
-import {Button} from '../Button';
-import {Card} from '../Card';
-import {Cluster} from '../Cluster';
-import {Row} from '../Row';
-import {StatusBadge} from '../StatusBadge';
-import {Text} from '../Text';
+import {Button} from '../controls/Button';
+import {Text} from '../display/Text';
+import {Card} from '../layout/Card';
+import {Cluster} from '../layout/Cluster';
+import {Row} from '../layout/Row';
+import {StatusBadge} from '../rv/StatusBadge';
 
 const SHOWN = 5;
 

@@ -6,10 +6,10 @@ import {useSession} from '../../context/SessionContext';
 import {t} from '../../i18n';
 import {fixedServerUrl} from '../../services';
 import {changesMade} from '../../utils/describeChange';
-import {Button} from '../Button';
-import {Card} from '../Card';
-import {OnlineButton} from '../OnlineButton';
-import {Text} from '../Text';
+import {Button} from '../controls/Button';
+import {OnlineButton} from '../controls/OnlineButton';
+import {Text} from '../display/Text';
+import {Card} from '../layout/Card';
 
 export function AccountCard(): ReactElement {
   const navigation = useNavigation();

@@ -5,14 +5,14 @@ import {t} from '../../i18n';
 import {changedFields} from '../../utils/changedFields';
 import {deviceLanguage} from '../../utils/languages';
 import {pinAt} from '../../utils/pins';
-import {Card} from '../Card';
+import {Text} from '../display/Text';
+import {AreaField} from '../form/AreaField';
 import {FormScreen} from '../form/FormScreen';
 import {LanguagesField} from '../form/LanguagesField';
 import {TextField} from '../form/TextField';
 import {useForm} from '../form/useForm';
-import {PinField} from '../PinField';
-import {AreaField} from '../form/AreaField';
-import {Text} from '../Text';
+import {Card} from '../layout/Card';
+import {PinField} from '../pin/PinField';
 
 type Values = Omit<Fields['user'], 'timeZone'>;
 

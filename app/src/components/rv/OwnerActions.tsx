@@ -2,11 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {isOpen, isRunningLoan} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {useDialogs} from '../../context/DialogContext';
-import {useWrite} from '../../context/useWrite';
+import {useWrite} from '../../hooks/useWrite';
 import {t} from '../../i18n';
 import type {RvRecord} from '../../types';
-import {Button} from '../Button';
-import {Cluster} from '../Cluster';
+import {Button} from '../controls/Button';
+import {Cluster} from '../layout/Cluster';
 
 /** Archive, restore and delete. During an open transfer they say what to do first. */
 export function OwnerActions({record: {rv, transfers}}: {record: RvRecord}): ReactElement {

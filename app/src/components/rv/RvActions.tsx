@@ -5,9 +5,9 @@ import {useAccount} from '../../context/SessionContext';
 import {t} from '../../i18n';
 import type {RvRecord} from '../../types';
 import {isOverseer} from '../../utils/people';
-import {Button} from '../Button';
-import {Cluster} from '../Cluster';
-import {OnlineButton} from '../OnlineButton';
+import {Button} from '../controls/Button';
+import {OnlineButton} from '../controls/OnlineButton';
+import {Cluster} from '../layout/Cluster';
 
 /** What this user may do next with an RV. An overseer who has it on loan has the rights of both. */
 export function RvActions({record: {rv, transfers}, standing}: {record: RvRecord; standing: Standing}): ReactElement {

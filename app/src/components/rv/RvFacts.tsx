@@ -10,14 +10,14 @@ import {describeNextVisit} from '../../utils/nextVisit';
 import {dialLink} from '../../utils/phoneNumber';
 import {pinAt} from '../../utils/pins';
 import {describeTimes} from '../../utils/week';
-import {Button} from '../Button';
-import {Card} from '../Card';
-import {Cluster} from '../Cluster';
-import {Fact} from '../Fact';
-import {PendingMark} from '../PendingMark';
-import {PinView} from '../PinView';
-import {StatusBadge} from '../StatusBadge';
-import {Text} from '../Text';
+import {Button} from '../controls/Button';
+import {Fact} from '../display/Fact';
+import {Text} from '../display/Text';
+import {Card} from '../layout/Card';
+import {Cluster} from '../layout/Cluster';
+import {PinView} from '../pin/PinView';
+import {PendingMark} from '../sync/PendingMark';
+import {StatusBadge} from './StatusBadge';
 
 function Contact({contact}: {contact: string}): ReactElement {
   const {tell} = useDialogs();

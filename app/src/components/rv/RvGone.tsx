@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {t} from '../../i18n';
-import {Button} from '../Button';
-import {EmptyState} from '../EmptyState';
-import {Screen} from '../Screen';
-import {SyncIndicator} from '../SyncIndicator';
+import {Button} from '../controls/Button';
+import {EmptyState} from '../display/EmptyState';
+import {Screen} from '../layout/Screen';
+import {SyncIndicator} from '../sync/SyncIndicator';
 
 /** Takes the place of a screen whose RV was deleted, or left this user's sight. */
 export function RvGone({handedTo}: {handedTo?: string | null}): ReactElement {

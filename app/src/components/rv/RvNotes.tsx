@@ -3,17 +3,17 @@ import type {ReactElement} from 'react';
 import {useDialogs} from '../../context/DialogContext';
 import {useAccount} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
-import {useWrite} from '../../context/useWrite';
+import {useWrite} from '../../hooks/useWrite';
 import {t} from '../../i18n';
 import type {RvRecord} from '../../types';
 import {formatWhen} from '../../utils/dates';
 import {isOverseer, nameOf} from '../../utils/people';
-import {Button} from '../Button';
-import {Card} from '../Card';
-import {PendingMark} from '../PendingMark';
-import {Row} from '../Row';
-import {ShowMore} from '../ShowMore';
-import {Text} from '../Text';
+import {Button} from '../controls/Button';
+import {ShowMore} from '../controls/ShowMore';
+import {Text} from '../display/Text';
+import {Card} from '../layout/Card';
+import {Row} from '../layout/Row';
+import {PendingMark} from '../sync/PendingMark';
 
 /** Intervention notes, which everyone who sees the RV reads. */
 export function RvNotes({record}: {record: RvRecord}): ReactElement | null {

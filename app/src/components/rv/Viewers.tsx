@@ -1,12 +1,12 @@
 import type {ReturnVisit} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {useAccount, useSyncStatus} from '../../context/SessionContext';
-import {useViewers} from '../../context/useStanding';
+import {useViewers} from '../../hooks/useStanding';
 import {t} from '../../i18n';
 import {nameOf} from '../../utils/people';
-import {Card} from '../Card';
-import {Row} from '../Row';
-import {Text} from '../Text';
+import {Text} from '../display/Text';
+import {Card} from '../layout/Card';
+import {Row} from '../layout/Row';
 
 export function Viewers({rv}: {rv: ReturnVisit}): ReactElement {
   const account = useAccount();

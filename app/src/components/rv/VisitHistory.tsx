@@ -3,19 +3,19 @@ import type {Visit} from '@rvt/rules';
 import {useState, type ReactElement} from 'react';
 import {useAccount} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
-import {useWrite} from '../../context/useWrite';
+import {useWrite} from '../../hooks/useWrite';
 import {t} from '../../i18n';
 import type {Account, Marked, RvRecord} from '../../types';
 import {formatDay} from '../../utils/dates';
 import {nameOf} from '../../utils/people';
-import {Badge} from '../Badge';
-import {Button} from '../Button';
-import {Card} from '../Card';
-import {Dialog} from '../Dialog';
-import {PendingMark} from '../PendingMark';
-import {Row} from '../Row';
-import {ShowMore} from '../ShowMore';
-import {Text} from '../Text';
+import {Button} from '../controls/Button';
+import {ShowMore} from '../controls/ShowMore';
+import {Dialog} from '../dialog/Dialog';
+import {Badge} from '../display/Badge';
+import {Text} from '../display/Text';
+import {Card} from '../layout/Card';
+import {Row} from '../layout/Row';
+import {PendingMark} from '../sync/PendingMark';
 
 const headline = ({outcome, topic}: Visit): string => [t(`rv.outcome.${outcome}`), topic].filter(Boolean).join(' · ');
 

@@ -14,7 +14,7 @@ import {useState} from 'react';
 import {useDialogs} from '../../context/DialogContext';
 import {useSession} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
-import {useWrite} from '../../context/useWrite';
+import {useWrite} from '../../hooks/useWrite';
 import {t} from '../../i18n';
 import {newId} from '../../services';
 import type {RvRecord} from '../../types';

@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {useDialogs} from '../../context/DialogContext';
 import {useSession, useSnapshot} from '../../context/SessionContext';
 import {t} from '../../i18n';
-import {Button} from '../Button';
-import {Card} from '../Card';
-import {Text} from '../Text';
+import {Button} from '../controls/Button';
+import {Text} from '../display/Text';
+import {Card} from '../layout/Card';
 
 /** Offers a restored server the records that it lacks. */
 export function MissingCard(): ReactElement | null {

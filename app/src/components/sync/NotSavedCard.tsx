@@ -4,11 +4,11 @@ import {useSession, useSnapshot} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import {aliasIn, enteredIn, nameChange} from '../../utils/describeChange';
-import {Button} from '../Button';
-import {Card} from '../Card';
-import {Row} from '../Row';
-import {ShowMore} from '../ShowMore';
-import {Text} from '../Text';
+import {Button} from '../controls/Button';
+import {ShowMore} from '../controls/ShowMore';
+import {Text} from '../display/Text';
+import {Card} from '../layout/Card';
+import {Row} from '../layout/Row';
 
 export function NotSavedCard(): ReactElement | null {
   const {store} = useSession();

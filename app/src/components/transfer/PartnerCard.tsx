@@ -7,11 +7,11 @@ import {t} from '../../i18n';
 import {GAP, themedStyles} from '../../theme';
 import type {RvRecord} from '../../types';
 import {formatWhen} from '../../utils/dates';
-import {Badge} from '../Badge';
-import {Card} from '../Card';
-import {Cluster} from '../Cluster';
-import {OnlineButton} from '../OnlineButton';
-import {Text} from '../Text';
+import {OnlineButton} from '../controls/OnlineButton';
+import {Badge} from '../display/Badge';
+import {Text} from '../display/Text';
+import {Card} from '../layout/Card';
+import {Cluster} from '../layout/Cluster';
 
 const percent = (share: number): string => t('transfer.partner.percent', {percent: Math.round(100 * share)});
 

@@ -2,9 +2,9 @@ import {LIVE_STEPS, stepOf} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
+import {isInView} from '../../services/inbox/items';
 import type {RvRecord} from '../../types';
-import {isInView} from '../../utils/inbox';
-import {Card} from '../Card';
+import {Card} from '../layout/Card';
 import {TransferStatus} from './TransferStatus';
 
 /** An RV's transfers that are under way, or else the last one while it is still news. */

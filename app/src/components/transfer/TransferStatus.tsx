@@ -13,16 +13,16 @@ import {useDialogs} from '../../context/DialogContext';
 import {useAccount, useSession} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
+import {isDueBack} from '../../services/inbox/items';
 import type {RvRecord} from '../../types';
 import {formatDay} from '../../utils/dates';
-import {isDueBack} from '../../utils/inbox';
 import {isOverseer, nameOf} from '../../utils/people';
-import {Badge} from '../Badge';
-import {Button} from '../Button';
-import {Cluster} from '../Cluster';
-import {Notice} from '../Notice';
-import {OnlineButton} from '../OnlineButton';
-import {Text} from '../Text';
+import {Button} from '../controls/Button';
+import {OnlineButton} from '../controls/OnlineButton';
+import {Badge} from '../display/Badge';
+import {Notice} from '../display/Notice';
+import {Text} from '../display/Text';
+import {Cluster} from '../layout/Cluster';
 
 interface Props {
   transfer: Transfer;

@@ -1,8 +1,8 @@
 import {useEffect, useState, type ReactElement} from 'react';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
+import {Button} from '../../components/controls/Button';
+import {EmptyState} from '../../components/display/EmptyState';
+import {Screen} from '../../components/layout/Screen';
 import {ProfileForm} from '../../components/profile/ProfileForm';
-import {Screen} from '../../components/Screen';
 import {useAccount} from '../../context/SessionContext';
 import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';

@@ -1,13 +1,13 @@
 import {codeRequest, DEMO_SIGN_IN, verifyRequest, type PublicConfig} from '@rvt/rules';
 import {useState, type ReactElement} from 'react';
-import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {Cluster} from '../../components/Cluster';
-import {EmptyState} from '../../components/EmptyState';
+import {Button} from '../../components/controls/Button';
+import {EmptyState} from '../../components/display/EmptyState';
+import {Notice} from '../../components/display/Notice';
 import {FormScreen} from '../../components/form/FormScreen';
 import {TextField} from '../../components/form/TextField';
 import {useForm} from '../../components/form/useForm';
-import {Notice} from '../../components/Notice';
+import {Card} from '../../components/layout/Card';
+import {Cluster} from '../../components/layout/Cluster';
 import {useClient, useObservable} from '../../context/ClientContext';
 import {useDialogs} from '../../context/DialogContext';
 import {t} from '../../i18n';

@@ -1,10 +1,10 @@
 import {groupRequest, joinRequest} from '@rvt/rules';
 import type {ReactElement} from 'react';
-import {Card} from '../../components/Card';
+import {Notice} from '../../components/display/Notice';
 import {FormScreen} from '../../components/form/FormScreen';
 import {TextField} from '../../components/form/TextField';
 import {useForm} from '../../components/form/useForm';
-import {Notice} from '../../components/Notice';
+import {Card} from '../../components/layout/Card';
 import {useDialogs} from '../../context/DialogContext';
 import {useSession} from '../../context/SessionContext';
 import {t} from '../../i18n';

@@ -1,12 +1,12 @@
 import {dayOf, partnerRequest, type WallClock} from '@rvt/rules';
 import type {ReactElement} from 'react';
-import {Card} from '../../components/Card';
+import {Text} from '../../components/display/Text';
 import {DayField} from '../../components/form/DayField';
 import {FormScreen} from '../../components/form/FormScreen';
 import {TextField} from '../../components/form/TextField';
 import {useForm} from '../../components/form/useForm';
+import {Card} from '../../components/layout/Card';
 import {RvGone} from '../../components/rv/RvGone';
-import {Text} from '../../components/Text';
 import {useAccount, useRecord, useSession} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';

@@ -1,10 +1,10 @@
 import {isSameRange, timeRanges, type AvailabilitySlot, type TimeRange} from '@rvt/rules';
 import differenceWith from 'lodash/differenceWith';
 import type {ReactElement} from 'react';
-import {Card} from '../../components/Card';
 import {FormScreen} from '../../components/form/FormScreen';
 import {useForm} from '../../components/form/useForm';
 import {WeekField} from '../../components/form/WeekField';
+import {Card} from '../../components/layout/Card';
 import {useAccount, useSession} from '../../context/SessionContext';
 import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';

@@ -1,11 +1,11 @@
 import {isOpen} from '@rvt/rules';
 import {useState, type ReactElement} from 'react';
-import {Card} from '../../components/Card';
-import {Fact} from '../../components/Fact';
+import {OnlineButton} from '../../components/controls/OnlineButton';
+import {Fact} from '../../components/display/Fact';
+import {Notice} from '../../components/display/Notice';
 import {SuccessorChoice} from '../../components/group/SuccessorChoice';
-import {Notice} from '../../components/Notice';
-import {OnlineButton} from '../../components/OnlineButton';
-import {Screen} from '../../components/Screen';
+import {Card} from '../../components/layout/Card';
+import {Screen} from '../../components/layout/Screen';
 import {useClient} from '../../context/ClientContext';
 import {useDialogs} from '../../context/DialogContext';
 import {useAccount, useSession, useSnapshot} from '../../context/SessionContext';

@@ -1,14 +1,14 @@
 import {useMemo, type ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {EmptyState} from '../../components/EmptyState';
+import {EmptyState} from '../../components/display/EmptyState';
+import {Text} from '../../components/display/Text';
 import {InboxCard} from '../../components/inbox/InboxCard';
-import {OncePulled} from '../../components/OncePulled';
-import {TabScreen} from '../../components/TabScreen';
-import {Text} from '../../components/Text';
+import {TabScreen} from '../../components/layout/TabScreen';
+import {OncePulled} from '../../components/sync/OncePulled';
 import {useInboxItems, useMarkAsRead} from '../../context/InboxContext';
 import {t} from '../../i18n';
+import {INBOX_SECTIONS, type InboxItem} from '../../services/inbox/items';
 import {GAP} from '../../theme';
-import {INBOX_SECTIONS, type InboxItem} from '../../utils/inbox';
 
 type Line = InboxItem | {kind: 'heading'; key: InboxItem['section']};
 

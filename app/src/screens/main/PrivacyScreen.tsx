@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {Card} from '../../components/Card';
-import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/display/Text';
+import {Card} from '../../components/layout/Card';
+import {Screen} from '../../components/layout/Screen';
 import {t} from '../../i18n';
 
 const TOPICS = [

@@ -2,19 +2,19 @@ import {useIsFocused} from '@react-navigation/native';
 import {passesFilter, prepareSearch, searchRecords, type Interest} from '@rvt/rules';
 import {useCallback, useDeferredValue, useEffect, useMemo, useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {Announcer} from '../../components/Announcer';
+import {Announcer} from '../../components/display/Announcer';
+import {TabScreen} from '../../components/layout/TabScreen';
 import {ADD_BUTTON_SPACE, AddButton} from '../../components/list/AddButton';
 import {EmptyList} from '../../components/list/EmptyList';
 import {ListToolbar, type ListView} from '../../components/list/ListToolbar';
 import {RvList} from '../../components/list/RvList';
 import {UndoToast} from '../../components/list/UndoToast';
-import {useTouchHold} from '../../components/list/useTouchHold';
-import {TabScreen} from '../../components/TabScreen';
-import {afterPaint} from '../../context/afterPaint';
+import {useTouchPause} from '../../components/list/useTouchPause';
 import {useToday} from '../../context/TodayContext';
-import {useHeld} from '../../context/useHeld';
-import {useInterestChange} from '../../context/useInterestChange';
-import {useListFilter, useListSort, useMyList} from '../../context/useMyList';
+import {afterPaint} from '../../hooks/afterPaint';
+import {useFrozen} from '../../hooks/useFrozen';
+import {useInterestChange} from '../../hooks/useInterestChange';
+import {useListFilter, useListSort, useMyList} from '../../hooks/useMyList';
 import {t} from '../../i18n';
 import {GAP} from '../../theme';
 
@@ -31,9 +31,9 @@ export function RvListScreen(): ReactElement {
   const rows = useMemo(() => found.filter(({rv}) => passesFilter(rv, filter, today)), [found, filter, today]);
 
   const focused = useIsFocused();
-  const [touched, touches] = useTouchHold();
-  const held = touched && focused;
-  const steadyRows = useHeld(rows, held, view);
+  const [touched, touches] = useTouchPause();
+  const frozen = touched && focused;
+  const steadyRows = useFrozen(rows, frozen, view);
   const {change, announcement, setInterest, undo, forget} = useInterestChange();
   const [touchY, setTouchY] = useState(0);
 
@@ -69,7 +69,7 @@ export function RvListScreen(): ReactElement {
   );
 
   return (
-    <TabScreen title={t('list.title')} scroll={false} steady={held}>
+    <TabScreen title={t('list.title')} scroll={false} steady={frozen}>
       <ListToolbar
         query={typed}
         sort={sort}

@@ -1,12 +1,12 @@
 import {areasRequest, fold, LIMITS} from '@rvt/rules';
 import type {ReactElement} from 'react';
-import {Card} from '../../components/Card';
-import {Cluster} from '../../components/Cluster';
+import {OnlineButton} from '../../components/controls/OnlineButton';
+import {Text} from '../../components/display/Text';
 import {FormScreen} from '../../components/form/FormScreen';
 import {TextField} from '../../components/form/TextField';
 import {useForm} from '../../components/form/useForm';
-import {OnlineButton} from '../../components/OnlineButton';
-import {Text} from '../../components/Text';
+import {Card} from '../../components/layout/Card';
+import {Cluster} from '../../components/layout/Cluster';
 import {useAccount, useSession} from '../../context/SessionContext';
 import {t} from '../../i18n';
 import {GAP, themedStyles} from '../../theme';

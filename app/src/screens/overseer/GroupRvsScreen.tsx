@@ -1,10 +1,10 @@
 import {matchesFilter, sortRecords, type GroupFilter} from '@rvt/rules';
 import {useMemo, type ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {EmptyState} from '../../components/EmptyState';
+import {EmptyState} from '../../components/display/EmptyState';
+import {Text} from '../../components/display/Text';
+import {Screen} from '../../components/layout/Screen';
 import {RvCard} from '../../components/list/RvCard';
-import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
 import {useAccount, useSnapshot} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';

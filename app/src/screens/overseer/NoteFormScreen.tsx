@@ -1,12 +1,12 @@
 import {noteFields} from '@rvt/rules';
 import {useState, type ReactElement} from 'react';
-import {Card} from '../../components/Card';
 import {FormScreen} from '../../components/form/FormScreen';
 import {TextField} from '../../components/form/TextField';
 import {useForm} from '../../components/form/useForm';
+import {Card} from '../../components/layout/Card';
 import {RvGone} from '../../components/rv/RvGone';
 import {useSession} from '../../context/SessionContext';
-import {useLastSeenRecord} from '../../context/useLastSeenRecord';
+import {useLastSeenRecord} from '../../hooks/useLastSeenRecord';
 import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';
 import {newId} from '../../services';

@@ -1,0 +1,64 @@
+import {Button as BaseButton} from '@rneui/themed';
+import type {ReactElement} from 'react';
+import {ActivityIndicator} from 'react-native';
+import {TARGET, themedStyles, useColors} from '../../theme';
+import {Icon, type IconName} from '../display/Icon';
+import {Text} from '../display/Text';
+
+const TONES = {primary: 'onPrimary', outline: 'accent', danger: 'error', plain: 'accent'} as const;
+
+export interface ButtonProps {
+  title: string;
+  onPress: () => void;
+  kind?: keyof typeof TONES;
+  icon?: IconName;
+  /** Shows a spinner and ignores taps. */
+  busy?: boolean;
+  /** Shares the width of a `Cluster`. */
+  grow?: boolean;
+  /** For a screen reader, where the title alone does not say what the button acts on. */
+  label?: string;
+  testID?: string;
+}
+
+export function Button({
+  title,
+  onPress,
+  kind = 'primary',
+  icon,
+  busy = false,
+  grow,
+  label,
+  testID,
+}: ButtonProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const tone = TONES[kind];
+  return (
+    <BaseButton
+      testID={testID}
+      aria-label={label}
+      aria-busy={busy}
+      onPress={() => busy || onPress()}
+      containerStyle={[styles.container, grow && styles.grow]}
+      buttonStyle={styles[kind]}>
+      {busy ? <ActivityIndicator color={colors[tone]} aria-hidden /> : icon && <Icon name={icon} tone={tone} />}
+      <Text variant="strong" tone={tone} style={styles.title}>
+        {title}
+      </Text>
+    </BaseButton>
+  );
+}
+
+const useStyles = themedStyles(colors => {
+  const pill = {backgroundColor: colors.card, borderWidth: 1, borderRadius: TARGET / 2};
+  return {
+    container: {maxWidth: '100%', overflow: 'visible'},
+    grow: {flexGrow: 1},
+    primary: {minHeight: 52},
+    outline: {...pill, borderColor: colors.border},
+    danger: {...pill, borderColor: colors.error},
+    plain: {backgroundColor: 'transparent'},
+    title: {textAlign: 'center'},
+  };
+});

@@ -1,0 +1,54 @@
+import type {ReactElement, ReactNode} from 'react';
+import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {GAP, RADIUS, themedStyles} from '../../theme';
+import {Text} from '../display/Text';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Shown while mounted. It stands in for `Alert.alert`, which does nothing in a browser. */
+export function Dialog({title, onClose, children}: Props): ReactElement {
+  const styles = useStyles();
+  const {top, bottom} = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <View style={[styles.centred, {paddingTop: top + GAP, paddingBottom: bottom + GAP}]}>
+          <View style={styles.dialog}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <Text variant="title" role="heading" aria-level={2}>
+                {title}
+              </Text>
+              {children}
+            </ScrollView>
+          </View>
+          {/* Last, so that a browser's first focus goes to the dialog's own controls. */}
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  backdrop: {flex: 1, backgroundColor: colors.scrim},
+  centred: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: GAP,
+  },
+  dialog: {
+    zIndex: 1,
+    width: '100%',
+    maxWidth: 420,
+    flexShrink: 1,
+    borderRadius: RADIUS,
+    backgroundColor: colors.dialog,
+  },
+  content: {gap: GAP, padding: 16},
+}));

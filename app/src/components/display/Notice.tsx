@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GAP, useColors} from '../../theme';
+import type {SoftTone} from './Badge';
+import {Icon} from './Icon';
+import {Text} from './Text';
+
+const ICONS = {
+  accent: 'info-outline',
+  warning: 'warning-amber',
+  error: 'error-outline',
+  success: 'check-circle-outline',
+} as const;
+
+/** A tinted sentence that the user should not miss. An error is read out when it appears. */
+export function Notice({text, tone = 'accent'}: {text: string; tone?: SoftTone}): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={[styles.notice, {backgroundColor: colors[`${tone}Soft`]}]}>
+      <Icon name={ICONS[tone]} tone={tone} />
+      <Text {...(tone === 'error' && {role: 'alert', 'aria-live': 'assertive'})}>{text}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {flexDirection: 'row', gap: 8, padding: GAP, borderRadius: 8},
+});

@@ -1,0 +1,92 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement, ReactNode, Ref} from 'react';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {t} from '../../i18n';
+import {GAP, MAX_WIDTH, themedStyles} from '../../theme';
+import {IconButton} from '../controls/IconButton';
+import {Text} from '../display/Text';
+
+export interface ScreenProps {
+  title: string;
+  /** At the right of the header. */
+  actions?: ReactNode;
+  /** Under the header, outside the scrolling part. */
+  banner?: ReactNode;
+  /** Stays in view, above the keyboard. */
+  footer?: ReactNode;
+  /** False for a screen that brings its own list. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** A tab has no way back, and its tab bar clears the home bar. */
+  inTab?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of every screen. Its header is our own, because a native one cannot grow with large text. */
+export function Screen({
+  title,
+  actions,
+  banner,
+  footer,
+  scroll = true,
+  scrollRef,
+  inTab = false,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const sides = {paddingLeft: insets.left, paddingRight: insets.right};
+  const canGoBack = !inTab && navigation.canGoBack();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View role="banner" style={[styles.header, sides, {paddingTop: insets.top}]}>
+        <View style={[styles.column, styles.bar]}>
+          {canGoBack && (
+            <IconButton testID="back" icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
+          )}
+          <View style={styles.titleAndActions}>
+            <Text
+              variant="title"
+              tone="accent"
+              role="heading"
+              maxFontSizeMultiplier={2}
+              style={[styles.title, !canGoBack && styles.inset]}>
+              {title}
+            </Text>
+            <View style={styles.actions}>{actions}</View>
+          </View>
+        </View>
+      </View>
+      <View role="main" style={[styles.fill, sides, !inTab && {paddingBottom: insets.bottom}]}>
+        {banner}
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, styles.content]}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.column, styles.fill]}>{children}</View>
+        )}
+        {footer && <View style={[styles.column, styles.content]}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  screen: {flex: 1, backgroundColor: colors.ground},
+  fill: {flex: 1},
+  column: {width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center'},
+  content: {gap: GAP, padding: GAP},
+  header: {backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.border},
+  bar: {flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: 4},
+  titleAndActions: {flex: 1, flexDirection: 'row', alignItems: 'center'},
+  title: {flex: 1, paddingHorizontal: 4, paddingVertical: 6},
+  inset: {paddingLeft: 12},
+  actions: {flexDirection: 'row', alignItems: 'center'},
+}));

@@ -1,0 +1,10 @@
+import type {ReactElement} from 'react';
+import {SyncBanner} from '../sync/SyncBanner';
+import {SyncIndicator} from '../sync/SyncIndicator';
+import {Screen, type ScreenProps} from './Screen';
+
+type Props = Pick<ScreenProps, 'title' | 'scroll' | 'children'> & {steady?: boolean};
+
+export function TabScreen({steady, ...props}: Props): ReactElement {
+  return <Screen {...props} inTab actions={<SyncIndicator />} banner={<SyncBanner steady={steady} />} />;
+}

@@ -1,0 +1,46 @@
+import {useEffect, useState, type ReactElement} from 'react';
+import {AppState} from 'react-native';
+import {useClient, useObservable} from '../../context/ClientContext';
+import {t} from '../../i18n';
+import {askToNotify, hasAsked} from '../../services/device/announce';
+import {reportError} from '../../services/device/crashReports';
+import {pushChannel} from '../../services/device/push';
+import {Button} from '../controls/Button';
+import {Text} from '../display/Text';
+import {Card} from '../layout/Card';
+
+/** A phone's settings have no switch for an app that has never asked, so this asks first. */
+export function NotificationSettings(): ReactElement | null {
+  const {preferences} = useClient();
+  useObservable(preferences);
+  const asked = hasAsked(preferences);
+  const [allowed, setAllowed] = useState<boolean>();
+
+  useEffect(() => {
+    const refresh = (): void => void pushChannel?.isAllowed().then(setAllowed, reportError);
+    refresh();
+    const subscription = AppState.addEventListener('change', refresh);
+    return () => subscription.remove();
+  }, [asked]);
+
+  const channel = pushChannel;
+  if (!channel || allowed === undefined) {
+    return null;
+  }
+  const state = allowed ? 'on' : asked ? 'refused' : 'off';
+  return (
+    <Card title={t('device.notifications.title')} icon="notifications-none">
+      <Text tone="secondary">{t(`device.notifications.${state}`)}</Text>
+      {state === 'off' && (
+        <Button
+          kind="outline"
+          title={t('device.notifications.turnOn')}
+          onPress={() => askToNotify(channel, preferences).catch(reportError)}
+        />
+      )}
+      {state === 'refused' && (
+        <Button kind="outline" title={t('device.notifications.openSettings')} onPress={channel.openSettings} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,62 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {Pressable, StyleSheet} from 'react-native';
+import {useSyncStatus} from '../../context/SessionContext';
+import {useDeferredSnapshot} from '../../hooks/useDeferredSnapshot';
+import {t} from '../../i18n';
+import {PRESSED, TARGET, useHasLargeText} from '../../theme';
+import type {SyncStatus} from '../../types';
+import {changesMade} from '../../utils/describeChange';
+import {Icon, type IconName} from '../display/Icon';
+import {Text, type Tone} from '../display/Text';
+
+function summarise({phase, hasPulled}: SyncStatus, pending: number, notSaved: number): [IconName, string, Tone] {
+  if (notSaved > 0) {
+    return ['error-outline', t('sync.notSavedCount', {count: notSaved}), 'error'];
+  }
+  if (pending > 0) {
+    return [phase === 'offline' ? 'cloud-off' : 'cloud-upload', t('sync.pendingCount', {count: pending}), 'secondary'];
+  }
+  if (phase === 'offline' || phase === 'failed') {
+    return ['cloud-off', t(`sync.${phase}`), 'secondary'];
+  }
+  return hasPulled ? ['cloud-done', t('sync.synced'), 'secondary'] : ['cloud-download', t('sync.syncing'), 'secondary'];
+}
+
+export function SyncIndicator(): ReactElement {
+  const navigation = useNavigation();
+  // A new count lays the header out again, which can wait until the tap that caused it is painted.
+  const snapshot = useDeferredSnapshot();
+  const pending = changesMade(snapshot).length;
+  const notSaved = snapshot.notSaved.length;
+  const [icon, words, tone] = summarise(useSyncStatus(), pending, notSaved);
+  // Beside a large title the words would wrap it, and the list would jump as they change.
+  const hasRoom = !useHasLargeText();
+  const count = notSaved || pending;
+  return (
+    <Pressable
+      testID="sync-indicator"
+      role="button"
+      aria-label={words}
+      onPress={() => navigation.navigate('Sync')}
+      style={({pressed}) => [styles.indicator, !hasRoom && styles.stacked, pressed && PRESSED]}>
+      <Icon name={icon} tone={tone} size={hasRoom || count > 0 ? undefined : 36} />
+      <Text variant="small" tone={tone} numberOfLines={1} maxFontSizeMultiplier={2}>
+        {hasRoom ? words : count || ''}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 4,
+    minWidth: TARGET,
+    minHeight: TARGET,
+    paddingRight: 10,
+  },
+  stacked: {flexDirection: 'column', justifyContent: 'center', gap: 0, paddingRight: 0},
+});

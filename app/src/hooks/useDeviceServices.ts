@@ -1,0 +1,18 @@
+import {useEffect} from 'react';
+import {useClient, useObservable} from '../context/ClientContext';
+import {reportError, startCrashReports} from '../services/device/crashReports';
+import {pushChannel} from '../services/device/push';
+
+/** For the app's root: crash reports follow the server's setting, and a sign-out clears the notifications. */
+export function useDeviceServices(): void {
+  const client = useClient();
+  const dsn = useObservable(client.config)?.sentryDsn ?? null;
+  const signedOut = useObservable(client).phase === 'signedOut';
+
+  useEffect(() => startCrashReports(dsn), [dsn]);
+  useEffect(() => {
+    if (signedOut) {
+      pushChannel?.withdrawAllBut([]).catch(reportError);
+    }
+  }, [signedOut]);
+}

@@ -1,0 +1,56 @@
+import type {Interest} from '@rvt/rules';
+import {useCallback, useState} from 'react';
+import {useSession} from '../context/SessionContext';
+import {t} from '../i18n';
+import {afterPaint} from './afterPaint';
+import {useDeferredSnapshot} from './useDeferredSnapshot';
+import {useWrite} from './useWrite';
+
+export interface InterestChange {
+  rvId: string;
+  from: Interest;
+  to: Interest;
+  /** It took back the change before it, and cannot itself be taken back. */
+  isUndo: boolean;
+  message: string;
+}
+
+interface InterestChanger {
+  /** The last tap, for as long as its level stands: Undo must not overwrite a newer value from another phone. */
+  change: InterestChange | null;
+  /** What was last done, for a screen reader. */
+  announcement: string;
+  setInterest: (rvId: string, level: Interest) => void;
+  undo: (change: InterestChange) => void;
+  forget: () => void;
+}
+
+/** One tap is the whole action: it is saved at once, and can be taken back. */
+export function useInterestChange(): InterestChanger {
+  const {store} = useSession();
+  const write = useWrite();
+  const [last, setLast] = useState<InterestChange | null>(null);
+  const {records} = useDeferredSnapshot();
+  const stands = last !== null && records.get(last.rvId)?.rv.interest === last.to;
+
+  const setInterest = useCallback(
+    (rvId: string, to: Interest, isUndo = false) => {
+      const rv = store.getState().records.get(rvId)?.rv;
+      if (rv && rv.interest !== to) {
+        void write({op: 'update', entity: 'returnVisit', id: rvId, fields: {interest: to}});
+        // Shown together with the deferred records, and so never beside a place that is out of date.
+        afterPaint(() => {
+          const message = t(isUndo ? 'list.interest.changedBack' : 'list.interest.changed', {
+            name: rv.alias,
+            level: to,
+          });
+          setLast({rvId, from: rv.interest, to, isUndo, message});
+        });
+      }
+    },
+    [store, write],
+  );
+  const forget = useCallback(() => setLast(null), []);
+  const undo = useCallback(({rvId, from}: InterestChange) => setInterest(rvId, from, true), [setInterest]);
+  return {change: stands ? last : null, announcement: last?.message ?? '', setInterest, undo, forget};
+}
