@@ -5,7 +5,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {act, fireEvent, render, screen, within} from '@testing-library/react-native';
 import {randomUUID} from 'node:crypto';
 import {AccessibilityInfo} from 'react-native';
-import {DialogProvider} from '../../src/context/DialogContext';
+import {DialogProvider} from '../../src/components/dialog/DialogProvider';
 import {SessionProvider} from '../../src/context/SessionContext';
 import {RvListScreen} from '../../src/screens/main/RvListScreen';
 import {createCell} from '../../src/services/observable';
