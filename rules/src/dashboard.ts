@@ -2,7 +2,8 @@
 import {quietSince, statusOn} from './dormancy.ts';
 import {NO_FILTER, passesFilter, type Filter} from './filter.ts';
 import {fold} from './fold.ts';
-import type {Day, Instant, Interest, Member, ReturnVisit, Status} from './model.ts';
+import type {ReturnVisit} from './entities/index.ts';
+import type {Day, Instant, Interest, Member, Status} from './model.ts';
 import {holderAt} from './sight.ts';
 
 export interface GroupFilter extends Partial<Filter> {

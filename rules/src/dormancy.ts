@@ -1,5 +1,6 @@
 import {daysBetween} from './days.ts';
-import type {Day, ReturnVisit, Status, Visit, WallClock} from './model.ts';
+import type {ReturnVisit, Visit} from './entities/index.ts';
+import type {Day, Status, WallClock} from './model.ts';
 
 export const DORMANT_AFTER_DAYS = 30;
 export const INACTIVE_AFTER_DAYS = 90;

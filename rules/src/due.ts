@@ -1,5 +1,6 @@
 import {dayOf} from './days.ts';
-import type {Day, ReturnVisit, WallClock} from './model.ts';
+import type {ReturnVisit} from './entities/index.ts';
+import type {Day, WallClock} from './model.ts';
 
 export type DueState = 'none' | 'upcoming' | 'today' | 'overdue';
 

@@ -1,5 +1,6 @@
 import {statusOn} from './dormancy.ts';
-import type {Day, Interest, ProgressStage, ReturnVisit, Status} from './model.ts';
+import type {ReturnVisit} from './entities/index.ts';
+import type {Day, Interest, ProgressStage, Status} from './model.ts';
 
 /** An empty list of choices lets everything through, except that archived RVs show only when asked for. */
 export interface Filter {

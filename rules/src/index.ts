@@ -5,6 +5,7 @@ export * from './days.ts';
 export * from './demo.ts';
 export * from './dormancy.ts';
 export * from './due.ts';
+export * from './entities/index.ts';
 export * from './filter.ts';
 export * from './fold.ts';
 export * from './introduction.ts';

@@ -1,5 +1,6 @@
 import {dayOf} from './days.ts';
-import type {Transfer, Visit} from './model.ts';
+import type {Visit} from './entities/index.ts';
+import type {Transfer} from './model.ts';
 
 /**
  * Why a joint visit by a transfer's two publishers would not complete it, or null if it would. This only lets the

@@ -1,4 +1,4 @@
-/** The records as they cross the wire and rest on the phone. */
+/** Plain values, and the records that only the server writes. Those that a phone writes are in entities/. */
 
 /** A calendar date with no zone: `YYYY-MM-DD`. */
 export type Day = string;
@@ -31,6 +31,8 @@ export type TransferAction = (typeof TRANSFER_ACTIONS)[number];
 export const MEMBER_ACTIONS = ['approve', 'remove', 'promote', 'demote'] as const;
 export type MemberAction = (typeof MEMBER_ACTIONS)[number];
 
+export type AlertKind = 'dormant' | 'inactive' | 'transfer_due' | 'suggestion';
+
 export type Role = 'publisher' | 'overseer';
 export type Membership = 'pending' | 'active' | 'removed';
 
@@ -39,24 +41,6 @@ export interface TimeRange {
   weekday: number;
   startMin: number;
   endMin: number;
-}
-
-export interface User {
-  id: string;
-  email: string;
-  /** Empty until the profile is set up. */
-  displayName: string;
-  homeArea: string;
-  homeLat: number | null;
-  homeLng: number | null;
-  languages: string[];
-  timeZone: string;
-  groupId: string | null;
-  role: Role;
-  /** Null for someone who has never joined a group, or who left by choice. */
-  membership: Membership | null;
-  createdAt: Instant;
-  updatedAt: Instant;
 }
 
 export interface Group {
@@ -79,57 +63,6 @@ export interface Member {
   homeArea: string | null;
   /** For the admin, while this person asks to join; otherwise null. */
   email: string | null;
-}
-
-export interface AvailabilitySlot extends TimeRange {
-  id: string;
-  userId: string;
-}
-
-export interface ReturnVisit {
-  id: string;
-  ownerId: string;
-  holderId: string;
-  groupId: string | null;
-  /** When the running loan stops giving the holder sight, whether or not the job has run. */
-  loanEndsAt: Instant | null;
-  alias: string;
-  locationText: string;
-  area: string | null;
-  lat: number | null;
-  lng: number | null;
-  contact: string | null;
-  language: string;
-  bestTimes: TimeRange[];
-  interest: Interest;
-  progressStage: ProgressStage;
-  status: Status;
-  notes: string;
-  lastVisitAt: WallClock | null;
-  lastMetAt: WallClock | null;
-  nextVisitAt: WallClock | null;
-  /** The day of `createdAt` on the owner's clock, so that every phone counts from the same day. */
-  createdOn: Day;
-  createdAt: Instant;
-  /** The latest of its fields' stamps. */
-  updatedAt: Instant;
-  /** Drawn anew by any write to this RV or to a record under it. */
-  revision: number;
-}
-
-export interface Visit {
-  id: string;
-  rvId: string;
-  /** Null once that account is deleted. */
-  publisherId: string | null;
-  partnerId: string | null;
-  visitedAt: WallClock;
-  topic: string | null;
-  outcome: Outcome;
-  isIntroduction: boolean;
-  notes: string | null;
-  createdAt: Instant;
-  updatedAt: Instant;
 }
 
 /** Ids and names are null once that account is deleted. */
@@ -162,23 +95,4 @@ export interface PartnerRequest extends Addressed {
   proposedAt: WallClock | null;
   message: string | null;
   state: 'pending' | 'accepted' | 'declined' | 'cancelled';
-}
-
-export interface Alert {
-  id: string;
-  userId: string;
-  rvId: string;
-  kind: 'dormant' | 'inactive' | 'transfer_due' | 'suggestion';
-  /** Holds no householder text; the app words the alert from its kind. */
-  message: string;
-  readAt: Instant | null;
-  createdAt: Instant;
-}
-
-export interface InterventionNote {
-  id: string;
-  rvId: string;
-  overseerId: string | null;
-  text: string;
-  createdAt: Instant;
 }

@@ -1,6 +1,7 @@
 import {daysBetween} from './days.ts';
 import {plannedVisit, type Planned} from './due.ts';
-import type {Day, ReturnVisit, WallClock} from './model.ts';
+import type {ReturnVisit} from './entities/index.ts';
+import type {Day, WallClock} from './model.ts';
 
 export const SORTS = ['priority', 'interest', 'nextVisit'] as const;
 export type Sort = (typeof SORTS)[number];

@@ -2,20 +2,16 @@
 import type {
   Alert,
   AvailabilitySlot,
-  Day,
-  Group,
-  Instant,
+  Entity,
+  Fields,
   InterventionNote,
-  Member,
-  PartnerRequest,
+  Op,
   ReturnVisit,
-  TimeRange,
-  Transfer,
-  TransferKind,
+  Rows,
   User,
   Visit,
-  WallClock,
-} from './model.ts';
+} from './entities/index.ts';
+import type {Day, Group, Instant, Member, PartnerRequest, Transfer, TransferKind, WallClock} from './model.ts';
 
 export interface Problem {
   code: string;
@@ -69,42 +65,6 @@ export interface Pull {
   alerts: Alert[];
   interventionNotes: InterventionNote[];
 }
-
-export interface Rows {
-  returnVisit: ReturnVisit;
-  visit: Visit;
-  user: User;
-  availabilitySlot: AvailabilitySlot;
-  alert: Alert;
-  interventionNote: InterventionNote;
-}
-export type Entity = keyof Rows;
-
-/** What a phone may write. The server sets everything else. */
-export interface Fields {
-  returnVisit: Pick<
-    ReturnVisit,
-    | 'alias'
-    | 'locationText'
-    | 'area'
-    | 'lat'
-    | 'lng'
-    | 'contact'
-    | 'language'
-    | 'bestTimes'
-    | 'interest'
-    | 'progressStage'
-    | 'notes'
-    | 'nextVisitAt'
-  > & {archived: boolean};
-  visit: Pick<Visit, 'rvId' | 'partnerId' | 'visitedAt' | 'topic' | 'outcome' | 'isIntroduction' | 'notes'>;
-  user: Pick<User, 'displayName' | 'homeArea' | 'homeLat' | 'homeLng' | 'languages' | 'timeZone'>;
-  availabilitySlot: TimeRange;
-  alert: Pick<Alert, 'readAt'>;
-  interventionNote: Pick<InterventionNote, 'rvId' | 'text'>;
-}
-
-export type Op = 'create' | 'update' | 'delete';
 
 export interface ChangeTo<E extends Entity> {
   changeId: string;

@@ -1,5 +1,5 @@
 import {fold} from './fold.ts';
-import type {ReturnVisit, Visit} from './model.ts';
+import type {ReturnVisit, Visit} from './entities/index.ts';
 
 /** Never changed in place: its folded text is remembered for as long as the object lives. */
 export interface Searchable {

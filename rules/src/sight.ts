@@ -1,5 +1,6 @@
 /** Describes to the user what the database enforces. Nothing here grants access. */
-import type {Instant, Member, ReturnVisit} from './model.ts';
+import type {ReturnVisit} from './entities/index.ts';
+import type {Instant, Member} from './model.ts';
 
 type Held = Pick<ReturnVisit, 'ownerId' | 'holderId' | 'groupId' | 'loanEndsAt'>;
 

@@ -1,4 +1,5 @@
-import {formatPin, type Change, type Day, type Fields} from '@rvt/rules';
+import {formatPin, writableFields, type Change, type Day, type Entity, type NameOf} from '@rvt/rules';
+import type {Outcome, ProgressStage, TimeRange} from '@rvt/rules';
 import {t} from '../i18n';
 import type {Snapshot} from '../types';
 import {formatDay} from './dates';
@@ -22,26 +23,39 @@ export function aliasIn({id, fields}: Change, records: Snapshot['records']): str
   return record?.rv.alias;
 }
 
-const RV_TEXTS = ['alias', 'locationText', 'area', 'contact', 'topic', 'notes', 'text'] as const;
-const RV_DAYS = ['visitedAt', 'nextVisitAt'] as const;
-const OWN_TEXTS = ['displayName', 'homeArea'] as const;
+/** How each kind of value reads. Ids, and what the phone sets by itself, would tell the user nothing. */
+const WORDING = {
+  text: (text: string) => text,
+  wallClock: formatDay,
+  flag: () => t('rv.ticked'),
+  language: (code: string) => languageName(code),
+  languages: (codes: string[]) => codes.map(code => languageName(code)).join(', '),
+  timeRanges: (ranges: TimeRange[]) => describeTimes(ranges).join('; '),
+  interest: (level: number) => `${level}%`,
+  stage: (stage: ProgressStage) => t(`common.stage.${stage}`),
+  outcome: (outcome: Outcome) => t(`rv.outcome.${outcome}`),
+};
+
+type Worded<E extends Entity> = NameOf<E, {setBy: 'phone'; kind: keyof typeof WORDING}> | 'pin';
+
+/** A declared field that the catalogue has no label for is a type error here. */
+const labelOf = (entity: Entity, name: string): string =>
+  entity === 'user'
+    ? t(`account.field.${name as Worded<'user'>}`)
+    : t(`rv.field.${name as Worded<Exclude<Entity, 'user'>>}`);
 
 /** What the user entered in a change, as a label and a value for each field. */
-export function enteredIn(change: Change, today: Day): [label: string, value: string][] {
-  const fields: Partial<Fields['returnVisit'] & Fields['visit'] & Fields['interventionNote'] & Fields['user']> =
-    change.fields as object;
-  const {outcome, interest, progressStage, language, bestTimes} = fields;
-  const pin = pinAt(fields.lat ?? null, fields.lng ?? null);
-  const entries = [
-    ...RV_DAYS.map(name => [t(`rv.field.${name}`), fields[name] && formatDay(fields[name], today)]),
-    [t('rv.field.outcome'), outcome && t(`rv.outcome.${outcome}`)],
-    ...RV_TEXTS.map(name => [t(`rv.field.${name}`), fields[name]]),
-    [t('rv.field.pin'), pin && formatPin(pin)],
-    [t('rv.field.language'), language && languageName(language)],
-    [t('rv.field.bestTimes'), bestTimes && describeTimes(bestTimes).join('; ')],
-    [t('rv.field.interest'), interest && `${interest}%`],
-    [t('rv.field.progressStage'), progressStage && t(`common.stage.${progressStage}`)],
-    ...OWN_TEXTS.map(name => [t(`account.field.${name}`), fields[name]]),
-  ];
+export function enteredIn({entity, fields}: Change, today: Day): [label: string, value: string][] {
+  const given = fields as Record<string, never>;
+  const declared = writableFields(entity, 'update');
+  const entries = declared.map(({name, kind}) => {
+    if (kind === 'latitude') {
+      const lng = declared.find(half => half.kind === 'longitude')!.name;
+      const pin = pinAt(given[name] ?? null, given[lng] ?? null);
+      return [labelOf(entity, 'pin'), pin && formatPin(pin)];
+    }
+    const word = (WORDING as Partial<Record<string, (value: never, today: Day) => string>>)[kind!];
+    return word && given[name] ? [labelOf(entity, name), word(given[name], today)] : [];
+  });
   return entries.filter((entry): entry is [string, string] => Boolean(entry[1]));
 }

@@ -3,7 +3,7 @@ import {enteredIn} from '../../src/utils/describeChange';
 test('a change that was not saved shows its pin, language and best times beside its text', () => {
   const bestTimes = [{weekday: 6, startMin: 480, endMin: 720}];
   const fields = {alias: 'Rosa', notes: '', lat: 51.5075, lng: -0.1275, language: 'es', bestTimes};
-  expect(enteredIn({fields}, '2027-01-06').map(([, value]) => value)).toEqual([
+  expect(enteredIn({entity: 'returnVisit', fields}, '2027-01-06').map(([, value]) => value)).toEqual([
     'Rosa',
     '51.50750, -0.12750',
     'Spanish',

@@ -17,8 +17,11 @@ export const rv = {
     outcome: 'Outcome',
     topic: 'Topic or publication',
     partnerId: 'Partner',
+    isIntroduction: 'Introduction',
+    archived: 'Archived',
     text: 'Note',
   },
+  ticked: 'Yes',
   outcome: {met: 'Met', not_home: 'Not home', declined: 'Declined'},
   form: {
     newTitle: 'New return visit',

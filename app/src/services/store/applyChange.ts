@@ -3,10 +3,10 @@
  * acknowledged one into it. Applying a change twice is the same as applying it once.
  */
 import {
-  DEFAULT_INTEREST,
   lastDatesOf,
   localDay,
   statusOn,
+  withDefaults,
   type Change,
   type ChangeTo,
   type Day,
@@ -18,45 +18,29 @@ import {UNKNOWN_REVISION, byNewest, byLatestVisit, emptyRecord} from './records'
 
 const dayMade = (change: Change): Day => localDay(new Date(change.updatedAt));
 
-/** The list after one of its rows is created, updated or deleted. `blank` supplies what a create leaves out. */
-function changeList<Row extends {id: string}>(rows: Row[], {op, id, fields}: Change, blank: object, mark = {}): Row[] {
+/** The list after one of its rows is created, updated or deleted. `blank` holds what the server will set. */
+function changeList<Row extends {id: string}>(rows: Row[], change: Change, blank: object, mark = {}): Row[] {
+  const {op, entity, id, fields} = change;
   const others = rows.filter(row => row.id !== id);
   const before = rows.find(row => row.id === id);
   if (op === 'delete' || (op === 'update' && !before)) {
     return others;
   }
-  const after = op === 'create' ? (before ?? {...blank, ...fields, id}) : {...before, ...fields};
+  const after = op === 'create' ? (before ?? withDefaults(entity, {...blank, ...fields, id})) : {...before, ...fields};
   return [...others, {...after, ...mark} as unknown as Row];
 }
 
-function blankRv(change: Change, me: User): ReturnVisit {
-  return {
+const blankRv = (change: Change, me: User): ReturnVisit =>
+  withDefaults('returnVisit', {
     id: change.id,
     ownerId: me.id,
     holderId: me.id,
     groupId: me.membership === 'active' ? me.groupId : null,
-    loanEndsAt: null,
-    alias: '',
-    locationText: '',
-    area: null,
-    lat: null,
-    lng: null,
-    contact: null,
-    language: 'en',
-    bestTimes: [],
-    interest: DEFAULT_INTEREST,
-    progressStage: 'initial',
-    status: 'active',
-    notes: '',
-    lastVisitAt: null,
-    lastMetAt: null,
-    nextVisitAt: null,
     createdOn: dayMade(change),
     createdAt: change.updatedAt,
     updatedAt: change.updatedAt,
     revision: UNKNOWN_REVISION,
-  };
-}
+  });
 
 function withFields(rv: ReturnVisit, change: ChangeTo<'returnVisit'>): ReturnVisit {
   const {archived, ...fields} = change.fields;
@@ -93,8 +77,7 @@ export function applyToRecord(
   const createdAt = change.updatedAt;
   switch (change.entity) {
     case 'visit': {
-      const unsaid = {partnerId: null, topic: null, notes: null, isIntroduction: false};
-      const blank = {...unsaid, publisherId: me.id, createdAt, updatedAt: createdAt};
+      const blank = {publisherId: me.id, createdAt, updatedAt: createdAt};
       const visits = changeList(record.visits, change, blank, {pending}).sort(byLatestVisit);
       const dated = {...record.rv, ...lastDatesOf(visits)};
       return {...record, rv: {...dated, status: statusOn(dated, dayMade(change))}, visits, pending};

@@ -1,6 +1,5 @@
 /** What this phone knows and a server restored from a backup does not. */
-import {returnVisitFields, visitFields, type Change, type Instant, type Pull, type Visit} from '@rvt/rules';
-import type Joi from 'joi';
+import {writableFields, type Change, type Instant, type Pull, type Visit} from '@rvt/rules';
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
@@ -11,15 +10,17 @@ import type {Replica} from '../store/replica';
 
 type Row = {id: string; createdAt: Instant; updatedAt: Instant} & Record<string, unknown>;
 
-/** The build of joi that phones and browsers get has no `describe()`. */
-const namesIn = (fields: Joi.ObjectSchema): string[] => fields.$_terms.keys.map(({key}: {key: string}) => key);
+type Repaired = 'returnVisit' | 'visit';
+
+const namesIn = (entity: Repaired, op: 'create' | 'update'): string[] =>
+  writableFields(entity, op).map(({name}) => name);
 
 /** The change that turns the server's row into the phone's: a create, an update unless the server's is newer, or none. */
-function repairOf(names: string[], ours: Row, theirs?: Row): (Pick<Edit, 'op' | 'fields'> & {at: Instant}) | null {
+function repairOf(entity: Repaired, ours: Row, theirs?: Row): (Pick<Edit, 'op' | 'fields'> & {at: Instant}) | null {
   if (!theirs) {
-    return {op: 'create', fields: pick(ours, [...names, 'rvId']), at: ours.createdAt};
+    return {op: 'create', fields: pick(ours, namesIn(entity, 'create')), at: ours.createdAt};
   }
-  const differing = names.filter(name => !isEqual(ours[name], theirs[name]));
+  const differing = namesIn(entity, 'update').filter(name => !isEqual(ours[name], theirs[name]));
   const pin = differing.includes('lat') || differing.includes('lng') ? ['lat', 'lng'] : [];
   const fields = pick(ours, [...differing, ...pin]);
   return ours.updatedAt >= theirs.updatedAt && !isEmpty(fields) ? {op: 'update', fields, at: ours.updatedAt} : null;
@@ -29,7 +30,6 @@ const rvRow = ({rv}: RvRecord): Row => ({...rv, archived: rv.status === 'archive
 
 /** Changes that would put back the user's own RVs and visits, dated as the originals were. */
 export function missingFrom(pull: Pull, replica: Replica, newId: () => string): Draft[] {
-  const names = {returnVisit: namesIn(returnVisitFields), visit: namesIn(visitFields)};
   const restored = recordsIn(pull);
   const restoredVisits = new Map(pull.visits.map(visit => [visit.id, visit]));
   const myId = pull.me.id;
@@ -38,8 +38,8 @@ export function missingFrom(pull: Pull, replica: Replica, newId: () => string): 
   );
   const drafts: Draft[] = [];
 
-  function compare(entity: keyof typeof names, rvId: string, ours: Row, theirs?: Row): void {
-    const repair = repairOf(names[entity], ours, theirs);
+  function compare(entity: Repaired, rvId: string, ours: Row, theirs?: Row): void {
+    const repair = repairOf(entity, ours, theirs);
     if (repair) {
       const {op, fields, at} = repair;
       const change = {changeId: newId(), op, entity, id: ours.id, fields, updatedAt: at, notBefore: at} as Change;
