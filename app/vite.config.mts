@@ -32,13 +32,14 @@ const workletsPlugin: Plugin = {
 /** A service worker keeps the build's own files, and no answer of the API, so that the app opens with no network. */
 const offlineStart = VitePWA({
   manifest: false,
-  injectRegister: 'script-defer',
+  injectRegister: false,
   workbox: {
     globPatterns: ['**/*.{html,js,css,svg,png,ttf}'],
     maximumFileSizeToCacheInBytes: 8 * 2 ** 20,
     navigateFallback: null,
     inlineWorkboxRuntime: true,
-    skipWaiting: true,
+    clientsClaim: true,
+    importScripts: ['replace-1.0.0.js'],
   },
 });
 

@@ -1,14 +1,17 @@
 import {createRoot} from 'react-dom/client';
 import App from '../App';
 import {AlreadyOpen} from './AlreadyOpen';
+import {keepUpToDate} from './updates';
 
-/** Two tabs would each keep a queue of their own under the same keys, so only the holder of this lock runs the app. */
+/** Two tabs would each keep a queue under the same keys, so only this lock's holder runs the app, in every release. */
 const STORE_LOCK = 'return-visits';
 
 const root = createRoot(document.getElementById('root')!);
+let runsApp = false;
 
 /** Never resolves, which holds the lock until the tab closes. */
 function runApp(): Promise<never> {
+  runsApp = true;
   root.render(<App />);
   return new Promise(() => {});
 }
@@ -20,6 +23,9 @@ void navigator.locks.request(STORE_LOCK, {ifAvailable: true}, lock => {
   root.render(<AlreadyOpen />);
   return navigator.locks.request(STORE_LOCK, runApp);
 });
+
+// Where the worker cannot be fetched, the app runs without it until the next start.
+keepUpToDate(() => runsApp).catch(() => undefined);
 
 // Asks the browser not to evict unsynced changes when the disk runs low.
 void navigator.storage.persist();

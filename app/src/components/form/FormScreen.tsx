@@ -4,6 +4,7 @@ import {useCallback, useRef, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View, type ScrollView} from 'react-native';
 import {useDialogs} from '../../context/DialogContext';
 import {useOutliveSession} from '../../hooks/interruptedForm';
+import {usePostponeUpdate} from '../../hooks/usePostponeUpdate';
 import {t} from '../../i18n';
 import {GAP} from '../../theme';
 import {Button} from '../controls/Button';
@@ -49,6 +50,7 @@ export function FormScreen<Values extends object>({
   });
   // Sign-in and setup have no way back, and nothing in them is worth a question.
   useUnloadWarning(form.dirty && navigation.canGoBack());
+  usePostponeUpdate(form.dirty || navigation.canGoBack());
   useOutliveSession(form);
 
   const scroller = useRef<ScrollView>(null);

@@ -1,0 +1,26 @@
+// Part of the service worker. A page of release 1.0.0 never asks for a new version, so the worker reloads it.
+// The browser asks first if that page has an unsaved form.
+let replacesFirstRelease = false;
+
+self.addEventListener('install', event =>
+  event.waitUntil(
+    // No later release has this file.
+    caches.match('/registerSW.js', {ignoreSearch: true}).then(found => {
+      replacesFirstRelease = Boolean(found);
+      return found && self.skipWaiting();
+    }),
+  ),
+);
+
+self.addEventListener('activate', event => {
+  if (replacesFirstRelease) {
+    // A page loads only after activation, so waiting for it here would never end.
+    const reloadAll = pages => pages.forEach(page => page.navigate('/').catch(() => undefined));
+    event.waitUntil(
+      self.clients
+        .claim()
+        .then(() => self.clients.matchAll())
+        .then(reloadAll),
+    );
+  }
+});
