@@ -1,4 +1,4 @@
-// Builds the package: the server as one file, its migrations, and the app's browser build.
+// Builds the package: the server as one file, its SQL, and the app's browser build.
 import {cp, readdir, readFile, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {brotliCompressSync, constants, gzipSync} from 'node:zlib';
@@ -22,7 +22,7 @@ await Promise.all([
     packages: 'external',
     alias: {'@rvt/rules': './rules/src/index.ts'},
   }),
-  cp(path.join(root, 'server/migrations'), path.join(out, 'migrations'), {recursive: true}),
+  ...['migrations', 'schema'].map(sql => cp(path.join(root, 'server', sql), path.join(out, sql), {recursive: true})),
   vite.build({configFile: path.join(root, 'app/vite.config.mts'), build: {outDir: path.join(out, 'web')}}),
 ]);
 

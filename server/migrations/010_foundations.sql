@@ -19,7 +19,6 @@ END $$;
 -- public holds the tables, app what members may call, and private what they may not touch.
 CREATE SCHEMA app;
 CREATE SCHEMA private;
-GRANT USAGE ON SCHEMA app TO rv_member;
 ALTER DEFAULT PRIVILEGES REVOKE EXECUTE ON FUNCTIONS FROM PUBLIC;
 
 -- Tells a phone that it is talking to another database, or to a restored one.
@@ -41,29 +40,9 @@ BEGIN
   RETURN coalesce(nullif(current_setting('app.now', true), '')::timestamptz, now());
 END $$;
 
-CREATE FUNCTION app.instant(moment timestamptz) RETURNS text LANGUAGE sql STABLE
-RETURN to_char(moment AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
-
 -- Below 2^52, as REVISION_RANGE in rules.
 CREATE FUNCTION app.new_revision() RETURNS bigint LANGUAGE sql
 RETURN floor(random() * 4503599627370496)::bigint;
-
--- The server turns this into an HTTP error, or into the verdict on one change.
-CREATE FUNCTION app.refuse(status int, code text, message text, field text DEFAULT NULL) RETURNS void
-LANGUAGE plpgsql AS $$
-BEGIN
-  IF field IS NULL THEN
-    RAISE EXCEPTION USING ERRCODE = 'RV' || status, MESSAGE = message, HINT = code;
-  END IF;
-  RAISE EXCEPTION USING ERRCODE = 'RV' || status, MESSAGE = message, HINT = code, COLUMN = field;
-END $$;
-
--- The one answer for whatever is hidden, deleted or has never existed.
-CREATE FUNCTION app.refuse_unseen() RETURNS void LANGUAGE sql
-RETURN app.refuse(404, 'not_found', 'This record no longer exists, or is not shared with you.');
-
-GRANT EXECUTE ON FUNCTION app.user_id, app.now, app.instant, app.new_revision, app.refuse, app.refuse_unseen
-TO rv_member;
 
 -- Single values are checked by domains, which cost nothing unless the value is written.
 -- A table's own checks are prepared anew by every statement.
@@ -73,31 +52,7 @@ CHECK ((VALUE LIKE '____-__-__' OR VALUE LIKE '____-__-__T__:__') AND isfinite(V
 -- When each field was last written, as {column: instant}: the last write wins per field.
 CREATE DOMAIN app.stamps AS jsonb DEFAULT '{}' CHECK (jsonb_typeof(VALUE) = 'object');
 
-CREATE FUNCTION private.draw_revision() RETURNS trigger
-LANGUAGE plpgsql AS $$
-BEGIN
-  NEW.revision := app.new_revision();
-  NEW.changed_at := app.now();
-  RETURN NEW;
-END $$;
-
 -- Keeps a stale phone from creating a deleted record again. Records that go with their parent need no entry.
 -- Each table has its own ids, or a record made in one would tell whether another's had been deleted.
 CREATE TABLE private.deleted_ids (id uuid, table_name text, PRIMARY KEY (id, table_name));
 ALTER TABLE private.deleted_ids ENABLE ROW LEVEL SECURITY;
-
-CREATE FUNCTION private.keep_deleted() RETURNS trigger
-LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-BEGIN
-  INSERT INTO private.deleted_ids VALUES (OLD.id, TG_TABLE_NAME) ON CONFLICT DO NOTHING;
-  RETURN OLD;
-END $$;
-
-CREATE FUNCTION private.refuse_deleted() RETURNS trigger
-LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-BEGIN
-  IF EXISTS (SELECT FROM private.deleted_ids WHERE id = NEW.id AND table_name = TG_TABLE_NAME) THEN
-    PERFORM app.refuse_unseen();
-  END IF;
-  RETURN NEW;
-END $$;

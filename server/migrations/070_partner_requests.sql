@@ -21,15 +21,4 @@ CREATE INDEX ON partner_requests (rv_id);
 CREATE INDEX ON partner_requests (group_id);
 CREATE INDEX ON partner_requests (from_id);
 CREATE INDEX ON partner_requests (to_id);
-
 ALTER TABLE partner_requests ENABLE ROW LEVEL SECURITY;
-CREATE POLICY read_addressed_or_in_sight ON partner_requests FOR SELECT TO rv_member USING (
-  (to_id = app.user_id() AND group_id = (SELECT app.active_group()))
-  OR EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id OFFSET 0)
-);
-GRANT SELECT ON partner_requests TO rv_member;
-
-CREATE TRIGGER derive BEFORE INSERT OR UPDATE ON partner_requests FOR EACH ROW
-EXECUTE FUNCTION private.derive_addressed();
-CREATE TRIGGER touch_return_visit AFTER INSERT OR UPDATE ON partner_requests FOR EACH ROW
-EXECUTE FUNCTION private.touch_return_visit();

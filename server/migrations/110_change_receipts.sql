@@ -10,7 +10,4 @@ CREATE TABLE change_receipts (
   PRIMARY KEY (user_id, change_id)
 );
 CREATE INDEX ON change_receipts (received_at);
-
 ALTER TABLE change_receipts ENABLE ROW LEVEL SECURITY;
-CREATE POLICY keep_own ON change_receipts TO rv_member USING (user_id = (SELECT app.user_id()));
-GRANT SELECT, INSERT (change_id, status, stamp, error) ON change_receipts TO rv_member;

@@ -5,7 +5,7 @@ import {forgetIdleSessions} from './auth/sessions.ts';
 import type {Database} from './database/database.ts';
 import {assertPoliciesBind} from './database/policy-check.ts';
 import {buildApp, type AppParts} from './http/app.ts';
-import {runDailyJob} from './jobs/daily.ts';
+import {runHourlyJob} from './jobs/hourly.ts';
 import {describeError} from './log.ts';
 import {OperatorError} from './operator-error.ts';
 
@@ -18,7 +18,7 @@ export interface RunningServer {
 }
 
 export async function runUpkeep(database: Database, {serving = true} = {}): Promise<void> {
-  await runDailyJob(database.unrestricted, {serving});
+  await runHourlyJob(database.unrestricted, {serving});
   await forgetOldCodes(database.lookUp);
   await forgetIdleSessions(database.lookUp);
   await database.tidy();

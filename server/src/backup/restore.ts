@@ -1,6 +1,6 @@
 import type pg from 'pg';
 import type {Database} from '../database/database.ts';
-import {appliedMigrations, knownMigrations, migrate} from '../database/migrate.ts';
+import {appliedMigrations, areKnownMigrations, migrate} from '../database/migrate.ts';
 import {openDatabase} from '../database/open.ts';
 import type {Query} from '../database/transactions.ts';
 import {OperatorError} from '../operator-error.ts';
@@ -45,28 +45,25 @@ async function load(query: Query, file: string): Promise<void> {
   await query(`UPDATE private.instance SET id = gen_random_uuid(); ANALYZE ${names.join()}`);
 }
 
-/** Builds the schema that the backup was taken from, loads it, and then migrates as any older database would. */
-export async function restoreInto(database: Database, file: string, {migrations}: Header): Promise<void> {
-  const missing = migrations.length - (await appliedMigrations(database.lookUp)).length;
-  if (missing < 0) {
-    throw notEmpty();
-  }
-  await migrate(database, missing);
-  try {
-    await database.unrestricted(query => load(query, file));
-  } catch (error) {
-    const {severity, code} = error as pg.DatabaseError;
-    throw severity
-      ? new OperatorError(`The database refused ${file} (SQLSTATE ${code}). Nothing was restored.`)
-      : error;
-  }
-  await migrate(database);
-}
+/** Builds the tables that the backup was taken from, loads them, and migrates on from there, in one transaction. */
+export const restoreInto = (database: Database, file: string, {migrations}: Header): Promise<void> =>
+  migrate(database, {
+    migrations,
+    async work(query) {
+      if ((await appliedMigrations(query)).length > migrations.length) {
+        throw notEmpty();
+      }
+      await load(query, file).catch((error: pg.DatabaseError) => {
+        throw error.severity
+          ? new OperatorError(`The database refused ${file} (SQLSTATE ${error.code}). Nothing was restored.`)
+          : error;
+      });
+    },
+  });
 
 export async function restore(storage: Storage, file: string): Promise<Header> {
   const header = await verifyBackup(file);
-  const known = await knownMigrations();
-  if (header.migrations.some((name, index) => name !== known[index])) {
+  if (!areKnownMigrations(header.migrations)) {
     throw new OperatorError(`${file} was written by a later version of this program. Install that version.`);
   }
   const database = await openDatabase(storage);

@@ -1,15 +1,22 @@
-import {readdir} from 'node:fs/promises';
-import path from 'node:path';
-import {runner} from 'node-pg-migrate';
+import type pg from 'pg';
 import {OperatorError} from '../operator-error.ts';
-import {MIGRATIONS_DIR} from '../package-files.ts';
+import {VERSION} from '../package-files.ts';
 import type {Database} from './database.ts';
+import {checksumOf, dropLogic, installedLogic, installLogic} from './logic.ts';
+import {migrationFiles, schemaFiles, type SqlFile} from './sql-files.ts';
 import type {Query} from './transactions.ts';
 
-const quiet = (): void => {};
+/** The lock and the ledger are those of 1.0.0, so that its server waits its turn too, and then refuses to start. */
+const TAKE_TURN = `
+  SELECT pg_advisory_xact_lock(7241865325823964);
+  CREATE SCHEMA IF NOT EXISTS migrations;
+  CREATE TABLE IF NOT EXISTS migrations.applied (
+    id serial PRIMARY KEY, name varchar(255) NOT NULL, run_on timestamp NOT NULL)`;
 
-export async function knownMigrations(): Promise<string[]> {
-  return (await readdir(MIGRATIONS_DIR)).map(file => path.basename(file, '.sql')).sort();
+/** Work to do when the tables stand as these migrations left them, with no logic around them. */
+export interface Stopover {
+  migrations: string[];
+  work(query: Query): Promise<void>;
 }
 
 export async function appliedMigrations(query: Query): Promise<string[]> {
@@ -18,32 +25,58 @@ export async function appliedMigrations(query: Query): Promise<string[]> {
   return rows.map(({name}) => name);
 }
 
-/**
- * Applies what is missing, or only the next `count` files, all or nothing. A second process waits its turn.
- * A released file never changes, and a new one must sort after all the others: restoring a backup relies on both.
- */
-export async function migrate(database: Database, count?: number): Promise<void> {
-  const known = await knownMigrations();
-  const client = await database.pool.connect();
-  try {
-    await runner({
-      dbClient: client,
-      dir: MIGRATIONS_DIR,
-      direction: 'up',
-      count,
-      migrationsSchema: 'migrations',
-      createMigrationsSchema: true,
-      migrationsTable: 'applied',
-      singleTransaction: true,
-      advisoryLockMode: 'wait',
-      logger: {info: quiet, warn: quiet, error: quiet},
-    });
-  } catch (error) {
-    throw new OperatorError(`The database could not be set up: ${(error as Error).message}.`, {cause: error});
-  } finally {
-    client.release();
+export function areKnownMigrations(names: string[]): boolean {
+  const known = migrationFiles().map(({name}) => name);
+  return names.every(name => known.includes(name));
+}
+
+async function applyMigrations(query: Query, files: SqlFile[]): Promise<void> {
+  for (const {name, sql} of files) {
+    await query(sql);
+    await query('INSERT INTO migrations.applied (name, run_on) VALUES ($1, now())', [name]);
   }
-  if ((await appliedMigrations(database.lookUp)).some(name => !known.includes(name))) {
+}
+
+async function bringUpToDate(query: Query, stopover?: Stopover): Promise<void> {
+  await query(TAKE_TURN);
+  const applied = await appliedMigrations(query);
+  const installed = await installedLogic(query);
+  if (
+    !areKnownMigrations(applied) ||
+    (installed && installed.version.localeCompare(VERSION, 'en', {numeric: true}) > 0)
+  ) {
     throw new OperatorError('The database was written by a later version of this program. Install that version.');
+  }
+  const pending = migrationFiles().filter(({name}) => !applied.includes(name));
+  const schema = schemaFiles();
+  if (pending.length === 0 && installed?.checksum === checksumOf(schema) && !stopover) {
+    return;
+  }
+
+  if (installed) {
+    await dropLogic(query, installed);
+  }
+  const earlier = pending.filter(({name}) => stopover?.migrations.includes(name));
+  await applyMigrations(query, earlier);
+  await stopover?.work(query);
+  await applyMigrations(
+    query,
+    pending.filter(file => !earlier.includes(file)),
+  );
+  await installLogic(query, schema);
+}
+
+/** Drops the logic, migrates the tables and applies today's logic, all or nothing. A second process waits its turn. */
+export async function migrate(database: Database, stopover?: Stopover): Promise<void> {
+  try {
+    await database.unrestricted(query => bringUpToDate(query, stopover));
+  } catch (error) {
+    if (error instanceof OperatorError) {
+      throw error;
+    }
+    const {message, code, detail} = error as pg.DatabaseError;
+    // Only this detail is shown: it names the host's objects that are in the way, where others may quote a row.
+    const cause = code === '2BP01' ? `${message} (${detail?.replaceAll('\n', '; ')})` : message;
+    throw new OperatorError(`The database could not be set up: ${cause}.`, {cause: error});
   }
 }

@@ -12,7 +12,7 @@ const versions = readdirSync(FIXTURES).flatMap(name => /.*(?=\.backup$)/.exec(na
 // The schema is taken one step past today's, so that the latest backup is an older one too.
 const MIGRATIONS_DIR = scratchPaths()();
 cpSync(packageFiles.MIGRATIONS_DIR, MIGRATIONS_DIR, {recursive: true});
-writeFileSync(path.join(MIGRATIONS_DIR, '999_later.sql'), 'CREATE TABLE private.later AS SELECT id FROM users');
+writeFileSync(path.join(MIGRATIONS_DIR, '9999_later.sql'), 'CREATE TABLE private.later AS SELECT id FROM users');
 jest.unstable_mockModule('../../src/package-files.ts', () => ({...packageFiles, MIGRATIONS_DIR}));
 
 const {readBatches, verifyBackup} = await import('../../src/backup/format.ts');

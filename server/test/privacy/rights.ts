@@ -102,5 +102,6 @@ export function rightsIn(scene: () => Scene): Record<string, Rights> {
     'private.sessions': {},
     'private.sign_in_codes': {},
     'migrations.applied': {},
+    'migrations.logic': {},
   };
 }

@@ -42,4 +42,3 @@ LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
   PERFORM private.take_turn();
 END $$;
-GRANT EXECUTE ON FUNCTION app.take_turn TO rv_member;

@@ -45,7 +45,7 @@ DECLARE
   due uuid[];
   circles uuid[];
 BEGIN
-  PERFORM pg_advisory_xact_lock(hashtext('daily job'));
+  PERFORM pg_advisory_xact_lock(hashtext('hourly job'));
   SELECT array_agg(id), array_agg((SELECT private.circle_of(users) FROM users WHERE id = owner_id)) INTO due, circles
   FROM (SELECT id, owner_id FROM return_visits WHERE review_at <= app.now() ORDER BY review_at LIMIT batch_size) rv;
 

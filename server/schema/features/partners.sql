@@ -1,13 +1,7 @@
-CREATE FUNCTION private.tended_return_visit(rv_id uuid) RETURNS return_visits
-LANGUAGE plpgsql AS $$
-DECLARE
-  rv return_visits := private.seen_return_visit(rv_id);
-BEGIN
-  IF app.tends(rv.owner_id, rv.holder_id, rv.loan_ends_at) IS NOT TRUE THEN
-    PERFORM app.refuse(403, 'forbidden', 'Only its owner or holder can find a partner for a return visit.');
-  END IF;
-  RETURN rv;
-END $$;
+CREATE TRIGGER derive BEFORE INSERT OR UPDATE ON partner_requests FOR EACH ROW
+EXECUTE FUNCTION private.derive_addressed();
+CREATE TRIGGER touch_return_visit AFTER INSERT OR UPDATE ON partner_requests FOR EACH ROW
+EXECUTE FUNCTION private.touch_return_visit();
 
 -- Minutes from the start of the week, so that times which overlap merge as ranges do.
 CREATE FUNCTION private.in_week(weekday int, start_min int, end_min int) RETURNS int4range LANGUAGE sql IMMUTABLE
@@ -94,5 +88,3 @@ BEGIN
   END IF;
   RETURN request_id;
 END $$;
-
-GRANT EXECUTE ON FUNCTION app.partner_fits, app.invite_partner, app.answer_partner_request TO rv_member;

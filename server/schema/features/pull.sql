@@ -98,5 +98,3 @@ BEGIN
     ) reply
   );
 END $$;
-
-GRANT EXECUTE ON FUNCTION app.account_state, app.pull TO rv_member;

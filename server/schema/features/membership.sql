@@ -1,5 +1,19 @@
 -- Everything that changes who belongs to a group, and in what role.
 
+CREATE TRIGGER draw_revision BEFORE UPDATE ON groups FOR EACH ROW EXECUTE FUNCTION private.draw_revision();
+
+CREATE FUNCTION private.touch_group() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  UPDATE groups SET changed_at = app.now() WHERE id IN (OLD.group_id, NEW.group_id);
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER touch_group AFTER UPDATE ON users FOR EACH ROW
+WHEN ((OLD.group_id, OLD.membership, OLD.role, OLD.display_name, OLD.home_area)
+  IS DISTINCT FROM (NEW.group_id, NEW.membership, NEW.role, NEW.display_name, NEW.home_area))
+EXECUTE FUNCTION private.touch_group();
+
 -- What follows from a change of group or role, whichever function made it.
 CREATE FUNCTION private.follow_membership() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
@@ -49,9 +63,6 @@ BEGIN
     PERFORM app.refuse(409, 'already_in_group', 'You are already in a group. Leave it first.');
   END IF;
 END $$;
-
-CREATE FUNCTION private.is_admin(person users) RETURNS boolean LANGUAGE sql STABLE
-RETURN EXISTS (SELECT FROM groups WHERE id = person.group_id AND created_by = person.id);
 
 CREATE FUNCTION app.create_group(group_name text) RETURNS void
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
@@ -154,7 +165,3 @@ BEGIN
     DELETE FROM groups WHERE id = caller.group_id;
   END IF;
 END $$;
-
-GRANT EXECUTE ON FUNCTION app.create_group, app.join_group, app.renew_join_code, app.set_areas, app.act_on_member,
-  app.leave_group
-TO rv_member;

@@ -90,16 +90,6 @@ END $$;
 
 CREATE TYPE app.transfer_action AS ENUM ('approve', 'accept', 'decline', 'cancel', 'return');
 
-CREATE FUNCTION private.may_act(caller uuid, t transfers, action app.transfer_action) RETURNS boolean
-LANGUAGE sql IMMUTABLE
-RETURN CASE action
-  WHEN 'approve' THEN caller = t.from_id
-  WHEN 'accept' THEN caller = t.to_id
-  WHEN 'decline' THEN caller = CASE WHEN t.owner_approved_at IS NULL THEN t.from_id ELSE t.to_id END
-  WHEN 'cancel' THEN caller = t.from_id OR (caller = t.suggested_by AND t.owner_approved_at IS NULL)
-  WHEN 'return' THEN caller IN (t.from_id, t.to_id)
-END IS TRUE;
-
 CREATE FUNCTION private.is_already_done(t transfers, action app.transfer_action) RETURNS boolean
 LANGUAGE sql IMMUTABLE
 RETURN CASE action
@@ -153,5 +143,3 @@ BEGIN
   END CASE;
   RETURN t.id;
 END $$;
-
-GRANT EXECUTE ON FUNCTION app.propose_transfer, app.act_on_transfer TO rv_member;

@@ -20,7 +20,7 @@ async function untilDone(unrestricted: Transaction, batch: string, size: number,
 }
 
 /** Ends loans, marks lapsed RVs and raises their alerts. Any number of processes may run it at any time. */
-export async function runDailyJob(unrestricted: Transaction, {serving = true} = {}): Promise<void> {
+export async function runHourlyJob(unrestricted: Transaction, {serving = true} = {}): Promise<void> {
   await untilDone(unrestricted, 'private.review_next', RETURN_VISITS_PER_BATCH, serving);
   await untilDone(unrestricted, 'private.forget_old_receipts', RECEIPTS_PER_BATCH, serving);
 }

@@ -1,3 +1,5 @@
+CREATE TRIGGER draw_revision BEFORE UPDATE ON users FOR EACH ROW EXECUTE FUNCTION private.draw_revision();
+
 -- A new name shows on what was sent in the user's group and is still there. Whoever is gone keeps the name they knew.
 CREATE FUNCTION private.follow_name() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
@@ -78,5 +80,3 @@ BEGIN
   PERFORM app.leave_group(successor_id);
   DELETE FROM users WHERE id = caller.id;
 END $$;
-
-GRANT EXECUTE ON FUNCTION app.delete_account TO rv_member;

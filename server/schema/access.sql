@@ -1,0 +1,241 @@
+-- Who may see and do what. Every signed-in request runs as rv_member, which can do nothing that is not granted here.
+-- The one exception is the list of columns that a phone may write, which follows from each entity's declaration.
+
+-- ## Who the caller is
+
+-- Policies ask these once per statement, so role and membership are never older than the request. They run as the
+-- caller, who may read their own row, and name their schema because a pinned path costs time on every call.
+CREATE FUNCTION app.active_group(OUT found_group uuid)
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  SELECT group_id INTO found_group FROM public.users WHERE id = app.user_id() AND membership = 'active';
+END $$;
+
+CREATE FUNCTION app.overseen_group(OUT found_group uuid)
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  SELECT group_id INTO found_group FROM public.users
+  WHERE id = app.user_id() AND membership = 'active' AND role = 'overseer';
+END $$;
+
+-- As a subquery, this and the policies under it would be set up by every pull.
+CREATE FUNCTION app.administered_group(OUT found_group uuid)
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  SELECT id INTO found_group FROM public.groups WHERE created_by = app.user_id();
+END $$;
+
+CREATE FUNCTION private.is_admin(person users) RETURNS boolean LANGUAGE sql STABLE
+RETURN EXISTS (SELECT FROM groups WHERE id = person.group_id AND created_by = person.id);
+
+CREATE FUNCTION private.is_active_in(member uuid, wanted_group uuid) RETURNS boolean LANGUAGE sql STABLE
+RETURN EXISTS (SELECT FROM users WHERE id = member AND group_id = wanted_group AND membership = 'active');
+
+-- ## Return visits
+
+-- Whether the caller looks after an RV: its owner, or its holder while the loan runs.
+CREATE FUNCTION app.tends(owner_id uuid, holder_id uuid, loan_ends_at timestamptz) RETURNS boolean LANGUAGE sql STABLE
+RETURN owner_id = app.user_id() OR (holder_id = app.user_id() AND loan_ends_at > app.now());
+
+-- The rule of sight, from which every record under an RV takes its own. It is three equalities, so that it runs
+-- as three index scans however large the table is. The two that match most rows work their value out only once.
+CREATE POLICY read_in_sight ON return_visits FOR SELECT TO rv_member USING (
+  owner_id = (SELECT app.user_id())
+  OR group_id = (SELECT app.overseen_group())
+  OR (holder_id = app.user_id() AND loan_ends_at > app.now())
+);
+CREATE POLICY add_own ON return_visits FOR INSERT TO rv_member WITH CHECK (owner_id = app.user_id());
+CREATE POLICY edit_tended ON return_visits FOR UPDATE TO rv_member USING (app.tends(owner_id, holder_id, loan_ends_at));
+CREATE POLICY delete_own ON return_visits FOR DELETE TO rv_member USING (owner_id = app.user_id());
+GRANT SELECT, DELETE ON return_visits TO rv_member;
+
+-- The rule of sight again, for functions that run past the policies.
+CREATE FUNCTION private.in_sight(rv return_visits) RETURNS boolean LANGUAGE sql STABLE
+RETURN (app.tends(rv.owner_id, rv.holder_id, rv.loan_ends_at) OR rv.group_id = app.overseen_group()) IS TRUE;
+
+CREATE FUNCTION private.seen_return_visit(rv_id uuid) RETURNS return_visits
+LANGUAGE plpgsql AS $$
+DECLARE
+  rv return_visits;
+BEGIN
+  SELECT * INTO rv FROM return_visits WHERE id = rv_id;
+  IF NOT private.in_sight(rv) THEN
+    PERFORM app.refuse_unseen();
+  END IF;
+  RETURN rv;
+END $$;
+
+CREATE FUNCTION private.tended_return_visit(rv_id uuid) RETURNS return_visits
+LANGUAGE plpgsql AS $$
+DECLARE
+  rv return_visits := private.seen_return_visit(rv_id);
+BEGIN
+  IF app.tends(rv.owner_id, rv.holder_id, rv.loan_ends_at) IS NOT TRUE THEN
+    PERFORM app.refuse(403, 'forbidden', 'Only its owner or holder can find a partner for a return visit.');
+  END IF;
+  RETURN rv;
+END $$;
+
+-- Archiving and deleting are the owner's alone. A column grant cannot say so, since holders have the same role.
+CREATE FUNCTION private.guard_putting_away() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  IF TG_OP = 'UPDATE' AND OLD.owner_id <> app.user_id() THEN
+    PERFORM app.refuse(403, 'forbidden', 'Only its owner can archive or restore a return visit.');
+  END IF;
+  IF TG_OP = 'DELETE' OR (NEW.archived AND NOT OLD.archived) THEN
+    PERFORM private.require_no_open_transfer(OLD);
+  END IF;
+  RETURN coalesce(NEW, OLD);
+END $$;
+
+CREATE TRIGGER guard_putting_away BEFORE UPDATE OF archived OR DELETE ON return_visits FOR EACH ROW
+WHEN (app.is_direct_write()) EXECUTE FUNCTION private.guard_putting_away();
+
+-- ## Visits
+
+-- One lookup for each row that a query finds, so a query should name its RVs. A list of every RV in sight would cost
+-- an overseer the whole group for each changed visit.
+CREATE POLICY read_in_sight ON visits FOR SELECT TO rv_member
+USING (EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id));
+CREATE POLICY log_on_tended ON visits FOR INSERT TO rv_member WITH CHECK (
+  (SELECT app.tends(owner_id, holder_id, loan_ends_at) FROM return_visits rv WHERE rv.id = rv_id)
+);
+CREATE POLICY correct_own ON visits FOR UPDATE TO rv_member USING (
+  publisher_id = app.user_id()
+  AND (SELECT app.tends(owner_id, holder_id, loan_ends_at) FROM return_visits rv WHERE rv.id = rv_id)
+);
+CREATE POLICY delete_own ON visits FOR DELETE TO rv_member USING (
+  publisher_id = app.user_id()
+  AND (SELECT app.tends(owner_id, holder_id, loan_ends_at) FROM return_visits rv WHERE rv.id = rv_id)
+);
+GRANT SELECT, DELETE ON visits TO rv_member;
+
+-- ## Overseers' notes
+
+CREATE POLICY read_in_sight ON intervention_notes FOR SELECT TO rv_member
+USING (EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id OFFSET 0));
+CREATE POLICY add_as_overseer ON intervention_notes FOR INSERT TO rv_member WITH CHECK (
+  EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id AND group_id = (SELECT app.overseen_group()))
+);
+CREATE POLICY correct_own ON intervention_notes FOR UPDATE TO rv_member USING (
+  overseer_id = app.user_id()
+  AND EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id AND group_id = (SELECT app.overseen_group()))
+);
+CREATE POLICY delete_own ON intervention_notes FOR DELETE TO rv_member USING (
+  overseer_id = app.user_id()
+  AND EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id AND group_id = (SELECT app.overseen_group()))
+);
+GRANT SELECT, DELETE ON intervention_notes TO rv_member;
+
+-- ## Alerts
+
+CREATE POLICY read_own ON alerts FOR SELECT TO rv_member
+USING (user_id = app.user_id() AND EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id OFFSET 0));
+CREATE POLICY mark_own ON alerts FOR UPDATE TO rv_member
+USING (user_id = (SELECT app.user_id()) AND EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id));
+GRANT SELECT ON alerts TO rv_member;
+
+-- ## Transfers and invitations
+-- Members only read. Every step is a function that checks its caller.
+
+-- Until the owner approves, the recipient knows nothing of someone else's suggestion, even if they see the RV.
+CREATE FUNCTION app.is_kept_from_caller(to_id uuid, suggested_by uuid, owner_approved_at timestamptz) RETURNS boolean
+LANGUAGE sql STABLE
+RETURN (owner_approved_at IS NULL AND to_id = app.user_id() AND to_id IS DISTINCT FROM suggested_by) IS TRUE;
+
+-- Here and on the other small tables, OFFSET 0 spares each statement the start-up of a second plan for the subquery.
+-- It is one policy and not two, so that the cheaper half is tried first.
+CREATE POLICY read_addressed_or_in_sight ON transfers FOR SELECT TO rv_member USING (
+  (to_id = app.user_id() AND group_id = (SELECT app.active_group()) AND owner_approved_at IS NOT NULL)
+  OR (
+    EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id OFFSET 0)
+    AND NOT app.is_kept_from_caller(to_id, suggested_by, owner_approved_at)
+  )
+);
+
+-- Few transfers have such a reason. As a subquery, this and the policies under it would be set up by every pull.
+CREATE FUNCTION app.sees_transfer_to_another(transfer_id uuid) RETURNS boolean
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN EXISTS (SELECT FROM public.transfers WHERE id = transfer_id AND to_id IS DISTINCT FROM app.user_id());
+END $$;
+
+CREATE POLICY read_unless_recipient ON suggestion_reasons FOR SELECT TO rv_member
+USING (app.sees_transfer_to_another(transfer_id));
+
+CREATE POLICY read_addressed_or_in_sight ON partner_requests FOR SELECT TO rv_member USING (
+  (to_id = app.user_id() AND group_id = (SELECT app.active_group()))
+  OR EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id OFFSET 0)
+);
+GRANT SELECT ON transfers, suggestion_reasons, partner_requests TO rv_member;
+
+CREATE FUNCTION private.may_act(caller uuid, t transfers, action app.transfer_action) RETURNS boolean
+LANGUAGE sql IMMUTABLE
+RETURN CASE action
+  WHEN 'approve' THEN caller = t.from_id
+  WHEN 'accept' THEN caller = t.to_id
+  WHEN 'decline' THEN caller = CASE WHEN t.owner_approved_at IS NULL THEN t.from_id ELSE t.to_id END
+  WHEN 'cancel' THEN caller = t.from_id OR (caller = t.suggested_by AND t.owner_approved_at IS NULL)
+  WHEN 'return' THEN caller IN (t.from_id, t.to_id)
+END IS TRUE;
+
+-- ## Groups
+
+-- Someone who asks to join reads this row too, to know whom they are waiting for.
+CREATE POLICY read_own ON groups FOR SELECT TO rv_member
+USING (id = (SELECT group_id FROM users WHERE users.id = app.user_id()));
+CREATE POLICY edit_as_overseer ON groups FOR UPDATE TO rv_member USING (id = (SELECT app.overseen_group()));
+GRANT SELECT, UPDATE (areas) ON groups TO rv_member;
+
+CREATE POLICY read_as_admin ON join_codes FOR SELECT TO rv_member USING (group_id = app.administered_group());
+GRANT SELECT ON join_codes TO rv_member;
+
+-- All that one member may know of the others.
+CREATE FUNCTION app.members()
+RETURNS TABLE (id uuid, "displayName" text, role app.role, membership app.membership, "homeArea" text, email text)
+LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  RETURN QUERY
+  SELECT member.id, member.display_name::text, member.role, member.membership,
+    CASE WHEN caller.role = 'overseer' AND member.membership = 'active' THEN member.home_area::text END,
+    CASE WHEN member.membership = 'pending' THEN member.email::text END
+  FROM users caller
+  JOIN groups ON groups.id = caller.group_id
+  JOIN users member ON member.group_id = caller.group_id
+  WHERE caller.id = app.user_id() AND caller.membership = 'active'
+    AND (member.membership = 'active' OR groups.created_by = caller.id)
+  ORDER BY member.display_name, member.id;
+END $$;
+
+-- ## What is one person's alone
+
+-- Fellow members learn of each other only through app.members().
+CREATE POLICY read_own ON users FOR SELECT TO rv_member USING (id = app.user_id());
+CREATE POLICY edit_own ON users FOR UPDATE TO rv_member USING (id = (SELECT app.user_id()));
+GRANT SELECT ON users TO rv_member;
+
+CREATE POLICY keep_own ON availability_slots TO rv_member USING (user_id = app.user_id());
+GRANT SELECT, DELETE ON availability_slots TO rv_member;
+
+CREATE POLICY keep_own ON change_receipts TO rv_member USING (user_id = (SELECT app.user_id()));
+GRANT SELECT, INSERT (change_id, status, stamp, error) ON change_receipts TO rv_member;
+
+-- ## What a member may call
+
+GRANT USAGE ON SCHEMA app TO rv_member;
+
+-- These run as the caller, so the policies hold inside them.
+GRANT EXECUTE ON FUNCTION
+  app.user_id, app.now, app.instant, app.new_revision, app.refuse, app.refuse_unseen, app.is_direct_write,
+  app.active_group, app.overseen_group, app.administered_group, app.tends, app.is_kept_from_caller,
+  app.sees_transfer_to_another, app.pull, app.set_areas
+TO rv_member;
+
+-- These run past the policies, and check their caller with the functions above.
+GRANT EXECUTE ON FUNCTION
+  app.take_turn, app.account_state, app.members, app.delete_account,
+  app.create_group, app.join_group, app.renew_join_code, app.act_on_member, app.leave_group,
+  app.propose_transfer, app.act_on_transfer,
+  app.partner_fits, app.invite_partner, app.answer_partner_request
+TO rv_member;

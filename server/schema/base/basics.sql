@@ -1,0 +1,73 @@
+-- The default belongs to a role, and a dump may have been loaded by another.
+ALTER DEFAULT PRIVILEGES REVOKE EXECUTE ON FUNCTIONS FROM PUBLIC;
+
+CREATE FUNCTION app.instant(moment timestamptz) RETURNS text LANGUAGE sql STABLE
+RETURN to_char(moment AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
+
+-- The server turns this into an HTTP error, or into the verdict on one change.
+CREATE FUNCTION app.refuse(status int, code text, message text, field text DEFAULT NULL) RETURNS void
+LANGUAGE plpgsql AS $$
+BEGIN
+  IF field IS NULL THEN
+    RAISE EXCEPTION USING ERRCODE = 'RV' || status, MESSAGE = message, HINT = code;
+  END IF;
+  RAISE EXCEPTION USING ERRCODE = 'RV' || status, MESSAGE = message, HINT = code, COLUMN = field;
+END $$;
+
+-- The one answer for whatever is hidden, deleted or has never existed.
+CREATE FUNCTION app.refuse_unseen() RETURNS void LANGUAGE sql
+RETURN app.refuse(404, 'not_found', 'This record no longer exists, or is not shared with you.');
+
+CREATE FUNCTION private.draw_revision() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+  NEW.revision := app.new_revision();
+  NEW.changed_at := app.now();
+  RETURN NEW;
+END $$;
+
+CREATE FUNCTION private.keep_deleted() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  INSERT INTO private.deleted_ids VALUES (OLD.id, TG_TABLE_NAME) ON CONFLICT DO NOTHING;
+  RETURN OLD;
+END $$;
+
+CREATE FUNCTION private.refuse_deleted() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  IF EXISTS (SELECT FROM private.deleted_ids WHERE id = NEW.id AND table_name = TG_TABLE_NAME) THEN
+    PERFORM app.refuse_unseen();
+  END IF;
+  RETURN NEW;
+END $$;
+
+-- False for a row that goes along with its parent. Depth alone could be faked with a trigger on a temporary table.
+CREATE FUNCTION app.is_direct_write() RETURNS boolean LANGUAGE sql STABLE
+RETURN pg_trigger_depth() = 0 OR row_security_active('users'::regclass);
+
+-- A write to a record under an RV draws the RV's revision anew, so that phones fetch it again.
+CREATE FUNCTION private.touch_return_visit() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  UPDATE return_visits SET changed_at = app.now() WHERE id = coalesce(NEW.rv_id, OLD.rv_id);
+  RETURN NULL;
+END $$;
+
+-- For transfers and partner requests. A name goes when its account does.
+CREATE FUNCTION private.derive_addressed() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  IF TG_OP = 'INSERT' THEN
+    NEW.group_id := (SELECT group_id FROM return_visits WHERE id = NEW.rv_id);
+  END IF;
+  IF NEW.from_id IS DISTINCT FROM OLD.from_id THEN
+    NEW.from_name := (SELECT display_name FROM users WHERE id = NEW.from_id);
+  END IF;
+  IF NEW.to_id IS DISTINCT FROM OLD.to_id THEN
+    NEW.to_name := (SELECT display_name FROM users WHERE id = NEW.to_id);
+  END IF;
+  NEW.revision := app.new_revision();
+  NEW.updated_at := app.now();
+  RETURN NEW;
+END $$;

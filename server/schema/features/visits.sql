@@ -1,0 +1,68 @@
+-- This runs before the policies do, so it leaves to them anyone who may not log the visit at all.
+CREATE FUNCTION private.check_company() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  -- Someone the author had invited may have left the group while the visit waited on a phone.
+  IF NEW.partner_id IS NOT NULL AND NEW.partner_id IS DISTINCT FROM OLD.partner_id AND (
+    NEW.partner_id = NEW.publisher_id OR NOT (
+      private.is_active_in(NEW.partner_id, app.active_group())
+      OR EXISTS (SELECT FROM transfers WHERE from_id = NEW.publisher_id AND to_id = NEW.partner_id)
+      OR EXISTS (SELECT FROM partner_requests WHERE from_id = NEW.publisher_id AND to_id = NEW.partner_id)
+    )
+  ) AND (SELECT app.tends(owner_id, holder_id, loan_ends_at) FROM return_visits WHERE id = NEW.rv_id) THEN
+    PERFORM app.refuse(400, 'not_a_member', 'Choose another active member of your group as the partner.', 'partnerId');
+  END IF;
+
+  -- A visit that falls short of an introduction is kept as an ordinary one.
+  IF NEW.is_introduction AND OLD.is_introduction IS NOT TRUE THEN
+    NEW.is_introduction := NEW.outcome = 'met' AND EXISTS (
+      SELECT FROM transfers
+      WHERE rv_id = NEW.rv_id AND state = 'accepted' AND from_id = NEW.publisher_id AND to_id = NEW.partner_id
+        AND accepted_on <= left(NEW.visited_at, 10)::date AND (ends_at IS NULL OR ends_at >= private.today_for(from_id))
+    );
+  END IF;
+  RETURN NEW;
+END $$;
+
+CREATE FUNCTION private.after_visit_write() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  written_under uuid := coalesce(NEW.rv_id, OLD.rv_id);
+  visited_on date := left(NEW.visited_at, 10)::date;
+  owner uuid;
+  logged int;
+BEGIN
+  UPDATE return_visits SET last_visit_at = history.latest, last_met_at = history.latest_met
+  FROM (
+    SELECT count(*), max(visited_at) AS latest, max(visited_at) FILTER (WHERE outcome = 'met') AS latest_met
+    FROM visits WHERE rv_id = written_under
+  ) history
+  WHERE id = written_under RETURNING owner_id, history.count INTO owner, logged;
+
+  IF TG_OP = 'INSERT' AND logged > 5000 THEN
+    PERFORM app.refuse(409, 'limit_reached', 'A return visit can hold up to 5,000 visits. Delete an old one first.');
+  END IF;
+
+  -- No zone is more than a day behind UTC, so only a later date needs the owner's clock.
+  IF visited_on > private.day_in('GMT') AND NEW.visited_at IS DISTINCT FROM OLD.visited_at THEN
+    IF visited_on > private.today_for(owner) + 1 THEN
+      PERFORM app.refuse(400, 'in_the_future', 'A visit cannot be in the future. Check its date.', 'visitedAt');
+    END IF;
+  END IF;
+
+  IF NEW.is_introduction AND OLD.is_introduction IS NOT TRUE THEN
+    UPDATE transfers SET state = 'introduced' WHERE rv_id = written_under AND state = 'accepted';
+    UPDATE transfers SET state = 'completed' WHERE rv_id = written_under AND state = 'introduced';
+  END IF;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER check_company BEFORE INSERT OR UPDATE ON visits FOR EACH ROW
+WHEN (NEW.partner_id IS NOT NULL OR NEW.is_introduction) EXECUTE FUNCTION private.check_company();
+CREATE TRIGGER refuse_deleted BEFORE INSERT ON visits FOR EACH ROW
+EXECUTE FUNCTION private.refuse_deleted();
+CREATE TRIGGER keep_deleted BEFORE DELETE ON visits FOR EACH ROW
+WHEN (app.is_direct_write()) EXECUTE FUNCTION private.keep_deleted();
+CREATE TRIGGER after_write AFTER INSERT OR UPDATE ON visits FOR EACH ROW EXECUTE FUNCTION private.after_visit_write();
+CREATE TRIGGER after_delete AFTER DELETE ON visits FOR EACH ROW
+WHEN (app.is_direct_write()) EXECUTE FUNCTION private.after_visit_write();
