@@ -2,6 +2,7 @@
 import Joi from 'joi';
 import {LIMITS, TEXT_LIMITS} from '../limits.ts';
 import {TRANSFER_KINDS} from '../model.ts';
+import type {InvalidReason} from './check.ts';
 import {day, filledText, optionalText, uuid, wallClock} from './values.ts';
 
 /** People type these by hand, so their case and spacing are tidied. Nothing else is ever repaired. */
@@ -9,22 +10,21 @@ const typed = Joi.string().prefs({convert: true}).trim();
 
 const email = typed.lowercase().max(TEXT_LIMITS.email).email({tlds: false}).required();
 
-const typedCode = (format: RegExp, hint: string): Joi.StringSchema =>
+const typedCode = (format: RegExp, reason: InvalidReason): Joi.StringSchema =>
   typed
     .replace(/[\s\u2010-\u2015-]/g, '')
     .uppercase()
-    .pattern(format)
-    .rule({message: hint})
+    .pattern(format, reason)
     .required();
 
 export const codeRequest = Joi.object({email});
 
-export const verifyRequest = Joi.object({email, code: typedCode(/^\d{6}$/, 'The code has six digits.')});
+export const verifyRequest = Joi.object({email, code: typedCode(/^\d{6}$/, 'code')});
 
 export const groupRequest = Joi.object({name: filledText(TEXT_LIMITS.groupName).required()});
 
 export const joinRequest = Joi.object({
-  joinCode: typedCode(/^[A-Z\d]{8}$/, 'A join code has eight letters and digits.'),
+  joinCode: typedCode(/^[A-Z\d]{8}$/, 'join_code'),
 });
 
 export const areasRequest = Joi.object({
@@ -41,7 +41,7 @@ export const transferRequest = addressed.keys({
   endsAt: Joi.when('kind', {
     is: 'temporary',
     then: day.required(),
-    otherwise: Joi.valid(null).messages({'any.only': 'A permanent transfer has no end date.'}),
+    otherwise: Joi.allow(null).custom((_, helpers) => helpers.error('end_date')),
   }),
   reason: message,
 });

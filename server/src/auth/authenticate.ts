@@ -12,7 +12,7 @@ declare module 'fastify' {
   }
 }
 
-export const notSignedIn = (): HttpError => new HttpError(401, 'not_signed_in', 'Sign in to continue.');
+export const notSignedIn = (): HttpError => new HttpError(401, 'not_signed_in');
 
 /** Looks the session up on every request, before the body is read, so that revoking it takes effect at once. */
 export function requireSession(app: FastifyInstance, database: Transactions): void {

@@ -1,7 +1,7 @@
 /** One-time codes. Their limits are counted in the database, so they hold across processes and restarts. */
 import {randomInt} from 'node:crypto';
 import type {Query} from '../database/transactions.ts';
-import {HttpError, TooManyRequests} from '../http/errors.ts';
+import {HttpError, TooManyRequests, type RateLimit} from '../http/errors.ts';
 import type {Secret} from './secret.ts';
 
 export const CODE_MINUTES = 10;
@@ -18,7 +18,7 @@ async function enforceLimit(
   column: 'email_hash' | 'client_hash',
   hash: Buffer,
   limit: number,
-  what: string,
+  what: RateLimit,
 ): Promise<void> {
   await query('SELECT pg_advisory_xact_lock($1)', [hash.readBigInt64BE()]);
   const [blocking] = await query<{at: Date}>(
@@ -32,8 +32,8 @@ async function enforceLimit(
 }
 
 export async function enforceCodeLimits(query: Query, secret: Secret, email: string, client: string): Promise<void> {
-  await enforceLimit(query, 'client_hash', secret('client', client), CODES_PER_CLIENT, 'codes for this network');
-  await enforceLimit(query, 'email_hash', secret('email', email), CODES_PER_EMAIL, 'codes for this email address');
+  await enforceLimit(query, 'client_hash', secret('client', client), CODES_PER_CLIENT, 'rate_limited.network');
+  await enforceLimit(query, 'email_hash', secret('email', email), CODES_PER_EMAIL, 'rate_limited.email');
 }
 
 /** The new code replaces any earlier one for that address. */
@@ -68,9 +68,9 @@ export async function redeemCode(query: Query, secret: Secret, email: string, co
     [secret('email', email), secret('code', email, code), TRIES, new Date(Date.now() - CODE_MINUTES * 60_000)],
   );
   if (!tried) {
-    return new HttpError(400, 'code_expired', 'That code no longer works. Ask for a new one.', 'code');
+    return new HttpError(400, 'code_expired', {field: 'code'});
   }
-  return tried.used ? null : new HttpError(400, 'wrong_code', 'That is not the code in the latest email.', 'code');
+  return tried.used ? null : new HttpError(400, 'wrong_code.email', {field: 'code'});
 }
 
 export async function forgetOldCodes(query: Query): Promise<void> {

@@ -35,7 +35,7 @@ export function codeSender(mail: Settings['mail'], log: Log): SendCode {
       // The mail server's own words are left out, since it may quote the message.
       const {code: kind, command, responseCode, message} = error as Record<string, string | undefined>;
       log(`Mail failed: ${kind} at ${command}: ${responseCode ?? message?.replaceAll(code, '…')}`);
-      throw new HttpError(503, 'mail_failed', 'The email could not be sent. Check the address, or try again later.');
+      throw new HttpError(503, 'mail_failed');
     }
   };
 }

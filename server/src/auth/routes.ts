@@ -25,9 +25,7 @@ const openToAll = (summary: string, body: Joi.Schema): RouteShorthandOptions => 
 });
 
 const checkDemoCode = (code: string): HttpError | null =>
-  code === DEMO_SIGN_IN.code
-    ? null
-    : new HttpError(400, 'wrong_code', `In the demo, the code is ${DEMO_SIGN_IN.code}.`, 'code');
+  code === DEMO_SIGN_IN.code ? null : new HttpError(400, 'wrong_code.demo', {field: 'code', code: DEMO_SIGN_IN.code});
 
 async function findOrCreateUser(query: Query, email: string): Promise<{id: string; isNew: boolean}> {
   const created = await query('INSERT INTO users (email) VALUES ($1) ON CONFLICT DO NOTHING RETURNING id', [email]);

@@ -42,7 +42,7 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
 
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
-    throw new HttpError(404, 'not_found', 'There is nothing at this address.');
+    throw new HttpError(404, 'not_found.address');
   });
   acceptInput(app);
   await protect(app, settings, rateLimits);

@@ -24,10 +24,10 @@ function checkNesting(json: Buffer): void {
       depth--;
     } else if (!inString && (byte === OPEN_LIST || byte === OPEN_OBJECT)) {
       if (++depth > DEEPEST) {
-        throw new HttpError(400, 'too_deep', `JSON can be nested up to ${DEEPEST} levels deep.`);
+        throw new HttpError(400, 'too_deep', {limit: DEEPEST});
       }
       if (++containers > MOST_CONTAINERS) {
-        throw new HttpError(400, 'too_many_items', `JSON can hold up to ${MOST_CONTAINERS} lists and objects.`);
+        throw new HttpError(400, 'too_many_items', {limit: MOST_CONTAINERS});
       }
     }
   }
@@ -43,12 +43,12 @@ export function acceptInput(app: FastifyInstance): void {
       return undefined;
     }
     if (!isUtf8(body)) {
-      throw new HttpError(400, 'malformed', 'The body must be encoded as UTF-8.');
+      throw new HttpError(400, 'malformed.encoding');
     }
     checkNesting(body);
     return new Promise((resolve, reject) =>
       parseJson(request, body.toString(), (error, value) =>
-        error ? reject(new HttpError(400, 'malformed', 'The body is not valid JSON.')) : resolve(value),
+        error ? reject(new HttpError(400, 'malformed.json')) : resolve(value),
       ),
     );
   });
@@ -62,6 +62,6 @@ export function acceptInput(app: FastifyInstance): void {
   app.setValidatorCompiler<Joi.Schema>(({schema}) => (input: unknown) => {
     const {value, problems} = check(schema, input ?? {});
     const [problem] = problems;
-    return problem ? {error: new HttpError(400, problem.code, problem.message, problem.field)} : {value};
+    return problem ? {error: new HttpError(400, problem)} : {value};
   });
 }

@@ -11,7 +11,11 @@ const RESPONSES = {
     description: 'Refused or failed.',
     type: 'object',
     properties: {
-      error: {type: 'object', required: ['code', 'message'], properties: {code: text, message: text, field: text}},
+      error: {
+        type: 'object',
+        required: ['code', 'message'],
+        properties: {code: text, message: text, field: text, params: {type: 'object'}},
+      },
     },
   },
 };

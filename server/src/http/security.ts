@@ -34,7 +34,7 @@ export async function protect(app: FastifyInstance, settings: Settings, rateLimi
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
     if (settings.trustProxy && request.headers['x-forwarded-proto'] === 'http') {
-      throw new HttpError(403, 'https_required', 'This server must be reached by its https:// address.');
+      throw new HttpError(403, 'https_required');
     }
   });
 
@@ -44,6 +44,6 @@ export async function protect(app: FastifyInstance, settings: Settings, rateLimi
     timeWindow: 60_000,
     keyGenerator: request => request.userId || clientOf(request),
     allowList: () => !rateLimits,
-    errorResponseBuilder: (_request, {ttl}) => new TooManyRequests('requests', ttl),
+    errorResponseBuilder: (_request, {ttl}) => new TooManyRequests('rate_limited.requests', ttl),
   });
 }

@@ -1,5 +1,15 @@
 /** Turns a change as a phone sent it into one that `app.push` can write. */
-import {check, FIELD_SCHEMAS, values, type Change, type Entity, type Instant, type Op, type Problem} from '@rvt/rules';
+import {
+  check,
+  FIELD_SCHEMAS,
+  problem,
+  values,
+  type Change,
+  type Entity,
+  type Instant,
+  type Op,
+  type Problem,
+} from '@rvt/rules';
 import Joi from 'joi';
 
 /** The type `app.change`. Its fields are named as columns. */
@@ -47,16 +57,16 @@ function asColumns(fields: Record<string, unknown>): Record<string, unknown> {
 
 export function readChange(input: unknown, sentAt: Instant, now: number): StampedChange | Problem {
   const {value: change, problems} = check(changeSchema, input);
-  let [problem] = problems;
-  if (!problem) {
+  let [refusal] = problems;
+  if (!refusal) {
     const schema = FIELD_SCHEMAS[change.entity][change.op];
     if (!schema) {
-      return {code: 'invalid', message: `A phone cannot ${change.op} this kind of record.`, field: 'op'};
+      return problem('invalid.op', {field: 'op', op: change.op});
     }
-    [problem] = check(schema, change.fields).problems;
+    [refusal] = check(schema, change.fields).problems;
   }
-  if (problem) {
-    return {code: problem.code, message: problem.message, field: problem.field};
+  if (refusal) {
+    return refusal;
   }
   const {changeId, op, entity, id, fields} = change;
   const stamp = stampOf(change, sentAt, now);

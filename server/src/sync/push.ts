@@ -1,4 +1,4 @@
-import type {ChangeResult, Instant} from '@rvt/rules';
+import {problemFrom, type ChangeResult, type Instant} from '@rvt/rules';
 import type {Transaction} from '../database/transactions.ts';
 import {readChange, type StampedChange} from './changes.ts';
 
@@ -37,6 +37,12 @@ export async function push(
       return {changeId, status: 400, error: change};
     }
     const {status, stamp, row, error} = verdicts.get(change.change_id)!;
-    return {changeId, status, stamp: stamp ?? undefined, row: row ?? undefined, error: error ?? undefined};
+    return {
+      changeId,
+      status,
+      stamp: stamp ?? undefined,
+      row: row ?? undefined,
+      error: error ? problemFrom(error) : undefined,
+    };
   });
 }

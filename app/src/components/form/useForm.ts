@@ -1,10 +1,9 @@
-import {check, type FieldProblem} from '@rvt/rules';
+import {check} from '@rvt/rules';
 import {useFormik, type FormikErrors, type FormikProps, type FormikValues} from 'formik';
 import type {Schema} from 'joi';
 import {useEffect, useRef} from 'react';
 import {Keyboard} from 'react-native';
-import {t} from '../../i18n';
-import {explain} from '../../services/explain';
+import {explain, wordProblem} from '../../services/explain';
 import {Failure} from '../../services/failure';
 
 interface Options<Values> {
@@ -20,24 +19,6 @@ interface Options<Values> {
   onSubmit: (values: Values, initialValues: Values) => Promise<unknown>;
 }
 
-function worded({rule, limit = 0, message}: FieldProblem): string {
-  switch (rule) {
-    case 'any.required':
-    case 'string.empty':
-    case 'text.blank':
-      return t('common.form.required');
-    case 'text.long':
-    case 'string.max':
-      return t('common.form.tooLong', {limit});
-    case 'text.unstorable':
-      return t('common.form.unstorable');
-    case 'string.email':
-      return t('common.form.email');
-    default:
-      return message;
-  }
-}
-
 export function useForm<Values extends FormikValues>(options: Options<Values>): FormikProps<Values> {
   const {initialValues, schema, toInput, validate, onSubmit} = options;
   const form = useFormik<Values>({
@@ -46,7 +27,7 @@ export function useForm<Values extends FormikValues>(options: Options<Values>): 
       const {problems} = check(schema, toInput ? toInput(values) : values, true);
       const errors: Record<string, string> = {};
       for (const problem of problems) {
-        errors[problem.field ?? ''] ??= worded(problem);
+        errors[problem.field ?? ''] ??= wordProblem(problem, true);
       }
       return {...errors, ...validate?.(values)};
     },
@@ -55,9 +36,9 @@ export function useForm<Values extends FormikValues>(options: Options<Values>): 
       try {
         await onSubmit(values, form.initialValues);
       } catch (error) {
-        const field = error instanceof Failure ? error.problem?.field : undefined;
-        if (field !== undefined && field in values) {
-          setFieldError(field, explain(error));
+        const problem = error instanceof Failure ? error.problem : undefined;
+        if (problem?.field !== undefined && problem.field in values) {
+          setFieldError(problem.field, wordProblem(problem, true));
         } else {
           // The reason stands above the button, where large text and a keyboard would leave no room for it.
           Keyboard.dismiss();

@@ -3,6 +3,7 @@ import {useDialogs} from '../../context/DialogContext';
 import {useSession, useSnapshot} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
+import {wordProblem} from '../../services/explain';
 import {aliasIn, enteredIn, nameChange} from '../../utils/describeChange';
 import {Button} from '../controls/Button';
 import {ShowMore} from '../controls/ShowMore';
@@ -36,7 +37,7 @@ export function NotSavedCard(): ReactElement | null {
       <ShowMore items={notSaved}>
         {({change, problem}) => (
           <Row key={change.changeId} label={nameChange(change)} value={aliasIn(change, records)}>
-            <Text tone="error">{problem.message}</Text>
+            <Text tone="error">{wordProblem(problem)}</Text>
             {enteredIn(change, today).map(([label, value]) => (
               <Text key={label} selectable>
                 <Text tone="secondary">{label}: </Text>

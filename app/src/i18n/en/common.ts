@@ -28,9 +28,6 @@ export const common = {
   form: {
     optional: '{{label}} (optional)',
     required: 'Please fill this in.',
-    tooLong: 'This is too long. It can hold up to {{limit}} characters.',
-    unstorable: 'This holds a hidden character that cannot be saved. Try typing it again.',
-    email: 'An email address looks like name@example.org.',
     check: 'Check the form.',
     discardTitle: 'Discard your changes?',
     discardMessage: 'What you entered here has not been saved.',

@@ -5,9 +5,23 @@ import {group} from './group';
 import {inbox} from './inbox';
 import {list} from './list';
 import {overseer} from './overseer';
+import {besideField, problem} from './problem';
 import {rv} from './rv';
 import {sync} from './sync';
 import {transfer} from './transfer';
 
 /** The catalogue: every word that the app shows. */
-export const en = {account, common, device, group, inbox, list, overseer, rv, sync, transfer} as const;
+export const en = {
+  account,
+  besideField,
+  common,
+  device,
+  group,
+  inbox,
+  list,
+  overseer,
+  problem,
+  rv,
+  sync,
+  transfer,
+} as const;

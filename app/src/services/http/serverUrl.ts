@@ -1,3 +1,4 @@
+import {problem} from '@rvt/rules';
 import {Failure} from '../failure';
 
 // React Native's URL class validates nothing, so the address is matched here.
@@ -20,8 +21,7 @@ export function parseServerUrl(typed: string): string | null {
 export function serverUrlFrom(typed: string): string {
   const serverUrl = parseServerUrl(typed);
   if (serverUrl === null) {
-    const message = 'The server’s address must look like visits.example.org.';
-    throw new Failure('refused', {code: 'invalid', message, field: 'serverUrl'});
+    throw new Failure('refused', problem('invalid.server_url', {field: 'serverUrl'}));
   }
   return serverUrl;
 }
