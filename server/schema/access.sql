@@ -71,7 +71,7 @@ DECLARE
   rv return_visits := private.seen_return_visit(rv_id);
 BEGIN
   IF app.tends(rv.owner_id, rv.holder_id, rv.loan_ends_at) IS NOT TRUE THEN
-    PERFORM app.refuse(403, 'forbidden', 'Only its owner or holder can find a partner for a return visit.');
+    PERFORM app.refuse(403, 'forbidden.find_partner');
   END IF;
   RETURN rv;
 END $$;
@@ -81,7 +81,7 @@ CREATE FUNCTION private.guard_putting_away() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
   IF TG_OP = 'UPDATE' AND OLD.owner_id <> app.user_id() THEN
-    PERFORM app.refuse(403, 'forbidden', 'Only its owner can archive or restore a return visit.');
+    PERFORM app.refuse(403, 'forbidden.archive');
   END IF;
   IF TG_OP = 'DELETE' OR (NEW.archived AND NOT OLD.archived) THEN
     PERFORM private.require_no_open_transfer(OLD);

@@ -4,19 +4,17 @@ ALTER DEFAULT PRIVILEGES REVOKE EXECUTE ON FUNCTIONS FROM PUBLIC;
 CREATE FUNCTION app.instant(moment timestamptz) RETURNS text LANGUAGE sql STABLE
 RETURN to_char(moment AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
 
--- The server turns this into an HTTP error, or into the verdict on one change.
-CREATE FUNCTION app.refuse(status int, code text, message text, field text DEFAULT NULL) RETURNS void
+-- The server turns this into an HTTP error, or into the verdict on one change. PROBLEMS in rules words each name.
+CREATE FUNCTION app.refuse(status int, name text, field text DEFAULT NULL, params jsonb DEFAULT NULL) RETURNS void
 LANGUAGE plpgsql AS $$
 BEGIN
-  IF field IS NULL THEN
-    RAISE EXCEPTION USING ERRCODE = 'RV' || status, MESSAGE = message, HINT = code;
-  END IF;
-  RAISE EXCEPTION USING ERRCODE = 'RV' || status, MESSAGE = message, HINT = code, COLUMN = field;
+  RAISE EXCEPTION USING ERRCODE = 'RV' || status, MESSAGE = name,
+    DETAIL = jsonb_strip_nulls(jsonb_build_object('name', name, 'field', field, 'params', params));
 END $$;
 
 -- The one answer for whatever is hidden, deleted or has never existed.
 CREATE FUNCTION app.refuse_unseen() RETURNS void LANGUAGE sql
-RETURN app.refuse(404, 'not_found', 'This record no longer exists, or is not shared with you.');
+RETURN app.refuse(404, 'not_found.record');
 
 CREATE FUNCTION private.draw_revision() RETURNS trigger
 LANGUAGE plpgsql AS $$

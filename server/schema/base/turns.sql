@@ -25,7 +25,7 @@ BEGIN
       PERFORM private.lock_circles(other_circles || locked);
       SELECT * INTO caller FROM users WHERE id = app.user_id();
       IF NOT FOUND THEN
-        PERFORM app.refuse(401, 'not_signed_in', 'Sign in to continue.');
+        PERFORM app.refuse(401, 'not_signed_in');
       END IF;
       IF private.circle_of(caller) = locked THEN
         RETURN caller;

@@ -73,9 +73,7 @@ BEGIN
     WHERE id IN (SELECT rv_id FROM transfers WHERE from_id = caller.id) AND owner_id = caller.id
       AND private.has_open_transfer(rv)
   ) THEN
-    PERFORM app.refuse(409, 'transfer_open',
-      'Some of your return visits are being transferred. Finish those transfers, or agree to cancel them.',
-      'cancelTransfers');
+    PERFORM app.refuse(409, 'transfer_open.account', 'cancelTransfers');
   END IF;
   PERFORM app.leave_group(successor_id);
   DELETE FROM users WHERE id = caller.id;

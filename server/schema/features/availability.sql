@@ -2,7 +2,7 @@ CREATE FUNCTION private.after_slot_write() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
   IF TG_OP = 'INSERT' AND (SELECT count(*) FROM availability_slots WHERE user_id = NEW.user_id) > 168 THEN
-    PERFORM app.refuse(409, 'limit_reached', 'A week can hold up to 168 free times. Remove one first.');
+    PERFORM app.refuse(409, 'limit_reached.free_times', params => '{"limit": 168}');
   END IF;
   UPDATE users SET changed_at = app.now() WHERE id = coalesce(NEW.user_id, OLD.user_id);
   RETURN NULL;

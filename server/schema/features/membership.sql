@@ -58,9 +58,9 @@ CREATE FUNCTION private.require_no_group(caller users) RETURNS void
 LANGUAGE plpgsql AS $$
 BEGIN
   IF caller.membership = 'pending' THEN
-    PERFORM app.refuse(409, 'already_in_group', 'You have already asked to join a group. Withdraw that request first.');
+    PERFORM app.refuse(409, 'already_in_group.pending');
   ELSIF caller.membership = 'active' THEN
-    PERFORM app.refuse(409, 'already_in_group', 'You are already in a group. Leave it first.');
+    PERFORM app.refuse(409, 'already_in_group.active');
   END IF;
 END $$;
 
@@ -86,7 +86,7 @@ BEGIN
     RETURN;
   END IF;
   IF wanted IS NULL THEN
-    PERFORM app.refuse(404, 'unknown_join_code', 'No group has this code. Check it with the admin.', 'joinCode');
+    PERFORM app.refuse(404, 'unknown_join_code', 'joinCode');
   END IF;
   PERFORM private.require_no_group(caller);
   UPDATE users SET (group_id, membership, role) = (wanted, 'pending', 'publisher') WHERE id = caller.id;
@@ -98,7 +98,7 @@ DECLARE
   caller users := private.take_turn();
 BEGIN
   IF NOT private.is_admin(caller) THEN
-    PERFORM app.refuse(403, 'forbidden', 'Only the group''s admin can renew its join code.');
+    PERFORM app.refuse(403, 'forbidden.join_code');
   END IF;
   PERFORM private.issue_join_code(caller.group_id);
 END $$;
@@ -109,7 +109,7 @@ BEGIN
   PERFORM app.take_turn();
   UPDATE groups SET areas = names WHERE id = app.active_group();
   IF NOT FOUND THEN
-    PERFORM app.refuse(403, 'forbidden', 'Only a group''s overseers can change its areas.');
+    PERFORM app.refuse(403, 'forbidden.areas');
   END IF;
 END $$;
 
@@ -124,11 +124,11 @@ BEGIN
   IF standing IS NULL AND member_id IS DISTINCT FROM caller.id THEN
     PERFORM app.refuse_unseen();
   ELSIF NOT private.is_admin(caller) THEN
-    PERFORM app.refuse(403, 'forbidden', 'Only the group''s admin can do this.');
+    PERFORM app.refuse(403, 'forbidden.admin');
   ELSIF member_id = caller.id AND action IN ('remove', 'demote') THEN
-    PERFORM app.refuse(409, 'is_admin', 'The admin stays an overseer. To step down, leave and name a successor.');
+    PERFORM app.refuse(409, 'is_admin');
   ELSIF standing = 'pending' AND action IN ('promote', 'demote') THEN
-    PERFORM app.refuse(409, 'not_approved', 'Approve this person first.');
+    PERFORM app.refuse(409, 'not_approved.member');
   END IF;
 
   CASE action
@@ -151,9 +151,9 @@ DECLARE
 BEGIN
   IF private.is_admin(caller) AND NOT ends_group THEN
     IF successor_id IS NULL THEN
-      PERFORM app.refuse(409, 'successor_needed', 'Choose a member to take over the group first.', 'successorId');
+      PERFORM app.refuse(409, 'successor_needed', 'successorId');
     ELSIF successor_id = caller.id OR NOT private.is_active_in(successor_id, caller.group_id) THEN
-      PERFORM app.refuse(400, 'not_a_member', 'Choose another active member of the group to take over.', 'successorId');
+      PERFORM app.refuse(400, 'not_a_member.successor', 'successorId');
     END IF;
     UPDATE users SET role = 'overseer' WHERE id = successor_id;
     UPDATE groups SET created_by = successor_id WHERE id = caller.group_id;

@@ -2,7 +2,7 @@ CREATE FUNCTION private.limit_notes() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
   IF (SELECT count(*) FROM intervention_notes WHERE rv_id = NEW.rv_id) > 500 THEN
-    PERFORM app.refuse(409, 'limit_reached', 'A return visit can hold up to 500 notes. Delete an old one first.');
+    PERFORM app.refuse(409, 'limit_reached.notes', params => '{"limit": 500}');
   END IF;
   RETURN NULL;
 END $$;

@@ -53,7 +53,7 @@ DECLARE
   invited uuid;
 BEGIN
   IF partner = caller.id OR NOT private.is_active_in(partner, rv.group_id) THEN
-    PERFORM app.refuse(400, 'not_a_member', 'Choose another active member of your group as the partner.', 'toId');
+    PERFORM app.refuse(400, 'not_a_member.partner', 'toId');
   END IF;
 
   -- The same invitation, sent again, is still one invitation.
@@ -62,7 +62,7 @@ BEGIN
     AND (from_id, to_id, proposed_at, message) IS NOT DISTINCT FROM (caller.id, partner, for_time, note);
   IF NOT FOUND THEN
     IF (SELECT count(*) FROM partner_requests WHERE rv_id = rv.id AND from_id = caller.id) >= 5000 THEN
-      PERFORM app.refuse(409, 'limit_reached', 'You can send up to 5,000 invitations for one return visit.');
+      PERFORM app.refuse(409, 'limit_reached.invitations', params => '{"limit": 5000}');
     END IF;
     INSERT INTO partner_requests (rv_id, from_id, to_id, proposed_at, message)
     VALUES (rv.id, caller.id, partner, for_time, note) RETURNING id INTO invited;
@@ -80,11 +80,11 @@ BEGIN
   SELECT * INTO request FROM partner_requests WHERE id = request_id;
   IF (request.to_id = caller.id AND request.group_id = app.active_group()) IS NOT TRUE THEN
     PERFORM private.seen_return_visit(request.rv_id);
-    PERFORM app.refuse(403, 'forbidden', 'Only the person who was invited can answer.');
+    PERFORM app.refuse(403, 'forbidden.answer');
   ELSIF request.state = 'pending' THEN
     UPDATE partner_requests SET state = answer WHERE id = request_id;
   ELSIF request.state <> answer THEN
-    PERFORM app.refuse(409, 'request_over', format('This invitation has already been %s.', request.state));
+    PERFORM app.refuse(409, 'request_over.' || request.state);
   END IF;
   RETURN request_id;
 END $$;

@@ -22,10 +22,10 @@ EXCEPTION
     THEN
       PERFORM app.refuse_unseen();
     END IF;
-    PERFORM app.refuse(403, 'forbidden', 'You can read this record, but this change is not yours to make.');
+    PERFORM app.refuse(403, 'forbidden.change');
   -- PostgreSQL's own message may quote the row.
   WHEN data_exception OR integrity_constraint_violation THEN
-    PERFORM app.refuse(400, 'invalid', 'A value is out of range.');
+    PERFORM app.refuse(400, 'invalid.range');
 END $$;
 
 -- POST /sync. Applies the changes in order, each with its own verdict, and returns a receipt for each.
@@ -37,8 +37,6 @@ DECLARE
   receipt change_receipts;
   receipts change_receipts[];
   refusal text;
-  code text;
-  field text;
   -- A phone whose reply was lost never learnt these stamps, so its later changes are raised to them here.
   resent_stamps jsonb := '{}';
   -- Never more than the RVs that the caller can still add, so that they are seldom counted.
@@ -67,17 +65,15 @@ BEGIN
           room := 10000 - (SELECT count(*) FROM return_visits WHERE owner_id = app.user_id());
         END IF;
         IF room < 0 THEN
-          PERFORM app.refuse(409, 'limit_reached', 'You can keep up to 10,000 return visits. Delete an old one first.');
+          PERFORM app.refuse(409, 'limit_reached.return_visits', params => '{"limit": 10000}');
         END IF;
       END IF;
       receipt.status := 200;
       receipt.stamp := change.stamp;
     EXCEPTION WHEN SQLSTATE 'RV000' THEN
-      GET STACKED DIAGNOSTICS refusal = MESSAGE_TEXT, code = PG_EXCEPTION_HINT, field = COLUMN_NAME;
+      GET STACKED DIAGNOSTICS refusal = PG_EXCEPTION_DETAIL;
       receipt.status := right(SQLSTATE, 3);
-      receipt.error := jsonb_strip_nulls(
-        jsonb_build_object('code', code, 'message', refusal, 'field', nullif(field, ''))
-      );
+      receipt.error := refusal::jsonb;
     END;
     receipts := receipts || receipt;
     RETURN NEXT receipt;

@@ -44,7 +44,7 @@ CREATE FUNCTION private.require_not_archived(rv return_visits) RETURNS void
 LANGUAGE plpgsql AS $$
 BEGIN
   IF rv.archived THEN
-    PERFORM app.refuse(409, 'archived', 'This return visit is archived. Its owner must restore it first.');
+    PERFORM app.refuse(409, 'archived');
   END IF;
 END $$;
 
@@ -60,11 +60,11 @@ DECLARE
   proposed uuid;
 BEGIN
   IF rv.owner_id <> caller.id AND (rv.group_id = app.overseen_group()) IS NOT TRUE THEN
-    PERFORM app.refuse(403, 'forbidden', 'Only its owner can transfer a return visit.');
+    PERFORM app.refuse(403, 'forbidden.transfer');
   ELSIF recipient = rv.owner_id OR NOT private.is_active_in(recipient, rv.group_id) THEN
-    PERFORM app.refuse(400, 'not_a_member', 'Choose another active member of the group as the recipient.', 'toId');
+    PERFORM app.refuse(400, 'not_a_member.recipient', 'toId');
   ELSIF last_day - today NOT BETWEEN 1 AND 365 THEN
-    PERFORM app.refuse(400, 'out_of_range', 'Choose an end date after today and at most 365 days away.', 'endsAt');
+    PERFORM app.refuse(400, 'out_of_range', 'endsAt', '{"limit": 365}');
   END IF;
   PERFORM private.require_not_archived(rv);
   PERFORM private.expire_transfers(ARRAY[rv.id]);
@@ -114,7 +114,7 @@ BEGIN
   THEN
     PERFORM app.refuse_unseen();
   ELSIF NOT private.may_act(caller.id, t, action) THEN
-    PERFORM app.refuse(403, 'forbidden', 'This step of the transfer is not yours to take.');
+    PERFORM app.refuse(403, 'forbidden.transfer_step');
   END IF;
 
   PERFORM private.expire_transfers(ARRAY[rv.id]);
@@ -123,13 +123,13 @@ BEGIN
   IF private.is_already_done(t, action) THEN
     RETURN t.id;
   ELSIF NOT private.is_live(t.state, t.kind) THEN
-    PERFORM app.refuse(409, 'transfer_over', format('This transfer has already been %s.', t.state));
+    PERFORM app.refuse(409, 'transfer_over.' || t.state);
   ELSIF t.state = 'completed' AND action <> 'return' THEN
-    PERFORM app.refuse(409, 'loan_running', 'This loan has already begun. End the loan instead.');
+    PERFORM app.refuse(409, 'loan_running');
   ELSIF t.state <> 'completed' AND action = 'return' THEN
-    PERFORM app.refuse(409, 'loan_not_running', 'This transfer is not a running loan. Cancel or decline it instead.');
+    PERFORM app.refuse(409, 'loan_not_running');
   ELSIF t.owner_approved_at IS NULL AND action = 'accept' THEN
-    PERFORM app.refuse(409, 'not_approved', 'The owner has not approved this suggestion yet.');
+    PERFORM app.refuse(409, 'not_approved.suggestion');
   END IF;
 
   CASE action

@@ -10,7 +10,7 @@ BEGIN
     SELECT count(*) FROM transfers
     WHERE rv_id = NEW.rv_id AND coalesce(suggested_by, from_id) = coalesce(NEW.suggested_by, NEW.from_id)
   ) > 5000 THEN
-    PERFORM app.refuse(409, 'limit_reached', 'You can propose up to 5,000 transfers for one return visit.');
+    PERFORM app.refuse(409, 'limit_reached.transfers', params => '{"limit": 5000}');
   END IF;
   RETURN NULL;
 END $$;
@@ -29,7 +29,6 @@ CREATE FUNCTION private.require_no_open_transfer(rv return_visits) RETURNS void
 LANGUAGE plpgsql AS $$
 BEGIN
   IF private.has_open_transfer(rv) THEN
-    PERFORM app.refuse(409, 'transfer_open',
-      'This return visit has an open transfer. Cancel it or end the loan first.');
+    PERFORM app.refuse(409, 'transfer_open.return_visit');
   END IF;
 END $$;

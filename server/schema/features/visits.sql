@@ -10,7 +10,7 @@ BEGIN
       OR EXISTS (SELECT FROM partner_requests WHERE from_id = NEW.publisher_id AND to_id = NEW.partner_id)
     )
   ) AND (SELECT app.tends(owner_id, holder_id, loan_ends_at) FROM return_visits WHERE id = NEW.rv_id) THEN
-    PERFORM app.refuse(400, 'not_a_member', 'Choose another active member of your group as the partner.', 'partnerId');
+    PERFORM app.refuse(400, 'not_a_member.partner', 'partnerId');
   END IF;
 
   -- A visit that falls short of an introduction is kept as an ordinary one.
@@ -40,13 +40,13 @@ BEGIN
   WHERE id = written_under RETURNING owner_id, history.count INTO owner, logged;
 
   IF TG_OP = 'INSERT' AND logged > 5000 THEN
-    PERFORM app.refuse(409, 'limit_reached', 'A return visit can hold up to 5,000 visits. Delete an old one first.');
+    PERFORM app.refuse(409, 'limit_reached.visits', params => '{"limit": 5000}');
   END IF;
 
   -- No zone is more than a day behind UTC, so only a later date needs the owner's clock.
   IF visited_on > private.day_in('GMT') AND NEW.visited_at IS DISTINCT FROM OLD.visited_at THEN
     IF visited_on > private.today_for(owner) + 1 THEN
-      PERFORM app.refuse(400, 'in_the_future', 'A visit cannot be in the future. Check its date.', 'visitedAt');
+      PERFORM app.refuse(400, 'in_the_future', 'visitedAt');
     END IF;
   END IF;
 

@@ -82,9 +82,14 @@ describe('bad input', () => {
 
 test.each([
   [
-    `RAISE 'Not now.' USING ERRCODE = 'RV409', HINT = 'busy', COLUMN = 'name'`,
+    `PERFORM app.refuse(409, 'limit_reached.visits', 'name', '{"limit": 5000}')`,
     409,
-    {code: 'busy', message: 'Not now.', field: 'name'},
+    {
+      code: 'limit_reached',
+      message: 'A return visit can hold up to 5,000 visits. Delete an old one first.',
+      field: 'name',
+      params: {reason: 'visits', limit: 5000},
+    },
   ],
   [`PERFORM NEW.name::int`, 400, {code: 'invalid'}],
   [`RAISE '%', NEW.name USING DETAIL = NEW::text`, 500, {code: 'server_error'}],

@@ -2,9 +2,10 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {nameOfProblem, problem, PROBLEMS} from '@rvt/rules';
+import {ROOT} from '../support/index.ts';
 
 const read = (folder: string): string =>
-  readdirSync(join(__dirname, '../../..', folder), {recursive: true, withFileTypes: true})
+  readdirSync(join(ROOT, folder), {recursive: true, withFileTypes: true})
     .filter(entry => entry.isFile())
     .map(entry => readFileSync(join(entry.parentPath, entry.name), 'utf8'))
     .join('\n');
@@ -14,8 +15,8 @@ const RAISED = /app\.refuse\(\s*4\d\d,\s*'([\w.]+)'([^;]*);/g;
 
 /** The states in which a record is over, for the names that end in one. */
 function endStatesOf(type: string): string[] {
-  const [, labels] = new RegExp(`TYPE app\\.${type} AS ENUM \\(([^)]+)\\)`).exec(read('server/migrations'));
-  const open = type === 'request_state' ? ['pending'] : ['proposed', 'accepted'];
+  const [, labels] = new RegExp(`TYPE app\\.${type} AS ENUM\\s*\\(([^)]+)\\)`).exec(read('server/migrations'));
+  const open = type === 'request_state' ? ['pending'] : ['proposed', 'accepted', 'introduced'];
   return labels.match(/\w+/g).filter(state => !open.includes(state));
 }
 
