@@ -14,7 +14,7 @@ export const TEXT_LIMITS = {
 
 export const LIMITS = {
   bodyBytes: 10 * 1024 * 1024,
-  changesPerBatch: 500,
+  changesPerBatch: 2_000,
   returnVisitsPerUser: 10_000,
   visitsPerReturnVisit: 5_000,
   notesPerReturnVisit: 500,

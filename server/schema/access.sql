@@ -1,5 +1,5 @@
 -- Who may see and do what. Every signed-in request runs as rv_member, which can do nothing that is not granted here.
--- The one exception is the list of columns that a phone may write, which follows from each entity's declaration.
+-- The one exception is generated/, which grants each entity's view, write function and writable columns.
 
 -- ## Who the caller is
 
@@ -229,8 +229,10 @@ GRANT USAGE ON SCHEMA app TO rv_member;
 GRANT EXECUTE ON FUNCTION
   app.user_id, app.now, app.instant, app.new_revision, app.refuse, app.refuse_unseen, app.is_direct_write,
   app.active_group, app.overseen_group, app.administered_group, app.tends, app.is_kept_from_caller,
-  app.sees_transfer_to_another, app.pull, app.set_areas
+  app.sees_transfer_to_another, app.pull, app.set_areas, app.alert_message,
+  app.push, app.apply_set, app.write, app.each, app.winning_fields
 TO rv_member;
+GRANT SELECT ON app.wire_groups, app.wire_transfers, app.wire_partner_requests TO rv_member;
 
 -- These run past the policies, and check their caller with the functions above.
 GRANT EXECUTE ON FUNCTION

@@ -1,4 +1,5 @@
 import {DAY, MINUTE, clock, startTestServer} from '../../../server/test/support';
+import {sampleFields} from '../../../server/test/support/samples';
 import {assertAgrees} from './support/agreement';
 import {answer, groupOf, outage, portalPage, signedInPhone, timedOut} from './support/phone';
 
@@ -101,6 +102,30 @@ describe('two phones', () => {
     await phone.sync();
     assertAgrees(phone, await pullOf(owner));
   });
+});
+
+test('a kill at any write of a sync leaves every field on the phone, with no network to fetch it again', async () => {
+  const rvId = phone.newId();
+  const ids = {rvId: [rvId], partnerId: [member.id]};
+  const {archived: _, ...rv} = sampleFields('returnVisit', 'create', 0, ids);
+  const {isIntroduction: __, ...visit} = sampleFields('visit', 'create', 0, ids);
+  await phone.write('create', 'returnVisit', rvId, rv);
+  await phone.write('create', 'visit', phone.newId(), visit);
+  const stored = new Map(phone.stored);
+
+  let nth = 0;
+  for (let finished = false; !finished;) {
+    phone.stored = new Map(stored);
+    phone.connected.set(true);
+    await phone.launch();
+    phone.dieAtWrite(++nth);
+    finished = await Promise.race([phone.sync().then(() => true), phone.killed.then(() => false)]);
+    phone.mendDisk();
+    phone.connected.set(false);
+    await phone.launch();
+    expect(phone.snapshot.records.get(rvId)).toMatchObject({rv, visits: [visit]});
+  }
+  expect(nth).toBeGreaterThan(2);
 });
 
 describe('a bad network', () => {

@@ -24,35 +24,43 @@ BEGIN
   RETURN NEW;
 END $$;
 
-CREATE FUNCTION private.after_visit_write() RETURNS trigger
+CREATE FUNCTION private.after_visits_written() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
-  written_under uuid := coalesce(NEW.rv_id, OLD.rv_id);
-  visited_on date := left(NEW.visited_at, 10)::date;
-  owner uuid;
-  logged int;
+  most int;
 BEGIN
-  UPDATE return_visits SET last_visit_at = history.latest, last_met_at = history.latest_met
-  FROM (
-    SELECT count(*), max(visited_at) AS latest, max(visited_at) FILTER (WHERE outcome = 'met') AS latest_met
-    FROM visits WHERE rv_id = written_under
-  ) history
-  WHERE id = written_under RETURNING owner_id, history.count INTO owner, logged;
+  WITH dated AS (
+    UPDATE return_visits rv SET (last_visit_at, last_met_at) = (
+      SELECT max(visited_at), max(visited_at) FILTER (WHERE outcome = 'met') FROM visits WHERE rv_id = rv.id
+    )
+    WHERE id = ANY (ARRAY(SELECT rv_id FROM written))
+    RETURNING (SELECT count(*) FROM visits WHERE rv_id = rv.id) AS logged
+  )
+  SELECT max(logged) INTO most FROM dated;
 
-  IF TG_OP = 'INSERT' AND logged > 5000 THEN
+  IF TG_OP = 'INSERT' AND most > 5000 THEN
     PERFORM app.refuse(409, 'limit_reached.visits', params => '{"limit": 5000}');
   END IF;
+  RETURN NULL;
+END $$;
 
-  -- No zone is more than a day behind UTC, so only a later date needs the owner's clock.
-  IF visited_on > private.day_in('GMT') AND NEW.visited_at IS DISTINCT FROM OLD.visited_at THEN
-    IF visited_on > private.today_for(owner) + 1 THEN
-      PERFORM app.refuse(400, 'in_the_future', 'visitedAt');
-    END IF;
+CREATE FUNCTION private.check_visit_date() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  IF NEW.visited_at IS DISTINCT FROM OLD.visited_at
+    AND left(NEW.visited_at, 10)::date > (SELECT private.today_for(owner_id) + 1 FROM return_visits WHERE id = NEW.rv_id)
+  THEN
+    PERFORM app.refuse(400, 'in_the_future', 'visitedAt');
   END IF;
+  RETURN NULL;
+END $$;
 
-  IF NEW.is_introduction AND OLD.is_introduction IS NOT TRUE THEN
-    UPDATE transfers SET state = 'introduced' WHERE rv_id = written_under AND state = 'accepted';
-    UPDATE transfers SET state = 'completed' WHERE rv_id = written_under AND state = 'introduced';
+CREATE FUNCTION private.complete_introduction() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  IF OLD.is_introduction IS NOT TRUE THEN
+    UPDATE transfers SET state = 'introduced' WHERE rv_id = NEW.rv_id AND state = 'accepted';
+    UPDATE transfers SET state = 'completed' WHERE rv_id = NEW.rv_id AND state = 'introduced';
   END IF;
   RETURN NULL;
 END $$;
@@ -63,6 +71,14 @@ CREATE TRIGGER refuse_deleted BEFORE INSERT ON visits FOR EACH ROW
 EXECUTE FUNCTION private.refuse_deleted();
 CREATE TRIGGER keep_deleted BEFORE DELETE ON visits FOR EACH ROW
 WHEN (app.is_direct_write()) EXECUTE FUNCTION private.keep_deleted();
-CREATE TRIGGER after_write AFTER INSERT OR UPDATE ON visits FOR EACH ROW EXECUTE FUNCTION private.after_visit_write();
-CREATE TRIGGER after_delete AFTER DELETE ON visits FOR EACH ROW
-WHEN (app.is_direct_write()) EXECUTE FUNCTION private.after_visit_write();
+-- No zone is more than a day behind UTC, so only a later date needs the owner's clock.
+CREATE TRIGGER check_date AFTER INSERT OR UPDATE ON visits FOR EACH ROW
+WHEN (left(NEW.visited_at, 10) > left(app.instant(app.now()), 10)) EXECUTE FUNCTION private.check_visit_date();
+CREATE TRIGGER complete_introduction AFTER INSERT OR UPDATE ON visits FOR EACH ROW
+WHEN (NEW.is_introduction) EXECUTE FUNCTION private.complete_introduction();
+CREATE TRIGGER after_insert AFTER INSERT ON visits REFERENCING NEW TABLE AS written
+EXECUTE FUNCTION private.after_visits_written();
+CREATE TRIGGER after_update AFTER UPDATE ON visits REFERENCING NEW TABLE AS written
+EXECUTE FUNCTION private.after_visits_written();
+CREATE TRIGGER after_delete AFTER DELETE ON visits REFERENCING OLD TABLE AS written
+WHEN (app.is_direct_write()) EXECUTE FUNCTION private.after_visits_written();

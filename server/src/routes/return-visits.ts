@@ -12,7 +12,7 @@ export async function returnVisitRoutes(app: FastifyInstance): Promise<void> {
     async ({asMember, params}, reply) => {
       await asMember(async query => {
         await query('SELECT app.take_turn()');
-        await query('SELECT app.write(jsonb_populate_record(NULL::app.change, $1))', [
+        await query('SELECT app.write(ARRAY[jsonb_populate_record(NULL::app.change, $1)])', [
           {op: 'delete', entity: 'returnVisit', id: params.id},
         ]);
       });

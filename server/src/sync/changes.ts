@@ -1,6 +1,7 @@
 /** Turns a change as a phone sent it into one that `app.push` can write. */
 import {
   check,
+  columnOf,
   FIELD_SCHEMAS,
   problem,
   values,
@@ -49,9 +50,7 @@ function fallbackZoneFor(timeZone: string): string {
 }
 
 function asColumns(fields: Record<string, unknown>): Record<string, unknown> {
-  const columns = Object.fromEntries(
-    Object.entries(fields).map(([name, value]) => [name.replace(/[A-Z]/g, '_$&').toLowerCase(), value]),
-  );
+  const columns = Object.fromEntries(Object.entries(fields).map(([name, value]) => [columnOf(name), value]));
   return typeof fields.timeZone === 'string' ? {...columns, fallback_zone: fallbackZoneFor(fields.timeZone)} : columns;
 }
 
@@ -70,5 +69,5 @@ export function readChange(input: unknown, sentAt: Instant, now: number): Stampe
   }
   const {changeId, op, entity, id, fields} = change;
   const stamp = stampOf(change, sentAt, now);
-  return {change_id: changeId.toLowerCase(), op, entity, id, fields: asColumns(fields), stamp};
+  return {change_id: changeId.toLowerCase(), op, entity, id: id.toLowerCase(), fields: asColumns(fields), stamp};
 }

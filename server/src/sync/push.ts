@@ -1,6 +1,7 @@
 import {problemFrom, type ChangeResult, type Instant} from '@rvt/rules';
 import type {Transaction} from '../database/transactions.ts';
 import {readChange, type StampedChange} from './changes.ts';
+import {setsFor} from './sets.ts';
 
 export interface Batch {
   sentAt: Instant;
@@ -23,11 +24,10 @@ export async function push(
       distinct.set(change.change_id, change);
     }
   }
+  const sets = setsFor([...distinct.values()]);
+  const batch = [...distinct.values()].map((change, place) => ({...change, place, set_number: sets[place]}));
   const [reply] = await asMember(query =>
-    query<{results: ChangeResult[]}>('SELECT app.push($1, $2) AS results', [
-      JSON.stringify([...distinct.values()]),
-      withRows,
-    ]),
+    query<{results: ChangeResult[]}>('SELECT app.push($1, $2) AS results', [JSON.stringify(batch), withRows]),
   );
   const verdicts = new Map(reply?.results.map(result => [result.changeId, result]));
 

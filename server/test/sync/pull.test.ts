@@ -75,6 +75,29 @@ onEachEngine(world => {
     }
   });
 
+  test('nothing that is kept from someone moves their checksum or their revisions', async () => {
+    const {admin, ann, bob} = await world.group();
+    const id = await ann.addRv();
+    let suggestion;
+    const writes = [
+      async () => (suggestion = (await admin.propose(id, bob)).body),
+      () => ann.step(suggestion, 'decline'),
+      () => ann.propose(id, admin),
+      () => ann.post('/partner-requests', {rvId: id, toId: admin.id}),
+      () => ann.editRv(id, {interest: 100}),
+      () => ann.logVisit(id, 0, {partnerId: bob.id}),
+      () => admin.write('create', 'interventionNote', undefined, {rvId: id, text: 'Try Sunday'}),
+      () => ann.write('create', 'availabilitySlot', undefined, {weekday: 1, startMin: 0, endMin: 60}),
+    ];
+    for (const write of writes) {
+      const before = await settled(bob);
+      const written = await write();
+      expect(written.error ?? written.body?.error).toBeUndefined();
+      expect({...(await bob.pull()), cursor: ''}).toEqual({...before, cursor: ''});
+      expect((await bob.pull(before.cursor)).accountRevision).toBeNull();
+    }
+  });
+
   test('whatever leaves or enters sight without a write to it shows in the checksum', async () => {
     const {admin, ann, bob} = await world.group();
     const [lent, offered] = [await ann.addRv(), await ann.addRv()];

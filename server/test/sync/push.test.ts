@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {LIMITS} from '@rvt/rules';
 import fc from 'fast-check';
 import {clock, DAY, MINUTE} from '../support/index.ts';
 import {change, day, onEachEngine, outcome, secondsAgo, TODAY} from '../support/world.ts';
@@ -71,7 +72,9 @@ onEachEngine(world => {
   test('only a malformed envelope fails the request', async () => {
     const sentAt = secondsAgo(0);
     expect(outcome(await ann.post('/sync', {changes: []}))).toBe('400 invalid sentAt');
-    expect(outcome(await ann.post('/sync', {sentAt, changes: Array(501).fill({})}))).toBe('400 invalid changes');
+    expect(outcome(await ann.post('/sync', {sentAt, changes: Array(LIMITS.changesPerBatch + 1).fill({})}))).toBe(
+      '400 invalid changes',
+    );
     expect((await ann.post('/sync', {sentAt, changes: []})).body).toEqual({results: []});
   });
 

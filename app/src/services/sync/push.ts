@@ -6,19 +6,25 @@ import type {Call} from '../http/call';
 import type {Entry} from '../store/outbox';
 import type {Store} from '../store/store';
 
-/** At three bytes a character this is under 1 MB, which is where proxies commonly draw the line. */
-const CHARACTERS_PER_BATCH = 300_000;
+/** Under 1 MB, which is where proxies commonly draw the line. */
+const BYTES_PER_BATCH = 900_000;
 
 export interface Verdict {
   entry: Entry;
   result: ChangeResult;
 }
 
+/** At most: no UTF-16 unit takes more than three bytes. */
+function bytesIn({change}: Entry): number {
+  const json = JSON.stringify(change);
+  return json.length + 2 * json.replace(/[ -~]+/g, '').length;
+}
+
 function firstBatch(entries: Entry[]): Entry[] {
-  let characters = 0;
-  return entries
-    .slice(0, LIMITS.changesPerBatch)
-    .filter((entry, index) => (characters += JSON.stringify(entry).length) <= CHARACTERS_PER_BATCH || index === 0);
+  const most = entries.slice(0, LIMITS.changesPerBatch);
+  let bytes = 0;
+  const tooMany = most.findIndex((entry, index) => (bytes += bytesIn(entry)) > BYTES_PER_BATCH && index > 0);
+  return tooMany < 0 ? most : most.slice(0, tooMany);
 }
 
 /** A create has no earlier value to beat, and its stamp is the record's age. */
