@@ -66,7 +66,7 @@ export class BuiltServer {
     }
   }
 
-  /** Restarts on a later clock, which also runs the daily job. */
+  /** Restarts on a later clock, which also runs the hourly job. */
   async passDays(days: number): Promise<void> {
     await this.stop();
     this.shiftMs += days * DAY_MS;

@@ -77,7 +77,7 @@ export class World {
     return page;
   }
 
-  /** Moves the server's clock and every phone's, and runs the daily job. */
+  /** Moves the server's clock and every phone's, and runs the hourly job. */
   async passDays(days: number): Promise<void> {
     await this.server.passDays(days);
     await Promise.all(this.pages.map(page => page.clock.setSystemTime(this.server.now())));

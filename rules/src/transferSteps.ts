@@ -23,7 +23,7 @@ export type TransferStep =
 
 export type TransferParty = 'sender' | 'recipient' | 'suggester' | 'onlooker';
 
-/** An end date takes effect by `today`, so an offline phone need not wait for the daily job. */
+/** An end date takes effect by `today`, so an offline phone need not wait for the hourly job. */
 export function stepOf(transfer: Transfer, today: Day): TransferStep {
   const endedBefore = (day: Day): boolean => transfer.endsAt !== null && transfer.endsAt < day;
   const approved = transfer.ownerApprovedAt !== null;

@@ -1,5 +1,9 @@
 -- Who may see and do what. Every signed-in request runs as rv_member, which can do nothing that is not granted here.
 -- The one exception is generated/, which grants each entity's view, write function and writable columns.
+--
+-- Each rule is stated once, as a function that the policies and the privileged functions share. The planner inlines
+-- those in LANGUAGE sql. A policy passes `(SELECT …)` for a value that should be worked out once per statement, which
+-- stays inlined only while the function uses that argument once.
 
 -- ## Who the caller is
 
@@ -33,25 +37,29 @@ RETURN EXISTS (SELECT FROM users WHERE id = member AND group_id = wanted_group A
 
 -- ## Return visits
 
--- Whether the caller looks after an RV: its owner, or its holder while the loan runs.
-CREATE FUNCTION app.tends(owner_id uuid, holder_id uuid, loan_ends_at timestamptz) RETURNS boolean LANGUAGE sql STABLE
-RETURN owner_id = app.user_id() OR (holder_id = app.user_id() AND loan_ends_at > app.now());
+-- A loan ends by the clock, whether or not the job has run.
+CREATE FUNCTION app.borrows(holder_id uuid, loan_ends_at timestamptz) RETURNS boolean LANGUAGE sql STABLE
+RETURN holder_id = app.user_id() AND loan_ends_at > app.now();
 
--- The rule of sight, from which every record under an RV takes its own. It is three equalities, so that it runs
--- as three index scans however large the table is. The two that match most rows work their value out only once.
-CREATE POLICY read_in_sight ON return_visits FOR SELECT TO rv_member USING (
-  owner_id = (SELECT app.user_id())
-  OR group_id = (SELECT app.overseen_group())
-  OR (holder_id = app.user_id() AND loan_ends_at > app.now())
-);
+-- The rule of sight, from which every record under an RV takes its own: its owner, the overseers of its group, and
+-- its holder. It is three equalities, so that it runs as three index scans however large the table is.
+CREATE FUNCTION app.sees(rv return_visits, caller uuid, overseen_group uuid) RETURNS boolean LANGUAGE sql STABLE
+RETURN rv.owner_id = caller OR rv.group_id = overseen_group OR app.borrows(rv.holder_id, rv.loan_ends_at);
+
+-- Whether the caller looks after an RV, as its owner or its holder.
+CREATE FUNCTION app.tends(owner_id uuid, holder_id uuid, loan_ends_at timestamptz) RETURNS boolean LANGUAGE sql STABLE
+RETURN owner_id = app.user_id() OR app.borrows(holder_id, loan_ends_at);
+
+CREATE POLICY read_in_sight ON return_visits FOR SELECT TO rv_member
+USING (app.sees(return_visits, (SELECT app.user_id()), (SELECT app.overseen_group())));
 CREATE POLICY add_own ON return_visits FOR INSERT TO rv_member WITH CHECK (owner_id = app.user_id());
 CREATE POLICY edit_tended ON return_visits FOR UPDATE TO rv_member USING (app.tends(owner_id, holder_id, loan_ends_at));
 CREATE POLICY delete_own ON return_visits FOR DELETE TO rv_member USING (owner_id = app.user_id());
 GRANT SELECT, DELETE ON return_visits TO rv_member;
 
--- The rule of sight again, for functions that run past the policies.
+-- For functions that run past the policies.
 CREATE FUNCTION private.in_sight(rv return_visits) RETURNS boolean LANGUAGE sql STABLE
-RETURN (app.tends(rv.owner_id, rv.holder_id, rv.loan_ends_at) OR rv.group_id = app.overseen_group()) IS TRUE;
+RETURN app.sees(rv, app.user_id(), app.overseen_group()) IS TRUE;
 
 CREATE FUNCTION private.seen_return_visit(rv_id uuid) RETURNS return_visits
 LANGUAGE plpgsql AS $$
@@ -61,17 +69,6 @@ BEGIN
   SELECT * INTO rv FROM return_visits WHERE id = rv_id;
   IF NOT private.in_sight(rv) THEN
     PERFORM app.refuse_unseen();
-  END IF;
-  RETURN rv;
-END $$;
-
-CREATE FUNCTION private.tended_return_visit(rv_id uuid) RETURNS return_visits
-LANGUAGE plpgsql AS $$
-DECLARE
-  rv return_visits := private.seen_return_visit(rv_id);
-BEGIN
-  IF app.tends(rv.owner_id, rv.holder_id, rv.loan_ends_at) IS NOT TRUE THEN
-    PERFORM app.refuse(403, 'forbidden.find_partner');
   END IF;
   RETURN rv;
 END $$;
@@ -136,23 +133,25 @@ CREATE POLICY mark_own ON alerts FOR UPDATE TO rv_member
 USING (user_id = (SELECT app.user_id()) AND EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id));
 GRANT SELECT ON alerts TO rv_member;
 
--- ## Transfers and invitations
--- Members only read. Every step is a function that checks its caller.
+-- ## Transfers
+-- Members only read these and invitations. Every step is a function that checks its caller.
+
+-- Its recipient reads a transfer from its owner's approval on, for as long as they are in its group.
+CREATE FUNCTION app.is_offered(t transfers, caller uuid, active_group uuid) RETURNS boolean LANGUAGE sql IMMUTABLE
+RETURN t.to_id = caller AND t.group_id = active_group AND t.owner_approved_at IS NOT NULL;
 
 -- Until the owner approves, the recipient knows nothing of someone else's suggestion, even if they see the RV.
-CREATE FUNCTION app.is_kept_from_caller(to_id uuid, suggested_by uuid, owner_approved_at timestamptz) RETURNS boolean
-LANGUAGE sql STABLE
-RETURN (owner_approved_at IS NULL AND to_id = app.user_id() AND to_id IS DISTINCT FROM suggested_by) IS TRUE;
+CREATE FUNCTION app.sees_transfer(t transfers, active_group uuid, sees_rv boolean) RETURNS boolean LANGUAGE sql STABLE
+RETURN app.is_offered(t, app.user_id(), active_group) OR (
+  sees_rv
+  AND (t.owner_approved_at IS NULL AND t.to_id = app.user_id() AND t.to_id IS DISTINCT FROM t.suggested_by) IS NOT TRUE
+);
 
 -- Here and on the other small tables, OFFSET 0 spares each statement the start-up of a second plan for the subquery.
 -- It is one policy and not two, so that the cheaper half is tried first.
-CREATE POLICY read_addressed_or_in_sight ON transfers FOR SELECT TO rv_member USING (
-  (to_id = app.user_id() AND group_id = (SELECT app.active_group()) AND owner_approved_at IS NOT NULL)
-  OR (
-    EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id OFFSET 0)
-    AND NOT app.is_kept_from_caller(to_id, suggested_by, owner_approved_at)
-  )
-);
+CREATE POLICY read_addressed_or_in_sight ON transfers FOR SELECT TO rv_member USING (app.sees_transfer(
+  transfers, (SELECT app.active_group()), EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id OFFSET 0)
+));
 
 -- Few transfers have such a reason. As a subquery, this and the policies under it would be set up by every pull.
 CREATE FUNCTION app.sees_transfer_to_another(transfer_id uuid) RETURNS boolean
@@ -163,22 +162,71 @@ END $$;
 
 CREATE POLICY read_unless_recipient ON suggestion_reasons FOR SELECT TO rv_member
 USING (app.sees_transfer_to_another(transfer_id));
+GRANT SELECT ON transfers, suggestion_reasons TO rv_member;
+
+-- The owner proposes, and an overseer suggests.
+CREATE FUNCTION private.transferable_return_visit(rv_id uuid) RETURNS return_visits
+LANGUAGE plpgsql AS $$
+DECLARE
+  rv return_visits := private.seen_return_visit(rv_id);
+BEGIN
+  IF (rv.owner_id = app.user_id() OR rv.group_id = app.overseen_group()) IS NOT TRUE THEN
+    PERFORM app.refuse(403, 'forbidden.transfer');
+  END IF;
+  RETURN rv;
+END $$;
+
+CREATE FUNCTION private.require_may_step(t transfers, rv return_visits, action app.transfer_action) RETURNS void
+LANGUAGE plpgsql AS $$
+DECLARE
+  caller uuid := app.user_id();
+  allowed boolean := CASE action
+    WHEN 'approve' THEN caller = t.from_id
+    WHEN 'accept' THEN caller = t.to_id
+    WHEN 'decline' THEN caller = CASE WHEN t.owner_approved_at IS NULL THEN t.from_id ELSE t.to_id END
+    WHEN 'cancel' THEN caller = t.from_id OR (caller = t.suggested_by AND t.owner_approved_at IS NULL)
+    WHEN 'return' THEN caller IN (t.from_id, t.to_id)
+  END;
+BEGIN
+  IF app.sees_transfer(t, app.active_group(), private.in_sight(rv)) IS NOT TRUE THEN
+    PERFORM app.refuse_unseen();
+  ELSIF allowed IS NOT TRUE THEN
+    PERFORM app.refuse(403, 'forbidden.transfer_step');
+  END IF;
+END $$;
+
+-- ## Invitations
+
+CREATE FUNCTION app.is_invited(request partner_requests, caller uuid, active_group uuid) RETURNS boolean
+LANGUAGE sql IMMUTABLE
+RETURN request.to_id = caller AND request.group_id = active_group;
 
 CREATE POLICY read_addressed_or_in_sight ON partner_requests FOR SELECT TO rv_member USING (
-  (to_id = app.user_id() AND group_id = (SELECT app.active_group()))
+  app.is_invited(partner_requests, app.user_id(), (SELECT app.active_group()))
   OR EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id OFFSET 0)
 );
-GRANT SELECT ON transfers, suggestion_reasons, partner_requests TO rv_member;
+GRANT SELECT ON partner_requests TO rv_member;
 
-CREATE FUNCTION private.may_act(caller uuid, t transfers, action app.transfer_action) RETURNS boolean
-LANGUAGE sql IMMUTABLE
-RETURN CASE action
-  WHEN 'approve' THEN caller = t.from_id
-  WHEN 'accept' THEN caller = t.to_id
-  WHEN 'decline' THEN caller = CASE WHEN t.owner_approved_at IS NULL THEN t.from_id ELSE t.to_id END
-  WHEN 'cancel' THEN caller = t.from_id OR (caller = t.suggested_by AND t.owner_approved_at IS NULL)
-  WHEN 'return' THEN caller IN (t.from_id, t.to_id)
-END IS TRUE;
+-- Only its owner or holder looks for a partner, or invites one.
+CREATE FUNCTION private.tended_return_visit(rv_id uuid) RETURNS return_visits
+LANGUAGE plpgsql AS $$
+DECLARE
+  rv return_visits := private.seen_return_visit(rv_id);
+BEGIN
+  IF app.tends(rv.owner_id, rv.holder_id, rv.loan_ends_at) IS NOT TRUE THEN
+    PERFORM app.refuse(403, 'forbidden.find_partner');
+  END IF;
+  RETURN rv;
+END $$;
+
+CREATE FUNCTION private.require_may_answer(request partner_requests) RETURNS void
+LANGUAGE plpgsql AS $$
+BEGIN
+  IF app.is_invited(request, app.user_id(), app.active_group()) IS NOT TRUE THEN
+    PERFORM private.seen_return_visit(request.rv_id);
+    PERFORM app.refuse(403, 'forbidden.answer');
+  END IF;
+END $$;
 
 -- ## Groups
 
@@ -208,6 +256,25 @@ BEGIN
   ORDER BY member.display_name, member.id;
 END $$;
 
+CREATE FUNCTION private.require_may_renew_code(caller users) RETURNS void
+LANGUAGE plpgsql AS $$
+BEGIN
+  IF NOT private.is_admin(caller) THEN
+    PERFORM app.refuse(403, 'forbidden.join_code');
+  END IF;
+END $$;
+
+-- Approving, removing, promoting and demoting.
+CREATE FUNCTION private.require_may_manage(caller users, member_id uuid) RETURNS void
+LANGUAGE plpgsql AS $$
+BEGIN
+  IF member_id IS DISTINCT FROM caller.id AND NOT EXISTS (SELECT FROM app.members() WHERE id = member_id) THEN
+    PERFORM app.refuse_unseen();
+  ELSIF NOT private.is_admin(caller) THEN
+    PERFORM app.refuse(403, 'forbidden.admin');
+  END IF;
+END $$;
+
 -- ## What is one person's alone
 
 -- Fellow members learn of each other only through app.members().
@@ -228,8 +295,9 @@ GRANT USAGE ON SCHEMA app TO rv_member;
 -- These run as the caller, so the policies hold inside them.
 GRANT EXECUTE ON FUNCTION
   app.user_id, app.now, app.instant, app.new_revision, app.refuse, app.refuse_unseen, app.is_direct_write,
-  app.active_group, app.overseen_group, app.administered_group, app.tends, app.is_kept_from_caller,
-  app.sees_transfer_to_another, app.pull, app.set_areas, app.alert_message,
+  app.active_group, app.overseen_group, app.administered_group, app.borrows, app.sees, app.tends,
+  app.is_offered, app.sees_transfer, app.sees_transfer_to_another, app.is_invited,
+  app.pull, app.set_areas, app.alert_message,
   app.push, app.apply_set, app.write, app.each, app.winning_fields
 TO rv_member;
 GRANT SELECT ON app.wire_groups, app.wire_transfers, app.wire_partner_requests TO rv_member;

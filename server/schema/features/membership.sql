@@ -97,9 +97,7 @@ LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
   caller users := private.take_turn();
 BEGIN
-  IF NOT private.is_admin(caller) THEN
-    PERFORM app.refuse(403, 'forbidden.join_code');
-  END IF;
+  PERFORM private.require_may_renew_code(caller);
   PERFORM private.issue_join_code(caller.group_id);
 END $$;
 
@@ -119,13 +117,10 @@ CREATE FUNCTION app.act_on_member(member_id uuid, action app.member_action) RETU
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
   caller users := private.take_turn();
-  standing app.membership := (SELECT membership FROM app.members() WHERE id = member_id);
+  standing app.membership := (SELECT membership FROM users WHERE id = member_id);
 BEGIN
-  IF standing IS NULL AND member_id IS DISTINCT FROM caller.id THEN
-    PERFORM app.refuse_unseen();
-  ELSIF NOT private.is_admin(caller) THEN
-    PERFORM app.refuse(403, 'forbidden.admin');
-  ELSIF member_id = caller.id AND action IN ('remove', 'demote') THEN
+  PERFORM private.require_may_manage(caller, member_id);
+  IF member_id = caller.id AND action IN ('remove', 'demote') THEN
     PERFORM app.refuse(409, 'is_admin');
   ELSIF standing = 'pending' AND action IN ('promote', 'demote') THEN
     PERFORM app.refuse(409, 'not_approved.member');

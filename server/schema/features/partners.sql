@@ -73,15 +73,13 @@ END $$;
 CREATE FUNCTION app.answer_partner_request(request_id uuid, accepted boolean) RETURNS uuid
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
-  caller users := private.take_turn();
   answer app.request_state := CASE WHEN accepted THEN 'accepted' ELSE 'declined' END;
   request partner_requests;
 BEGIN
+  PERFORM private.take_turn();
   SELECT * INTO request FROM partner_requests WHERE id = request_id;
-  IF (request.to_id = caller.id AND request.group_id = app.active_group()) IS NOT TRUE THEN
-    PERFORM private.seen_return_visit(request.rv_id);
-    PERFORM app.refuse(403, 'forbidden.answer');
-  ELSIF request.state = 'pending' THEN
+  PERFORM private.require_may_answer(request);
+  IF request.state = 'pending' THEN
     UPDATE partner_requests SET state = answer WHERE id = request_id;
   ELSIF request.state <> answer THEN
     PERFORM app.refuse(409, 'request_over.' || request.state);

@@ -11,10 +11,10 @@ BEGIN
     SELECT g.revision, g.changed_at FROM groups g WHERE g.id = me.group_id AND me.membership = 'active'
     UNION ALL
     SELECT t.revision, t.updated_at FROM transfers t
-    WHERE t.to_id = me.id AND t.group_id = me.group_id AND me.membership = 'active' AND t.owner_approved_at IS NOT NULL
+    WHERE app.is_offered(t, me.id, me.group_id) AND me.membership = 'active'
     UNION ALL
     SELECT r.revision, r.updated_at FROM partner_requests r
-    WHERE r.to_id = me.id AND r.group_id = me.group_id AND me.membership = 'active'
+    WHERE app.is_invited(r, me.id, me.group_id) AND me.membership = 'active'
   ) part
   WHERE me.id = app.user_id();
 END $$;

@@ -55,13 +55,11 @@ CREATE FUNCTION app.propose_transfer(
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
   caller users := private.take_turn();
-  rv return_visits := private.seen_return_visit(for_rv);
+  rv return_visits := private.transferable_return_visit(for_rv);
   today date := private.today_for(rv.owner_id);
   proposed uuid;
 BEGIN
-  IF rv.owner_id <> caller.id AND (rv.group_id = app.overseen_group()) IS NOT TRUE THEN
-    PERFORM app.refuse(403, 'forbidden.transfer');
-  ELSIF recipient = rv.owner_id OR NOT private.is_active_in(recipient, rv.group_id) THEN
+  IF recipient = rv.owner_id OR NOT private.is_active_in(recipient, rv.group_id) THEN
     PERFORM app.refuse(400, 'not_a_member.recipient', 'toId');
   ELSIF last_day - today NOT BETWEEN 1 AND 365 THEN
     PERFORM app.refuse(400, 'out_of_range', 'endsAt', '{"limit": 365}');
@@ -103,19 +101,13 @@ END;
 CREATE FUNCTION app.act_on_transfer(transfer_id uuid, action app.transfer_action) RETURNS uuid
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
-  caller users := private.take_turn();
   t transfers;
   rv return_visits;
 BEGIN
+  PERFORM private.take_turn();
   SELECT * INTO t FROM transfers WHERE id = transfer_id;
   SELECT * INTO rv FROM return_visits WHERE id = t.rv_id;
-  IF (NOT private.in_sight(rv) OR app.is_kept_from_caller(t.to_id, t.suggested_by, t.owner_approved_at))
-    AND (t.to_id = caller.id AND t.group_id = app.active_group() AND t.owner_approved_at IS NOT NULL) IS NOT TRUE
-  THEN
-    PERFORM app.refuse_unseen();
-  ELSIF NOT private.may_act(caller.id, t, action) THEN
-    PERFORM app.refuse(403, 'forbidden.transfer_step');
-  END IF;
+  PERFORM private.require_may_step(t, rv, action);
 
   PERFORM private.expire_transfers(ARRAY[rv.id]);
   SELECT * INTO t FROM transfers WHERE id = transfer_id;

@@ -4,7 +4,7 @@ import {VERSION} from '../package-files.ts';
 import type {Database} from './database.ts';
 import {checksumOf, dropLogic, installedLogic, installLogic} from './logic.ts';
 import {migrationFiles, schemaFiles, type SqlFile} from './sql-files.ts';
-import type {Query} from './transactions.ts';
+import {DatabaseUnavailable, type Query} from './transactions.ts';
 
 /** The lock and the ledger are those of 1.0.0, so that its server waits its turn too, and then refuses to start. */
 const TAKE_TURN = `
@@ -74,7 +74,7 @@ export async function migrate(database: Database, stopover?: Stopover): Promise<
     if (error instanceof OperatorError) {
       throw error;
     }
-    const {message, code, detail} = error as pg.DatabaseError;
+    const {message, code, detail} = (error instanceof DatabaseUnavailable ? error.cause : error) as pg.DatabaseError;
     // Only this detail is shown: it names the host's objects that are in the way, where others may quote a row.
     const cause = code === '2BP01' ? `${message} (${detail?.replaceAll('\n', '; ')})` : message;
     throw new OperatorError(`The database could not be set up: ${cause}.`, {cause: error});
