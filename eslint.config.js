@@ -16,7 +16,7 @@ const NAVIGATORS = '/navigation(/(?!types$)|$)';
 const DOWNWARDS = 'Imports point down the layers.';
 
 export default defineConfig(
-  globalIgnores(['dist*/', 'app/android/', 'app/ios/', 'test-results/']),
+  globalIgnores(['dist*/', 'app/android/', 'app/ios/', 'test-results/', 'e2e/fixtures/']),
   js.configs.recommended,
   tseslint.configs.recommended,
   {

@@ -13,6 +13,10 @@ import type {
 } from './entities/index.ts';
 import type {Day, Group, Instant, Member, PartnerRequest, Transfer, TransferKind, WallClock} from './model.ts';
 
+/** Raised by any change that the other side would refuse, drop or miss. Release 1.0.0 is 1, and names none. */
+export const PROTOCOL = 2;
+export const PROTOCOL_HEADER = 'protocol-version';
+
 export interface Problem {
   code: string;
   /** A plain sentence for the user. It never repeats what they typed. */

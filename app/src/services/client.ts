@@ -1,35 +1,20 @@
 /** Who is signed in on this phone, and the ways in and out. */
-import type {PublicConfig, SignIn, Tokens, User} from '@rvt/rules';
-import isEqual from 'lodash/isEqual';
+import type {SignIn, Tokens} from '@rvt/rules';
 import pLimit from 'p-limit';
-import type {Account} from '../types';
 import type {Platform} from '../types/platform';
 import type {AuthState, Client, Session} from '../types/services';
+import {createAccounts, type OpenAccount} from './accounts';
 import {Failure} from './failure';
 import {createCall} from './http/call';
 import {serverUrlFrom} from './http/serverUrl';
 import {createCell} from './observable';
-import {startSession, type OpenAccount, type RunningSession} from './session';
-import {createDisk, guardKeychain} from './storage/disk';
-import {ACCOUNT_KEY, folderName, openFolder, sweepFolders} from './storage/folders';
+import {createPublicConfig} from './publicConfig';
+import {startSession, type RunningSession} from './session';
+import {createDisk} from './storage/disk';
 import {PREFERENCES_KEY, createPreferences} from './storage/preferences';
-import {createTokenVault} from './storage/tokenVault';
-import {handTo, keepOnlyOwn} from './store/signedOut';
-import {openStore} from './store/store';
-
-const FORMAT = 1;
-const DEVICE_KEY = 'device';
-const USER_KEY = 'user';
-const CONFIG_KEY = 'config';
-
-interface Device {
-  format: number;
-  serverUrl: string;
-}
 
 interface SignedIn extends RunningSession {
-  name: string;
-  serverUrl: string;
+  account: OpenAccount;
   /** The `lastActivity` before a deletion that got no answer. */
   mayBeDeletedAfter?: string;
 }
@@ -40,37 +25,20 @@ const lastActivity = ({sync, store}: Session): string =>
 
 export function createClient(platform: Platform): Client {
   const disk = createDisk(platform.storage);
-  const keychain = guardKeychain(platform.keychain);
-  const auth = createCell<AuthState>({phase: 'opening'});
-  const config = createCell<PublicConfig | null>(null);
+  const accounts = createAccounts(disk, platform);
+  const config = createPublicConfig(disk, platform);
   const preferences = createPreferences(disk);
+  const auth = createCell<AuthState>({phase: 'opening'});
   /** Opening, signing in and signing out each finish before the next begins. */
   const inTurn = pLimit(1);
   let current: SignedIn | undefined;
 
-  async function refreshConfig(serverUrl: string): Promise<void> {
-    const call = createCall(platform.http, serverUrl);
-    const latest = await call<PublicConfig>({method: 'GET', url: '/config', expect: 'sentryDsn'}).catch(() => null);
-    if (latest && !isEqual(latest, config.getState())) {
-      config.set(latest);
-      await disk.write({[CONFIG_KEY]: latest}).catch(platform.reportError);
-    }
-  }
-
-  async function openAccount(serverUrl: string, name: string, signingIn?: User): Promise<OpenAccount> {
-    const folder = await openFolder(disk, name);
-    const me = signingIn ?? (folder.contents.get(ACCOUNT_KEY) as Account).me;
-    return {serverUrl, folder, store: openStore(folder, me), vault: createTokenVault(keychain, name)};
-  }
-
-  function begin(account: OpenAccount, name: string, tokens: Tokens): void {
-    const {serverUrl} = account;
+  function begin(account: OpenAccount, tokens: Tokens): void {
     const running = startSession(platform, account, tokens, () => void inTurn(() => endByServer(running)));
-    current = {...running, name, serverUrl};
-    auth.set({phase: 'signedIn', session: running.session, serverUrl});
+    current = {...running, account};
+    auth.set({phase: 'signedIn', session: running.session, serverUrl: account.serverUrl});
   }
 
-  /** A step that fails here is finished by the next `open`. */
   async function endByServer({session}: RunningSession): Promise<void> {
     if (current?.session !== session) {
       return;
@@ -78,62 +46,27 @@ export function createClient(platform: Platform): Client {
     if (current.mayBeDeletedAfter === lastActivity(session)) {
       return wipe().catch(platform.reportError);
     }
-    const {stop, serverUrl, name} = current;
+    const {stop, account} = current;
     current = undefined;
     await stop();
-    try {
-      await keychain.clear();
-      await keepOnlyOwn((await openAccount(serverUrl, name)).store);
-    } catch (error) {
-      platform.reportError(error);
-    }
-    auth.set({phase: 'signedOut', ended: true, serverUrl});
+    await accounts.hide(account).catch(platform.reportError);
+    auth.set({phase: 'signedOut', ended: true, serverUrl: account.serverUrl});
   }
 
-  /** Removes the current account from the phone. One removal decides it, and the next `open` can do the rest. */
   async function wipe(): Promise<void> {
     if (!current) {
       return;
     }
-    const {stop, serverUrl, name} = current;
+    const {stop, account} = current;
     current = undefined;
     await stop();
     try {
-      await disk.remove([USER_KEY, name + ACCOUNT_KEY]);
-      await Promise.all([keychain.clear(), sweepFolders(disk)]);
+      await accounts.wipe(account);
     } catch (error) {
       auth.set({phase: 'unreadable'});
       throw error;
     }
-    auth.set({phase: 'signedOut', ended: false, serverUrl});
-  }
-
-  /** Returns the server that the phone last used. */
-  async function load(): Promise<string> {
-    const stored = await disk.read([DEVICE_KEY, USER_KEY, CONFIG_KEY, PREFERENCES_KEY]);
-    const device = stored.get(DEVICE_KEY) as Device | undefined;
-    if (device && device.format !== FORMAT) {
-      throw new Failure('storage');
-    }
-    preferences.load(stored);
-    config.set((stored.get(CONFIG_KEY) as PublicConfig | undefined) ?? null);
-    const serverUrl = device?.serverUrl ?? platform.fixedServerUrl ?? '';
-    const name = stored.get(USER_KEY) as string | undefined;
-    if (name === undefined) {
-      // The iOS keychain outlives an uninstall, and a sign-out may have been cut short.
-      await Promise.all([keychain.clear(), sweepFolders(disk)]);
-      auth.set({phase: 'signedOut', ended: false, serverUrl});
-      return serverUrl;
-    }
-    const account = await openAccount(serverUrl, name);
-    const tokens = await account.vault.read();
-    if (tokens) {
-      begin(account, name, tokens);
-    } else {
-      await keepOnlyOwn(account.store);
-      auth.set({phase: 'signedOut', ended: true, serverUrl});
-    }
-    return serverUrl;
+    auth.set({phase: 'signedOut', ended: false, serverUrl: account.serverUrl});
   }
 
   async function open(): Promise<void> {
@@ -141,9 +74,15 @@ export function createClient(platform: Platform): Client {
       return;
     }
     try {
-      const serverUrl = await load();
+      const {serverUrl, account, tokens} = await accounts.load();
+      await Promise.all([config.load(), disk.read([PREFERENCES_KEY]).then(preferences.load)]);
+      if (account && tokens) {
+        begin(account, tokens);
+      } else {
+        auth.set({phase: 'signedOut', ended: account !== undefined, serverUrl});
+      }
       if (serverUrl) {
-        void refreshConfig(serverUrl);
+        config.refresh(serverUrl).catch(() => undefined);
       }
     } catch (error) {
       platform.reportError(error);
@@ -153,18 +92,11 @@ export function createClient(platform: Platform): Client {
 
   async function signIn(serverUrl: string, data: {email: string; code: string}): Promise<void> {
     // A second tap on the button finds the first one's session.
-    if (current) {
-      return;
+    if (!current) {
+      const call = createCall(platform.http, serverUrl);
+      const reply = await call<SignIn>({method: 'POST', url: '/auth/verify', data, expect: 'refreshToken'});
+      begin(await accounts.enter(serverUrl, reply), reply);
     }
-    const call = createCall(platform.http, serverUrl);
-    const {user, ...tokens} = await call<SignIn>({method: 'POST', url: '/auth/verify', data, expect: 'refreshToken'});
-    const name = folderName(serverUrl, user.email);
-    await sweepFolders(disk);
-    const account = await openAccount(serverUrl, name, user);
-    await handTo(account.store, user);
-    await disk.write({[DEVICE_KEY]: {format: FORMAT, serverUrl} satisfies Device, [USER_KEY]: name});
-    await account.vault.write(tokens);
-    begin(account, name, tokens);
   }
 
   async function deleteAccount(params: object): Promise<void> {
@@ -187,10 +119,9 @@ export function createClient(platform: Platform): Client {
     config,
     async requestCode(typedUrl, email) {
       const serverUrl = serverUrlFrom(typedUrl);
-      await Promise.all([
-        createCall(platform.http, serverUrl)({method: 'POST', url: '/auth/code', data: {email}}),
-        refreshConfig(serverUrl),
-      ]);
+      // First, so that no code is sent by a server that this app could not work with.
+      await config.refresh(serverUrl);
+      await createCall(platform.http, serverUrl)({method: 'POST', url: '/auth/code', data: {email}});
     },
     verifyCode: (typedUrl, email, code) => inTurn(() => signIn(serverUrlFrom(typedUrl), {email, code})),
     signOut: () =>

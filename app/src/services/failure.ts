@@ -9,6 +9,8 @@ export class Failure extends Error {
     readonly kind: 'unreachable' | 'refused' | 'storage',
     readonly problem?: Problem,
     readonly status?: number,
+    /** The side that must be updated, when that is why the call was refused. */
+    readonly behind?: 'app' | 'server',
   ) {
     super(kind);
   }

@@ -1,23 +1,14 @@
 import type {Tokens} from '@rvt/rules';
 import type {Platform} from '../types/platform';
 import type {Session} from '../types/services';
+import type {OpenAccount} from './accounts';
 import {authorize} from './http/authorize';
 import {createCall, type Call} from './http/call';
 import {createOnlineActions} from './http/onlineActions';
-import type {Folder} from './storage/folders';
 import {createPreferences} from './storage/preferences';
-import type {TokenVault} from './storage/tokenVault';
 import {createLocalActions} from './store/localActions';
-import type {Store} from './store/store';
 import {exchange} from './sync/exchange';
 import {startSyncer} from './sync/scheduler';
-
-export interface OpenAccount {
-  serverUrl: string;
-  folder: Folder;
-  store: Store;
-  vault: TokenVault;
-}
 
 export interface RunningSession {
   session: Session;

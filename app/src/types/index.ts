@@ -67,6 +67,8 @@ export type Edit = {[E in Entity]: Pick<ChangeTo<E>, 'op' | 'entity' | 'id' | 'f
 export interface SyncStatus {
   /** `offline`: the phone has no connection. `failed`: it has one, and the last attempt did not work. */
   phase: 'idle' | 'syncing' | 'offline' | 'failed';
+  /** With `failed`: the side that must be updated before anything can sync. */
+  behind?: 'app' | 'server';
   lastSyncedAt: Instant | null;
   /** False until the first pull, when an empty list would be a lie. */
   hasPulled: boolean;

@@ -36,7 +36,7 @@ test(
         'disk full',
         'doubled request',
         'dropped request',
-        'held request',
+        'late request',
         'late commit',
         'lost reply',
         'notSaved',

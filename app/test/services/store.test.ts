@@ -159,7 +159,7 @@ describe('when storage fails', () => {
 
   test.each([
     ['a damaged value', key => key.includes(' change/'), value => value.replace('"Maria"', 'Maria')],
-    ['a later format', key => key === 'device', value => value.replace('"format":1', '"format":2')],
+    ['a later format', key => key === 'device', value => value.replace('"format":', '"format":1')],
   ])('%s is left as it is, and the report quotes none of it', async (_, isKey, spoil) => {
     await phone.addRv();
     const key = [...phone.stored.keys()].find(isKey);

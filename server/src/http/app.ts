@@ -12,6 +12,7 @@ import type {Settings} from '../settings.ts';
 import {errorHandler, HttpError} from './errors.ts';
 import {acceptInput} from './input.ts';
 import {describeRoutes} from './openapi.ts';
+import {agreeOnProtocol} from './protocol.ts';
 import {protect} from './security.ts';
 import {webRoutes} from './web.ts';
 
@@ -45,6 +46,7 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
     throw new HttpError(404, 'not_found.address');
   });
   acceptInput(app);
+  agreeOnProtocol(app);
   await protect(app, settings, rateLimits);
   if (webDir) {
     await app.register(webRoutes, {root: webDir});

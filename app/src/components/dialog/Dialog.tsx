@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {usePostponeUpdate} from '../../hooks/usePostponeUpdate';
 import {GAP, RADIUS, themedStyles} from '../../theme';
 import {Text} from '../display/Text';
 
@@ -14,6 +15,7 @@ interface Props {
 export function Dialog({title, onClose, children}: Props): ReactElement {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
+  usePostponeUpdate();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>

@@ -12,9 +12,10 @@ import {Text} from '../display/Text';
 export function SyncBanner({steady = false}: {steady?: boolean}): ReactElement | null {
   const styles = useStyles();
   const navigation = useNavigation();
-  const failed = useSyncStatus().phase === 'failed';
+  const {phase, behind} = useSyncStatus();
+  const failure = behind ? (`sync.behind.${behind}.banner` as const) : 'sync.retrying';
   const serverLacks = useSnapshot(snapshot => snapshot.missingOnServer > 0);
-  const warning = useFrozen(failed ? 'sync.retrying' : serverLacks ? 'sync.serverLacks' : null, steady);
+  const warning = useFrozen(phase === 'failed' ? failure : serverLacks ? 'sync.serverLacks' : null, steady);
   if (!warning) {
     return null;
   }
@@ -25,7 +26,9 @@ export function SyncBanner({steady = false}: {steady?: boolean}): ReactElement |
       onPress={() => navigation.navigate('Sync')}
       style={({pressed}) => [styles.banner, pressed && PRESSED]}>
       <Icon name="sync-problem" tone="warning" />
-      <Text tone="warning">{t(warning)}</Text>
+      <Text tone="warning" style={styles.words}>
+        {t(warning)}
+      </Text>
     </Pressable>
   );
 }
@@ -40,4 +43,5 @@ const useStyles = themedStyles(colors => ({
     paddingHorizontal: GAP,
     backgroundColor: colors.warningSoft,
   },
+  words: {flexShrink: 1, paddingVertical: 4},
 }));

@@ -10,7 +10,14 @@ import {changesMade} from '../../utils/describeChange';
 import {Icon, type IconName} from '../display/Icon';
 import {Text, type Tone} from '../display/Text';
 
-function summarise({phase, hasPulled}: SyncStatus, pending: number, notSaved: number): [IconName, string, Tone] {
+function summarise(
+  {phase, behind, hasPulled}: SyncStatus,
+  pending: number,
+  notSaved: number,
+): [IconName, string, Tone] {
+  if (behind) {
+    return ['sync-problem', t(`sync.behind.${behind}.header`), 'warning'];
+  }
   if (notSaved > 0) {
     return ['error-outline', t('sync.notSavedCount', {count: notSaved}), 'error'];
   }

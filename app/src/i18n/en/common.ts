@@ -16,7 +16,7 @@ export const common = {
   needsConnection: '{{title}} (needs a connection)',
   unreadable: {
     title: 'Your records could not be opened',
-    message: 'This phone’s storage did not answer. Nothing has been changed or deleted.',
+    message: 'Nothing has been lost. If this phone’s storage is full, free some space and try again.',
   },
   failure: {
     unreachable: 'You seem to be offline, or the server is down. Try again later.',

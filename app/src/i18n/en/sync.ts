@@ -8,6 +8,19 @@ export const sync = {
   notSavedCount: '{{count}} not saved',
   retrying: 'Sync failed, retrying',
   serverLacks: 'The server is missing some of your records. Tap to see.',
+  behind: {
+    app: {
+      header: 'Update the app',
+      banner: 'This app needs an update before it can sync.',
+      state: 'This app is older than the server. Update the app. Until then your changes wait safely on this phone.',
+    },
+    server: {
+      header: 'Server out of date',
+      banner: 'The server needs an update before this app can sync.',
+      state:
+        'The server is older than this app. Ask whoever runs it to update it. Until then your changes wait safely on this phone.',
+    },
+  },
   title: 'Sync',
   now: 'Sync now',
   state: {

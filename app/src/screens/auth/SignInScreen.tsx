@@ -10,6 +10,7 @@ import {Card} from '../../components/layout/Card';
 import {Cluster} from '../../components/layout/Cluster';
 import {useClient, useObservable} from '../../context/ClientContext';
 import {useDialogs} from '../../context/DialogContext';
+import {usePostponeUpdate} from '../../hooks/usePostponeUpdate';
 import {t} from '../../i18n';
 import {fixedServerUrl} from '../../services';
 
@@ -90,6 +91,7 @@ function CodeStep({serverUrl, email, onBack}: Address & {onBack: () => void}): R
   const client = useClient();
   const config = useObservable(client.config);
   const {showFailure} = useDialogs();
+  usePostponeUpdate();
   const [resend, setResend] = useState<'sending' | 'sent'>();
   const form = useForm({
     initialValues: {code: ''},

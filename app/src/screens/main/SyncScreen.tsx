@@ -16,9 +16,12 @@ import type {Snapshot, SyncStatus} from '../../types';
 import {formatWhen} from '../../utils/dates';
 import {aliasIn, changesMade, nameChange} from '../../utils/describeChange';
 
-function summarise({phase, hasPulled}: SyncStatus, {queue, notSaved, missingOnServer}: Snapshot): [string, SoftTone] {
+function summarise(
+  {phase, behind, hasPulled}: SyncStatus,
+  {queue, notSaved, missingOnServer}: Snapshot,
+): [string, SoftTone] {
   if (phase === 'offline' || phase === 'failed') {
-    return [t(`sync.state.${phase}`), 'warning'];
+    return [t(behind ? `sync.behind.${behind}.state` : `sync.state.${phase}`), 'warning'];
   }
   if (notSaved.length > 0 || missingOnServer > 0) {
     return [t('sync.state.incomplete'), 'warning'];

@@ -1,4 +1,4 @@
-import type {Problem} from '@rvt/rules';
+import {PROTOCOL, PROTOCOL_HEADER, problem as problemNamed, type Problem} from '@rvt/rules';
 import {isAxiosError, type AxiosInstance, type AxiosRequestConfig} from 'axios';
 import {Failure} from '../failure';
 
@@ -24,6 +24,13 @@ function problemIn(body: {error?: Partial<Problem>} | null): Problem | undefined
   return typeof error?.code === 'string' && typeof error.message === 'string' ? (error as Problem) : undefined;
 }
 
+function refuseOtherProtocol(theirs: number): void {
+  if (theirs !== PROTOCOL) {
+    const behind = theirs < PROTOCOL ? 'server' : 'app';
+    throw new Failure('refused', problemNamed(`${behind}_behind`), 412, behind);
+  }
+}
+
 export function createCall(http: AxiosInstance, baseURL: string): Call {
   // A large sync on a slow link needs longer, and would otherwise time out for ever.
   const extendedTimeouts = new Map<string, number>();
@@ -31,8 +38,20 @@ export function createCall(http: AxiosInstance, baseURL: string): Call {
   return async ({expect, ...request}) => {
     const route = `${request.method} ${request.url}`;
     const timeout = extendedTimeouts.get(route) ?? FIRST_TIMEOUT_MS;
-    const {status, data} = await http
-      .request({...request, baseURL, timeout, validateStatus: null, transitional: {clarifyTimeoutError: true}})
+    const named = {
+      headers: {...request.headers, [PROTOCOL_HEADER]: PROTOCOL},
+      // A 1.0.0 server ignores the header, but where it takes parameters an unknown one makes it apply nothing.
+      params: request.params && {...request.params, protocol: PROTOCOL},
+    };
+    const {status, data, headers} = await http
+      .request({
+        ...request,
+        ...named,
+        baseURL,
+        timeout,
+        validateStatus: null,
+        transitional: {clarifyTimeoutError: true},
+      })
       .catch((error: unknown) => {
         if (isAxiosError(error) && error.code === 'ETIMEDOUT') {
           extendedTimeouts.set(route, Math.min(2 * timeout, LONGEST_TIMEOUT_MS));
@@ -42,10 +61,15 @@ export function createCall(http: AxiosInstance, baseURL: string): Call {
       });
     extendedTimeouts.delete(route);
 
-    if (status < 300 && (expect ? data?.[expect] !== undefined : status === 204)) {
+    const worked = status < 300 && (expect ? data?.[expect] !== undefined : status === 204);
+    const problem = status >= 400 ? problemIn(data) : undefined;
+    // A proxy's answer names no version either, so silence counts only in a reply that is surely the server's own.
+    if (problem ? status === 412 || problem.field === 'protocol' : worked && request.url === '/config') {
+      refuseOtherProtocol(Number(headers[PROTOCOL_HEADER] ?? 1));
+    }
+    if (worked) {
       return data;
     }
-    const problem = status >= 400 ? problemIn(data) : undefined;
     throw new Failure(problem ? 'refused' : 'unreachable', problem, status);
   };
 }

@@ -13,6 +13,7 @@ export interface Disk {
   keys: () => Promise<string[]>;
   /** Leaves out the keys that hold nothing. */
   read: (keys: string[]) => Promise<Values>;
+  get: <Value>(key: string) => Promise<Value | undefined>;
   write: (values: Record<string, unknown>) => Promise<void>;
   remove: (keys: string[]) => Promise<void>;
 }
@@ -36,19 +37,22 @@ export function createDisk(storage: KeyValueStorage): Disk {
     }
   }
 
+  async function read(keys: string[]): Promise<Values> {
+    const values = new Map<string, unknown>();
+    await inChunks(keys, async some => {
+      for (const [key, text] of Object.entries(await storage.getMany(some))) {
+        if (text !== null) {
+          values.set(key, JSON.parse(text));
+        }
+      }
+    });
+    return values;
+  }
+
   return {
     keys: () => inTurn(() => storage.getAllKeys()),
-    async read(keys) {
-      const values = new Map<string, unknown>();
-      await inChunks(keys, async some => {
-        for (const [key, text] of Object.entries(await storage.getMany(some))) {
-          if (text !== null) {
-            values.set(key, JSON.parse(text));
-          }
-        }
-      });
-      return values;
-    },
+    read,
+    get: async <Value>(key: string) => (await read([key])).get(key) as Value | undefined,
     write: values =>
       inChunks(Object.keys(values), some =>
         storage.setMany(Object.fromEntries(some.map(key => [key, JSON.stringify(values[key])]))),

@@ -1,15 +1,32 @@
 /** Each account's keys share a prefix, so that one user of a phone can never load another's records or queue. */
+import isEqual from 'lodash/isEqual';
 import mapKeys from 'lodash/mapKeys';
 import {Failure} from '../failure';
 import type {Disk, Values} from './disk';
 
 /** A folder exists while it has this key. Removing it is what signs out, and the rest is swept up after. */
 export const ACCOUNT_KEY = 'account';
+const OWNER_KEY = 'owner';
 
 /** The same user is the same email on the same server: a restored server may give them another id. */
-export const folderName = (serverUrl: string, email: string): string => `${serverUrl} ${email} `;
+export interface Owner {
+  serverUrl: string;
+  email: string;
+}
 
-const folderOf = (key: string): string => key.slice(0, key.lastIndexOf(' ') + 1);
+/** A name ends in a space, which no other part of a key holds. */
+export const folderOf = (key: string): string => key.slice(0, key.lastIndexOf(' ') + 1);
+
+/** The name of the owner's folder, which is made if need be. It is random, so it says nothing and never has to change. */
+export async function folderFor(disk: Disk, owner: Owner, newId: () => string): Promise<string> {
+  const owners = await disk.read((await disk.keys()).filter(key => key.endsWith(` ${OWNER_KEY}`)));
+  const [found] = [...owners].find(([, stored]) => isEqual(stored, owner)) ?? [];
+  const key = found ?? `${newId().slice(-12)} ${OWNER_KEY}`;
+  if (!found) {
+    await disk.write({[key]: owner});
+  }
+  return folderOf(key);
+}
 
 export interface Folder extends Pick<Disk, 'write' | 'remove'> {
   /** What it held when it was opened. */

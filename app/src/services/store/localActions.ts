@@ -9,7 +9,7 @@ import {Failure} from '../failure';
 import type {Draft} from './outbox';
 import type {Store} from './store';
 
-type Held = Pick<Snapshot, 'account' | 'records'>;
+type Contents = Pick<Snapshot, 'account' | 'records'>;
 type Row = {id: string; updatedAt?: Instant};
 
 const LISTS = {visit: 'visits', alert: 'alerts', interventionNote: 'interventionNotes'} as const;
@@ -27,7 +27,7 @@ function checked(edit: Edit): Edit {
   return {op: edit.op, entity: edit.entity, id: edit.id, fields};
 }
 
-function rowsLike({entity}: Edit, {account}: Held, record: RvRecord | undefined): Row[] {
+function rowsLike({entity}: Edit, {account}: Contents, record: RvRecord | undefined): Row[] {
   switch (entity) {
     case 'user':
       return [account.me];
@@ -40,11 +40,11 @@ function rowsLike({entity}: Edit, {account}: Held, record: RvRecord | undefined)
   }
 }
 
-const rowOf = (edit: Edit, rvId: string | null, held: Held): Row | undefined =>
-  rowsLike(edit, held, rvId === null ? undefined : held.records.get(rvId)).find(({id}) => id === edit.id);
+const rowOf = (edit: Edit, rvId: string | null, contents: Contents): Row | undefined =>
+  rowsLike(edit, contents, rvId === null ? undefined : contents.records.get(rvId)).find(({id}) => id === edit.id);
 
 /** The RV that an edit is to or under. The edit names it, or it is where the row is. */
-function rvIdOf(edit: Edit, held: Held, earlier: Draft[]): string | null {
+function rvIdOf(edit: Edit, contents: Contents, earlier: Draft[]): string | null {
   if (edit.entity === 'returnVisit') {
     return edit.id;
   }
@@ -55,7 +55,7 @@ function rvIdOf(edit: Edit, held: Held, earlier: Draft[]): string | null {
     return null;
   }
   const sibling = earlier.find(({change}) => change.id === edit.id);
-  return sibling?.rvId ?? [...held.records.keys()].find(rvId => rowOf(edit, rvId, held)) ?? null;
+  return sibling?.rvId ?? [...contents.records.keys()].find(rvId => rowOf(edit, rvId, contents)) ?? null;
 }
 
 export interface LocalActions extends LocalStore {
@@ -139,13 +139,13 @@ export function createLocalActions(
       publishing(outbox.remove(outbox.inState('refused').filter(({change}) => change.changeId === changeId))),
     resendMissing() {
       // The server may remember refusing a waiting change while its record was missing, so each gets a new id.
-      const released = [...outbox.queue().behindHeld, ...outbox.inState('held')];
+      const released = [...outbox.queue().behindMissing, ...outbox.inState('missing')];
       return publishing(
         outbox.replace(
           released.map(entry => ({...entry, state: 'queued', change: {...entry.change, changeId: newId()}})),
         ),
       );
     },
-    discardMissing: () => publishing(outbox.remove(outbox.inState('held'))),
+    discardMissing: () => publishing(outbox.remove(outbox.inState('missing'))),
   };
 }

@@ -9,8 +9,8 @@ export interface Entry {
   /** The RV that the change is to, or under. Null for the account's own records. */
   rvId: string | null;
   change: Change;
-  /** `held` would give a restored server what it lacks, and waits for the user to say so. */
-  state: 'queued' | 'held' | 'refused';
+  /** A `missing` change would give a restored server what it lacks, and waits for the user to say so. */
+  state: 'queued' | 'missing' | 'refused';
   problem?: Problem;
 }
 export type Draft = Omit<Entry, 'position'>;
@@ -82,11 +82,11 @@ export class Outbox {
     return this.entries.filter(entry => entry.state === state);
   }
 
-  /** The queue, parted into what may go now and what must wait behind a held change to the same record or its RV. */
-  queue(): {ready: Entry[]; behindHeld: Entry[]} {
-    const heldIds = new Set<string | null>(this.inState('held').map(entry => entry.change.id));
-    const waits = (entry: Entry): boolean => heldIds.has(entry.change.id) || heldIds.has(entry.rvId);
+  /** The queue, parted into what may go now and what waits behind a missing change to the same record or its RV. */
+  queue(): {ready: Entry[]; behindMissing: Entry[]} {
+    const missingIds = new Set<string | null>(this.inState('missing').map(entry => entry.change.id));
+    const waits = (entry: Entry): boolean => missingIds.has(entry.change.id) || missingIds.has(entry.rvId);
     const queued = this.inState('queued').filter(entry => !this.unsaved.has(entry));
-    return {ready: queued.filter(entry => !waits(entry)), behindHeld: queued.filter(waits)};
+    return {ready: queued.filter(entry => !waits(entry)), behindMissing: queued.filter(waits)};
   }
 }

@@ -1,5 +1,5 @@
 /** Gathers the flat lists of a pull into one record for each RV. */
-import type {Instant, Pull, ReturnVisit, Visit} from '@rvt/rules';
+import {withDefaults, type Entity, type Instant, type Pull, type ReturnVisit, type Rows, type Visit} from '@rvt/rules';
 import groupBy from 'lodash/groupBy';
 import type {Marked, RvRecord} from '../../types';
 
@@ -24,6 +24,19 @@ export const emptyRecord = (rv: ReturnVisit): RvRecord => ({
   interventionNotes: [],
   pending: false,
 });
+
+export function withNewFields(record: RvRecord): RvRecord {
+  const filled = <E extends Entity, Row extends Rows[E]>(entity: E, rows: Row[]): Row[] =>
+    rows.map(row => withDefaults(entity, row) as Row);
+  return {
+    ...emptyRecord(record.rv),
+    ...record,
+    rv: withDefaults('returnVisit', record.rv),
+    visits: filled('visit', record.visits),
+    alerts: filled('alert', record.alerts),
+    interventionNotes: filled('interventionNote', record.interventionNotes),
+  };
+}
 
 /** With the spread first, V8 gives every copy a shape of its own, and each later read is many times slower. */
 const synced = <Row>(row: Row): Marked<Row> => ({pending: false, ...row});

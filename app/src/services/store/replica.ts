@@ -1,15 +1,19 @@
 /** The server's last word, in memory and on disk. Nothing that the user has yet to send is in here. */
-import {checksumOf, type Change, type Instant, type Pull, type User} from '@rvt/rules';
+import {PROTOCOL, checksumOf, withDefaults, type Change, type Instant, type Pull, type User} from '@rvt/rules';
 import isEqual from 'lodash/isEqual';
 import type {Account, RvRecord} from '../../types';
 import {ACCOUNT_KEY, valuesUnder, type Folder} from '../storage/folders';
+import {FORMAT} from '../storage/formats';
 import {applyToAccount, applyToRecord} from './applyChange';
-import {UNKNOWN_REVISION, outOfSight, recordsIn} from './records';
+import {UNKNOWN_REVISION, outOfSight, recordsIn, withNewFields} from './records';
 
 const RECORD_PREFIX = 'rv/';
 const PROGRESS_KEY = 'progress';
+const EDITION = `${FORMAT}.${PROTOCOL}`;
 
 export interface Progress {
+  /** The format and protocol of the last pull. A change to either is followed by a whole pull. */
+  edition?: string;
   databaseId: string | null;
   /** Null when the next pull must be a whole one. */
   cursor: Instant | null;
@@ -53,6 +57,22 @@ export class Replica {
     this.savedAccount = folder.contents.get(ACCOUNT_KEY) as Account | undefined;
     this.account = this.savedAccount ?? accountOf(me);
     this.progress = (folder.contents.get(PROGRESS_KEY) as Progress | undefined) ?? NO_PROGRESS;
+    if (this.progress.edition !== EDITION) {
+      this.catchUp();
+    }
+  }
+
+  /** What an older release stored lacks the fields and lists declared since. Defaults stand in until the pull. */
+  private catchUp(): void {
+    const {me, availabilitySlots} = this.account;
+    this.account = {
+      ...accountOf(me),
+      ...this.account,
+      me: withDefaults('user', me),
+      availabilitySlots: availabilitySlots.map(slot => withDefaults('availabilitySlot', slot)),
+    };
+    this.records.forEach((record, id) => this.put(id, withNewFields(record)));
+    this.progress = {...this.progress, cursor: null};
   }
 
   /** An equal record is left as it is, so that it keeps its identity and costs no write. */
@@ -119,6 +139,7 @@ export class Replica {
     this.account = {...this.account, me: pull.me, group: pull.group, ...lists};
     this.progress = {
       ...this.progress,
+      edition: EDITION,
       databaseId: pull.databaseId,
       cursor: pull.cursor,
       accountRevision: pull.accountRevision ?? this.progress.accountRevision,

@@ -8,7 +8,7 @@ import {push, refuse} from './push';
 export async function exchange(store: Store, call: Call, platform: Pick<Platform, 'clock' | 'newId'>): Promise<void> {
   try {
     const notFound = await push(store, call, platform.clock);
-    // Only the pull can say whether such a record is gone, and so dropped, or lost by a restore, and so held.
+    // Only the pull can say whether such a record is gone, and so dropped, or lost by a restore, and so kept.
     await pull(store, call, platform);
     const ready = new Set(store.outbox.queue().ready);
     const gone = notFound.filter(({entry}) => ready.has(entry));

@@ -43,7 +43,7 @@ export function missingFrom(pull: Pull, replica: Replica, newId: () => string): 
     if (repair) {
       const {op, fields, at} = repair;
       const change = {changeId: newId(), op, entity, id: ours.id, fields, updatedAt: at, notBefore: at} as Change;
-      drafts.push({rvId, state: 'held', change});
+      drafts.push({rvId, state: 'missing', change});
     }
   }
 

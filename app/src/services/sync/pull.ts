@@ -9,19 +9,19 @@ import {missingFrom} from './missing';
 
 const aimOf = ({change}: Draft): string => `${change.op} ${change.id}`;
 
-/** Runs before the pull replaces the phone's copy. A kill can make it run twice, so nothing is held twice. */
-async function holdMissing(reply: Pull, {replica, outbox}: Store, newId: () => string): Promise<void> {
-  const held = new Set(outbox.inState('held').map(aimOf));
-  await outbox.prepend(missingFrom(reply, replica, newId).filter(draft => !held.has(aimOf(draft))));
+/** Runs before the pull replaces the phone's copy. A kill can make it run twice, so nothing is kept twice. */
+async function keepMissing(reply: Pull, {replica, outbox}: Store, newId: () => string): Promise<void> {
+  const missing = new Set(outbox.inState('missing').map(aimOf));
+  await outbox.prepend(missingFrom(reply, replica, newId).filter(draft => !missing.has(aimOf(draft))));
 }
 
 /** Another of the user's phones may have put the same things back first. */
 async function releaseFound(reply: Pull, {outbox}: Store): Promise<void> {
-  const held = outbox.inState('held');
-  if (held.length > 0) {
+  const missing = outbox.inState('missing');
+  if (missing.length > 0) {
     const rows = new Map([...reply.returnVisits, ...reply.visits].map(row => [row.id, row]));
     await outbox.remove(
-      held.filter(
+      missing.filter(
         ({change: {op, id, fields}}) =>
           rows.has(id) && (op === 'create' || isEqual(pick(rows.get(id), Object.keys(fields)), fields)),
       ),
@@ -42,7 +42,7 @@ export async function pull(store: Store, call: Call, {clock, newId}: Pick<Platfo
     whole = true;
   }
   if (databaseId !== null && reply.databaseId !== databaseId) {
-    await holdMissing(reply, store, newId);
+    await keepMissing(reply, store, newId);
   }
   replica.take(reply, whole, clock.now().toISOString());
   store.publish();

@@ -1,7 +1,9 @@
 /** Decides when to sync, and says how it went. */
+import isEqual from 'lodash/isEqual';
 import type {SyncStatus} from '../../types';
 import type {Platform} from '../../types/platform';
 import type {Sync} from '../../types/services';
+import {Failure} from '../failure';
 import {createCell} from '../observable';
 import type {Store} from '../store/store';
 
@@ -14,7 +16,7 @@ const LONGEST_RETRY_MS = 300_000;
 export interface Syncer extends Sync {
   /** Syncs shortly, whatever the backoff. */
   soon: () => void;
-  /** Rejects when something waits and could not be sent. */
+  /** Rejects when something waits and could not be sent, and while one side is behind. */
   sendQueue: () => Promise<void>;
   stop: () => void;
 }
@@ -26,9 +28,10 @@ export function startSyncer(
   {replica, outbox}: Store,
   {clock, connected, foreground, reportError}: Platform,
 ): Syncer {
+  let behind: SyncStatus['behind'];
   const statusIn = (phase: SyncStatus['phase']): SyncStatus => {
     const {lastSyncedAt} = replica.progress;
-    return {phase, lastSyncedAt, hasPulled: lastSyncedAt !== null};
+    return {phase, behind: phase === 'failed' ? behind : undefined, lastSyncedAt, hasPulled: lastSyncedAt !== null};
   };
   const status = createCell(statusIn(connected.getState() ? 'idle' : 'offline'));
   let failures = 0;
@@ -40,8 +43,7 @@ export function startSyncer(
 
   function show(phase: SyncStatus['phase']): void {
     const next = statusIn(phase);
-    const shown = status.getState();
-    if (next.phase !== shown.phase || next.lastSyncedAt !== shown.lastSyncedAt) {
+    if (!isEqual(next, status.getState())) {
       status.set(next);
     }
   }
@@ -57,11 +59,13 @@ export function startSyncer(
   }
 
   function fail(error: unknown): void {
-    failures++;
+    behind = error instanceof Failure ? error.behind : undefined;
+    // Waiting for an update is no fault, and is polled for like any other news.
+    failures = behind ? 0 : failures + 1;
     const offline = !connected.getState();
     show(offline ? 'offline' : 'failed');
     // One report for each run of failures.
-    if (!offline && !reported && !stopped) {
+    if (!offline && !behind && !reported && !stopped) {
       reported = true;
       reportError(error);
     }
@@ -83,6 +87,7 @@ export function startSyncer(
       await exchange();
       failures = 0;
       reported = false;
+      behind = undefined;
       show('idle');
       return undefined;
     } catch (error) {
@@ -132,7 +137,7 @@ export function startSyncer(
     soon: () => restartIn(AFTER_WRITE_MS),
     async sendQueue() {
       await outbox.saved();
-      const outcome = outbox.queue().ready.length > 0 ? await nextRound() : undefined;
+      const outcome = behind || outbox.queue().ready.length > 0 ? await nextRound() : undefined;
       if (outcome) {
         throw outcome.error;
       }

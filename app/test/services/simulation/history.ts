@@ -68,7 +68,7 @@ export async function runHistory(server, seed: number, count: (event: string, ti
       'doubled request': () => Promise.all([watched(), watched()]).then(([reply]) => reply),
       'server error': () => dice.pick([outage(), answer(500, ''), answer(502, 'Bad Gateway')]),
       'captive portal': () => portalPage(dice.pick([200, 302, 401, 403, 404, 511])),
-      'held request': () => (
+      'late request': () => (
         route === 'POST /sync' && underWay.push({sentAt: Date.now(), deliver: watched}),
         timedOut()
       ),

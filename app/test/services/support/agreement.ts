@@ -7,15 +7,15 @@ const byId = rows => Object.fromEntries(rows.map(({pending, ...row}) => [row.id,
 /** The phone shows, and stores, exactly what a whole pull gives its user. */
 export function assertAgrees(phone, pull) {
   const {account, records, queue, missingOnServer} = phone.snapshot;
-  const held = [...records.values()];
+  const onPhone = [...records.values()];
   const shown = {
     me: account.me,
     group: account.group,
     members: byId(account.members),
     availabilitySlots: byId(account.availabilitySlots),
-    returnVisits: byId(held.map(({rv, pending}) => ({...rv, pending}))),
+    returnVisits: byId(onPhone.map(({rv, pending}) => ({...rv, pending}))),
     ...Object.fromEntries(
-      UNDER_AN_RV.map(list => [list, byId([...held.flatMap(record => record[list]), ...(account[list] ?? [])])]),
+      UNDER_AN_RV.map(list => [list, byId([...onPhone.flatMap(record => record[list]), ...(account[list] ?? [])])]),
     ),
   };
   const expected = Object.keys(shown).map(part => [part, Array.isArray(pull[part]) ? byId(pull[part]) : pull[part]]);
@@ -28,5 +28,6 @@ export function assertAgrees(phone, pull) {
     0,
     'A request is listed both under its RV and apart from it',
   );
-  assert.equal([...phone.stored.keys()].filter(key => key.includes(`${pull.me.email} rv/`)).length, records.size);
+  const folder = JSON.parse(phone.stored.get('user'));
+  assert.equal([...phone.stored.keys()].filter(key => key.startsWith(`${folder}rv/`)).length, records.size);
 }
