@@ -22,6 +22,8 @@ export interface Problem {
   /** A plain sentence for the user. It never repeats what they typed. */
   message: string;
   field?: string;
+  /** What fills the sentence's gaps. `reason` tells apart the refusals that share a code. */
+  params?: Record<string, string | number | undefined>;
 }
 
 export interface Tokens {

@@ -2,13 +2,6 @@
 import {PROBLEMS} from './problems.ts';
 import type {Problem} from './protocol.ts';
 
-declare module './protocol.ts' {
-  interface Problem {
-    /** What fills the sentence's gaps. `reason` tells apart the refusals that share a code. */
-    params?: Record<string, string | number | undefined>;
-  }
-}
-
 type Table = typeof PROBLEMS;
 type Uncounted<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key & string;
 type Params = NonNullable<Problem['params']>;

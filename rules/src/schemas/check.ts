@@ -3,9 +3,6 @@ import {PROBLEMS} from '../problems.ts';
 import type {Problem} from '../protocol.ts';
 import {problem} from '../wording.ts';
 
-export * from '../problems.ts';
-export * from '../wording.ts';
-
 /** What a rule of ours passes to `helpers.error`, or names its pattern. */
 export type InvalidReason = keyof typeof PROBLEMS.invalid;
 
