@@ -21,7 +21,7 @@ import type {RvRecord} from '../../types';
 import {changedFields} from '../../utils/changedFields';
 import {useForm} from '../form/useForm';
 
-type VisitFields = Omit<Fields['visit'], 'rvId' | 'isIntroduction'>;
+type VisitFields = Pick<Fields['visit'], 'visitedAt' | 'outcome' | 'topic' | 'notes' | 'partnerId'>;
 type RvFields = Pick<ReturnVisit, 'nextVisitAt' | 'interest' | 'progressStage'>;
 
 /** An empty `partnerId` is nobody, since a picker's values are strings. */

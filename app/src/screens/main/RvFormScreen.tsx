@@ -24,10 +24,7 @@ import {changedFields} from '../../utils/changedFields';
 import {deviceLanguage, languageOptions} from '../../utils/languages';
 import {pinAt} from '../../utils/pins';
 
-type RvFields = Omit<Fields['returnVisit'], 'archived'>;
-type Values = RvFields & {area: string; contact: string};
-
-const valuesOf = (rv: Partial<ReturnVisit>, usualLanguage: string): Values => ({
+const valuesOf = (rv: Partial<ReturnVisit>, usualLanguage: string) => ({
   alias: rv.alias ?? '',
   locationText: rv.locationText ?? '',
   area: rv.area ?? '',
@@ -42,7 +39,9 @@ const valuesOf = (rv: Partial<ReturnVisit>, usualLanguage: string): Values => ({
   nextVisitAt: rv.nextVisitAt ?? null,
 });
 
-const fieldsOf = (values: Values): RvFields => ({
+type Values = ReturnType<typeof valuesOf>;
+
+const fieldsOf = (values: Values): Pick<Fields['returnVisit'], keyof Values> => ({
   ...values,
   alias: values.alias.trim(),
   locationText: values.locationText.trim(),
