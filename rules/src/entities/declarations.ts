@@ -25,6 +25,7 @@ export const ENTITIES = {
       progressStage: optional(is.stage, 'initial'),
       notes: optional(is.text(TEXT_LIMITS.notes), ''),
       nextVisitAt: nullable(is.wallClock),
+      nextTopic: nullable(is.text(TEXT_LIMITS.topic)),
       /** Read back as `status`. */
       archived: guarded(optional(is.flag, false)),
       ownerId: byServer<string>(),
@@ -55,6 +56,7 @@ export const ENTITIES = {
       topic: nullable(is.text(TEXT_LIMITS.topic)),
       notes: nullable(is.text(TEXT_LIMITS.notes)),
       isIntroduction: optional(is.flag, false),
+      isStudy: optional(is.flag, false),
       /** Null once that account is deleted. */
       publisherId: byServer<string | null>(),
       createdAt: instantByServer(),

@@ -16,8 +16,8 @@ interface Rights extends Partial<Record<Operation, Right>> {
 
 const RV_FIELDS =
   'alias location_text area lat lng contact language best_times interest progress_stage archived notes ' +
-  'next_visit_at updated_at stamps';
-const VISIT_FIELDS = 'topic partner_id visited_at outcome is_introduction notes updated_at stamps';
+  'next_visit_at next_topic updated_at stamps';
+const VISIT_FIELDS = 'topic partner_id visited_at outcome is_introduction is_study notes updated_at stamps';
 const SLOT_FIELDS = 'weekday start_min end_min stamps';
 
 export function rightsIn(scene: () => Scene): Record<string, Rights> {
