@@ -3,6 +3,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {DialogProvider} from './src/components/dialog/DialogProvider';
 import {ErrorBoundary} from './src/components/layout/ErrorBoundary';
+import {TapGuard} from './src/components/taps/TapGuard';
 import {ClientContext} from './src/context/ClientContext';
 import {ThemeProvider} from './src/context/ThemeContext';
 import {TodayProvider} from './src/context/TodayContext';
@@ -17,9 +18,11 @@ export default function App(): ReactElement {
           <ThemeProvider>
             <TodayProvider>
               <ErrorBoundary>
-                <DialogProvider>
-                  <AppNavigator />
-                </DialogProvider>
+                <TapGuard>
+                  <DialogProvider>
+                    <AppNavigator />
+                  </DialogProvider>
+                </TapGuard>
               </ErrorBoundary>
             </TodayProvider>
           </ThemeProvider>
