@@ -4,11 +4,17 @@ import babel from '@babel/core';
 import react from '@vitejs/plugin-react';
 import {defineConfig, type Plugin} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
+import {browserCheck} from './vite/browserCheck.mts';
+import {en} from './vite/catalogue.mts';
+import {iconFont} from './vite/iconFont.mts';
 
 const require = createRequire(import.meta.url);
+const inApp = (folder: string): string => path.join(import.meta.dirname, folder);
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];
 // react-native-calendars ships JSX in .js files.
 const moduleTypes = {'.js': 'jsx'} as const;
+/** These export all their controls from one file, and do not say that the unused ones can be left out. */
+const PURE_LIBRARIES = /node_modules.(@rneui|react-native-calendars)/;
 
 /** Reanimated's hooks do nothing in a production build unless their callbacks went through its Babel plugin. */
 const workletsPlugin: Plugin = {
@@ -31,10 +37,23 @@ const workletsPlugin: Plugin = {
 
 /** A service worker keeps the build's own files, and no answer of the API, so that the app opens with no network. */
 const offlineStart = VitePWA({
-  manifest: false,
+  manifest: {
+    id: '/',
+    name: en.common.appName,
+    short_name: en.common.appName,
+    description: en.install.description,
+    theme_color: '#ffffff',
+    background_color: '#f5f5f5',
+    icons: [
+      {src: 'icon-192.png', sizes: '192x192', type: 'image/png'},
+      {src: 'icon-512.png', sizes: '512x512', type: 'image/png'},
+      {src: 'icon-maskable.png', sizes: '512x512', type: 'image/png', purpose: 'maskable'},
+    ],
+  },
+  includeManifestIcons: false,
   injectRegister: false,
   workbox: {
-    globPatterns: ['**/*.{html,js,css,svg,png,ttf}'],
+    globPatterns: ['**/*.{html,js,css,svg}'],
     maximumFileSizeToCacheInBytes: 8 * 2 ** 20,
     navigateFallback: null,
     inlineWorkboxRuntime: true,
@@ -43,27 +62,22 @@ const offlineStart = VitePWA({
   },
 });
 
-/** Chromium keeps the compiled code of a classic script that a service worker stores, but compiles a module anew. */
-const classicScript: Plugin = {
-  name: 'classic-script',
-  apply: 'build',
-  config: () => ({
-    build: {
-      cssCodeSplit: false,
-      rolldownOptions: {output: {format: 'iife', strict: true}, transform: {define: {'import.meta': '{}'}}},
-    },
-  }),
-  transformIndexHtml: html => html.replace('type="module" crossorigin', 'defer'),
-};
-
 export default defineConfig(({mode}) => ({
-  root: path.join(import.meta.dirname, 'web'),
+  root: inApp('web'),
   logLevel: 'warn',
-  plugins: [workletsPlugin, react(), classicScript, offlineStart],
+  plugins: [workletsPlugin, react(), iconFont(inApp('src'), inApp('web')), browserCheck, offlineStart],
   define: {__DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis'},
   resolve: {
     extensions,
-    alias: [{find: /^react-native$/, replacement: path.dirname(require.resolve('react-native-web/package.json'))}],
+    alias: [
+      {find: /^react-native$/, replacement: path.dirname(require.resolve('react-native-web/package.json'))},
+      {find: /^@react-native-vector-icons\/material-icons(\/static)?$/, replacement: inApp('web/MaterialIcons.tsx')},
+    ],
   },
-  build: {emptyOutDir: true, chunkSizeWarningLimit: 4000, rolldownOptions: {moduleTypes}},
+  build: {
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 4000,
+    cssCodeSplit: false,
+    rolldownOptions: {moduleTypes, treeshake: {moduleSideEffects: [{test: PURE_LIBRARIES, sideEffects: false}]}},
+  },
 }));

@@ -29,9 +29,17 @@ await writeFile(inApp('web/public/icon.svg'), svg(18));
 await writeFile(inApp('android/app/src/main/res/drawable/ic_launcher_foreground.xml'), drawable(108, 108));
 await writeFile(inApp('android/app/src/main/res/drawable/ic_notification.xml'), drawable(24, 60));
 
-// iOS takes only a square bitmap, and rounds the corners itself.
+// iOS takes only a square bitmap, and rounds the corners itself. A maskable icon is square too.
 const browser = await chromium.launch({executablePath: process.argv[2]});
-const page = await browser.newPage({viewport: {width: 1024, height: 1024}});
-await page.goto(`data:image/svg+xml,${encodeURIComponent(svg(0))}`);
-await page.screenshot({path: inApp('ios/ReturnVisitTracker/Images.xcassets/AppIcon.appiconset/icon.png')});
+for (const [file, size, radius] of [
+  ['ios/ReturnVisitTracker/Images.xcassets/AppIcon.appiconset/icon.png', 1024, 0],
+  ['web/public/apple-touch-icon.png', 180, 0],
+  ['web/public/icon-maskable.png', 512, 0],
+  ['web/public/icon-512.png', 512, 18],
+  ['web/public/icon-192.png', 192, 18],
+]) {
+  const page = await browser.newPage({viewport: {width: size, height: size}});
+  await page.goto(`data:image/svg+xml,${encodeURIComponent(svg(radius))}`);
+  await page.screenshot({path: inApp(file), omitBackground: radius > 0});
+}
 await browser.close();

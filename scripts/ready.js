@@ -4,7 +4,7 @@ import path from 'node:path';
 import {installIfMissing, modifiedAt} from './install.js';
 
 const root = path.join(import.meta.dirname, '..');
-const FOLDERS = ['app/src', 'app/web', 'rules/src', 'server/src', 'server/migrations', 'server/schema'];
+const FOLDERS = ['app/src', 'app/vite', 'app/web', 'rules/src', 'server/src', 'server/migrations', 'server/schema'];
 const FILES = ['app/App.tsx', 'app/vite.config.mts', 'package-lock.json', 'scripts/build.js'];
 
 installIfMissing(root);

@@ -1,10 +1,16 @@
 import {createRoot} from 'react-dom/client';
+import 'virtual:icon-font.css';
 import App from '../App';
 import {AlreadyOpen} from './AlreadyOpen';
 import {keepUpToDate} from './updates';
 
 /** Two tabs would each keep a queue under the same keys, so only this lock's holder runs the app, in every release. */
 const STORE_LOCK = 'return-visits';
+
+// browser-check.js has already said why this browser cannot run the app.
+if (document.querySelector('#root > .cannot-start')) {
+  throw new Error('Unsupported browser');
+}
 
 const root = createRoot(document.getElementById('root')!);
 let runsApp = false;
@@ -27,5 +33,7 @@ void navigator.locks.request(STORE_LOCK, {ifAvailable: true}, lock => {
 // Where the worker cannot be fetched, the app runs without it until the next start.
 keepUpToDate(() => runsApp).catch(() => undefined);
 
-// Asks the browser not to evict unsynced changes when the disk runs low.
-void navigator.storage.persist();
+// Asks the browser not to evict unsynced changes when the disk runs low. Chromium agrees once the app is installed.
+const askToKeep = (): Promise<boolean> => navigator.storage.persist();
+void askToKeep();
+addEventListener('appinstalled', askToKeep);

@@ -1,9 +1,3 @@
-@font-face {
-  font-family: MaterialIcons-Regular;
-  font-display: block;
-  src: url('@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf');
-}
-
 html,
 body,
 #root {
@@ -30,4 +24,11 @@ textarea {
 /* Not opacity, which would have the browser sort the page into layers again on each press. */
 [role='radio']:active {
   box-shadow: inset 0 0 0 100px rgb(128 128 128 / 30%);
+}
+
+.cannot-start {
+  max-width: 28em;
+  margin: auto;
+  padding: 1em;
+  font: 1.25em/1.4 sans-serif;
 }

@@ -3,6 +3,7 @@ import {common} from './common';
 import {device} from './device';
 import {group} from './group';
 import {inbox} from './inbox';
+import {install} from './install';
 import {list} from './list';
 import {overseer} from './overseer';
 import {besideField, problem} from './problem';
@@ -18,6 +19,7 @@ export const en = {
   device,
   group,
   inbox,
+  install,
   list,
   overseer,
   problem,

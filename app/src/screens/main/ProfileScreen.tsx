@@ -4,6 +4,7 @@ import {Button} from '../../components/controls/Button';
 import {Choices} from '../../components/controls/Choices';
 import {Fact} from '../../components/display/Fact';
 import {Text} from '../../components/display/Text';
+import {InstallRow} from '../../components/install/InstallRow';
 import {Card} from '../../components/layout/Card';
 import {Row} from '../../components/layout/Row';
 import {TabScreen} from '../../components/layout/TabScreen';
@@ -61,6 +62,7 @@ export function ProfileScreen(): ReactElement {
           label={t('account.profile.privacy')}
           onPress={() => navigate('Privacy')}
         />
+        <InstallRow />
       </Card>
       <Card title={t('account.profile.appearance')} icon="dark-mode">
         <Choices

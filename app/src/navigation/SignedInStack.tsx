@@ -1,8 +1,6 @@
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {useSnapshot} from '../context/SessionContext';
 import {ProfileSetupScreen} from '../screens/auth/ProfileSetupScreen';
-import {SignInScreen} from '../screens/auth/SignInScreen';
 import {GroupFormScreen} from '../screens/group/GroupFormScreen';
 import {GroupScreen} from '../screens/group/GroupScreen';
 import {PartnerFinderScreen} from '../screens/group/PartnerFinderScreen';
@@ -19,19 +17,8 @@ import {SyncScreen} from '../screens/main/SyncScreen';
 import {AreasScreen} from '../screens/overseer/AreasScreen';
 import {GroupRvsScreen} from '../screens/overseer/GroupRvsScreen';
 import {NoteFormScreen} from '../screens/overseer/NoteFormScreen';
+import {screenOptions, Stack} from './Stack';
 import {Tabs} from './Tabs';
-import type {StackParams} from './types';
-
-const Stack = createNativeStackNavigator<StackParams>();
-const screenOptions = {headerShown: false};
-
-export function SignedOutStack(): ReactElement {
-  return (
-    <Stack.Navigator screenOptions={screenOptions}>
-      <Stack.Screen name="SignIn" component={SignInScreen} />
-    </Stack.Navigator>
-  );
-}
 
 export function SignedInStack(): ReactElement {
   const hasProfile = useSnapshot(snapshot => snapshot.account.me.displayName !== '');

@@ -1,0 +1,18 @@
+import type {ReactElement} from 'react';
+import {InboxProvider} from '../context/InboxContext';
+import {SessionProvider} from '../context/SessionContext';
+import type {Session} from '../types/services';
+import {Container} from './Container';
+import {SignedInStack} from './SignedInStack';
+
+export function SignedIn({session}: {session: Session}): ReactElement {
+  return (
+    <SessionProvider session={session}>
+      <Container>
+        <InboxProvider>
+          <SignedInStack />
+        </InboxProvider>
+      </Container>
+    </SessionProvider>
+  );
+}

@@ -1,0 +1,5 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {StackParams} from './types';
+
+export const Stack = createNativeStackNavigator<StackParams>();
+export const screenOptions = {headerShown: false};
