@@ -7,6 +7,8 @@ import type {BuiltServer} from './server.ts';
 export interface PhoneOptions extends BrowserContextOptions {
   /** 2 sets the browser's text size to 200%. */
   textScale?: number;
+  /** Taps count as being as quick as they are. Otherwise each is taken as deliberate, though a test taps at once. */
+  clumsy?: boolean;
 }
 
 export const SMALL_PHONE_LARGE_TEXT: PhoneOptions = {viewport: {width: 320, height: 640}, textScale: 2};
@@ -48,10 +50,14 @@ export class World {
   }
 
   /** A browser with storage of its own, at the sign-in screen. */
-  async newPhone({textScale = 1, ...options}: PhoneOptions = {}): Promise<Page> {
+  async newPhone({textScale = 1, clumsy = false, ...options}: PhoneOptions = {}): Promise<Page> {
     const context = await this.browser.newContext({...PHONE, ...options});
     if (this.server.shiftMs !== 0) {
       await context.clock.setSystemTime(this.server.now());
+    }
+    if (!clumsy) {
+      // As after typing, the next tap is no repeat of the last.
+      await context.addInitScript(() => addEventListener('pointerdown', () => dispatchEvent(new Event('input')), true));
     }
     const page = await context.newPage();
     page.on('pageerror', error => this.crashes.push(error.stack ?? error.message));
