@@ -60,15 +60,24 @@ describe.each(releases())('what %s wrote', version => {
     }
   });
 
-  /** Gives the id under which the phone now knows the database. */
-  async function expectToOpenWhole(database, upgrade: () => Promise<void>): Promise<string> {
-    await upgrade();
+  async function expectNothingLost(database) {
     await expectRows(database, tables);
     expect(await catalogueOf(database.lookUp)).toEqual(newCatalogue);
     expect(await database.lookUp('SELECT FROM private.later')).toHaveLength(tables['public.users'].length);
     // A ledger that goes on past its own is what makes the older server refuse to start.
     const ledger = await appliedMigrations(database.lookUp);
     expect([ledger.slice(0, header.migrations.length), ledger.at(-1)]).toEqual([header.migrations, '10000_later']);
+  }
+
+  /** Gives the id under which the phone now knows the database. */
+  async function expectToOpenWhole(database, upgrade: () => Promise<void>): Promise<string> {
+    try {
+      await upgrade();
+      await expectNothingLost(database);
+    } catch (error) {
+      await database.close();
+      throw error;
+    }
 
     clock.set(header.takenAt);
     const server = await startTestServer({database});
