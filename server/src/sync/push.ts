@@ -27,9 +27,11 @@ export async function push(
   const sets = setsFor([...distinct.values()]);
   const batch = [...distinct.values()].map((change, place) => ({...change, place, set_number: sets[place]}));
   const [reply] = await asMember(query =>
-    query<{results: ChangeResult[]}>('SELECT app.push($1, $2) AS results', [JSON.stringify(batch), withRows]),
+    query<{results: ChangeResult[] | null}>('SELECT app.push($1, $2) AS results', [JSON.stringify(batch), withRows]),
   );
-  const verdicts = new Map(reply?.results.map(result => [result.changeId, result]));
+  const results =
+    reply!.results ?? batch.map(({change_id, stamp}): ChangeResult => ({changeId: change_id, status: 200, stamp}));
+  const verdicts = new Map(results.map(result => [result.changeId, result]));
 
   return read.map((change, place) => {
     const {changeId} = Object(changes[place]) as {changeId: string};
