@@ -58,7 +58,7 @@ const offlineStart = VitePWA({
     navigateFallback: null,
     inlineWorkboxRuntime: true,
     clientsClaim: true,
-    importScripts: ['replace-1.0.0.js'],
+    importScripts: ['handover.js'],
   },
 });
 

@@ -92,7 +92,7 @@ test('a browser of release 1.0.0 opens whole, with defaults for newer fields and
     missingOnServer: 1,
   });
   expect(byAlias(phone)).toMatchObject({
-    'Rosa Muñoz': {rv: {interest: 100}, visits: [{topic: 'Hope'}]},
+    'Rosa Muñoz': {rv: {interest: 100, nextTopic: null}, visits: [{topic: 'Hope', isStudy: false}]},
     李明: {pending: false},
     Piet: {visits: [{topic: 'Family'}]},
     Thanh: {pending: true},

@@ -1,4 +1,9 @@
-// Part of the service worker. A page of release 1.0.0 never asks for a new version, so the worker reloads it.
+// The part of the service worker that takes over from the one before it.
+
+// Chromium puts a handover off, for up to five minutes, when a request wakes the old worker. So syncs go around it.
+self.addEventListener('install', event => event.addRoutes?.({condition: {urlPattern: '/sync'}, source: 'network'}));
+
+// A page of release 1.0.0 never asks for a new version, so the worker reloads it.
 // The browser asks first if that page has an unsaved form.
 let replacesFirstRelease = false;
 
