@@ -1,5 +1,6 @@
 // `npm test`. With `--all`, a suite that cannot run here is a failure.
 import {chromiumPath} from '../e2e/support/chromium.ts';
+import {hasCaddy} from '../server/test/support/caddy.ts';
 import {findPostgres, startCluster} from '../server/test/support/cluster.ts';
 import {runSteps} from './steps.ts';
 
@@ -9,6 +10,7 @@ const skipped = [
   !given &&
     !canStartPostgres &&
     'SKIPPED the PostgreSQL server suite: install PostgreSQL 15 or later, or set TEST_DATABASE_URL.',
+  !hasCaddy() && 'SKIPPED the test of the hosting recipe: install Caddy.',
   !chromiumPath && 'SKIPPED the browser suite: install Chromium, or set CHROMIUM to its path.',
 ].filter(Boolean);
 
