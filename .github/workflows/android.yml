@@ -1,8 +1,7 @@
 name: Android
 
 on:
-  push:
-    tags: ['v*']
+  workflow_call:
   workflow_dispatch:
 
 permissions:
@@ -14,6 +13,8 @@ jobs:
     timeout-minutes: 90
     steps:
       - uses: actions/checkout@v4
+        with:
+          fetch-depth: 0
       - uses: actions/setup-node@v4
         with:
           node-version: 20
@@ -28,7 +29,6 @@ jobs:
       - name: Build, and sign if there is a keystore
         working-directory: app/android
         env:
-          BUILD_NUMBER: ${{ github.run_number }}
           KEYSTORE_BASE64: ${{ secrets.ANDROID_KEYSTORE_BASE64 }}
           ANDROID_KEYSTORE_PASSWORD: ${{ secrets.ANDROID_KEYSTORE_PASSWORD }}
           ANDROID_KEY_ALIAS: ${{ secrets.ANDROID_KEY_ALIAS }}
@@ -38,6 +38,9 @@ jobs:
             export ANDROID_KEYSTORE_FILE="$RUNNER_TEMP/release.keystore"
             base64 --decode <<< "$KEYSTORE_BASE64" > "$ANDROID_KEYSTORE_FILE"
           fi
+          # A run number would differ between a release and a build by hand, and Android installs no lower code.
+          BUILD_NUMBER=$(git rev-list --count HEAD)
+          export BUILD_NUMBER
           ./gradlew assembleRelease bundleRelease -PreactNativeArchitectures=armeabi-v7a,arm64-v8a
 
       - name: Check that no library has added a permission
