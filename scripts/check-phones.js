@@ -2,8 +2,8 @@
 import {mkdtemp, rm} from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
-import {checkSourcesSuitHermes, compile} from './phones/hermes.js';
-import {checkAutolinking, checkCodegen, checkNamedPaths} from './phones/projects.js';
+import {checkSourcesSuitHermes, compile, runOnHermes} from './phones/hermes.js';
+import {checkAutolinking, checkCodegen, checkDeclarations, checkNamedPaths} from './phones/projects.js';
 import {reactNative, run} from './phones/workspace.js';
 
 const out = await mkdtemp(path.join(os.tmpdir(), 'check-phones-'));
@@ -30,9 +30,11 @@ const checks = {
   'The Android release bundle builds, compiles and starts': () => checkBundle('android'),
   'The iOS release bundle builds, compiles and starts': () => checkBundle('ios'),
   'The sources use nothing that Hermes lacks': checkSourcesSuitHermes,
+  'The rules and the store work on a Hermes engine': () => runOnHermes(path.join(out, 'engine.js')),
   'Autolinking and codegen cover every native library': async () =>
     checkCodegen(await checkAutolinking(), path.join(out, 'codegen')),
   'Every path that the native projects name exists': checkNamedPaths,
+  'The native projects declare their scene, languages, link and background work': checkDeclarations,
 };
 
 await Promise.all(

@@ -22,8 +22,14 @@
     NotifeeApiModule: {getDisplayedNotifications: answer([])},
     PlatformConstants: withConstants({reactNativeVersion: {major: 0, minor: 0}, Version: 36, osVersion: '26.0'}),
     RNAsyncStorage: {getKeys: answer([]), getValues: answer([])},
+    RNBackgroundFetch: {configure: answer(2)},
     RNCNetInfo: {getCurrentState: answer({type: 'wifi', isConnected: true})},
     RNCSafeAreaContext: withConstants({initialWindowMetrics: {insets, frame}}),
+    RNLocalize: {
+      getCountry: () => 'US',
+      getLocales: () => [{languageCode: 'en', countryCode: 'US', languageTag: 'en-US', isRTL: false}],
+      getTimeZone: () => 'UTC',
+    },
     SourceCode: withConstants({scriptURL: 'file:///index.bundle'}),
   };
   const unlinked = ['RNSentry'];

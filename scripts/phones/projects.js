@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
+import plist from 'plist';
 import {APP, reactNative, ROOT} from './workspace.js';
 
 const MAIN = 'android/app/src/main';
@@ -94,7 +95,36 @@ export function checkNamedPaths() {
   assert(missing.length === 0, `The native projects name what does not exist:\n${missing.join('\n')}`);
 
   const activity = androidPaths().find(file => file.endsWith('MainActivity.kt'));
-  for (const file of [activity, `ios/${name}/AppDelegate.swift`]) {
+  for (const file of [activity, `ios/${name}/SceneDelegate.swift`]) {
     assert(read(file).includes(`"${name}"`), `${file} does not start ${name}.`);
   }
+}
+
+const LINK_SCHEME = 'returnvisits';
+const LANGUAGES = ['en', 'es', 'pt-BR', 'fr', 'de', 'ru', 'zh-Hans', 'ar'];
+
+/** Each of these builds without a word when it is wrong, and fails only on a phone. */
+export function checkDeclarations() {
+  const info = plist.parse(read(`ios/${name}/Info.plist`));
+  const project = read(`ios/${name}.xcodeproj/project.pbxproj`);
+  const manifest = read(`${MAIN}/AndroidManifest.xml`);
+
+  const [scene] = info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const delegate = scene.UISceneDelegateClassName.replace('$(PRODUCT_MODULE_NAME).', '');
+  assert.match(read(`ios/${name}/${delegate}.swift`), new RegExp(`class ${delegate}:.*UIWindowSceneDelegate`));
+  assert(project.includes(`/* ${delegate}.swift in Sources */,`), `Xcode does not compile ${delegate}.swift.`);
+
+  assert.deepEqual(info.CFBundleLocalizations, LANGUAGES);
+  assert.match(manifest, /android:supportsRtl="true"/);
+
+  assert.deepEqual(info.CFBundleURLTypes[0].CFBundleURLSchemes, [LINK_SCHEME]);
+  assert.deepEqual(found(manifest, /android:scheme="(.+?)"/g), [LINK_SCHEME]);
+
+  assert(info.NSLocalNetworkUsageDescription, 'iOS needs a reason to reach a server at home.');
+  assert.equal(info.NSAppTransportSecurity.NSAllowsLocalNetworking, true);
+  assert.equal(info.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
+
+  assert.deepEqual(info.UIBackgroundModes, ['fetch']);
+  assert.deepEqual(info.BGTaskSchedulerPermittedIdentifiers, ['com.transistorsoft.fetch']);
+  assert.match(manifest, /RECEIVE_BOOT_COMPLETED" \/>/);
 }

@@ -1,7 +1,8 @@
 import {ThemeProvider as ControlsProvider} from '@rneui/themed';
-import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {useEffect, useMemo, type ReactElement, type ReactNode} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
 import {usePreference} from '../hooks/usePreference';
+import {setSystemScheme} from '../services/platform/appearance';
 import {SchemeContext, type Scheme} from '../theme';
 import {controlsTheme} from '../theme/controls';
 import {useClient} from './ClientContext';
@@ -13,6 +14,7 @@ export const useAppearance = (): [Appearance, (appearance: Appearance) => void] 
 
 export function ThemeProvider({children}: {children: ReactNode}): ReactElement {
   const [appearance] = useAppearance();
+  useEffect(() => setSystemScheme(appearance), [appearance]);
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? system : appearance;
   const controls = useMemo(() => controlsTheme(scheme), [scheme]);

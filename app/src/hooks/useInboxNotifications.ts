@@ -3,9 +3,8 @@ import {useEffect} from 'react';
 import {useClient} from '../context/ClientContext';
 import {useInboxItems} from '../context/InboxContext';
 import {useSession} from '../context/SessionContext';
-import {t} from '../i18n';
-import {announce} from '../services/device/announce';
 import {pushChannel} from '../services/device/push';
+import {notifyOf} from '../services/inbox/notify';
 
 /** One notification for each unread Inbox item, and a tap on one opens the Inbox. */
 export function useInboxNotifications(): void {
@@ -19,16 +18,5 @@ export function useInboxNotifications(): void {
     [navigation],
   );
 
-  useEffect(() => {
-    if (pushChannel) {
-      const notices = items
-        .filter(item => item.unread)
-        .map(({key, kind}) => ({
-          id: key,
-          title: t(`device.notifications.about.${kind}`),
-          body: t('device.notifications.open'),
-        }));
-      announce(notices, {channel: pushChannel, phone, account, category: t('common.tab.inbox')});
-    }
-  }, [items, phone, account]);
+  useEffect(() => void notifyOf(items, phone, account), [items, phone, account]);
 }

@@ -14,5 +14,3 @@ const ALL_BY_NAME = [...NAMES.keys()].sort((a, b) => (languageName(a) < language
 /** Every language, with the likely ones first. */
 export const languageOptions = (likely: readonly string[]): {value: string; label: string}[] =>
   [...new Set([...likely, ...ALL_BY_NAME])].map(value => ({value, label: languageName(value)}));
-
-export const deviceLanguage = (): string => new Intl.DateTimeFormat().resolvedOptions().locale.replace(/-.*/, '');

@@ -1,6 +1,7 @@
+import {useFocusEffect} from '@react-navigation/native';
 import {Camera, MapView, MarkerView, setAccessToken, setTelemetryEnabled} from '@rnmapbox/maps';
 import type {Pin} from '@rvt/rules';
-import {useState, type ReactElement} from 'react';
+import {useCallback, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useClient, useObservable} from '../../context/ClientContext';
 import {useAccount} from '../../context/SessionContext';
@@ -24,6 +25,8 @@ const PIN_TIP = {x: 0.5, y: 1};
 export function PinMap(props: PinMapProps): ReactElement | null {
   const token = useObservable(useClient().config)?.mapboxToken;
   const [shown, setShown] = useState(false);
+  // A screen stays mounted under the next one and behind other tabs, where its map would keep its memory.
+  useFocusEffect(useCallback(() => () => setShown(false), []));
   if (!token) {
     return null;
   }

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useAccount, useSession} from '../../context/SessionContext';
 import {t} from '../../i18n';
 import {changedFields} from '../../utils/changedFields';
-import {deviceLanguage} from '../../utils/languages';
+import {deviceLanguage} from '../../services/platform/locale';
 import {pinAt} from '../../utils/pins';
 import {Text} from '../display/Text';
 import {AreaField} from '../form/AreaField';

@@ -46,6 +46,7 @@ async function announceNow(unread: Notice[], {channel, phone, account, category}
 let previous = Promise.resolve();
 
 /** Raises each notice once for an account, and takes back those that are no longer unread. Calls run in turn. */
-export function announce(unread: Notice[], audience: Audience): void {
+export function announce(unread: Notice[], audience: Audience): Promise<void> {
   previous = previous.then(() => announceNow(unread, audience)).catch(reportError);
+  return previous;
 }

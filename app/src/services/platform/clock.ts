@@ -1,8 +1,9 @@
 import type {Clock} from '../../types/platform';
+import {timeZone} from './locale';
 
 export const clock: Clock = {
   now: () => new Date(),
-  timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+  timeZone,
   after(milliseconds, action) {
     const timer = setTimeout(action, milliseconds);
     return () => clearTimeout(timer);

@@ -1,0 +1,2 @@
+/** A browser asks by itself, at the reading. */
+export const mayLocate = async (): Promise<boolean> => true;

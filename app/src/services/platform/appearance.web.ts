@@ -1,0 +1,3 @@
+export function setSystemScheme(scheme: 'light' | 'dark' | 'system'): void {
+  document.documentElement.style.colorScheme = scheme === 'system' ? '' : scheme;
+}

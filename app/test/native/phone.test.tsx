@@ -1,0 +1,157 @@
+/** The app as a phone starts it, from index.js, against the real server. */
+import {phone} from '@notifee/react-native';
+import {MapView} from '@rnmapbox/maps';
+import {DEMO_SIGN_IN} from '@rvt/rules';
+import {act, configure, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
+import {AppRegistry, Appearance, AppState, DeviceEventEmitter, Linking} from 'react-native';
+import NativeFetch from 'react-native-background-fetch/src/NativeBackgroundFetch';
+import {getLocales, getTimeZone} from 'react-native-localize';
+import {client} from '../../src/services';
+import {deviceLanguage} from '../../src/services/platform/locale';
+import {startDemoServer} from './demoServer';
+
+configure({asyncUtilTimeout: 30_000});
+
+const registered = jest.spyOn(AppRegistry, 'registerComponent');
+const headless = jest.spyOn(AppRegistry, 'registerHeadlessTask');
+jest.requireActual('../../index');
+const Root = registered.mock.lastCall[1]();
+const wakeClosedApp = headless.mock.calls.find(([name]) => name === 'BackgroundFetch')[1]();
+
+const MARIA = 'maria@example.org';
+const session = () => client.getState().session;
+async function pressId(id) {
+  const element = await screen.findByTestId(id);
+  await act(async () => void fireEvent.press(element));
+}
+let server, grace;
+let requestsMade = 0;
+
+async function ask(method, path, body?, token = grace) {
+  const headers = {authorization: `Bearer ${token}`, ...(body && {'content-type': 'application/json'})};
+  return (await fetch(server.url + path, {method, headers, body: JSON.stringify(body)})).json().catch(() => null);
+}
+
+async function tokenOf(email) {
+  await ask('POST', '/auth/code', {email});
+  return (await ask('POST', '/auth/verify', {email, code: DEMO_SIGN_IN.code})).accessToken;
+}
+
+async function graceAsksForCompany() {
+  const {me, returnVisits} = await ask('GET', '/sync');
+  const rv = returnVisits.filter(({holderId}) => holderId === me.id)[requestsMade++];
+  return (await ask('POST', '/partner-requests', {rvId: rv.id, toId: session().userId})).id;
+}
+
+const noticesOf = requestId => phone.raised.filter(({id}) => id.includes(requestId));
+
+beforeAll(async () => {
+  server = await startDemoServer({MAPBOX_TOKEN: 'pk.test'});
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  grace = await tokenOf('grace@example.org');
+});
+afterAll(() => server.stop());
+
+beforeEach(async () => {
+  phone.reset();
+  await client.open();
+  await client.requestCode(server.url, MARIA);
+  await client.verifyCode(server.url, MARIA, DEMO_SIGN_IN.code);
+  await session().sync.now();
+});
+afterEach(() => act(client.signOut));
+
+describe('with no screen', () => {
+  beforeEach(() => (AppState.currentState = 'background'));
+  afterEach(() => (AppState.currentState = 'active'));
+
+  test('a request raises one notification, though two wake-ups and a start overlap', async () => {
+    phone.allowed = true;
+    const before = session();
+    const requestId = await graceAsksForCompany();
+    await wakeClosedApp({taskId: 'closed', timeout: false});
+    expect(noticesOf(requestId)).toHaveLength(1);
+    expect(NativeFetch.finish).toHaveBeenLastCalledWith('closed');
+
+    const second = await graceAsksForCompany();
+    DeviceEventEmitter.emit('fetch', {taskId: 'suspended', timeout: false});
+    render(<Root />);
+    await wakeClosedApp({taskId: 'closed', timeout: false});
+    await waitFor(() => expect(NativeFetch.finish).toHaveBeenCalledWith('suspended'));
+    await screen.findAllByTestId('rv-card');
+    expect([noticesOf(requestId).length, noticesOf(second).length]).toEqual([1, 1]);
+    expect(session()).toBe(before);
+  });
+
+  test('nobody is asked for permission, and the news is still told once they can be', async () => {
+    await client.preferences.set('notificationsAsked', false);
+    await wakeClosedApp({taskId: 'closed', timeout: false});
+    expect([phone.timesAsked, phone.raised]).toEqual([0, []]);
+    render(<Root />);
+    await waitFor(() => expect(phone.raised).not.toEqual([]));
+  });
+
+  test('a phone that was signed out from elsewhere takes its notifications back', async () => {
+    phone.allowed = true;
+    await wakeClosedApp({taskId: 'closed', timeout: false});
+    expect(phone.tray).not.toEqual([]);
+    await ask('POST', '/auth/sign-out-others', {}, await tokenOf(MARIA));
+    await wakeClosedApp({taskId: 'closed', timeout: false});
+    expect([client.getState().phase, phone.tray]).toEqual(['signedOut', []]);
+  });
+});
+
+test('the link that opened the app on iOS arrives as any other link does', async () => {
+  const link = 'returnvisits://visits.example.org/#join=G2Q5STBJ';
+  Linking.emit = jest.fn();
+  render(<Root link={link} />);
+  await screen.findAllByTestId('rv-card');
+  expect(Linking.emit.mock.calls).toEqual([['url', {url: link}]]);
+});
+
+test('the choice of appearance reaches the system, the wheel adds one language, and a map ends with its screen', async () => {
+  const told = jest.spyOn(Appearance, 'setColorScheme');
+  render(<Root />);
+  await act(() => client.preferences.set('appearance', 'dark'));
+  expect(told).toHaveBeenLastCalledWith('dark');
+  await act(() => client.preferences.set('appearance', 'system'));
+  expect(told).toHaveBeenLastCalledWith('unspecified');
+
+  const fields = {alias: 'Zebulon', locationText: 'Blue gate', interest: 100, lat: 51.5, lng: -0.12};
+  await act(() => session().store.write({op: 'create', entity: 'returnVisit', id: crypto.randomUUID(), fields}));
+  fireEvent.press(await screen.findByText('Zebulon'));
+  fireEvent.press(await screen.findByText('Show map'));
+  await screen.findByText('Hide map');
+  await pressId('log-visit');
+  await waitFor(() => expect(screen.UNSAFE_queryByType(MapView)).toBeNull());
+
+  screen.unmount();
+  render(<Root />);
+  const {languages} = session().store.getState().account.me;
+  await pressId('tab-profile');
+  fireEvent.press(await screen.findByText('Edit my details'));
+  await pressId('add-language');
+  for (const passed of ['af', 'sq', 'sw']) {
+    fireEvent(screen.getByTestId('wheel'), 'valueChange', passed);
+  }
+  await pressId('wheel-ok');
+  await pressId('save');
+  await waitFor(() => expect(session().store.getState().account.me.languages).toEqual([...languages, 'sw']));
+});
+
+test('the language and the zone are the system’s, not those that the engine started with', async () => {
+  getLocales.mockReturnValueOnce([{languageCode: 'tl', languageTag: 'tl-PH'}]);
+  expect(deviceLanguage()).toBe('tl');
+
+  // These two are 25 hours apart, so they never share a date.
+  const days = [];
+  for (const zone of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
+    getTimeZone.mockReturnValue(zone);
+    const id = crypto.randomUUID();
+    await session().store.write({op: 'create', entity: 'returnVisit', id, fields: {alias: zone, locationText: zone}});
+    const {records, account} = session().store.getState();
+    expect(account.me.timeZone).toBe(zone);
+    days.push(records.get(id).rv.createdOn);
+  }
+  expect(days[0] > days[1]).toBe(true);
+});
