@@ -103,7 +103,9 @@ test('a visit is logged through the phone’s own picker and calendar', async ()
   await signIn('grace@example.org');
   fireEvent.press(screen.getAllByTestId('rv-alias')[0]);
   await pressId('log-visit');
-  await act(async () => fireEvent(screen.getByTestId('outcome'), 'valueChange', 'not_home'));
+  await pressId('outcome');
+  await act(async () => fireEvent(screen.getByTestId('wheel'), 'valueChange', 'not_home'));
+  await pressId('wheel-ok');
   await type('topic', 'Left a note');
   await pressId('nextVisitAt');
   await pressId(`day-${localDay(new Date())}`);

@@ -32,6 +32,16 @@ describe('signing in', () => {
   test('names the field that is wrong, and is not fooled by a captive portal', async () => {
     const {client} = (phone = await new Phone(server).launch());
     await expect(client.requestCode('not an address', email)).rejects.toMatchObject({problem: {field: 'serverUrl'}});
+    for (const inTheClear of [
+      'HTTP://visits.example.org',
+      'http://localhost.example.org',
+      'http://a.example/.localhost',
+    ]) {
+      await expect(client.requestCode(inTheClear, email)).rejects.toMatchObject({
+        problem: {code: 'https_required', field: 'serverUrl'},
+      });
+    }
+    expect(phone.routes).toEqual([]);
     await client.requestCode(server.url, email);
     const wrong = server.codeFor(email) === '111111' ? '222222' : '111111';
     await expect(client.verifyCode(server.url, email, wrong)).rejects.toMatchObject({problem: {field: 'code'}});

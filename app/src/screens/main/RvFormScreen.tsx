@@ -20,8 +20,9 @@ import {useLastSeenRecord} from '../../hooks/useLastSeenRecord';
 import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';
 import {newId} from '../../services';
+import {deviceLanguage} from '../../services/platform/locale';
 import {changedFields} from '../../utils/changedFields';
-import {deviceLanguage, languageOptions} from '../../utils/languages';
+import {languageOptions} from '../../utils/languages';
 import {pinAt} from '../../utils/pins';
 
 const valuesOf = (rv: Partial<ReturnVisit>, usualLanguage: string) => ({

@@ -1,4 +1,4 @@
-import {localDay, type Instant, type WallClock} from '@rvt/rules';
+import {localTime} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {OnlineButton} from '../../components/controls/OnlineButton';
 import {ShowMore} from '../../components/controls/ShowMore';
@@ -29,11 +29,6 @@ function summarise(
   return queue.length > 0 || !hasPulled ? [t('sync.state.syncing'), 'accent'] : [t('sync.state.synced'), 'success'];
 }
 
-function onThisClock(instant: Instant): WallClock {
-  const date = new Date(instant);
-  return `${localDay(date)}T${date.toTimeString().slice(0, 5)}`;
-}
-
 export function SyncScreen(): ReactElement {
   const {sync} = useSession();
   const status = useSyncStatus();
@@ -47,7 +42,7 @@ export function SyncScreen(): ReactElement {
         <Notice tone={tone} text={words} />
         <Row
           label={t('sync.lastWorked')}
-          value={status.lastSyncedAt ? formatWhen(onThisClock(status.lastSyncedAt), today) : t('sync.never')}
+          value={status.lastSyncedAt ? formatWhen(localTime(new Date(status.lastSyncedAt)), today) : t('sync.never')}
         />
         <OnlineButton
           testID="sync-now"

@@ -5,6 +5,8 @@ import {Failure} from '../failure';
 const ADDRESS =
   /^(?:(https?)(?::\/*|\/\/))?([\p{L}\d_-]+(?:\.[\p{L}\d_-]+)*|\[[\da-f:]+\])\.?(?::(\d{1,5}))?(\/[^\s?#]*)?(?:[?#]\S*)?$/iu;
 
+const ON_THIS_DEVICE = /^http:\/\/(([^/]+\.)?localhost|127(\.\d+){3}|\[::1\])(:\d+)?(\/|$)/;
+
 const DEFAULT_PORTS: Record<string, number> = {http: 80, https: 443};
 
 /** One spelling for each server, however it was typed or pasted; null when the text is no web address. */
@@ -22,6 +24,10 @@ export function serverUrlFrom(typed: string): string {
   const serverUrl = parseServerUrl(typed);
   if (serverUrl === null) {
     throw new Failure('refused', problem('invalid.server_url', {field: 'serverUrl'}));
+  }
+  // Nothing may cross a network in the clear, and a phone's own refusal would read as "offline".
+  if (serverUrl.startsWith('http:') && !ON_THIS_DEVICE.test(serverUrl)) {
+    throw new Failure('refused', problem('https_required', {field: 'serverUrl'}));
   }
   return serverUrl;
 }
