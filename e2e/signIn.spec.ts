@@ -1,6 +1,16 @@
+import {signInAt} from '../server/test/support/client.ts';
+import {startMailServer} from '../server/test/support/mailbox.ts';
 import {BuiltServer} from './support/server.ts';
 import {World} from './support/world.ts';
-import {button, expect, expectAccessible, shown, test} from './support/index.ts';
+import {
+  button,
+  expect,
+  expectAccessible,
+  expectNothingCutOff,
+  shown,
+  SMALL_PHONE_LARGE_TEXT,
+  test,
+} from './support/index.ts';
 
 test('Acceptance 1: New account', async ({world}) => {
   const page = await world.newPhone();
@@ -92,5 +102,42 @@ test('the demo tells its sample address and code, and they work', async ({browse
   } finally {
     await demo.close();
     await demo.server.discard();
+  }
+});
+
+test('a newcomer learns that they need a join code, types it once, and asks to join', async ({browser}) => {
+  const mail = await startMailServer();
+  const world = new World(await new BuiltServer([], {...mail.env, SIGN_UP: 'ann@example.org'}).start(), browser);
+  try {
+    const ann = await signInAt(world.server.url, 'ann@example.org', () => mail.codeFor('ann@example.org'));
+    const {joinCode} = (await ann.post('/groups', {name: 'Riverside group'})).body;
+
+    const page = await world.newPhone(SMALL_PHONE_LARGE_TEXT);
+    await page.getByTestId('email').fill('nora@example.org');
+    await page.getByTestId('send-code').click();
+    await expect(shown(page, 'no email comes until')).toBeVisible();
+    await expectNothingCutOff(page);
+    await button(page, 'Enter a join code').click();
+    await page.getByTestId('sign-in-join-code').fill('OOOO-OOOO');
+    await page.getByTestId('send-code').click();
+    await expect(page.getByTestId('joinCode-error')).toContainText('No group has this code');
+    await expectNothingCutOff(page);
+    await expectAccessible(page);
+    expect(mail.sentTo('nora@example.org')).toEqual([]);
+
+    await page.getByTestId('sign-in-join-code').fill(joinCode.toLowerCase());
+    await page.getByTestId('send-code').click();
+    await page.getByTestId('code').fill(await mail.codeFor('nora@example.org'));
+    await page.getByTestId('verify').click();
+    await page.getByTestId('display-name').fill('Nora');
+    await page.getByTestId('save').click();
+    await button(page, 'Join a group with a code').click();
+    await expect(page.getByTestId('join-code-input')).toHaveValue(joinCode.toLowerCase());
+    await page.getByTestId('save').click();
+    await expect.poll(async () => (await ann.get('/sync')).body.members).toHaveLength(2);
+  } finally {
+    await world.close();
+    await world.server.discard();
+    await mail.close();
   }
 });

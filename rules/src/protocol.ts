@@ -42,6 +42,8 @@ export interface PublicConfig {
   demoEmail: string | null;
   /** False where sign-in codes are printed in the server's terminal instead. */
   sendsMail: boolean;
+  /** Whether a newcomer needs a join code. */
+  byInvitation: boolean;
   sentryDsn: string | null;
   mapboxToken: string | null;
 }

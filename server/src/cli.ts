@@ -18,8 +18,11 @@ Commands
 Settings, from the environment
   PORT, HOST                    Where to listen (3000, 127.0.0.1)
   DATA_DIR                      Folder of the embedded database (your data folder)
-  DATABASE_URL                  A PostgreSQL 15+ database to use instead
+  DATABASE_URL                  A PostgreSQL 15+ database to use instead (on another
+                                machine: verified TLS, unless its sslmode says otherwise)
   SMTP_URL, MAIL_FROM           Mail for sign-in codes (unset: they are printed)
+  SIGN_UP                       Addresses, with commas, that need no join code; or open
+                                (unset: open without mail, else by join code only)
   TLS_CERT_FILE, TLS_KEY_FILE   Serve HTTPS with this PEM certificate and key
   TRUST_PROXY                   true, or addresses: a proxy in front does the TLS
   SENTRY_DSN, MAPBOX_TOKEN      Crash reports and maps in the app (unset: off)

@@ -1,6 +1,6 @@
 import {once} from 'node:events';
 import {DEMO_SIGN_IN} from '@rvt/rules';
-import {codeSender} from './auth/mail.ts';
+import {adviceOnFirstAccount} from './auth/sign-up.ts';
 import {backUp, backupListener} from './backup/backup.ts';
 import {restore} from './backup/restore.ts';
 import type {Database} from './database/database.ts';
@@ -23,14 +23,9 @@ function stopRequested(): Promise<unknown> {
 }
 
 async function serveUntil(stop: Promise<unknown>, settings: Settings, database: Database, note: string): Promise<void> {
-  const server = await startServer({
-    settings,
-    database,
-    sendCode: codeSender(settings.mail, log),
-    log,
-    webDir: WEB_DIR,
-  });
-  log(`Return Visit Tracker is running at ${server.url}\n${note}`);
+  const server = await startServer({settings, database, log, webDir: WEB_DIR});
+  const advice = await adviceOnFirstAccount(database.lookUp, settings);
+  log([`Return Visit Tracker is running at ${server.url}`, note, advice].filter(Boolean).join('\n'));
   await stop;
   await server.stop();
 }

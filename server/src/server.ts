@@ -1,6 +1,6 @@
 import {isIPv6, type AddressInfo} from 'node:net';
 import {Cron} from 'croner';
-import {forgetOldCodes} from './auth/codes.ts';
+import {forgetOldSignIns} from './auth/limits.ts';
 import {forgetIdleSessions} from './auth/sessions.ts';
 import type {Database} from './database/database.ts';
 import {assertPoliciesBind} from './database/policy-check.ts';
@@ -19,7 +19,7 @@ export interface RunningServer {
 
 export async function runUpkeep(database: Database, {serving = true} = {}): Promise<void> {
   await runHourlyJob(database.unrestricted, {serving});
-  await forgetOldCodes(database.lookUp);
+  await forgetOldSignIns(database.lookUp);
   await forgetIdleSessions(database.lookUp);
   await database.tidy();
 }

@@ -2,9 +2,11 @@ import {readFileSync} from 'node:fs';
 import {BlockList, isIPv6} from 'node:net';
 import path from 'node:path';
 import {createSecureContext} from 'node:tls';
+import {check, emailAddress} from '@rvt/rules';
 import envPaths from 'env-paths';
 import Joi from 'joi';
 import addressparser from 'nodemailer/lib/addressparser/index.js';
+import {addressFrom} from './auth/addresses.ts';
 import {OperatorError} from './operator-error.ts';
 
 type Environment = Record<string, string | undefined>;
@@ -18,6 +20,8 @@ export interface Settings {
   port: number;
   host: string;
   mail?: {url: string; from: string};
+  /** Open to anyone, or the addresses that need no join code. */
+  signUp: 'open' | string[];
   tls?: {cert: Buffer; key: Buffer};
   /** True for whichever peer connects; otherwise the proxies' addresses. */
   trustProxy: boolean | string[];
@@ -32,6 +36,8 @@ const isUrl = (scheme: RegExp) => (value: string) => URL.canParse(value) && sche
 const listed = (value: string): string[] => value.split(',').map(item => item.trim());
 const ON = /^(true|yes|on|1)$/i;
 const OFF = /^(false|no|off|0)$/i;
+const SIGN_UP_MODE = /^(open|invitation)$/i;
+const isEmail = (value: string): boolean => check(emailAddress, value).problems.length === 0;
 const isProxy = fits(Joi.alternatives(Joi.string().ip().pattern(/\/0$/, {invert: true}), 'loopback', 'uniquelocal'));
 
 /** No message repeats the value, which may hold a password. */
@@ -41,6 +47,10 @@ const RULES = {
   DATABASE_URL: [value => /^postgres(ql)?:\/\//.test(value), 'a URL like postgres://user:password@host/database'],
   SMTP_URL: [isUrl(/^smtps?:\/\/./), 'a URL like smtps://user:password@mail.example.org'],
   MAIL_FROM: [value => /.@./.test(addressparser(value, {flatten: true})[0]?.address ?? ''), 'an email address'],
+  SIGN_UP: [
+    value => SIGN_UP_MODE.test(value) || listed(value).filter(Boolean).every(isEmail),
+    'open, invitation, or email addresses with commas between them',
+  ],
   TRUST_PROXY: [
     value => ON.test(value) || OFF.test(value) || listed(value).every(isProxy),
     "true, false, or the proxies' IP addresses or ranges with commas between them",
@@ -94,6 +104,12 @@ function readMail(env: Environment): Settings['mail'] {
   return url && from ? {url, from} : undefined;
 }
 
+/** Without mail, codes appear only in the host's terminal, so the host already decides who gets in. */
+function readSignUp(env: Environment): Settings['signUp'] {
+  const value = read(env, 'SIGN_UP') ?? (given(env, 'SMTP_URL') ? 'invitation' : 'open');
+  return value.toLowerCase() === 'open' ? 'open' : listed(value).filter(isEmail).map(addressFrom);
+}
+
 const loopback = new BlockList();
 loopback.addSubnet('127.0.0.0', 8);
 loopback.addAddress('::1', 'ipv6');
@@ -114,6 +130,7 @@ export function readSettings(env: Environment): Settings {
     port: Number(read(env, 'PORT') ?? 3000),
     host: read(env, 'HOST') ?? '127.0.0.1',
     mail: readMail(env),
+    signUp: readSignUp(env),
     tls: readTls(env),
     trustProxy: ON.test(proxy) || (!OFF.test(proxy) && listed(proxy)),
     sentryDsn: read(env, 'SENTRY_DSN') ?? null,

@@ -117,11 +117,11 @@ export function createClient(platform: Platform): Client {
     open: () => inTurn(open),
     preferences,
     config,
-    async requestCode(typedUrl, email) {
+    async requestCode(typedUrl, email, joinCode) {
       const serverUrl = serverUrlFrom(typedUrl);
       // First, so that no code is sent by a server that this app could not work with.
       await config.refresh(serverUrl);
-      await createCall(platform.http, serverUrl)({method: 'POST', url: '/auth/code', data: {email}});
+      await createCall(platform.http, serverUrl)({method: 'POST', url: '/auth/code', data: {email, joinCode}});
     },
     verifyCode: (typedUrl, email, code) => inTurn(() => signIn(serverUrlFrom(typedUrl), {email, code})),
     signOut: () =>

@@ -75,7 +75,7 @@ export interface Client extends Observable<AuthState> {
   preferences: Preferences;
   /** The server's last known `GET /config`; null until it has answered once. */
   config: Observable<PublicConfig | null>;
-  requestCode: (serverUrl: string, email: string) => Promise<void>;
+  requestCode: (serverUrl: string, email: string, joinCode?: string) => Promise<void>;
   verifyCode: (serverUrl: string, email: string, code: string) => Promise<void>;
   /** Wipes the account from the phone, with or without a network. */
   signOut: () => Promise<void>;

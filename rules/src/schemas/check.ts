@@ -13,7 +13,6 @@ const JOI_REASONS: Record<string, InvalidReason> = {
   'array.max': 'too_many',
   'string.email': 'email',
   'object.unknown': 'unknown_field',
-  'pin.half': 'pin',
 };
 
 const prepared = new WeakMap<Joi.Schema, Joi.Schema>();

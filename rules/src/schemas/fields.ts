@@ -12,7 +12,7 @@ function withWholePin(schema: Joi.ObjectSchema, fields: NamedField[]): Joi.Objec
   return schema.custom((value: Record<string, unknown>, helpers) =>
     typeof value[lat] === typeof value[lng]
       ? value
-      : helpers.error('pin.half', {field: typeof value[lat] === 'number' ? lng : lat}),
+      : helpers.error('pin', {field: typeof value[lat] === 'number' ? lng : lat}),
   );
 }
 

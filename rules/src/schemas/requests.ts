@@ -5,27 +5,44 @@ import {TRANSFER_KINDS} from '../model.ts';
 import type {InvalidReason} from './check.ts';
 import {day, filledText, optionalText, uuid, wallClock} from './values.ts';
 
+/** What pasting brings along unseen: direction marks, zero-width spaces, soft hyphens. */
+const INVISIBLE = /[\p{Cf}\p{Default_Ignorable_Code_Point}]/gu;
+/** Joi lets these pass in an address, since they are not ASCII. */
+const UNPRINTABLE = /[\p{Cc}\p{Z}\p{Surrogate}]/u;
+
+/** One spelling for an address, whatever keyboard or clipboard it came from. */
+export const tidyEmail = (typed: string): string =>
+  typed.replace(INVISIBLE, '').normalize('NFKC').trim().toLowerCase().normalize('NFKC');
+
 /** People type these by hand, so their case and spacing are tidied. Nothing else is ever repaired. */
 const typed = Joi.string().prefs({convert: true}).trim();
 
-const email = typed.lowercase().max(TEXT_LIMITS.email).email({tlds: false}).required();
+export const emailAddress = typed
+  .max(TEXT_LIMITS.email)
+  .custom((value: string, helpers) => {
+    const email = tidyEmail(value);
+    return UNPRINTABLE.test(email) ? helpers.error('email') : email;
+  })
+  .email({tlds: false});
+
+const email = emailAddress.required();
 
 const typedCode = (format: RegExp, reason: InvalidReason): Joi.StringSchema =>
   typed
+    .replace(INVISIBLE, '')
     .replace(/[\s\u2010-\u2015-]/g, '')
     .uppercase()
-    .pattern(format, reason)
-    .required();
+    .pattern(format, reason);
 
-export const codeRequest = Joi.object({email});
+const joinCode = typedCode(/^[A-Z\d]{8}$/, 'join_code');
 
-export const verifyRequest = Joi.object({email, code: typedCode(/^\d{6}$/, 'code')});
+export const codeRequest = Joi.object({email, joinCode: joinCode.empty(['', null])});
+
+export const verifyRequest = Joi.object({email, code: typedCode(/^\d{6}$/, 'code').required()});
 
 export const groupRequest = Joi.object({name: filledText(TEXT_LIMITS.groupName).required()});
 
-export const joinRequest = Joi.object({
-  joinCode: typedCode(/^[A-Z\d]{8}$/, 'join_code'),
-});
+export const joinRequest = Joi.object({joinCode: joinCode.required()});
 
 export const areasRequest = Joi.object({
   areas: Joi.array().max(LIMITS.areasPerGroup).items(filledText(TEXT_LIMITS.area)).required(),

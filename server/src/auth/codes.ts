@@ -1,78 +1,70 @@
-/** One-time codes. Their limits are counted in the database, so they hold across processes and restarts. */
-import {randomInt} from 'node:crypto';
+/** Issues one-time codes. Each belongs to the client that asked for it, so nobody can replace or use up another's. */
+import {randomBytes, randomInt} from 'node:crypto';
 import type {Query} from '../database/transactions.ts';
-import {HttpError, TooManyRequests, type RateLimit} from '../http/errors.ts';
+import {mailboxOf} from './addresses.ts';
+import {refusalAt, waitTurn, windowStart, type Counted} from './limits.ts';
 import type {Secret} from './secret.ts';
 
 export const CODE_MINUTES = 10;
-const TRIES = 5;
-const WINDOW_MS = 15 * 60_000;
-const CODES_PER_EMAIL = 5;
+const CODES_PER_CLIENT_AND_MAILBOX = 5;
+const CODES_PER_MAILBOX = 15;
 /** A hundred people on one Wi-Fi, each asking three times. */
 const CODES_PER_CLIENT = 300;
 
-const windowStart = (): Date => new Date(Date.now() - WINDOW_MS);
+export interface Caller {
+  email: string;
+  client: string;
+}
 
-async function enforceLimit(
-  query: Query,
-  column: 'email_hash' | 'client_hash',
-  hash: Buffer,
-  limit: number,
-  what: RateLimit,
-): Promise<void> {
-  await query('SELECT pg_advisory_xact_lock($1)', [hash.readBigInt64BE()]);
-  const [blocking] = await query<{at: Date}>(
-    `SELECT created_at AS at FROM private.sign_in_codes
-     WHERE ${column} = $1 AND created_at > $2 ORDER BY created_at DESC OFFSET $3 LIMIT 1`,
-    [hash, windowStart(), limit - 1],
+export async function enforceCodeLimits(query: Query, secret: Secret, {email, client}: Caller): Promise<void> {
+  const hashes = [secret('client', client), secret('mailbox', mailboxOf(email))];
+  for (const hash of hashes) {
+    await waitTurn(query, hash);
+  }
+  const asked = await query<Counted & {byClient: boolean; forMailbox: boolean}>(
+    `SELECT created_at AS at, client_hash = $1 AS "byClient", mailbox_hash = $2 AS "forMailbox"
+     FROM private.sign_in_codes WHERE (client_hash = $1 OR mailbox_hash = $2) AND created_at > $3 ORDER BY at DESC`,
+    [...hashes, windowStart()],
   );
-  if (blocking) {
-    throw new TooManyRequests(what, blocking.at.getTime() + WINDOW_MS - Date.now());
+  const byClient = asked.filter(code => code.byClient);
+  const forMailbox = asked.filter(code => code.forMailbox);
+  const both = byClient.filter(code => code.forMailbox);
+  const refusal =
+    refusalAt(CODES_PER_CLIENT, byClient, 'rate_limited.network') ??
+    refusalAt(CODES_PER_CLIENT_AND_MAILBOX, both, 'rate_limited.email') ??
+    refusalAt(CODES_PER_MAILBOX, forMailbox, 'rate_limited.email');
+  if (refusal) {
+    throw refusal;
   }
 }
 
-export async function enforceCodeLimits(query: Query, secret: Secret, email: string, client: string): Promise<void> {
-  await enforceLimit(query, 'client_hash', secret('client', client), CODES_PER_CLIENT, 'rate_limited.network');
-  await enforceLimit(query, 'email_hash', secret('email', email), CODES_PER_EMAIL, 'rate_limited.email');
-}
-
-/** The new code replaces any earlier one for that address. */
+/**
+ * The new code replaces this client's earlier one for the address. An address that is not admitted gets one that
+ * nothing matches, so that every limit and answer treats it like any other.
+ */
 export async function issueCode(
   query: Query,
   secret: Secret,
-  email: string,
-  client: string,
+  {email, client}: Caller,
+  admitted: boolean,
 ): Promise<{id: string; code: string}> {
   // From 1, so that it is never the demo's code.
-  const code = String(randomInt(1, 1_000_000)).padStart(6, '0');
+  const code = admitted ? String(randomInt(1, 1_000_000)).padStart(6, '0') : randomBytes(16).toString('hex');
   const [{id}] = (await query(
-    `INSERT INTO private.sign_in_codes (email_hash, client_hash, code_hash, created_at)
-     VALUES ($1, $2, $3, $4) RETURNING id`,
-    [secret('email', email), secret('client', client), secret('code', email, code), new Date()],
+    `INSERT INTO private.sign_in_codes (email_hash, mailbox_hash, client_hash, code_hash, created_at)
+     VALUES ($1, $2, $3, $4, $5) RETURNING id`,
+    [
+      secret('email', email),
+      secret('mailbox', mailboxOf(email)),
+      secret('client', client),
+      secret('code', email, code),
+      new Date(),
+    ],
   )) as [{id: string}];
   return {id, code};
 }
 
-/** A code that could not be sent does not count against its address, unless someone has already guessed at it. */
+/** A code that could not be sent counts against nobody. Any guesses at it still do. */
 export async function withdrawCode(query: Query, id: string): Promise<void> {
-  await query('DELETE FROM private.sign_in_codes WHERE id = $1 AND tries = 0', [id]);
-}
-
-/** Returns its refusal, because throwing it would roll back the count of tries. */
-export async function redeemCode(query: Query, secret: Secret, email: string, code: string): Promise<HttpError | null> {
-  const [tried] = await query<{used: boolean}>(
-    `UPDATE private.sign_in_codes SET tries = tries + 1, used = code_hash = $2
-     WHERE id = (SELECT max(id) FROM private.sign_in_codes WHERE email_hash = $1)
-       AND NOT used AND tries < $3 AND created_at > $4
-     RETURNING used`,
-    [secret('email', email), secret('code', email, code), TRIES, new Date(Date.now() - CODE_MINUTES * 60_000)],
-  );
-  if (!tried) {
-    return new HttpError(400, 'code_expired', {field: 'code'});
-  }
-  return tried.used ? null : new HttpError(400, 'wrong_code.email', {field: 'code'});
-}
-
-export async function forgetOldCodes(query: Query): Promise<void> {
-  await query('DELETE FROM private.sign_in_codes WHERE created_at <= $1', [windowStart()]);
+  await query('DELETE FROM private.sign_in_codes WHERE id = $1', [id]);
 }

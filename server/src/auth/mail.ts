@@ -4,13 +4,18 @@ import type {Log} from '../log.ts';
 import {isLoopback, type Settings} from '../settings.ts';
 import {CODE_MINUTES} from './codes.ts';
 
-export type SendCode = (email: string, code: string) => Promise<void>;
+/** Both reject with `mail_failed`, and log the cause. */
+export interface Mailer {
+  send(email: string, code: string): Promise<void>;
+  /** Connects and logs in to the mail server, and sends nothing. */
+  reach(): Promise<void>;
+}
 
 const TIMEOUT_MS = 10_000;
 
-export function codeSender(mail: Settings['mail'], log: Log): SendCode {
+export function createMailer(mail: Settings['mail'], log: Log): Mailer {
   if (!mail) {
-    return async (email, code) => log(`Sign-in code for ${email}: ${code}`);
+    return {send: async (email, code) => log(`Sign-in code for ${email}: ${code}`), reach: async () => {}};
   }
   const local = isLoopback(new URL(mail.url).hostname.replace(/[[\]]/g, ''));
   const transport = nodemailer.createTransport({
@@ -23,19 +28,22 @@ export function codeSender(mail: Settings['mail'], log: Log): SendCode {
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
   });
-  return async (email, code) => {
-    try {
-      await transport.sendMail({
-        from: mail.from,
-        to: {name: '', address: email},
-        subject: 'Your sign-in code for Return Visit Tracker',
-        text: `Your sign-in code is ${code}.\n\nIt works once, for ${CODE_MINUTES} minutes.\nIf you did not ask for it, you can ignore this email.\n`,
-      });
-    } catch (error) {
-      // The mail server's own words are left out, since it may quote the message.
-      const {code: kind, command, responseCode, message} = error as Record<string, string | undefined>;
-      log(`Mail failed: ${kind} at ${command}: ${responseCode ?? message?.replaceAll(code, '…')}`);
-      throw new HttpError(503, 'mail_failed');
-    }
+  const fail = (error: unknown): never => {
+    // The mail server's own words are left out, since it may quote the message.
+    const {code: kind, command, responseCode, message} = error as Record<string, string | undefined>;
+    log(`Mail failed: ${kind} at ${command}: ${responseCode ?? message?.replace(/\d{6}/g, '…')}`);
+    throw new HttpError(503, 'mail_failed');
+  };
+  return {
+    reach: () => transport.verify().then(() => {}, fail),
+    send: (email, code) =>
+      transport
+        .sendMail({
+          from: mail.from,
+          to: {name: '', address: email},
+          subject: 'Your sign-in code for Return Visit Tracker',
+          text: `Your sign-in code is ${code}.\n\nIt works once, for ${CODE_MINUTES} minutes.\nIf you did not ask for it, you can ignore this email.\n`,
+        })
+        .then(() => {}, fail),
   };
 }

@@ -1,77 +1,39 @@
-import {codeRequest, DEMO_SIGN_IN, verifyRequest, type SignIn, type Tokens} from '@rvt/rules';
-import type {FastifyInstance, RouteShorthandOptions} from 'fastify';
+import {DEMO_SIGN_IN, verifyRequest, type SignIn, type Tokens} from '@rvt/rules';
+import type {FastifyInstance} from 'fastify';
 import Joi from 'joi';
-import type {Query, Transactions} from '../database/transactions.ts';
+import type {Transactions} from '../database/transactions.ts';
 import {HttpError} from '../http/errors.ts';
 import {clientOf} from '../http/security.ts';
 import {readMe} from '../routes/me.ts';
+import {addressFrom, findOrCreateAccount} from './addresses.ts';
 import {notSignedIn} from './authenticate.ts';
-import {enforceCodeLimits, issueCode, redeemCode, withdrawCode} from './codes.ts';
-import type {SendCode} from './mail.ts';
-import type {Secret} from './secret.ts';
+import {codeRoute} from './code-route.ts';
+import {redeemCode} from './guesses.ts';
+import {openToAll, type SignInParts} from './parts.ts';
 import {endOtherSessions, endSession, openSession, refreshSession} from './sessions.ts';
 
-interface SignInParts {
-  database: Transactions;
-  secret: Secret;
-  sendCode: SendCode;
-  rateLimits: boolean;
-  demo: boolean;
-}
-
-const openToAll = (summary: string, body: Joi.Schema): RouteShorthandOptions => ({
-  schema: {summary, body, security: []},
-  bodyLimit: 2 ** 20,
-});
+/** The address as it was typed tells apart the accounts that 1.0.0 opened for its different spellings. */
+const verifyAsTyped = verifyRequest.custom((body, {original}) => ({...body, email: original.email}));
 
 const checkDemoCode = (code: string): HttpError | null =>
   code === DEMO_SIGN_IN.code ? null : new HttpError(400, 'wrong_code.demo', {field: 'code', code: DEMO_SIGN_IN.code});
 
-async function findOrCreateUser(query: Query, email: string): Promise<{id: string; isNew: boolean}> {
-  const created = await query('INSERT INTO users (email) VALUES ($1) ON CONFLICT DO NOTHING RETURNING id', [email]);
-  const [{id}] = (await query('SELECT id FROM users WHERE email = $1', [email])) as [{id: string}];
-  return {id, isNew: created.length > 0};
-}
-
 export async function signInRoutes(app: FastifyInstance, parts: SignInParts): Promise<void> {
-  const {database, secret, sendCode, rateLimits, demo} = parts;
-
-  async function mailCode(email: string, client: string): Promise<void> {
-    const {id, code} = await database.forSignIn(async query => {
-      if (rateLimits) {
-        await enforceCodeLimits(query, secret, email, client);
-      }
-      return issueCode(query, secret, email, client);
-    });
-    try {
-      await sendCode(email, code);
-    } catch (error) {
-      await withdrawCode(database.lookUp, id);
-      throw error;
-    }
-  }
-
-  app.post<{Body: {email: string}}>(
-    '/auth/code',
-    openToAll('Email a one-time code', codeRequest),
-    async (request, reply) => {
-      if (!demo) {
-        await mailCode(request.body.email, clientOf(request));
-      }
-      return reply.code(204).send();
-    },
-  );
+  const {database, secret, demo} = parts;
+  await app.register(codeRoute, parts);
 
   app.post<{Body: {email: string; code: string}}>(
     '/auth/verify',
-    openToAll('Sign in with a code', verifyRequest),
-    async ({body: {email, code}}): Promise<SignIn> => {
+    openToAll('Sign in with a code', verifyAsTyped),
+    async (request): Promise<SignIn> => {
+      const {email, code} = request.body;
+      const caller = {email: addressFrom(email), client: clientOf(request)};
       const outcome = await database.forSignIn(async query => {
-        const refusal = demo ? checkDemoCode(code) : await redeemCode(query, secret, email, code);
+        const refusal = demo ? checkDemoCode(code) : await redeemCode(query, secret, caller, code);
         if (refusal) {
           return refusal;
         }
-        const user = await findOrCreateUser(query, email);
+        const user = await findOrCreateAccount(query, email);
         return {...user, tokens: await openSession(query, secret, user.id)};
       });
       if (outcome instanceof HttpError) {

@@ -7,6 +7,7 @@ import {createInterface} from 'node:readline';
 import {pipeline} from 'node:stream';
 import {createGunzip} from 'node:zlib';
 import Joi from 'joi';
+import {SIGN_IN_TABLES} from '../auth/limits.ts';
 import type {Query} from '../database/transactions.ts';
 import {OperatorError} from '../operator-error.ts';
 
@@ -39,7 +40,7 @@ export const tablesToCopy = (query: Query): Promise<Table[]> =>
     SELECT format('%I.%I', nspname, relname) AS name, string_agg(quote_ident(attname), ', ' ORDER BY attnum) AS columns
     FROM pg_class c JOIN pg_namespace n ON n.oid = relnamespace JOIN pg_attribute ON attrelid = c.oid
     WHERE nspname IN ('public', 'private') AND relkind = 'r' AND attnum > 0 AND NOT attisdropped AND attgenerated = ''
-      AND c.oid <> ALL ('{private.instance, private.secret, private.sign_in_codes}'::regclass[])
+      AND nspname || '.' || relname <> ALL ('{private.instance, private.secret, ${SIGN_IN_TABLES.join()}}')
       AND NOT EXISTS (SELECT FROM pg_depend WHERE classid = 'pg_class'::regclass AND objid = c.oid AND deptype = 'e')
     GROUP BY 1 ORDER BY 1`);
 

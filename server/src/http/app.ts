@@ -1,8 +1,8 @@
 import compress from '@fastify/compress';
 import {LIMITS, type PublicConfig} from '@rvt/rules';
-import Fastify, {type FastifyInstance} from 'fastify';
+import Fastify, {type FastifyInstance, type FastifyReply, type FastifyRequest} from 'fastify';
 import {requireSession} from '../auth/authenticate.ts';
-import type {SendCode} from '../auth/mail.ts';
+import {createMailer, type Mailer} from '../auth/mail.ts';
 import {sessionRoutes, signInRoutes} from '../auth/routes.ts';
 import {readSecret} from '../auth/secret.ts';
 import type {Database} from '../database/database.ts';
@@ -13,13 +13,14 @@ import {errorHandler, HttpError} from './errors.ts';
 import {acceptInput} from './input.ts';
 import {describeRoutes} from './openapi.ts';
 import {agreeOnProtocol} from './protocol.ts';
-import {protect} from './security.ts';
+import {countRefused, protect} from './security.ts';
 import {webRoutes} from './web.ts';
 
 export interface AppParts {
   settings: Settings;
   database: Database;
-  sendCode: SendCode;
+  /** Tests and benchmarks collect the codes themselves. */
+  sendCode?: Mailer['send'];
   log: Log;
   /** The app's browser build. */
   webDir?: string;
@@ -27,11 +28,18 @@ export interface AppParts {
   rateLimits?: boolean;
 }
 
+const notFound = (): Promise<never> => Promise.reject(new HttpError(404, 'not_found.address'));
+
 export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   const {settings, database, sendCode, log, webDir, rateLimits = true} = parts;
-  const {demoEmail, mail, sentryDsn, mapboxToken} = settings;
-  const handleError = errorHandler(log);
-  const app = Fastify({
+  const {demoEmail, mail, signUp, sentryDsn, mapboxToken} = settings;
+  const answerError = errorHandler(log);
+  const handleError = (error: Error, request: FastifyRequest, reply: FastifyReply): void =>
+    void countRefused(app, request, reply).then(
+      () => answerError(error, request, reply),
+      (tooMany: Error) => answerError(tooMany, request, reply),
+    );
+  const app: FastifyInstance = Fastify({
     https: settings.tls ?? null,
     // `true` believes the one proxy that connects, and nothing that a client wrote into the header before it.
     trustProxy: settings.trustProxy === true ? (_address, hop) => hop === 0 : settings.trustProxy,
@@ -42,12 +50,12 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   });
 
   app.setErrorHandler(handleError);
-  app.setNotFoundHandler(() => {
-    throw new HttpError(404, 'not_found.address');
-  });
+  app.setNotFoundHandler(notFound);
   acceptInput(app);
   agreeOnProtocol(app);
-  await protect(app, settings, rateLimits);
+  await protect(app, settings, rateLimits, log);
+  // Before the body is read, since anyone can send one here.
+  app.addHook('onRequest', async request => (request.is404 ? notFound() : undefined));
   if (webDir) {
     await app.register(webRoutes, {root: webDir});
   }
@@ -61,10 +69,17 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   app.get(
     '/config',
     {schema: {summary: 'What the app needs before sign-in', security: []}},
-    async (): Promise<PublicConfig> => ({demoEmail, sendsMail: Boolean(mail), sentryDsn, mapboxToken}),
+    async (): Promise<PublicConfig> => ({
+      demoEmail,
+      sendsMail: Boolean(mail),
+      byInvitation: signUp !== 'open',
+      sentryDsn,
+      mapboxToken,
+    }),
   );
   const secret = await readSecret(database.lookUp);
-  await app.register(signInRoutes, {database, secret, sendCode, rateLimits, demo: demoEmail !== null});
+  const mailer = {...createMailer(mail, log), ...(sendCode && {send: sendCode})};
+  await app.register(signInRoutes, {database, secret, mailer, signUp, rateLimits, demo: demoEmail !== null});
 
   await app.register(async signedIn => {
     requireSession(signedIn, database);

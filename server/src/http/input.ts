@@ -1,5 +1,5 @@
 import {isUtf8} from 'node:buffer';
-import {check} from '@rvt/rules';
+import {check, type ProblemName} from '@rvt/rules';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import type Joi from 'joi';
 import {HttpError} from './errors.ts';
@@ -7,12 +7,22 @@ import {HttpError} from './errors.ts';
 const DEEPEST = 32;
 /** A full batch of changes with every best time marked has under 90,000. */
 const MOST_CONTAINERS = 200_000;
-const [QUOTE, BACKSLASH, OPEN_LIST, OPEN_OBJECT, CLOSE_LIST, CLOSE_OBJECT] = Buffer.from('"\\[{]}');
+/** That batch has under 270,000. */
+const MOST_ITEMS = 300_000;
+/** An object gets slower to build and to check with each key, and none of ours has a fifth as many. */
+const MOST_KEYS = 100;
+const [QUOTE, BACKSLASH, COMMA, COLON, OPEN_LIST, OPEN_OBJECT, CLOSE_LIST, CLOSE_OBJECT] = Buffer.from('"\\,:[{]}');
 
-/** Runs before parsing, because a few megabytes of brackets would become hundreds of megabytes of arrays. */
-function checkNesting(json: Buffer): void {
-  let depth = 0;
-  let containers = 0;
+function holdTo(limit: number, count: number, refusal: ProblemName): void {
+  if (count > limit) {
+    throw new HttpError(400, refusal, {limit});
+  }
+}
+
+/** Runs before parsing, because a few megabytes of brackets or keys would become hundreds of megabytes of objects. */
+function checkShape(json: Buffer): void {
+  const keysOfOuter: number[] = [];
+  let [keys, containers, items] = [0, 0, 0];
   let inString = false;
   for (let at = 0; at < json.length; at++) {
     const byte = json[at];
@@ -20,15 +30,18 @@ function checkNesting(json: Buffer): void {
       at++;
     } else if (byte === QUOTE) {
       inString = !inString;
-    } else if (!inString && (byte === CLOSE_LIST || byte === CLOSE_OBJECT)) {
-      depth--;
-    } else if (!inString && (byte === OPEN_LIST || byte === OPEN_OBJECT)) {
-      if (++depth > DEEPEST) {
-        throw new HttpError(400, 'too_deep', {limit: DEEPEST});
-      }
-      if (++containers > MOST_CONTAINERS) {
-        throw new HttpError(400, 'too_many_items', {limit: MOST_CONTAINERS});
-      }
+    } else if (inString) {
+      continue;
+    } else if (byte === COLON) {
+      holdTo(MOST_KEYS, ++keys, 'too_many_items.keys');
+    } else if (byte === COMMA) {
+      holdTo(MOST_ITEMS, ++items, 'too_many_items.values');
+    } else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) {
+      keys = keysOfOuter.pop() ?? 0;
+    } else if (byte === OPEN_LIST || byte === OPEN_OBJECT) {
+      holdTo(DEEPEST, keysOfOuter.push(keys), 'too_deep');
+      holdTo(MOST_CONTAINERS, ++containers, 'too_many_items.containers');
+      keys = 0;
     }
   }
 }
@@ -45,7 +58,7 @@ export function acceptInput(app: FastifyInstance): void {
     if (!isUtf8(body)) {
       throw new HttpError(400, 'malformed.encoding');
     }
-    checkNesting(body);
+    checkShape(body);
     return new Promise((resolve, reject) =>
       parseJson(request, body.toString(), (error, value) =>
         error ? reject(new HttpError(400, 'malformed.json')) : resolve(value),

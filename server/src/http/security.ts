@@ -1,15 +1,33 @@
 import helmet from '@fastify/helmet';
 import rateLimit, {normalizeIP} from '@fastify/rate-limit';
-import type {FastifyInstance, FastifyRequest} from 'fastify';
+import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
+import type {Log} from '../log.ts';
 import type {Settings} from '../settings.ts';
 import {HttpError, TooManyRequests} from './errors.ts';
 
 const REQUESTS_PER_MINUTE = 6000;
+const FORWARDING = ['x-forwarded-for', 'x-forwarded-proto', 'x-real-ip', 'forwarded'];
 
-/** One IPv4 address, or one IPv6 network. */
-export const clientOf = (request: FastifyRequest): string => normalizeIP(request.ip ?? '');
+/** One IPv4 address, or one IPv6 site: a single subscriber can be given a whole /48. */
+export const clientOf = (request: FastifyRequest): string => normalizeIP(request.ip ?? '', 48);
 
-export async function protect(app: FastifyInstance, settings: Settings, rateLimits: boolean): Promise<void> {
+function warnOfUntrustedProxy(app: FastifyInstance, log: Log): void {
+  let warned = false;
+  app.addHook('onRequest', async ({headers}) => {
+    if (!warned && FORWARDING.some(name => name in headers)) {
+      warned = true;
+      log(
+        'A request came through a proxy, but TRUST_PROXY is not set, so everyone behind it shares one client’s limits.',
+      );
+    }
+  });
+}
+
+/** The limiter's own hook runs last, so a request that was refused earlier is counted here. None counts twice. */
+export const countRefused = (app: FastifyInstance, request: FastifyRequest, reply: FastifyReply): Promise<unknown> =>
+  app.rateLimit().call(app, request, reply);
+
+export async function protect(app: FastifyInstance, settings: Settings, rateLimits: boolean, log: Log): Promise<void> {
   const self = "'self'";
   await app.register(helmet, {
     contentSecurityPolicy: {
@@ -37,6 +55,10 @@ export async function protect(app: FastifyInstance, settings: Settings, rateLimi
       throw new HttpError(403, 'https_required');
     }
   });
+
+  if (!settings.trustProxy) {
+    warnOfUntrustedProxy(app, log);
+  }
 
   // Signed-in requests count for their user, so that a whole congregation can share one address.
   await app.register(rateLimit, {

@@ -4,7 +4,7 @@ import {text} from 'node:stream/consumers';
 import {mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {brotliCompressSync} from 'node:zlib';
-import {clientFor, clock, MINUTE, saveRv, startTestServer} from '../support/index.ts';
+import {bearer, clientFor, clock, MINUTE, saveRv, startTestServer} from '../support/index.ts';
 import {scratchPaths, statuses, times} from './helpers.ts';
 
 const webDir = scratchPaths()();
@@ -34,6 +34,8 @@ describe('bad input', () => {
     ['a NUL', {name: 'SECRET\0'}, 400, 'invalid'],
     ['deep nesting', '['.repeat(100_000), 400, 'too_deep'],
     ['a flood of lists', `[${'[],'.repeat(300_000)}[]]`, 400, 'too_many_items'],
+    ['a flood of keys', `{${times(800_000, key => `"${key}":0`)}}`, 400, 'too_many_items'],
+    ['a flood of values', `[${'0,'.repeat(400_000)}0]`, 400, 'too_many_items'],
     ['over 10 MB', {name: 'x'.repeat(10 * 2 ** 20)}, 413, 'too_large'],
   ])('%s is refused without being quoted', async (_, body, status, code) => {
     const reply = await ann.post('/groups', body);
@@ -108,7 +110,13 @@ test.each([
 
 test('the public settings are served before sign-in', async () => {
   const {body} = await server.anonymous.get('/config');
-  expect(body).toEqual({demoEmail: null, sendsMail: false, sentryDsn: SENTRY_DSN, mapboxToken: 'pk.abc'});
+  expect(body).toEqual({
+    demoEmail: null,
+    sendsMail: false,
+    byInvitation: false,
+    sentryDsn: SENTRY_DSN,
+    mapboxToken: 'pk.abc',
+  });
 });
 
 test('the page is revalidated, may reach only this server and Sentry, and works over plain HTTP', async () => {
@@ -135,16 +143,32 @@ test('records are compressed and never cached', async () => {
   expect([headers.get('content-encoding'), headers.get('cache-control')]).toEqual(['gzip', 'no-store']);
 });
 
-test('a flood stops its sender for a minute, and not others at the same address', async () => {
+test('forwarded requests without TRUST_PROXY get one line in the log', async () => {
+  const forwarded = clientFor(server.url, {'x-forwarded-for': '192.0.2.1'});
+  await Promise.all(times(3, () => forwarded.get('/config')));
+  expect(server.logs.filter(line => line.includes('TRUST_PROXY'))).toHaveLength(1);
+});
+
+test('a flood of any kind stops its sender for a minute, and not others at the same address', async () => {
   clock.advance(MINUTE);
   const frozen = Date.now();
+  const forged = bearer(server.url, 'forged');
+  const kinds = [
+    () => server.anonymous.get('/config'),
+    () => forged.get('/sync'),
+    () => server.anonymous.post('/nowhere', '{broken'),
+    () => server.anonymous.get('/nowhere'),
+    () => server.anonymous.get('/rvs/%E0%A4%A'),
+  ];
   const seen = new Set();
   for (let round = 0; round < 120; round++) {
     clock.set(frozen);
-    statuses(await Promise.all(times(50, () => server.anonymous.get('/config')))).forEach(status => seen.add(status));
+    statuses(await Promise.all(times(50, index => kinds[index % 5]()))).forEach(status => seen.add(status));
   }
-  expect([...seen]).toEqual([200]);
-  expect(await server.anonymous.get('/config')).toMatchObject({status: 429, body: {error: {code: 'rate_limited'}}});
+  expect([...seen]).toEqual([200, 400, 401, 404]);
+  for (const send of kinds) {
+    expect(await send()).toMatchObject({status: 429, body: {error: {code: 'rate_limited'}}});
+  }
   expect((await ann.get('/sync')).status).toBe(200);
   clock.advance(MINUTE);
   expect((await server.anonymous.get('/config')).status).toBe(200);

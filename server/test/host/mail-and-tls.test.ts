@@ -3,19 +3,21 @@ import {once} from 'node:events';
 import {readFileSync} from 'node:fs';
 import http from 'node:http';
 import https from 'node:https';
+import net from 'node:net';
 import {text} from 'node:stream/consumers';
-import {SMTPServer} from 'smtp-server';
+import {TLSSocket} from 'node:tls';
+import {openPostgres} from '../../src/database/postgres.ts';
 import {clientFor, startTestServer} from '../support/index.ts';
+import {startMailServer} from '../support/mailbox.ts';
 import {scratchPaths} from './helpers.ts';
 
 const scratch = scratchPaths();
 const [TLS_CERT_FILE, TLS_KEY_FILE] = [scratch('cert.pem'), scratch('key.pem')];
-const inbox = [];
-let tls, smtp, mail, refusing;
+let tls, smtp, mail, inbox;
 
 async function listening(server) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  return (server.server ?? server).address().port;
+  return server.address().port;
 }
 
 async function securely(url, body?, headers = {}) {
@@ -25,7 +27,7 @@ async function securely(url, body?, headers = {}) {
   return {status: response.statusCode, headers: response.headers, text: await text(response)};
 }
 
-const lastCode = () => /code is (\d{6})/.exec(inbox.at(-1).message)[1];
+const lastCode = () => inbox.at(-1).code;
 
 async function expectSignInToWork(url, email) {
   expect((await securely(`${url}/auth/code`, {email})).status).toBe(204);
@@ -37,22 +39,14 @@ async function expectSignInToWork(url, email) {
 }
 
 beforeAll(async () => {
-  const request = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
+  const request = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1,DNS:127.1';
   execFileSync('openssl', [...request.split(' '), '-out', TLS_CERT_FILE, '-keyout', TLS_KEY_FILE], {stdio: 'pipe'});
   tls = {cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE)};
-  smtp = new SMTPServer({
-    ...tls,
-    disableReverseLookup: true,
-    onAuth: ({username, password}, _, done) => done(password === 'p@ss' ? null : new Error('No'), {user: username}),
-    async onData(stream, {envelope, secure}, done) {
-      const message = await text(stream);
-      inbox.push({to: envelope.rcptTo.map(({address}) => address), secure, message});
-      done(refusing ? new Error(`Refused as spam: ${lastCode()}`) : null);
-    },
-  });
-  mail = {SMTP_URL: `smtp://rv:p%40ss@127.0.0.1:${await listening(smtp)}`, MAIL_FROM: 'Tracker <rv@example.org>'};
+  smtp = await startMailServer(tls);
+  inbox = smtp.inbox;
+  mail = {...smtp.env, SIGN_UP: 'open'};
 });
-afterAll(() => new Promise(done => smtp.close(done)));
+afterAll(() => smtp.close());
 
 test('with its own certificate, the server signs people in over HTTPS and speaks nothing else', async () => {
   const server = await startTestServer({env: {...mail, TLS_CERT_FILE, TLS_KEY_FILE}});
@@ -69,7 +63,7 @@ describe('behind a proxy', () => {
   let server;
   beforeAll(async () => (server = await startTestServer({env: {...mail, TRUST_PROXY: '127.0.0.1'}})));
   afterAll(() => server.close());
-  afterEach(() => (refusing = false));
+  afterEach(() => (smtp.conduct.refuses = undefined));
 
   test('people sign in over the proxy’s HTTPS', async () => {
     const proxy = https.createServer(tls, (request, response) => {
@@ -94,11 +88,43 @@ describe('behind a proxy', () => {
     const ask = () => server.anonymous.post('/auth/code', {email});
     await ask();
     const code = lastCode();
-    refusing = true;
+    smtp.conduct.refuses = 'mail';
     for (let tries = 0; tries < 6; tries++) {
       expect(await ask()).toMatchObject({status: 503, body: {error: {code: 'mail_failed'}}});
       expect(server.logs.at(-1)).toBe('Mail failed: EMESSAGE at DATA: 450');
     }
     expect((await server.anonymous.post('/auth/verify', {email, code})).status).toBe(200);
+  });
+});
+
+describe('a database on another machine', () => {
+  let listener, port, heard;
+  // It agrees to TLS as PostgreSQL does, and notes whether the user's name then arrives, and how.
+  beforeAll(async () => {
+    listener = net.createServer(async socket => {
+      const [first] = await once(socket, 'data');
+      if (first.includes('tracker')) {
+        heard.push('in the clear');
+        return socket.end();
+      }
+      socket.write('S');
+      const secure = new TLSSocket(socket, {isServer: true, ...tls}).on('error', () => {});
+      secure.once('data', () => heard.push('over TLS') && secure.end());
+    });
+    port = await listening(listener);
+  });
+  afterAll(() => listener.close());
+
+  // 127.1 leads to this machine, by a name that the server does not take for loopback.
+  test.each([
+    ['127.1', '', [], /self-signed certificate.*sslrootcert.*sslmode=disable/],
+    ['127.1', `?sslrootcert=${TLS_CERT_FILE}`, ['over TLS'], /terminated/],
+    ['127.1', '?sslmode=disable', ['in the clear'], /terminated/],
+    ['127.0.0.1', '', ['in the clear'], /terminated/],
+    ['127.1', '?sslrootcert=nowhere.pem', [], /DATABASE_URL cannot be used.*nowhere.pem/],
+  ])('at %s%s is spoken to %j', async (host, options, expected, failure) => {
+    heard = [];
+    await expect(openPostgres(`postgres://tracker:secret@${host}:${port}/rv${options}`)).rejects.toThrow(failure);
+    expect(heard).toEqual(expected);
   });
 });

@@ -6,6 +6,7 @@ test('with nothing set, or only blanks, the server stays on this machine', () =>
   const defaults = {
     port: 3000,
     host: '127.0.0.1',
+    signUp: 'open',
     trustProxy: false,
     sentryDsn: null,
     mapboxToken: null,
@@ -27,6 +28,9 @@ test.each([
   [{TLS_CERT_FILE: 'package.json'}, /^TLS_KEY_FILE must be set/],
   [{TLS_CERT_FILE: 'nowhere.pem', TLS_KEY_FILE: 'package.json'}, /^TLS_CERT_FILE cannot be read/],
   [{TLS_CERT_FILE: 'package.json', TLS_KEY_FILE: 'package.json'}, /must be a PEM certificate and its key/],
+  [{SIGN_UP: 'true'}, /^SIGN_UP must be/],
+  [{SIGN_UP: 'ann@example.org ben@example.org'}, /^SIGN_UP must be/],
+  [{SIGN_UP: 'open, ann@example.org'}, /^SIGN_UP must be/],
   [{TRUST_PROXY: 'nginx'}, /^TRUST_PROXY must be/],
   [{TRUST_PROXY: '2'}, /^TRUST_PROXY must be/],
   [{TRUST_PROXY: '0.0.0.0/0'}, /^TRUST_PROXY must be/],
@@ -42,6 +46,10 @@ test.each([
 });
 
 test.each([
+  [MAIL, {signUp: []}],
+  [{SIGN_UP: 'invitation'}, {signUp: []}],
+  [{...MAIL, SIGN_UP: 'Open'}, {signUp: 'open'}],
+  [{SIGN_UP: 'Ann@Example.org\u200e, ben@example.org,'}, {signUp: ['ann@example.org', 'ben@example.org']}],
   [{HOST: '::1'}, {host: '::1'}],
   [{HOST: 'localhost', PORT: ' 8080 '}, {port: 8080}],
   [{HOST: '0.0.0.0', TRUST_PROXY: '1', ...MAIL}, {trustProxy: true}],

@@ -5,7 +5,7 @@ import {statuses, times} from './helpers.ts';
 describe.each(engines)('on %s', engine => {
   let server, email, network;
   let networks = 0;
-  const fromNewNetwork = () => clientFor(server.url, {'x-forwarded-for': `192.0.2.${++networks}`});
+  const fromNewNetwork = () => clientFor(server.url, {'x-forwarded-for': `10.0.${++networks >> 8}.${networks % 256}`});
   const ask = (address = email) => network.post('/auth/code', {email: address});
   const verify = (code = server.codeFor(email), address = email) =>
     network.post('/auth/verify', {email: address, code});
@@ -84,6 +84,8 @@ describe.each(engines)('on %s', engine => {
       'a@example.org\r\nBcc: b@example.org',
       'a@example.org, b@example.org',
       'a\0@example.org',
+      'a\u2028b@example.org',
+      'a\u009bb@example.org',
       7,
     ])('is not sent to %j', async address => {
       expect(await ask(address)).toMatchObject({status: 400, body: {error: {field: 'email'}}});
@@ -91,8 +93,12 @@ describe.each(engines)('on %s', engine => {
   });
 
   describe('limits', () => {
-    test('an address gets five codes in 15 minutes, from wherever it is asked for', async () => {
-      const replies = await Promise.all(times(8, () => fromNewNetwork().post('/auth/code', {email})));
+    test('a mailbox gets five codes in 15 minutes for one network, and fifteen for all', async () => {
+      const replies = await Promise.all(times(8, () => ask()));
+      const others = await Promise.all(
+        times(12, index => fromNewNetwork().post('/auth/code', {email: email.replace('@', `+${index}@`)})),
+      );
+      expect(statuses(others)).toEqual([...times(10, () => 204), 429, 429]);
       expect(statuses(replies)).toEqual([204, 204, 204, 204, 204, 429, 429, 429]);
       clock.advance(14 * MINUTE);
       await server.runJob();
@@ -109,9 +115,117 @@ describe.each(engines)('on %s', engine => {
         expect((await verify(server.codeFor(address), address)).status).toBe(200);
       }
       expect((await ask()).status).toBe(429);
-      const disguised = clientFor(server.url, {'x-forwarded-for': `198.51.100.1, 192.0.2.${networks}`});
+      const disguised = clientFor(server.url, {
+        'x-forwarded-for': `198.51.100.1, 10.0.${networks >> 8}.${networks % 256}`,
+      });
       expect((await disguised.post('/auth/code', {email})).status).toBe(429);
       expect((await fromNewNetwork().post('/auth/code', {email})).status).toBe(204);
+    });
+  });
+
+  describe('a stranger', () => {
+    const guess = from => from.post('/auth/verify', {email, code: '000000'});
+    const chancesTaken = async () => (await server.sql('SELECT FROM private.sign_in_guesses')).length;
+    async function pester(from, rounds = 6) {
+      for (let round = 0; round < rounds; round++) {
+        await Promise.all(times(6, () => guess(from)));
+        await from.post('/auth/code', {email});
+      }
+    }
+    beforeEach(() => server.sql('DELETE FROM private.sign_in_guesses'));
+
+    test.each([
+      ['the same network', () => network],
+      ['another network', fromNewNetwork],
+    ])('cannot spoil a code, which is then typed on %s after four slips', async (_, later) => {
+      await ask();
+      const code = server.codeFor(email);
+      await pester(fromNewNetwork());
+      network = later();
+      for (let slips = 0; slips < 4; slips++) {
+        expect((await guess(network)).body.error.code).toBe('wrong_code');
+      }
+      expect((await verify(code)).status).toBe(200);
+    });
+
+    test('cannot keep a user from getting a code, even from all over an IPv6 site and by IPv4 too', async () => {
+      for (const subnet of times(4, index => `2001:db8:1:${index}00::1`)) {
+        await pester(clientFor(server.url, {'x-forwarded-for': subnet}), 3);
+      }
+      await pester(fromNewNetwork());
+      expect((await ask()).status).toBe(204);
+      expect((await verify()).status).toBe(200);
+    });
+
+    test('has ten chances in 15 minutes, after which even the right code fails', async () => {
+      await pester(network, 4);
+      expect(await chancesTaken()).toBe(10);
+      expect(await verify()).toMatchObject({status: 429, body: {error: {params: {reason: 'guesses', count: 15}}}});
+      clock.advance(15 * MINUTE);
+      await server.runJob();
+      expect(await chancesTaken()).toBe(0);
+      await ask();
+      expect((await verify()).status).toBe(200);
+    });
+
+    test('has 25 chances with any number of networks at once', async () => {
+      await Promise.all(times(8, () => pester(fromNewNetwork(), 3)));
+      expect(await chancesTaken()).toBe(25);
+      expect((await verify()).status).toBe(429);
+    });
+
+    test('who only guesses leaves the asker five tries, with any number of networks', async () => {
+      await ask();
+      await Promise.all(times(30, () => guess(fromNewNetwork())));
+      expect(await chancesTaken()).toBe(20);
+      await Promise.all(times(4, () => guess(network)));
+      expect((await verify()).status).toBe(200);
+    });
+  });
+
+  describe('an address', () => {
+    async function accountAt(typed) {
+      network = fromNewNetwork();
+      await ask(typed);
+      return (await verify(server.outbox.at(-1).code, typed)).body.user.id;
+    }
+    async function storedByFirstRelease(address, {withRecord = false} = {}) {
+      const [{id}] = await server.sql('INSERT INTO users (email) VALUES ($1) RETURNING id', [address]);
+      if (withRecord) {
+        await server.sql(
+          `INSERT INTO return_visits (id, owner_id, holder_id, alias, location_text)
+           VALUES (gen_random_uuid(), $1, $1, 'Rosa', 'Green door')`,
+          [id],
+        );
+      }
+      return id;
+    }
+
+    test('opens one account however it was pasted, and is printed without what cannot be seen', async () => {
+      const clean = 'josé@bücher.example';
+      const id = await accountAt(clean);
+      for (const typed of [
+        `\u200e ${clean}\u200f`,
+        clean.normalize('NFD'),
+        'JO\u202eSÉ@bü\u00adcher.example',
+        'ｊｏｓé＠bücher．example',
+        'josé@xn--bcher-kva.example',
+      ]) {
+        expect([await accountAt(typed), server.outbox.at(-1).email]).toEqual([id, clean]);
+      }
+    });
+
+    test('that 1.0.0 stored with a hidden mark opens from either spelling, ahead of an empty twin', async () => {
+      const id = await storedByFirstRelease(`\u200e${email}`, {withRecord: true});
+      expect([await accountAt(email), await accountAt(`\u200e${email}`)]).toEqual([id, id]);
+      await storedByFirstRelease(email);
+      expect(await accountAt(email)).toBe(id);
+    });
+
+    test('for which 1.0.0 stored two accounts with records opens each by its own spelling', async () => {
+      const spellings = [`é${email}`.normalize('NFD'), `é${email}`];
+      const ids = await Promise.all(spellings.map(address => storedByFirstRelease(address, {withRecord: true})));
+      expect([await accountAt(spellings[0]), await accountAt(spellings[1])]).toEqual(ids);
     });
   });
 

@@ -1,5 +1,4 @@
 /* eslint-disable @typescript-eslint/no-explicit-any -- tests look into rows freely */
-import {codeSender} from '../../src/auth/mail.ts';
 import type {Database} from '../../src/database/database.ts';
 import {migrate} from '../../src/database/migrate.ts';
 import {openPostgres} from '../../src/database/postgres.ts';
@@ -29,9 +28,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const outbox: {email: string; code: string}[] = [];
   const logs: string[] = [];
   const log = (line: string) => void logs.push(line);
-  const sendCode = settings.mail
-    ? codeSender(settings.mail, log)
-    : async (email: string, code: string) => void outbox.push({email, code});
+  const sendCode = settings.mail ? undefined : async (email: string, code: string) => void outbox.push({email, code});
 
   const database = databaseUrl
     ? {...(await openPostgres(databaseUrl, poolSize)), url: databaseUrl}

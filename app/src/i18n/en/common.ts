@@ -27,7 +27,6 @@ export const common = {
   tab: {visits: 'Visits', inbox: 'Inbox', overseer: 'Overseer', profile: 'Profile', unread: 'Inbox, {{count}} unread'},
   form: {
     optional: '{{label}} (optional)',
-    required: 'Please fill this in.',
     check: 'Check the form.',
     discardTitle: 'Discard your changes?',
     discardMessage: 'What you entered here has not been saved.',

@@ -3,6 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {Button} from '../../components/controls/Button';
 import {EmptyState} from '../../components/display/EmptyState';
 import {Notice} from '../../components/display/Notice';
+import {Text} from '../../components/display/Text';
 import {FormScreen} from '../../components/form/FormScreen';
 import {TextField} from '../../components/form/TextField';
 import {useForm} from '../../components/form/useForm';
@@ -13,10 +14,12 @@ import {useDialogs} from '../../context/DialogContext';
 import {usePostponeUpdate} from '../../hooks/usePostponeUpdate';
 import {t} from '../../i18n';
 import {fixedServerUrl} from '../../services';
+import {invitation} from '../../services/invitation';
 
 interface Address {
   serverUrl: string;
   email: string;
+  joinCode?: string;
 }
 
 const verbatim = {autoCapitalize: 'none', autoCorrect: false, enterKeyHint: 'go'} as const;
@@ -29,18 +32,28 @@ function DemoNotice(): ReactElement | null {
 function AddressStep({last, onSent}: {last?: Address; onSent: (address: Address) => void}): ReactElement {
   const client = useClient();
   const auth = useObservable(client);
+  const config = useObservable(client.config);
   const signedOut = auth.phase === 'signedOut' ? auth : undefined;
-  const form = useForm<Address>({
-    initialValues: last ?? {serverUrl: fixedServerUrl ?? signedOut?.serverUrl ?? '', email: ''},
+  const form = useForm<Required<Address>>({
+    initialValues: {
+      serverUrl: fixedServerUrl ?? signedOut?.serverUrl ?? '',
+      email: '',
+      ...last,
+      joinCode: invitation.getState(),
+    },
     schema: codeRequest,
-    toInput: ({email}) => ({email}),
+    toInput: ({email, joinCode}) => ({email, joinCode}),
     validate: ({serverUrl}) =>
-      fixedServerUrl === null && !serverUrl.trim() ? {serverUrl: t('common.form.required')} : {},
-    onSubmit: async ({serverUrl, email}) => {
-      await client.requestCode(serverUrl, email);
-      onSent({serverUrl, email: email.trim()});
+      fixedServerUrl === null && !serverUrl.trim() ? {serverUrl: t('besideField.invalid.required')} : {},
+    onSubmit: async ({serverUrl, email, joinCode: typed}) => {
+      const joinCode = typed.trim() || undefined;
+      await client.requestCode(serverUrl, email, joinCode);
+      invitation.set(joinCode ?? '');
+      onSent({serverUrl, email: email.trim(), joinCode});
     },
   });
+  // A phone learns what the server wants only once it has been given its address.
+  const mayNeedJoinCode = Boolean(config?.byInvitation || fixedServerUrl === null || form.initialValues.joinCode);
   return (
     <FormScreen
       title={t('common.appName')}
@@ -75,23 +88,38 @@ function AddressStep({last, onSent}: {last?: Address; onSent: (address: Address)
           autoComplete="email"
           onSubmitEditing={form.submitForm}
         />
+        {mayNeedJoinCode && (
+          <TextField
+            {...verbatim}
+            name="joinCode"
+            testID="sign-in-join-code"
+            label={t('account.signIn.joinCode')}
+            hint={t('account.signIn.joinCodeHint')}
+            autoCapitalize="characters"
+            onSubmitEditing={form.submitForm}
+          />
+        )}
       </Card>
     </FormScreen>
   );
 }
 
-function whereTheCodeIs(config: PublicConfig | null, email: string): string | undefined {
+function whereTheCodeIs(config: PublicConfig | null, email: string, uninvited: boolean): string | undefined {
   if (config?.demoEmail) {
     return undefined;
   }
-  return config?.sendsMail === false ? t('account.signIn.terminalHint') : t('account.signIn.codeHint', {email});
+  return config?.sendsMail === false
+    ? t('account.signIn.terminalHint')
+    : t(`account.signIn.${uninvited ? 'uninvitedHint' : 'codeHint'}`, {email});
 }
 
-function CodeStep({serverUrl, email, onBack}: Address & {onBack: () => void}): ReactElement {
+function CodeStep({serverUrl, email, joinCode, onBack}: Address & {onBack: () => void}): ReactElement {
   const client = useClient();
   const config = useObservable(client.config);
   const {showFailure} = useDialogs();
   usePostponeUpdate();
+  // The server does not say whether it knows the address.
+  const uninvited = Boolean(config?.byInvitation) && !joinCode;
   const [resend, setResend] = useState<'sending' | 'sent'>();
   const form = useForm({
     initialValues: {code: ''},
@@ -102,7 +130,7 @@ function CodeStep({serverUrl, email, onBack}: Address & {onBack: () => void}): R
   const sendAgain = async (): Promise<void> => {
     setResend('sending');
     try {
-      await client.requestCode(serverUrl, email);
+      await client.requestCode(serverUrl, email, joinCode);
       form.resetForm();
       setResend('sent');
     } catch (error) {
@@ -123,7 +151,7 @@ function CodeStep({serverUrl, email, onBack}: Address & {onBack: () => void}): R
           name="code"
           testID="code"
           label={t('account.signIn.code')}
-          hint={whereTheCodeIs(config, email)}
+          hint={whereTheCodeIs(config, email, uninvited)}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus
@@ -131,6 +159,12 @@ function CodeStep({serverUrl, email, onBack}: Address & {onBack: () => void}): R
         />
         {resend === 'sent' && <Notice tone="success" text={t('account.signIn.resent')} />}
       </Card>
+      {uninvited && (
+        <Card>
+          <Text>{t('account.signIn.uninvited')}</Text>
+          <Button kind="outline" title={t('account.signIn.giveJoinCode')} onPress={onBack} />
+        </Card>
+      )}
       <Cluster>
         <Button
           kind="outline"

@@ -9,6 +9,7 @@ import {useDialogs} from '../../context/DialogContext';
 import {useSession} from '../../context/SessionContext';
 import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';
+import {invitation} from '../../services/invitation';
 
 export function GroupFormScreen({navigation, route}: ScreenOf<'GroupForm'>): ReactElement {
   const {mode} = route.params;
@@ -16,11 +17,12 @@ export function GroupFormScreen({navigation, route}: ScreenOf<'GroupForm'>): Rea
   const {tell} = useDialogs();
   const joining = mode === 'join';
   const form = useForm({
-    initialValues: {joinCode: '', name: ''},
+    initialValues: {joinCode: invitation.getState(), name: ''},
     schema: joining ? joinRequest : groupRequest,
     toInput: ({joinCode, name}) => (joining ? {joinCode} : {name: name.trim()}),
     onSubmit: async ({joinCode, name}) => {
       await (joining ? online.joinGroup(joinCode) : online.createGroup(name.trim()));
+      invitation.set('');
       navigation.goBack();
       if (joining) {
         tell({title: t('group.form.askedTitle'), message: t('group.form.askedMessage')});

@@ -1,0 +1,72 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import {codeRequest} from '@rvt/rules';
+import type {FastifyInstance} from 'fastify';
+import type {Query} from '../database/transactions.ts';
+import {HttpError} from '../http/errors.ts';
+import {clientOf} from '../http/security.ts';
+import {addressFrom, findAccount} from './addresses.ts';
+import {enforceCodeLimits, issueCode, withdrawCode, type Caller} from './codes.ts';
+import {openToAll, type SignInParts} from './parts.ts';
+import {checkJoinCode} from './sign-up.ts';
+
+/** Far longer than the server's own share of sending a mail, which could otherwise be felt in the answer's timing. */
+const COVER_MS = 250;
+
+export async function codeRoute(app: FastifyInstance, parts: SignInParts): Promise<void> {
+  const {database, secret, mailer, rateLimits, demo, signUp} = parts;
+  const sending = new Set<Promise<unknown>>();
+  app.addHook('onClose', async () => void (await Promise.all(sending)));
+
+  /**
+   * For a request whose mail depends on who the address is. The answer waits for the mail server's greeting, and never
+   * for the mail itself, so neither its timing nor a failure tells whether one was sent.
+   */
+  async function sendUnseen(email: string, code: string, admitted: boolean): Promise<void> {
+    await mailer.reach();
+    const cover = sleep(COVER_MS);
+    if (admitted) {
+      // The mailer has logged the cause.
+      const sent: Promise<unknown> = mailer
+        .send(email, code)
+        .catch(() => {})
+        .finally(() => sending.delete(sent));
+      sending.add(sent);
+    }
+    await cover;
+  }
+
+  async function mailCode(caller: Caller, joinCode?: string): Promise<void> {
+    const {email, client} = caller;
+    const refusal = joinCode && (await database.forSignIn(query => checkJoinCode(query, secret, client, joinCode)));
+    if (refusal instanceof HttpError) {
+      throw refusal;
+    }
+    const anyoneMay = signUp === 'open' || Boolean(joinCode);
+    const isAdmitted = async (query: Query): Promise<boolean> =>
+      anyoneMay || Boolean(await findAccount(query, email)) || signUp.includes(email);
+    const {id, code, admitted} = await database.forSignIn(async query => {
+      if (rateLimits) {
+        await enforceCodeLimits(query, secret, caller);
+      }
+      const admitted = await isAdmitted(query);
+      return {admitted, ...(await issueCode(query, secret, caller, admitted))};
+    });
+    try {
+      await (anyoneMay ? mailer.send(email, code) : sendUnseen(email, code, admitted));
+    } catch (error) {
+      await withdrawCode(database.lookUp, id);
+      throw error;
+    }
+  }
+
+  app.post<{Body: {email: string; joinCode?: string}}>(
+    '/auth/code',
+    openToAll('Email a one-time code. A newcomer adds a group’s join code', codeRequest),
+    async (request, reply) => {
+      if (!demo) {
+        await mailCode({email: addressFrom(request.body.email), client: clientOf(request)}, request.body.joinCode);
+      }
+      return reply.code(204).send();
+    },
+  );
+}
