@@ -129,6 +129,12 @@ export async function buildScene(server: TestServer) {
   // The job does not run again, so the expired loan is still on its RV.
   clock.advance(DAY);
 
+  // Someone fumbles at the door, which leaves a row in each table of sign-in's.
+  const email = 'fumbler@example.org';
+  await server.anonymous.post('/auth/code', {email, joinCode: 'OOOOOOOO'});
+  await server.anonymous.post('/auth/code', {email});
+  await server.anonymous.post('/auth/verify', {email, code: '000000'});
+
   return {people, rvs, transfers, invitation, joinCode};
 }
 export type Scene = Awaited<ReturnType<typeof buildScene>>;
