@@ -1,4 +1,4 @@
-import {goBack, openRv, save} from './support/forms.ts';
+import {fromRecordMenu, goBack, openRv, save} from './support/forms.ts';
 import {
   button,
   cardOf,
@@ -25,7 +25,7 @@ test('Acceptance 2: Add an RV', async ({world}) => {
   await goBack(page);
 
   await expect(cardOf(page, 'Rosa').getByTestId('level-badge')).toHaveText('50%');
-  await onServer(ann).toMatchObject([{alias: 'Rosa', interest: 50}]);
+  await onServer(ann).toMatchObject([{alias: 'Rosa', interest: 50, lastVisitAt: null}]);
 });
 
 test('every field of the form reaches the server and the detail screen', async ({world}) => {
@@ -55,8 +55,9 @@ test('every field of the form reaches the server and the detail screen', async (
   await expectAccessible(page);
   await save(page);
 
-  const facts = ['Old Town', 'Next: tomorrow, 10:30', 'Evenings: Sun', 'Interested (2 of 5)', 'Chinese'];
-  for (const text of [...facts, '<b>{{count}}</b> $t(common.save)']) {
+  await expect(page.getByTestId('next-time')).toContainText('tomorrow, 10:30');
+  await expect(page.getByTestId('long-facts')).toContainText('<b>{{count}}</b> $t(common.save)');
+  for (const text of ['Old Town', 'Evenings: Sun', 'Interested (2 of 5)', 'Chinese']) {
     await expect(page.getByTestId('facts')).toContainText(text);
   }
   await expect(button(page, 'Call +44 (0)20 7946-0000')).toBeVisible();
@@ -153,7 +154,7 @@ test('text typed for a return visit that has gone is kept under Not saved', asyn
   await expect(shown(page, 'This return visit is no longer here')).toBeVisible();
   await button(page, 'Go to my list').click();
   await button(page, '1 not saved').click();
-  await expect(page.getByTestId('not-saved')).toContainText('Topic or publication: Why we grow old');
+  await expect(page.getByTestId('not-saved')).toContainText('What you talked about: Why we grow old');
   await expectAccessible(page);
   await button(page, 'Dismiss').click();
   await page.getByTestId('confirm').click();
@@ -166,26 +167,35 @@ test('archiving and deleting wait for an open transfer, and deleting asks first'
   const transfer = await ann.call('POST', '/transfers', {rvId, toId: dan.id, kind: 'permanent'});
   const page = await world.phoneOf(ann);
   await openRv(page, 'Rosa');
-  for (const action of ['Archive', 'Delete']) {
-    await button(page, action).click();
-    await expect(page.getByRole('dialog')).toContainText('Cancel the transfer first');
-    await button(page, 'OK').click();
-  }
+  await page.getByTestId('record-menu').click();
+  await expect(page.getByRole('dialog')).toContainText('Cancel the transfer first');
+  await expect(button(page, /^(Archive|Delete)$/)).toHaveCount(0);
+  await button(page, 'OK').click();
 
   await ann.call('POST', `/transfers/${transfer.id}/cancel`);
   await syncNow(page);
   await button(page, 'Transfer').waitFor();
-  await button(page, 'Archive').click();
+  await fromRecordMenu(page, 'Archive');
   await onServer(ann).toMatchObject([{status: 'archived'}]);
-  await button(page, 'Restore').click();
+  await fromRecordMenu(page, 'Restore');
   await onServer(ann).toMatchObject([{status: 'active'}]);
 
-  await button(page, 'Delete').click();
+  await fromRecordMenu(page, 'Delete');
   await button(page, 'Cancel').click();
   await expect(page.getByTestId('facts')).toBeVisible();
-  await button(page, 'Delete').click();
+  await fromRecordMenu(page, 'Delete');
   await page.getByTestId('confirm').click();
   await expect(shown(page, 'No return visits yet')).toBeVisible();
+
+  // Undo brings the record back, and closing the app while Undo is on offer lets the deletion through.
+  await syncNow(page);
+  await page.getByTestId('undo').click();
+  await openRv(page, 'Rosa');
+  await onServer(ann).toMatchObject([{id: rvId}]);
+  await fromRecordMenu(page, 'Delete');
+  await page.getByTestId('confirm').click();
+  await expect(page.getByTestId('toast')).toContainText('Rosa is deleted');
+  await page.reload();
   await onServer(ann).toEqual([]);
 });
 
@@ -214,7 +224,7 @@ test('"Who can see this" follows the group, and a holder may edit but not delete
   await openRv(holder, 'Rosa');
   await expect(holder.getByTestId('edit')).toBeVisible();
   await expect(holder.getByTestId('visit')).toContainText('By Ann, with you');
-  await expect(holder.getByRole('button', {name: /^(Delete|Archive|Transfer|Met.*)$/})).toHaveCount(0);
+  await expect(holder.getByRole('button', {name: /^(More actions|Transfer|Met.*)$/})).toHaveCount(0);
 
   await cal.call('POST', `/groups/members/${ann.id}/remove`);
   await Promise.all([syncNow(page), syncNow(holder)]);
@@ -247,6 +257,6 @@ test('at 320 dp with text at 200%, long text wraps and every action can be reach
   await button(page, 'In two weeks').click();
   await save(page);
   await expect(page.getByTestId('visit')).toHaveCount(2);
-  await button(page, 'Archive').click();
+  await fromRecordMenu(page, 'Archive');
   await onServer(ann).toMatchObject([{status: 'archived', nextVisitAt: world.server.day(14)}]);
 });

@@ -20,3 +20,9 @@ export async function pickPastDay(page: Page, field: string, day: string): Promi
   }
   await page.getByTestId(`day-${day}`).click();
 }
+
+/** Archive, Restore or Delete, from the menu of the open record. */
+export async function fromRecordMenu(page: Page, action: string): Promise<void> {
+  await page.getByTestId('record-menu').click();
+  await button(page, action).click();
+}

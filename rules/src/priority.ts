@@ -10,7 +10,7 @@ export type Sort = (typeof SORTS)[number];
 export const MAX_WAITING_POINTS = 60;
 
 type Waiting = Pick<ReturnVisit, 'lastVisitAt' | 'createdOn'>;
-type Ranked = Waiting & Planned & Pick<ReturnVisit, 'id' | 'interest'>;
+type Ranked = Planned & {rv: Waiting & Pick<ReturnVisit, 'id' | 'interest'>};
 
 export const waitingSince = (rv: Waiting): WallClock => rv.lastVisitAt ?? rv.createdOn;
 
@@ -31,12 +31,12 @@ interface Rank {
 
 const AFTER_EVERY_DATE = '9999';
 
-const rankOf = (rv: Ranked, today: Day): Rank => ({
+const rankOf = ({rv, visits}: Ranked, today: Day): Rank => ({
   id: rv.id,
   interest: rv.interest,
   priority: priorityOf(rv, today),
   last: waitingSince(rv),
-  next: plannedVisit(rv) ?? AFTER_EVERY_DATE,
+  next: plannedVisit({rv, visits}) ?? AFTER_EVERY_DATE,
 });
 
 /** By code unit, so that no locale can change an order. */
@@ -52,9 +52,9 @@ const COMPARE: Record<Sort, typeof byPriority> = {
 };
 
 /** A new array, in an order that does not depend on the order given. */
-export function sortRecords<Item extends {rv: Ranked}>(records: Iterable<Item>, sort: Sort, today: Day): Item[] {
+export function sortRecords<Item extends Ranked>(records: Iterable<Item>, sort: Sort, today: Day): Item[] {
   const compare = COMPARE[sort];
-  return Array.from(records, record => ({record, rank: rankOf(record.rv, today)}))
+  return Array.from(records, record => ({record, rank: rankOf(record, today)}))
     .sort((a, b) => compare(a.rank, b.rank))
     .map(({record}) => record);
 }

@@ -7,7 +7,7 @@ export const DAY_BLOCKS = [
   {name: 'evening', startMin: 17 * 60, endMin: 21 * 60},
 ] as const;
 
-const WEEK_BLOCKS: TimeRange[] = [0, 1, 2, 3, 4, 5, 6].flatMap(weekday =>
+export const WEEK_BLOCKS: TimeRange[] = [0, 1, 2, 3, 4, 5, 6].flatMap(weekday =>
   DAY_BLOCKS.map(({startMin, endMin}) => ({weekday, startMin, endMin})),
 );
 

@@ -106,3 +106,31 @@ test('no text gives a pin off the globe', () => {
 test('refuses a paste far longer than any link', () => {
   expect(readCoordinates('1 '.repeat(1001))).toEqual({problem: 'tooLong'});
 });
+
+describe('a link to directions', () => {
+  const maps = 'https://www.google.com/maps/dir';
+  test.each([
+    `${maps}/51.50,-0.12/48.8584,2.2945/@50.1,1.0,7z`,
+    `${maps}/51.50,-0.12/50.9,1.8/48.8584,+2.2945/`,
+    `${maps}//'48.8584,2.2945'/@50.1,1.0,7z/data=!3m1!4b1`,
+    `${maps}/London/Tower/@50.1,1.0,7z/data=!4m14!4m13!1m5!1m1!1s0x1!2m2!1d-0.12!2d51.5!1m5!1m1!1s0x2!2m2!1d2.2945!2d48.8584!3e0?entry=ttu`,
+    `${maps}/?api=1&origin=51.5,-0.12&destination=48.8584%2C2.2945`,
+    'https://maps.apple.com/?saddr=51.5,-0.12&daddr=50.9,1.8+to:48.8584,2.2945&ll=50.1,1.0',
+    'https://www.openstreetmap.org/directions?engine=car&route=51.5%2C-0.12%3B48.8584%2C2.2945#map=7/50.1/1.0',
+    'https://www.bing.com/maps?rtp=pos.51.5_-0.12~pos.48.8584_2.2945_Tower',
+  ])('%s gives its destination', link => {
+    expect(readCoordinates(link)).toEqual({pin: {lat: 48.8584, lng: 2.2945}});
+  });
+
+  test.each([
+    `${maps}/51.50,-0.12/Eiffel+Tower/@50.1,1.0,7z`,
+    `${maps}/51.50,-0.12//@50.1,1.0,7z`,
+    `${maps}/51.50,-0.12/@50.1,1.0,7z`,
+    `${maps}/London/Tower/@50.1,1.0,7z/data=!4m8!4m7!1m5!1m1!1s0x1!2m2!1d-0.12!2d51.5!1m0`,
+    'https://maps.apple.com/?daddr=12,+Mill+Lane&ll=50.1,1.0',
+    'https://maps.apple.com/?saddr=51.5,-0.12&ll=50.1,1.0',
+    'https://www.openstreetmap.org/directions?route=51.5%2C-0.12%3B#map=7/50.1/1.0',
+  ])('%s is refused', link => {
+    expect(readCoordinates(link)).toEqual({problem: 'routeWithoutEnd'});
+  });
+});

@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 import {useClient, useObservable} from '../context/ClientContext';
 import {reportError, startCrashReports} from '../services/device/crashReports';
 import {pushChannel} from '../services/device/push';
+import {clearReminders} from '../services/device/reminders';
 
 /** For the app's root: crash reports follow the server's setting, and a sign-out clears the notifications. */
 export function useDeviceServices(): void {
@@ -13,6 +14,7 @@ export function useDeviceServices(): void {
   useEffect(() => {
     if (signedOut) {
       pushChannel?.withdrawAllBut([]).catch(reportError);
+      void clearReminders();
     }
   }, [signedOut]);
 }

@@ -5,8 +5,9 @@ import {useInboxItems} from '../context/InboxContext';
 import {useSession} from '../context/SessionContext';
 import {pushChannel} from '../services/device/push';
 import {notifyOf} from '../services/inbox/notify';
+import {readReminder} from '../services/device/reminders';
 
-/** One notification for each unread Inbox item, and a tap on one opens the Inbox. */
+/** One notification for each unread Inbox item, and a tap on any notification opens what it is about. */
 export function useInboxNotifications(): void {
   const navigation = useNavigation();
   const phone = useClient().preferences;
@@ -14,7 +15,14 @@ export function useInboxNotifications(): void {
   const items = useInboxItems();
 
   useEffect(
-    () => pushChannel?.onMessage(() => navigation.navigate('Tabs', {screen: 'Inbox'}, {pop: true})),
+    () =>
+      pushChannel?.onMessage(noticeId => {
+        const reminder = readReminder(noticeId);
+        navigation.navigate('Tabs', {screen: reminder ? 'Visits' : 'Inbox'}, {pop: true});
+        if (reminder?.rvId) {
+          navigation.navigate('RvDetail', {rvId: reminder.rvId});
+        }
+      }),
     [navigation],
   );
 

@@ -8,11 +8,13 @@ import {useWrite} from './useWrite';
 
 export interface InterestChange {
   rvId: string;
+  /** Where a run of quick taps on this card began. */
   from: Interest;
   to: Interest;
   /** It took back the change before it, and cannot itself be taken back. */
   isUndo: boolean;
   message: string;
+  at: number;
 }
 
 interface InterestChanger {
@@ -23,6 +25,15 @@ interface InterestChanger {
   setInterest: (rvId: string, level: Interest) => void;
   undo: (change: InterestChange) => void;
   forget: () => void;
+}
+
+/** Taps on one card that come this close together are one change of mind. */
+const QUICK_MS = 2_000;
+
+/** Joins a tap to the one before it. A run that ends where it began has undone itself. */
+function continuing(last: InterestChange | null, tap: InterestChange): InterestChange {
+  const sameRun = last?.rvId === tap.rvId && last.to === tap.from && !last.isUndo && tap.at - last.at < QUICK_MS;
+  return sameRun ? {...tap, from: last.from, isUndo: last.from === tap.to} : tap;
 }
 
 /** One tap is the whole action: it is saved at once, and can be taken back. */
@@ -38,13 +49,14 @@ export function useInterestChange(): InterestChanger {
       const rv = store.getState().records.get(rvId)?.rv;
       if (rv && rv.interest !== to) {
         void write({op: 'update', entity: 'returnVisit', id: rvId, fields: {interest: to}});
+        const at = Date.now();
         // Shown together with the deferred records, and so never beside a place that is out of date.
         afterPaint(() => {
           const message = t(isUndo ? 'list.interest.changedBack' : 'list.interest.changed', {
             name: rv.alias,
             level: to,
           });
-          setLast({rvId, from: rv.interest, to, isUndo, message});
+          setLast(before => continuing(before, {rvId, from: rv.interest, to, isUndo, message, at}));
         });
       }
     },

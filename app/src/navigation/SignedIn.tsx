@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {UndoProvider} from '../components/undo/UndoProvider';
 import {InboxProvider} from '../context/InboxContext';
 import {SessionProvider} from '../context/SessionContext';
 import type {Session} from '../types/services';
@@ -10,7 +11,9 @@ export function SignedIn({session}: {session: Session}): ReactElement {
     <SessionProvider session={session}>
       <Container>
         <InboxProvider>
-          <SignedInStack />
+          <UndoProvider>
+            <SignedInStack />
+          </UndoProvider>
         </InboxProvider>
       </Container>
     </SessionProvider>

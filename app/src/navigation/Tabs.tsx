@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useAccount} from '../context/SessionContext';
 import {useReopenInterruptedForm} from '../hooks/interruptedForm';
 import {useInboxNotifications} from '../hooks/useInboxNotifications';
+import {useReminders} from '../hooks/useReminders';
 import {InboxScreen} from '../screens/main/InboxScreen';
 import {ProfileScreen} from '../screens/main/ProfileScreen';
 import {RvListScreen} from '../screens/main/RvListScreen';
@@ -15,6 +16,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function Tabs(): ReactElement {
   const {me} = useAccount();
   useInboxNotifications();
+  useReminders();
   useReopenInterruptedForm();
   return (
     <Tab.Navigator screenOptions={{headerShown: false}} tabBar={props => <TabBar {...props} />}>

@@ -1,6 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {GroupFilter} from '@rvt/rules';
+import type {GroupFilter, Outcome} from '@rvt/rules';
 
 export type TabParams = {
   Visits: undefined;
@@ -16,8 +16,8 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   RvDetail: {rvId: string};
   RvForm: {rvId: string} | undefined;
-  /** `visitId` corrects a visit; `transferId` logs that transfer's introduction. */
-  LogVisit: {rvId: string; visitId?: string; transferId?: string};
+  /** `outcome` is chosen at the start; `visitId` corrects a visit; `transferId` logs that transfer's introduction. */
+  LogVisit: {rvId: string; outcome?: Outcome; visitId?: string; transferId?: string};
   /** From an overseer who is not the owner, a suggestion. */
   TransferForm: {rvId: string};
   PartnerFinder: {rvId: string};

@@ -9,6 +9,7 @@ export function wallClockFormat(options: Intl.DateTimeFormatOptions): (when: Wal
 
 const withinYear = wallClockFormat({weekday: 'short', day: 'numeric', month: 'short'});
 const withYear = wallClockFormat({day: 'numeric', month: 'short', year: 'numeric'});
+const inFull = wallClockFormat({weekday: 'short', day: 'numeric', month: 'short', year: 'numeric'});
 export const formatTime = wallClockFormat({hour: 'numeric', minute: '2-digit'});
 
 const NEAR_DAYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {[-1]: 'yesterday', 0: 'today', 1: 'tomorrow'};
@@ -17,11 +18,17 @@ const NEAR_DAYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {[-1]: 'ye
 export const formatDay = (when: WallClock, today: Day): string =>
   (when.slice(0, 4) === today.slice(0, 4) ? withinYear : withYear)(when);
 
+const withTime = (day: string, when: WallClock): string =>
+  when === dayOf(when) ? day : t('common.day.at', {day, time: formatTime(when)});
+
+/** "Sat 9 Jan, 14:10". It names the weekday in any year, so that a pattern can be seen. */
+export const formatDayAndTime = (when: WallClock, today: Day): string =>
+  withTime((when.slice(0, 4) === today.slice(0, 4) ? withinYear : inFull)(when), when);
+
 /** "tomorrow" or "Sat 9 Jan", with the time where one was given. */
 export function formatWhen(when: WallClock, today: Day): string {
   const near = NEAR_DAYS[daysBetween(today, when)];
-  const day = near ? t(`common.day.${near}`) : formatDay(when, today);
-  return when === dayOf(when) ? day : t('common.day.at', {day, time: formatTime(when)});
+  return withTime(near ? t(`common.day.${near}`) : formatDay(when, today), when);
 }
 
 /** "today", "yesterday" or "12 days ago". */

@@ -3,7 +3,7 @@ import {t} from '../i18n';
 import {formatWhen} from './dates';
 
 /** "Next: tomorrow", "Due today", "Overdue since Sat 2 Jan" or "No next visit". */
-export function describeNextVisit(rv: Planned, today: Day): string {
-  const planned = plannedVisit(rv);
-  return t(`list.card.due.${dueState(rv, today)}`, {when: planned ? formatWhen(planned, today) : ''});
+export function describeNextVisit(record: Planned, today: Day): string {
+  const planned = plannedVisit(record);
+  return t(`list.card.due.${dueState(record, today)}`, {when: planned ? formatWhen(planned, today) : ''});
 }

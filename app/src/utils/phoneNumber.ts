@@ -1,13 +1,49 @@
-const FIRST_NUMBER = /\(?\+?\d[\d\s().\u2010-\u2015/-]{3,}\d/;
+import {findPhoneNumbersInText} from 'libphonenumber-js/min';
 
-/** The link that dials the first number in a contact, or null where it holds none. */
-export function dialLink(contact: string): string | null {
-  // "+44 (0)20" shows a zero that is dialled only without the country code.
-  const number = FIRST_NUMBER.exec(
-    contact
-      .normalize('NFKC')
-      .replace(/(\+\d+\s*)\(0\)/, '$1')
-      .split(' / ')[0] ?? '',
+export interface PhoneNumber {
+  /** As it stands in the contact. */
+  written: string;
+  /** Only digits and a leading plus. A local number is dialled as typed, with no country guessed. */
+  dialled: string;
+}
+
+/** Numbers have nearly any length there, so the library finds a local one whatever the phone's own region. */
+const LENIENT_REGION = 'DE';
+const FEWEST_DIGITS = 5;
+
+/** What the library would join to a number beside it. */
+const NO_PART_OF_A_NUMBER = [
+  // It reads these as the start of an extension.
+  /[,;،]/g,
+  // A time, a date, and a range of hours or flats.
+  /(?<![\d.])\d\d?[.:][0-5]\d(?!\.?\d)/g,
+  /(?<![\d./])\d\d?[./]\d\d?[./](19|20)\d\d(?!\d)/g,
+  /(?<![\d)+-] ?)[1-9]\d?-\d\d?(?= )/g,
+  // A slash after a whole number, where one after an area code is part of the number.
+  /(?<=(?:\d[ .-]?){7})\//g,
+  // The space between two numbers of one shape.
+  /(?<=^\d{3}[ -]?\d{4}) (?=\d{3}[ -]?\d{4}$)|(?<=\d{7}) (?=\d{7})/g,
+];
+
+/** Letter for letter, so that positions hold. Arabic, Persian, Devanagari and wide digits differ in where 0 is. */
+const withAsciiDigits = (text: string): string =>
+  text
+    .replace(/[٠-٩۰-۹０-９]/g, digit => String(digit.charCodeAt(0) % 16))
+    .replace(/[०-९]/g, digit => String(digit.charCodeAt(0) - 0x966))
+    .replaceAll('＋', '+');
+
+/** Every number in a contact, which is free text such as "Flat 12-14, ring 555 0142 after 17.30". */
+export function phoneNumbersIn(contact: string): PhoneNumber[] {
+  const text = NO_PART_OF_A_NUMBER.reduce(
+    (rest, pattern) => rest.replace(pattern, found => '|'.repeat(found.length)),
+    withAsciiDigits(contact),
   );
-  return number ? `tel:${number[0].replace(/[^\d+]/g, '')}` : null;
+  const options = {defaultCountry: LENIENT_REGION, extended: true} as const;
+  return findPhoneNumbersInText(text, options)
+    .map(({startsAt, endsAt, number}) => {
+      const typed = text.slice(startsAt, endsAt).replace(/[^\d+]/g, '');
+      const local = typed.slice(0, typed.length - (number.ext?.length ?? 0));
+      return {written: contact.slice(startsAt, endsAt), dialled: typed.startsWith('+') ? number.number : local};
+    })
+    .filter(({dialled}) => dialled.length >= FEWEST_DIGITS);
 }

@@ -1,4 +1,4 @@
-import {addDays, blocksCovered, DAY_BLOCKS, outsideBlocks, type TimeRange, type WallClock} from '@rvt/rules';
+import {addDays, blocksCovered, clockAt, DAY_BLOCKS, outsideBlocks, type TimeRange, type WallClock} from '@rvt/rules';
 import {t} from '../i18n';
 import {formatTime, wallClockFormat} from './dates';
 
@@ -15,9 +15,6 @@ const WEEKDAY_FORMATS = {
 
 export const weekdayName = (weekday: number, width: keyof typeof WEEKDAY_FORMATS): string =>
   WEEKDAY_FORMATS[width](addDays(A_SUNDAY, weekday));
-
-/** `HH:mm`, for so many minutes after midnight. */
-export const clockAt = (minutes: number): string => new Date(minutes * 60_000).toISOString().slice(11, 16);
 
 export const formatClock = (clock: string): string => formatTime(`${A_SUNDAY}T${clock}`);
 

@@ -2,7 +2,7 @@
 import {phone} from '@notifee/react-native';
 import Geolocation from '@react-native-community/geolocation';
 import {MapView} from '@rnmapbox/maps';
-import {DEMO_SIGN_IN, localDay} from '@rvt/rules';
+import {addDays, DEMO_SIGN_IN, localDay, localTime} from '@rvt/rules';
 import {act, configure, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import {Linking, NativeModules} from 'react-native';
 import App from '../../App';
@@ -103,10 +103,10 @@ test('a visit is logged through the phone’s own picker and calendar', async ()
   await signIn('grace@example.org');
   fireEvent.press(screen.getAllByTestId('rv-alias')[0]);
   await pressId('log-visit');
+  await type('topic', 'Left a note');
   await pressId('outcome');
   await act(async () => fireEvent(screen.getByTestId('wheel'), 'valueChange', 'not_home'));
   await pressId('wheel-ok');
-  await type('topic', 'Left a note');
   await pressId('nextVisitAt');
   await pressId(`day-${localDay(new Date())}`);
   await pressId('save');
@@ -176,6 +176,36 @@ test('after a refusal the Inbox is as full, and Profile points to the settings; 
   phone.willAllow = true;
   await press('Turn on notifications');
   await screen.findByText(/This phone tells you/);
+});
+
+test('reminders follow the booked calls, name nobody, open the record, and go at sign-out', async () => {
+  await signIn('grace@example.org');
+  const {rv} = records().find(record => record.rv.holderId === session().userId && record.rv.status !== 'archived');
+  const day = addDays(localDay(new Date()), 200);
+  const edit = fields => act(() => session().store.write({op: 'update', entity: 'returnVisit', id: rv.id, fields}));
+  const onThatDay = () =>
+    [...phone.triggers.values()].filter(({at}) => localDay(new Date(at)) === day).sort((a, b) => a.at - b.at);
+  const expectTimes = times =>
+    waitFor(() => expect(onThatDay().map(({at}) => localTime(new Date(at)).slice(11))).toEqual(times));
+
+  await edit({nextVisitAt: `${day}T18:00`, nextTopic: 'Psalm 37'});
+  await expectTimes(['07:30', '17:00']);
+  for (const text of [rv.alias, rv.locationText, 'Psalm 37']) {
+    expect(JSON.stringify([...phone.triggers.values()])).not.toContain(text);
+  }
+  await edit({nextVisitAt: `${day}T10:30`});
+  await expectTimes(['07:30', '09:30']);
+
+  phone.tray.push(onThatDay()[1]);
+  await act(phone.tap);
+  expect(await screen.findByTestId('next-time')).toHaveTextContent('Psalm 37', {exact: false});
+
+  await act(() => client.preferences.set('reminders', false));
+  await expectTimes([]);
+  await act(() => client.preferences.set('reminders', true));
+  await expectTimes(['07:30', '09:30']);
+  await act(client.signOut);
+  await waitFor(() => expect(phone.triggers.size).toBe(0));
 });
 
 test('a screen that throws offers a way back to the list', async () => {

@@ -6,6 +6,7 @@ import {act, fireEvent, render, screen, within} from '@testing-library/react-nat
 import {randomUUID} from 'node:crypto';
 import {AccessibilityInfo} from 'react-native';
 import {DialogProvider} from '../../src/components/dialog/DialogProvider';
+import {UndoProvider} from '../../src/components/undo/UndoProvider';
 import {SessionProvider} from '../../src/context/SessionContext';
 import {RvListScreen} from '../../src/screens/main/RvListScreen';
 import {createCell} from '../../src/services/observable';
@@ -35,9 +36,11 @@ async function openList() {
     <DialogProvider>
       <SessionProvider session={{userId: me.id, store, sync, preferences: createPreferences(folder)}}>
         <NavigationContainer>
-          <Stack.Navigator>
-            <Stack.Screen name="Visits" component={RvListScreen} />
-          </Stack.Navigator>
+          <UndoProvider>
+            <Stack.Navigator>
+              <Stack.Screen name="Visits" component={RvListScreen} />
+            </Stack.Navigator>
+          </UndoProvider>
         </NavigationContainer>
       </SessionProvider>
     </DialogProvider>,

@@ -7,6 +7,7 @@ NativeModules.RNKeychainManager = require('./fakes/keychain');
 
 jest.mock('@notifee/react-native', () => require('./fakes/notifee'));
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'));
+jest.mock('@react-native-clipboard/clipboard', () => require('@react-native-clipboard/clipboard/jest/clipboard-mock'));
 jest.mock('@react-native-community/geolocation', () => ({
   getCurrentPosition: jest.fn(),
   watchPosition: jest.fn(),
@@ -20,9 +21,11 @@ jest.mock('react-native-background-fetch/src/NativeBackgroundFetch', () => ({
   addListener() {},
   removeListeners() {},
 }));
+jest.mock('react-native-blob-util', () => ({}));
 jest.mock('react-native-localize', () => ({
   ...require('react-native-localize/mock'),
   getLocales: jest.fn(require('react-native-localize/mock').getLocales),
   getTimeZone: jest.fn(() => new Intl.DateTimeFormat().resolvedOptions().timeZone),
 }));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-share', () => ({}));

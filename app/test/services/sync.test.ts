@@ -1,3 +1,4 @@
+import {owedVisit} from '@rvt/rules';
 import {DAY, MINUTE, clock, startTestServer} from '../../../server/test/support';
 import {sampleFields} from '../../../server/test/support/samples';
 import {assertAgrees} from './support/agreement';
@@ -21,6 +22,70 @@ async function twoPhonesWithOneRv() {
   await phone.sync();
   return [id, await signedInPhone(server, owner.email)];
 }
+
+test.each([0, -10 * MINUTE, 10 * MINUTE])(
+  'a plan is settled only by a visit logged after it, before and after sync, on a clock %d ms out',
+  async error => {
+    const [id, second] = await twoPhonesWithOneRv();
+    second.clockError = error;
+    const visitedAt = new Date().toISOString().slice(0, 10);
+    const evening = `${visitedAt}T18:00`;
+    const owedOn = each => owedVisit(each.snapshot.records.get(id));
+    async function after(author, step, owed) {
+      clock.advance(MINUTE);
+      await step();
+      expect(owedOn(author)).toBe(owed);
+      for (const next of [author, phone, second]) {
+        await next.sync();
+        expect(owedOn(next)).toBe(owed);
+      }
+    }
+    await after(phone, () => phone.logVisit(id, {visitedAt}), null);
+    await after(second, () => second.editRv(id, {nextVisitAt: evening}), evening);
+    await after(phone, () => phone.logVisit(id, {visitedAt, outcome: 'not_home'}), evening);
+    let met;
+    await after(second, async () => (met = await second.logVisit(id, {visitedAt})), null);
+    await after(phone, () => phone.editRv(id, {interest: 100}), null);
+    await after(phone, () => phone.write('delete', 'visit', met), evening);
+  },
+);
+
+describe('a deletion that can be undone', () => {
+  const deleteUnsent = id => phone.session.store.writeUnsent({op: 'delete', entity: 'returnVisit', id, fields: {}});
+  const idsOnServer = async () => (await pullOf(owner)).returnVisits.map(({id}) => id).sort();
+
+  test('waits through a sync without holding others up, and leaves no trace once taken back', async () => {
+    const id = await phone.addRv();
+    await phone.logVisit(id);
+    const {takeBack} = await deleteUnsent(id);
+    const other = await phone.addRv();
+    await phone.sync();
+    expect(phone.rv(id)).toBeUndefined();
+    await takeBack();
+    await phone.launch();
+    await phone.sync();
+    expect(phone.snapshot.records.get(id).visits).toHaveLength(1);
+    expect(await idsOnServer()).toEqual([id, other].sort());
+  });
+
+  test.each(['released', 'killed'])('goes through when the app is %s', async how => {
+    const [id] = await twoPhonesWithOneRv();
+    const {release} = await deleteUnsent(id);
+    await (how === 'killed' ? phone.launch() : release());
+    expect(phone.rv(id)).toBeUndefined();
+    await phone.sync();
+    expect(await idsOnServer()).toEqual([]);
+  });
+
+  test('is no error when another phone was first', async () => {
+    const [id, second] = await twoPhonesWithOneRv();
+    await second.write('delete', 'returnVisit', id);
+    await second.sync();
+    (await deleteUnsent(id)).release();
+    await phone.sync();
+    expect(phone.snapshot).toMatchObject({queue: [], notSaved: []});
+  });
+});
 
 describe('two phones', () => {
   test.each([0, 365 * DAY, -365 * DAY])('end on the later tap and keep the other field, %d ms apart', async error => {

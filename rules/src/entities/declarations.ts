@@ -36,6 +36,8 @@ export const ENTITIES = {
       status: byServer<Status>('active'),
       lastVisitAt: byServer<WallClock | null>(null),
       lastMetAt: byServer<WallClock | null>(null),
+      /** When `nextVisitAt` was last written, which tells a visit that kept the plan from one that led to it. */
+      plannedAt: instantByServer<Instant | null>(null),
       /** The day of `createdAt` on the owner's clock, so that every phone counts from the same day. */
       createdOn: byServer<Day>(),
       createdAt: instantByServer(),

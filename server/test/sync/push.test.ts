@@ -17,7 +17,7 @@ onEachEngine(world => {
       ...{id: row.id, ownerId: ann.id, holderId: ann.id, groupId: null, loanEndsAt: null},
       ...{area: null, lat: null, lng: null, contact: null, language: 'en', bestTimes: [], notes: ''},
       ...{interest: 50, progressStage: 'initial', status: 'active'},
-      ...{lastVisitAt: null, lastMetAt: null, nextVisitAt: null, nextTopic: null, createdOn: day(-2)},
+      ...{lastVisitAt: null, lastMetAt: null, nextVisitAt: null, plannedAt: null, nextTopic: null, createdOn: day(-2)},
       ...{createdAt: stamp, updatedAt: stamp, revision: expect.any(Number)},
     });
   });

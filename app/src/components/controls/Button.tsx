@@ -5,7 +5,7 @@ import {TARGET, themedStyles, useColors} from '../../theme';
 import {Icon, type IconName} from '../display/Icon';
 import {Text} from '../display/Text';
 
-const TONES = {primary: 'onPrimary', outline: 'accent', danger: 'error', plain: 'accent'} as const;
+const TONES = {primary: 'onPrimary', secondary: 'accent', outline: 'accent', danger: 'error', plain: 'accent'} as const;
 
 export interface ButtonProps {
   title: string;
@@ -56,6 +56,7 @@ const useStyles = themedStyles(colors => {
     container: {maxWidth: '100%', overflow: 'visible'},
     grow: {flexGrow: 1},
     primary: {minHeight: 52},
+    secondary: {minHeight: 52, backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline},
     outline: {...pill, borderColor: colors.border},
     danger: {...pill, borderColor: colors.error},
     plain: {backgroundColor: 'transparent'},

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Pressable} from 'react-native';
-import {PRESSED, TARGET, themedStyles} from '../../theme';
+import {PRESSED, RADIUS, TARGET, themedStyles, useHasLargeText} from '../../theme';
 import {onSpaceKey} from '../../utils/keyboard';
 import {Icon} from '../display/Icon';
 import {Text} from '../display/Text';
@@ -9,6 +9,7 @@ import {Cluster} from '../layout/Cluster';
 export interface Option<Value> {
   value: Value;
   label: string;
+  testID?: string;
 }
 
 interface Props<Value> {
@@ -18,6 +19,8 @@ interface Props<Value> {
   /** One value makes radio buttons; a list makes check boxes. */
   chosen: Value | readonly Value[];
   onPress: (value: Value) => void;
+  /** Two to a line, and all of one width. */
+  tiles?: boolean;
 }
 
 /** A few options, all in view, as pills. */
@@ -26,8 +29,10 @@ export function Choices<Value extends string | number | null>({
   options,
   chosen,
   onPress,
+  tiles,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
+  const large = useHasLargeText();
   const many = Array.isArray(chosen);
   return (
     <Cluster role={many ? 'group' : 'radiogroup'} aria-label={label}>
@@ -37,11 +42,17 @@ export function Choices<Value extends string | number | null>({
         return (
           <Pressable
             key={option.value}
+            testID={option.testID}
             role={many ? 'checkbox' : 'radio'}
             aria-checked={checked}
             onPress={press}
             {...onSpaceKey(press)}
-            style={({pressed}) => [styles.pill, checked && styles.checked, pressed && PRESSED]}>
+            style={({pressed}) => [
+              styles.pill,
+              tiles && [styles.tile, large && styles.wide],
+              checked && styles.checked,
+              pressed && PRESSED,
+            ]}>
             {checked && <Icon name="check" size={18} tone="onPrimary" />}
             <Text tone={checked ? 'onPrimary' : 'text'}>{option.label}</Text>
           </Pressable>
@@ -66,5 +77,7 @@ const useStyles = themedStyles(colors => ({
     borderRadius: TARGET / 2,
     borderColor: colors.outline,
   },
+  tile: {flexGrow: 1, flexBasis: '45%', alignSelf: 'stretch', paddingHorizontal: 6, borderRadius: RADIUS},
+  wide: {flexBasis: '100%'},
   checked: {backgroundColor: colors.primary, borderColor: colors.primary},
 }));

@@ -27,5 +27,5 @@ export function Fact({icon, label, text, tone}: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  fact: {flexDirection: 'row', gap: GAP},
+  fact: {flexDirection: 'row', gap: GAP, maxWidth: '100%'},
 });

@@ -12,13 +12,19 @@ const ICONS = {
   success: 'check-circle-outline',
 } as const;
 
-/** A tinted sentence that the user should not miss. An error is read out when it appears. */
-export function Notice({text, tone = 'accent'}: {text: string; tone?: SoftTone}): ReactElement {
+interface Props {
+  text: string;
+  tone?: SoftTone;
+  live?: boolean;
+}
+
+/** A tinted sentence that the user should not miss. An error is read out when it appears, as is any `live` one. */
+export function Notice({text, tone = 'accent', live = tone === 'error'}: Props): ReactElement {
   const colors = useColors();
   return (
     <View style={[styles.notice, {backgroundColor: colors[`${tone}Soft`]}]}>
       <Icon name={ICONS[tone]} tone={tone} />
-      <Text {...(tone === 'error' && {role: 'alert', 'aria-live': 'assertive'})}>{text}</Text>
+      <Text {...(live && {role: 'alert', 'aria-live': 'assertive'})}>{text}</Text>
     </View>
   );
 }

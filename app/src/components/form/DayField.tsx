@@ -1,4 +1,4 @@
-import {addDays, dayOf, type Day, type WallClock} from '@rvt/rules';
+import {dayOf, onDay, type Day, type WallClock} from '@rvt/rules';
 import {useField} from 'formik';
 import {useState, type ReactElement} from 'react';
 import {Keyboard, Pressable} from 'react-native';
@@ -6,25 +6,11 @@ import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import {GAP, PRESSED, RADIUS, TARGET, themedStyles} from '../../theme';
 import {formatDay} from '../../utils/dates';
-import {clockAt, formatClock} from '../../utils/week';
-import {Button} from '../controls/Button';
-import {Select} from '../controls/Select';
-import {Dialog} from '../dialog/Dialog';
 import {Icon} from '../display/Icon';
 import {Text} from '../display/Text';
-import {Cluster} from '../layout/Cluster';
+import {DayDialog, quickDays} from './DayDialog';
 import {Field, type FieldProps} from './Field';
-import {MonthCalendar} from './MonthCalendar';
-
-const QUICK_CHOICES = [
-  ['today', 0],
-  ['yesterday', -1],
-  ['tomorrow', 1],
-  ['inAWeek', 7],
-  ['inTwoWeeks', 14],
-] as const;
-
-const HALF_HOURS = Array.from({length: 33}, (_, step) => clockAt(6 * 60 + 30 * step));
+import {TimeSelect} from './TimeSelect';
 
 interface Props extends FieldProps {
   min?: Day;
@@ -40,19 +26,8 @@ export function DayField({min, max, withTime, ...field}: Props): ReactElement {
   const [{value}, , {setValue}] = useField<WallClock | null>(field.name);
   const [choosing, setChoosing] = useState(false);
   const day = value === null ? null : dayOf(value);
-  const time = value?.slice(11) ?? '';
-
-  const set = (newDay: Day | null, newTime: string): void => {
-    setChoosing(false);
-    void setValue(newDay !== null && newTime !== '' ? `${newDay}T${newTime}` : newDay);
-  };
-  const quickChoices = QUICK_CHOICES.map(([name, days]) => ({
-    title: t(`rv.pickDay.${name}`),
-    date: addDays(today, days),
-  })).filter(({date}) => date >= (min ?? date) && date <= (max ?? date));
-  const quickName = quickChoices.find(({date}) => date === day)?.title;
+  const quickName = quickDays(today, min, max).find(({date}) => date === day)?.title;
   const words = day === null ? t('rv.pickDay.choose') : [quickName, formatDay(day, today)].filter(Boolean).join(' · ');
-  const times = [...new Set([time, '', ...HALF_HOURS])].sort();
 
   return (
     <Field {...field}>
@@ -68,30 +43,17 @@ export function DayField({min, max, withTime, ...field}: Props): ReactElement {
         <Icon name="event" />
         <Text tone={day === null ? 'secondary' : 'text'}>{words}</Text>
       </Pressable>
-      {withTime && day !== null && (
-        <Select
-          testID={`${field.name}-time`}
-          label={t('common.day.time')}
-          options={times.map(clock => ({value: clock, label: clock ? formatClock(clock) : t('common.day.anyTime')}))}
-          value={time}
-          onChange={clock => set(day, clock)}
-        />
-      )}
+      {withTime && value !== null && <TimeSelect name={field.name} value={value} onChange={setValue} />}
       {choosing && (
-        <Dialog title={field.label} onClose={() => setChoosing(false)}>
-          <Cluster>
-            {quickChoices.map(({title, date}) => (
-              <Button key={date} kind="outline" grow title={title} onPress={() => set(date, time)} />
-            ))}
-          </Cluster>
-          <MonthCalendar chosen={day} min={min} max={max} onChoose={date => set(date, time)} />
-          <Cluster>
-            {field.optional && (
-              <Button kind="outline" grow title={t('common.day.none')} onPress={() => set(null, '')} />
-            )}
-            <Button kind="outline" grow title={t('common.cancel')} onPress={() => setChoosing(false)} />
-          </Cluster>
-        </Dialog>
+        <DayDialog
+          title={field.label}
+          chosen={day}
+          min={min}
+          max={max}
+          onChoose={date => setValue(onDay(date, value))}
+          onClear={field.optional ? () => setValue(null) : undefined}
+          onClose={() => setChoosing(false)}
+        />
       )}
     </Field>
   );

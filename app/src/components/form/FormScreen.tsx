@@ -17,6 +17,8 @@ import {useUnloadWarning} from './useUnloadWarning';
 interface Props<Values> {
   title: string;
   form: FormikProps<Values>;
+  /** At the right of the header. */
+  actions?: ReactNode;
   submitTitle?: string;
   submitTestID?: string;
   /** Submitting needs the server, and the button says so when offline. */
@@ -28,6 +30,7 @@ interface Props<Values> {
 export function FormScreen<Values extends object>({
   title,
   form,
+  actions,
   submitTitle,
   submitTestID = 'save',
   online,
@@ -76,7 +79,7 @@ export function FormScreen<Values extends object>({
   );
   return (
     <FormikProvider value={form}>
-      <Screen title={title} footer={footer} scrollRef={scroller}>
+      <Screen title={title} actions={actions} footer={footer} scrollRef={scroller}>
         <View ref={fields} style={styles.fields}>
           <RevealContext value={reveal}>{children}</RevealContext>
         </View>

@@ -31,7 +31,7 @@ export function InterestCard({record: {rv}}: {record: RvRecord}): ReactElement {
             {t('list.interest.was', {level: change.from})}
           </Text>
         )}
-        {undoable && <Button testID="undo" kind="plain" title={t('list.interest.undo')} onPress={() => undo(change)} />}
+        {undoable && <Button testID="undo" kind="plain" title={t('door.undo.action')} onPress={() => undo(change)} />}
       </View>
       <InterestControl
         withWords

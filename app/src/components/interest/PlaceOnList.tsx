@@ -22,12 +22,13 @@ export function PlaceOnList({rvId}: {rvId: string}): ReactElement | null {
   const [sort] = useListSort();
   const listed = useMyList().filter(({rv}) => passesFilter(rv, NO_FILTER, today));
   const index = listed.findIndex(({rv}) => rv.id === rvId);
-  const rv = listed[index]?.rv;
-  if (!rv) {
+  const record = listed[index];
+  if (!record) {
     return null;
   }
 
-  const planned = plannedVisit(rv);
+  const {rv} = record;
+  const planned = plannedVisit(record);
   const priority = priorityOf(rv, today);
   const ago = formatAgo(waitingSince(rv), today);
   const facts = {

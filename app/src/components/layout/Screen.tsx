@@ -6,6 +6,7 @@ import {t} from '../../i18n';
 import {GAP, MAX_WIDTH, themedStyles} from '../../theme';
 import {IconButton} from '../controls/IconButton';
 import {Text} from '../display/Text';
+import {OfferedUndo} from '../undo/OfferedUndo';
 
 export interface ScreenProps {
   title: string;
@@ -61,17 +62,21 @@ export function Screen({
       </View>
       <View role="main" style={[styles.fill, sides, !inTab && {paddingBottom: insets.bottom}]}>
         {banner}
-        {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, styles.content]}>
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.column, styles.fill]}>{children}</View>
-        )}
+        <View style={styles.fill}>
+          {scroll ? (
+            <ScrollView
+              ref={scrollRef}
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.column, styles.content]}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.column, styles.fill]}>{children}</View>
+          )}
+          {/* On a form it would cover a field, next to Save. */}
+          {!footer && <OfferedUndo />}
+        </View>
         {footer && <View style={[styles.column, styles.content]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>

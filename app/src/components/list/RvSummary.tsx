@@ -45,7 +45,7 @@ export const RvSummary = memo(function RvSummary({record, ownerName, query, corn
   const today = useToday();
   const loan = useSnapshot(({account}) => describeLoan(rv, account));
   const match = describeMatch(record, query);
-  const due = dueState(rv, today);
+  const due = dueState(record, today);
   const lastVisit = rv.lastVisitAt ? formatAgo(rv.lastVisitAt, today) : t('list.card.noVisit');
   return (
     <View style={styles.lines}>
@@ -68,7 +68,7 @@ export const RvSummary = memo(function RvSummary({record, ownerName, query, corn
         variant="small"
         tone={DUE_TONES[due]}
         style={[{marginRight: cornerWidth}, DUE_TONES[due] !== 'secondary' && styles.urgent]}>
-        {describeNextVisit(rv, today)}
+        {describeNextVisit(record, today)}
       </Text>
     </View>
   );

@@ -1,11 +1,14 @@
 import {useEffect, useState, type ReactElement} from 'react';
 import {AppState} from 'react-native';
 import {useClient, useObservable} from '../../context/ClientContext';
+import {usePreference} from '../../hooks/usePreference';
 import {t} from '../../i18n';
 import {askToNotify, hasAsked} from '../../services/device/announce';
 import {reportError} from '../../services/device/crashReports';
 import {pushChannel} from '../../services/device/push';
+import {REMINDERS_SETTING} from '../../services/device/reminders';
 import {Button} from '../controls/Button';
+import {Checkbox} from '../controls/Checkbox';
 import {Text} from '../display/Text';
 import {Card} from '../layout/Card';
 
@@ -14,6 +17,7 @@ export function NotificationSettings(): ReactElement | null {
   const {preferences} = useClient();
   useObservable(preferences);
   const asked = hasAsked(preferences);
+  const [reminds, setReminds] = usePreference(preferences, REMINDERS_SETTING, true);
   const [allowed, setAllowed] = useState<boolean>();
 
   useEffect(() => {
@@ -31,6 +35,7 @@ export function NotificationSettings(): ReactElement | null {
   return (
     <Card title={t('device.notifications.title')} icon="notifications-none">
       <Text tone="secondary">{t(`device.notifications.${state}`)}</Text>
+      {state === 'on' && <Checkbox label={t('door.reminders.setting')} checked={reminds} onChange={setReminds} />}
       {state === 'off' && (
         <Button
           kind="outline"

@@ -9,7 +9,7 @@ import {Button} from '../controls/Button';
 import {OnlineButton} from '../controls/OnlineButton';
 import {Cluster} from '../layout/Cluster';
 
-/** What this user may do next with an RV. An overseer who has it on loan has the rights of both. */
+/** What this user may ask of others about an RV. An overseer who has it on loan has the rights of both. */
 export function RvActions({record: {rv, transfers}, standing}: {record: RvRecord; standing: Standing}): ReactElement {
   const {navigate} = useNavigation();
   const oversees = isOverseer(useAccount()) && standing !== 'owner';
@@ -18,14 +18,6 @@ export function RvActions({record: {rv, transfers}, standing}: {record: RvRecord
   const params = {rvId: rv.id};
   return (
     <>
-      {tends && (
-        <Button
-          testID="log-visit"
-          icon="edit-calendar"
-          title={t('rv.log.title')}
-          onPress={() => navigate('LogVisit', params)}
-        />
-      )}
       {oversees && (
         <Button
           kind={tends ? 'outline' : 'primary'}

@@ -1,44 +1,25 @@
-import {dueState, PROGRESS_STAGES, statusOn} from '@rvt/rules';
+import {PROGRESS_STAGES, statusOn} from '@rvt/rules';
 import type {ReactElement} from 'react';
-import {Linking, StyleSheet} from 'react-native';
-import {useDialogs} from '../../context/DialogContext';
+import {StyleSheet, View} from 'react-native';
+import {useAccount} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
+import {GAP} from '../../theme';
 import type {RvRecord} from '../../types';
 import {languageName} from '../../utils/languages';
-import {describeNextVisit} from '../../utils/nextVisit';
-import {dialLink} from '../../utils/phoneNumber';
 import {pinAt} from '../../utils/pins';
 import {describeTimes} from '../../utils/week';
-import {Button} from '../controls/Button';
+import {CopyButton} from '../controls/CopyButton';
 import {Fact} from '../display/Fact';
-import {Text} from '../display/Text';
 import {Card} from '../layout/Card';
 import {Cluster} from '../layout/Cluster';
 import {PinView} from '../pin/PinView';
-import {PendingMark} from '../sync/PendingMark';
+import {ContactLinks} from './ContactLinks';
 import {StatusBadge} from './StatusBadge';
 
-function Contact({contact}: {contact: string}): ReactElement {
-  const {tell} = useDialogs();
-  const link = dialLink(contact);
-  return link === null ? (
-    <Fact icon="call" label={t('rv.field.contact')} text={contact} />
-  ) : (
-    <Button
-      testID="call"
-      kind="outline"
-      icon="call"
-      title={contact}
-      label={t('rv.detail.call', {number: contact})}
-      onPress={() => Linking.openURL(link).catch(() => tell({title: t('rv.detail.cannotCall')}))}
-    />
-  );
-}
-
-export function RvFacts({record: {rv, pending}}: {record: RvRecord}): ReactElement {
-  const today = useToday();
-  const pin = pinAt(rv.lat, rv.lng);
+/** Where and when to call. */
+export function RvFacts({record: {rv}}: {record: RvRecord}): ReactElement {
+  const usualLanguage = useAccount().me.languages[0];
   const stage = t('rv.detail.stage', {
     stage: t(`common.stage.${rv.progressStage}`),
     step: PROGRESS_STAGES.indexOf(rv.progressStage) + 1,
@@ -46,31 +27,42 @@ export function RvFacts({record: {rv, pending}}: {record: RvRecord}): ReactEleme
   });
   return (
     <Card testID="facts">
-      {/* On the title's line, so that a mark which comes and goes moves nothing under a finger. */}
-      <Cluster>
-        <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
-          {t('rv.detail.title')}
-        </Text>
-        {pending && <PendingMark />}
-        <StatusBadge status={statusOn(rv, today)} />
-      </Cluster>
-      <Fact icon="place" label={t('rv.field.locationText')} text={rv.locationText} />
+      <View style={styles.address}>
+        <View style={styles.fill}>
+          <Fact icon="place" label={t('rv.field.locationText')} text={rv.locationText} />
+        </View>
+        <View style={styles.overhang}>
+          <CopyButton text={rv.locationText} label={t('door.record.copyAddress')} />
+        </View>
+      </View>
       <Fact icon="map" label={t('rv.field.area')} text={rv.area} />
-      <Fact
-        icon="event"
-        text={describeNextVisit(rv, today)}
-        tone={dueState(rv, today) === 'overdue' ? 'warning' : 'text'}
-      />
+      {rv.contact ? <ContactLinks contact={rv.contact} /> : null}
       <Fact icon="schedule" label={t('rv.field.bestTimes')} text={describeTimes(rv.bestTimes).join('\n')} />
-      <Fact icon="trending-up" label={t('rv.field.progressStage')} text={stage} />
-      <Fact icon="translate" label={t('rv.field.language')} text={languageName(rv.language)} />
-      <Fact icon="notes" label={t('rv.field.notes')} text={rv.notes} />
-      {rv.contact ? <Contact contact={rv.contact} /> : null}
-      {pin && <PinView pin={pin} />}
+      {rv.language !== usualLanguage && (
+        <Fact icon="translate" label={t('rv.field.language')} text={languageName(rv.language)} />
+      )}
+      <Cluster style={styles.ends}>
+        <Fact icon="trending-up" label={t('rv.field.progressStage')} text={stage} />
+        <StatusBadge status={statusOn(rv, useToday())} />
+      </Cluster>
     </Card>
   );
 }
 
+/** The notes and the map can be long, so they stand below the interest. */
+export function RvLongFacts({record: {rv}}: {record: RvRecord}): ReactElement | null {
+  const pin = pinAt(rv.lat, rv.lng);
+  return rv.notes || pin ? (
+    <Card testID="long-facts">
+      <Fact icon="notes" label={t('rv.field.notes')} text={rv.notes} />
+      {pin && <PinView pin={pin} />}
+    </Card>
+  ) : null;
+}
+
 const styles = StyleSheet.create({
-  title: {flexGrow: 1},
+  address: {flexDirection: 'row', alignItems: 'flex-start', gap: GAP},
+  fill: {flex: 1},
+  overhang: {margin: -12, marginBottom: -GAP / 2},
+  ends: {justifyContent: 'space-between'},
 });

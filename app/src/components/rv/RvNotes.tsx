@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useDialogs} from '../../context/DialogContext';
 import {useAccount} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
-import {useWrite} from '../../hooks/useWrite';
+import {useDelete} from '../../hooks/useDelete';
 import {t} from '../../i18n';
 import type {RvRecord} from '../../types';
 import {formatWhen} from '../../utils/dates';
@@ -20,13 +20,13 @@ export function RvNotes({record}: {record: RvRecord}): ReactElement | null {
   const account = useAccount();
   const today = useToday();
   const {confirm} = useDialogs();
-  const write = useWrite();
+  const deleteRow = useDelete();
   if (record.interventionNotes.length === 0) {
     return null;
   }
   const remove = async (id: string): Promise<void> => {
     if (await confirm({title: t('rv.notes.deleteTitle'), action: t('common.delete'), destructive: true})) {
-      await write({op: 'delete', entity: 'interventionNote', id, fields: {}});
+      await deleteRow('interventionNote', id, t('door.undo.noteDeleted'));
     }
   };
   return (

@@ -15,6 +15,7 @@ export const device = {
       unreadable: 'These are not coordinates. Give two numbers, such as 51.5074, -0.1278.',
       tooLong: 'This is too long to be coordinates or a map link.',
       linkWithoutPlace: 'This link holds no coordinates. Open it in the map app and copy the two numbers from there.',
+      routeWithoutEnd: 'This link gives directions, but not where they end. Share the place itself from the map app.',
       oneNumber: 'This is only one number. A pin needs a latitude and a longitude.',
       unclearSplit: 'It is not clear where the latitude ends. Put a semicolon before the longitude: 51,5; 3,2.',
       unclearO: 'O means east in some languages and west in others. Write E for east or W for west.',
@@ -33,7 +34,7 @@ export const device = {
   notifications: {
     title: 'Notifications',
     on: 'This phone tells you of news in your Inbox when the app syncs. It never shows a householder’s name.',
-    off: 'This phone can tell you of news in your Inbox. It never shows a householder’s name.',
+    off: 'This phone can remind you of booked visits, and tell you of news in your Inbox. It never shows a householder’s name.',
     refused: 'Notifications are switched off in this phone’s settings. Everything still appears in your Inbox.',
     turnOn: 'Turn on notifications',
     openSettings: 'Open settings',

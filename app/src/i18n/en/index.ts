@@ -1,6 +1,7 @@
 import {account} from './account';
 import {common} from './common';
 import {device} from './device';
+import {door} from './door';
 import {group} from './group';
 import {inbox} from './inbox';
 import {install} from './install';
@@ -17,6 +18,7 @@ export const en = {
   besideField,
   common,
   device,
+  door,
   group,
   inbox,
   install,

@@ -14,8 +14,6 @@ export const list = {
     changed: '{{name}} is now {{level}}%',
     was: 'Was {{level}}%',
     changedBack: '{{name}} is back at {{level}}%',
-    undo: 'Undo',
-    undone: 'Undone',
     place: '{{place}} on the list',
     filteredOut: 'Hidden by your filter',
   },

@@ -1,4 +1,4 @@
-import {dayOf, partnerRequest, type WallClock} from '@rvt/rules';
+import {dayOf, partnerRequest, type WallClock, plannedVisit} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {Text} from '../../components/display/Text';
 import {DayField} from '../../components/form/DayField';
@@ -25,7 +25,7 @@ export function PartnerInviteScreen({navigation, route}: ScreenOf<'PartnerInvite
   const record = useRecord(rvId);
   const today = useToday();
   const isPast = (when: WallClock | null): boolean => when !== null && dayOf(when) < today;
-  const planned = record?.rv.nextVisitAt ?? null;
+  const planned = record ? plannedVisit(record) : null;
 
   const toInput = ({proposedAt, message}: Values) => ({rvId, toId, proposedAt, message: message.trim() || null});
   const form = useForm<Values>({

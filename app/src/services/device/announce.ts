@@ -8,10 +8,14 @@ const PAST_REMEMBERED = 200;
 /** Android reports "denied" before anyone has been asked, so only the app can tell that from a refusal. */
 export const hasAsked = (phone: Preferences): boolean => phone.getState().notificationsAsked === true;
 
-export async function askToNotify(channel: LocalPushChannel, phone: Preferences): Promise<void> {
-  await channel.register();
-  await phone.set('notificationsAsked', true);
-}
+let asking: Promise<void> | undefined;
+
+/** News and a reminder can both want the question at once, and share it. */
+export const askToNotify = (channel: LocalPushChannel, phone: Preferences): Promise<void> =>
+  (asking ??= channel
+    .register()
+    .then(() => phone.set('notificationsAsked', true))
+    .finally(() => (asking = undefined)));
 
 interface Audience {
   channel: LocalPushChannel;

@@ -6,6 +6,7 @@ import {inboxItems} from '../inbox/items';
 import {notifyOf} from '../inbox/notify';
 import {reportError} from './crashReports';
 import {pushChannel} from './push';
+import {clearReminders, refreshReminders} from './reminders';
 
 /** The shortest that either system allows. */
 const EVERY_MINUTES = 15;
@@ -21,11 +22,13 @@ async function syncAndNotify(client: Client): Promise<void> {
   const auth = client.getState();
   if (auth.phase === 'signedOut') {
     await pushChannel?.withdrawAllBut([]);
+    await clearReminders();
   } else if (auth.phase === 'signedIn' && (await pushChannel?.isAllowed())) {
     // Without permission the news waits, since the question needs a screen.
     const {store, preferences} = auth.session;
     const items = inboxItems(store.getState(), preferences.getState(), localDay(new Date()));
     await notifyOf(items, client.preferences, preferences);
+    await refreshReminders(auth.session, client.preferences);
   }
 }
 

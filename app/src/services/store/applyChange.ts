@@ -10,6 +10,7 @@ import {
   type Change,
   type ChangeTo,
   type Day,
+  type Instant,
   type ReturnVisit,
   type User,
 } from '@rvt/rules';
@@ -42,19 +43,28 @@ const blankRv = (change: Change, me: User): ReturnVisit =>
     revision: UNKNOWN_REVISION,
   });
 
-function withFields(rv: ReturnVisit, change: ChangeTo<'returnVisit'>): ReturnVisit {
+/** The server stamps a plan and a visit in the order they were made. A phone whose clock is slow must do so too. */
+const planStamp = ({visits}: RvRecord, made: Instant): Instant =>
+  visits.reduce((latest, {createdAt}) => (createdAt > latest ? createdAt : latest), made);
+
+const visitStamp = ({rv: {plannedAt}}: RvRecord, made: Instant): Instant =>
+  plannedAt && plannedAt > made ? new Date(Date.parse(plannedAt) + 1).toISOString() : made;
+
+function withFields(record: RvRecord, change: ChangeTo<'returnVisit'>): RvRecord {
+  const {rv} = record;
   const {archived, ...fields} = change.fields;
   const status =
     archived === undefined ? rv.status : statusOn({...rv, status: archived ? 'archived' : 'active'}, dayMade(change));
-  return {...rv, ...fields, status};
+  const plannedAt = 'nextVisitAt' in fields ? planStamp(record, change.updatedAt) : rv.plannedAt;
+  return {...record, rv: {...rv, ...fields, status, plannedAt}};
 }
 
 function changeRv(record: RvRecord | undefined, change: ChangeTo<'returnVisit'>, me: User): RvRecord | undefined {
   switch (change.op) {
     case 'create':
-      return record ?? emptyRecord(withFields(blankRv(change, me), change));
+      return record ?? withFields(emptyRecord(blankRv(change, me)), change);
     case 'update':
-      return record && {...record, rv: withFields(record.rv, change)};
+      return record && withFields(record, change);
     case 'delete':
       return undefined;
   }
@@ -77,7 +87,7 @@ export function applyToRecord(
   const createdAt = change.updatedAt;
   switch (change.entity) {
     case 'visit': {
-      const blank = {publisherId: me.id, createdAt, updatedAt: createdAt};
+      const blank = {publisherId: me.id, createdAt: visitStamp(record, createdAt), updatedAt: createdAt};
       const visits = changeList(record.visits, change, blank, {pending}).sort(byLatestVisit);
       const dated = {...record.rv, ...lastDatesOf(visits)};
       return {...record, rv: {...dated, status: statusOn(dated, dayMade(change))}, visits, pending};

@@ -6,7 +6,7 @@ import type {Edit, RvRecord, Snapshot} from '../../types';
 import type {Platform} from '../../types/platform';
 import type {LocalStore} from '../../types/services';
 import {Failure} from '../failure';
-import type {Draft} from './outbox';
+import type {Draft, Entry} from './outbox';
 import type {Store} from './store';
 
 type Contents = Pick<Snapshot, 'account' | 'records'>;
@@ -92,8 +92,7 @@ export function createLocalActions(
     return drafts;
   }
 
-  async function enqueue(edits: Edit[]): Promise<void> {
-    const drafts = draftsOf(edits);
+  async function enqueue(drafts: Draft[]): Promise<void> {
     if (drafts.length === 0) {
       // A second tap on Save succeeds only if the first one does.
       return outbox.saved();
@@ -113,7 +112,9 @@ export function createLocalActions(
     const timeZone = clock.timeZone();
     const {me} = snapshot.getState().account;
     if (timeZone !== offeredZone && timeZone !== me.timeZone) {
-      enqueue([{op: 'update', entity: 'user', id: me.id, fields: {timeZone}}]).catch(() => (offeredZone = undefined));
+      enqueue(draftsOf([{op: 'update', entity: 'user', id: me.id, fields: {timeZone}}])).catch(
+        () => (offeredZone = undefined),
+      );
     }
     offeredZone = timeZone;
   }
@@ -128,12 +129,24 @@ export function createLocalActions(
     subscribe: snapshot.subscribe,
     getState: snapshot.getState,
     keepTimeZone,
-    write(...edits) {
+    async write(...edits) {
       // The server dates a new record by the zone. Asking for the zone is too slow to do on every tap.
       if (edits.some(edit => edit.op === 'create')) {
         keepTimeZone();
       }
-      return enqueue(edits);
+      await enqueue(draftsOf(edits));
+    },
+    async writeUnsent(edit) {
+      const drafts = draftsOf([edit]);
+      const ids = drafts.map(({change}) => change.changeId);
+      const release = (): void => {
+        ids.forEach(id => outbox.undoable.delete(id));
+        onQueued();
+      };
+      ids.forEach(id => outbox.undoable.add(id));
+      await enqueue(drafts);
+      const entries = (): Entry[] => outbox.entries.filter(({change}) => ids.includes(change.changeId));
+      return {release, takeBack: () => publishing(outbox.remove(entries())).finally(release)};
     },
     dismissRefused: changeId =>
       publishing(outbox.remove(outbox.inState('refused').filter(({change}) => change.changeId === changeId))),

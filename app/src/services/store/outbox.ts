@@ -22,6 +22,8 @@ export class Outbox {
   entries: readonly Entry[];
   /** Shown already, but not on disk yet. These are not sent: the save may fail, and the user be told so. */
   private readonly unsaved = new Map<Entry, Promise<void>>();
+  /** The ids of changes that the user may still take back. Not stored, so after a restart they are sent. */
+  readonly undoable = new Set<string>();
   private nextPosition: number;
 
   constructor(private readonly folder: Folder) {
@@ -86,7 +88,9 @@ export class Outbox {
   queue(): {ready: Entry[]; behindMissing: Entry[]} {
     const missingIds = new Set<string | null>(this.inState('missing').map(entry => entry.change.id));
     const waits = (entry: Entry): boolean => missingIds.has(entry.change.id) || missingIds.has(entry.rvId);
-    const queued = this.inState('queued').filter(entry => !this.unsaved.has(entry));
+    const queued = this.inState('queued').filter(
+      entry => !this.unsaved.has(entry) && !this.undoable.has(entry.change.changeId),
+    );
     return {ready: queued.filter(entry => !waits(entry)), behindMissing: queued.filter(waits)};
   }
 }

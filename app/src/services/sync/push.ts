@@ -1,5 +1,6 @@
 /** Sends the queue in batches, and acts on each change's verdict. */
 import {LIMITS, type Change, type ChangeResult, type Instant, type Push} from '@rvt/rules';
+import partition from 'lodash/partition';
 import type {Clock} from '../../types/platform';
 import {Failure} from '../failure';
 import type {Call} from '../http/call';
@@ -37,6 +38,9 @@ const after = (lastStamp: Instant | null, change: Change): Change =>
 const isHousekeeping = ({entity, op, fields}: Change): boolean =>
   entity === 'alert' || (entity === 'availabilitySlot' && op === 'delete') || Object.keys(fields).join() === 'timeZone';
 
+/** Deleting what is already gone has the result that the user wanted. */
+const wasGone = ({entry, result}: Verdict): boolean => entry.change.op === 'delete' && result.status === 404;
+
 async function send(batch: Entry[], {replica}: Store, call: Call, clock: Clock): Promise<Verdict[]> {
   const data: Push = {
     // Read at each attempt: after a slow token refresh, a stale time would make these changes seem later.
@@ -71,9 +75,9 @@ async function accept(verdicts: Verdict[], {replica, outbox}: Store): Promise<vo
 }
 
 export async function refuse(verdicts: Verdict[], {outbox}: Store): Promise<void> {
-  const refused = verdicts.map(({entry, result}): Entry => ({...entry, state: 'refused', problem: result.error}));
-  await outbox.replace(refused.filter(({change}) => !isHousekeeping(change)));
-  await outbox.remove(refused.filter(({change}) => isHousekeeping(change)));
+  const [dropped, kept] = partition(verdicts, verdict => isHousekeeping(verdict.entry.change) || wasGone(verdict));
+  await outbox.replace(kept.map(({entry, result}) => ({...entry, state: 'refused', problem: result.error})));
+  await outbox.remove(dropped.map(({entry}) => entry));
 }
 
 /** Returns the changes whose record the server did not find, which are still queued. */

@@ -3,10 +3,10 @@ import type {Visit} from '@rvt/rules';
 import {useState, type ReactElement} from 'react';
 import {useAccount} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
-import {useWrite} from '../../hooks/useWrite';
+import {useDelete} from '../../hooks/useDelete';
 import {t} from '../../i18n';
 import type {Account, Marked, RvRecord} from '../../types';
-import {formatDay} from '../../utils/dates';
+import {formatDay, formatDayAndTime} from '../../utils/dates';
 import {nameOf} from '../../utils/people';
 import {Button} from '../controls/Button';
 import {ShowMore} from '../controls/ShowMore';
@@ -16,6 +16,7 @@ import {Text} from '../display/Text';
 import {Card} from '../layout/Card';
 import {Row} from '../layout/Row';
 import {PendingMark} from '../sync/PendingMark';
+import {BestTimeOffer} from './BestTimeOffer';
 
 const headline = ({outcome, topic}: Visit): string => [t(`rv.outcome.${outcome}`), topic].filter(Boolean).join(' · ');
 
@@ -34,13 +35,14 @@ function callers({publisherId, partnerId}: Visit, account: Account): string | nu
 function VisitRow({visit, onPress}: {visit: Marked<Visit>; onPress?: () => void}): ReactElement {
   const who = callers(visit, useAccount());
   return (
-    <Row testID="visit" label={headline(visit)} value={formatDay(visit.visitedAt, useToday())} onPress={onPress}>
+    <Row testID="visit" label={headline(visit)} value={formatDayAndTime(visit.visitedAt, useToday())} onPress={onPress}>
       {visit.notes ? <Text tone="secondary">{visit.notes}</Text> : null}
       {who !== null && (
         <Text variant="small" tone="secondary">
           {who}
         </Text>
       )}
+      {visit.isStudy && <Badge tone="success" text={t('common.stage.bible_study')} />}
       {visit.isIntroduction && <Badge tone="accent" text={t('rv.history.introduction')} />}
       {visit.pending && <PendingMark />}
     </Row>
@@ -49,7 +51,7 @@ function VisitRow({visit, onPress}: {visit: Marked<Visit>; onPress?: () => void}
 
 function VisitMenu({visit, onClose}: {visit: Visit; onClose: () => void}): ReactElement {
   const navigation = useNavigation();
-  const write = useWrite();
+  const deleteRow = useDelete();
   const [deleting, setDeleting] = useState(false);
   const day = formatDay(visit.visitedAt, useToday());
   const correct = (): void => {
@@ -58,7 +60,7 @@ function VisitMenu({visit, onClose}: {visit: Visit; onClose: () => void}): React
   };
   const remove = (): void => {
     onClose();
-    void write({op: 'delete', entity: 'visit', id: visit.id, fields: {}});
+    void deleteRow('visit', visit.id, t('door.undo.visitDeleted'));
   };
   // The question stays in this dialog, because iOS cannot present one modal while another is closing.
   return (
@@ -81,6 +83,7 @@ export function VisitHistory({record, editable}: {record: RvRecord; editable: bo
   return (
     <Card icon="history" title={t('rv.history.title')}>
       {record.visits.length === 0 && <Text tone="secondary">{t('rv.history.none')}</Text>}
+      {editable && <BestTimeOffer record={record} />}
       <ShowMore items={record.visits}>
         {visit => (
           <VisitRow

@@ -1,0 +1,81 @@
+import type {ReactElement} from 'react';
+import {Pressable, useWindowDimensions, View} from 'react-native';
+import {t} from '../../i18n';
+import {GAP, PRESSED, TARGET, themedStyles, useHasLargeText, useTextScale} from '../../theme';
+import {Text} from '../display/Text';
+
+/** In milliseconds. It stays after Undo, or the second half of a double tap would land on what is underneath. */
+export const toastDuration = (undone: boolean): number => (undone ? 2_000 : 8_000);
+
+/** The tab bar and a toast of three lines, at the usual text size. */
+const BOTTOM_ZONE = 210;
+
+interface Props {
+  message: string;
+  /** A second line, where there is room. */
+  detail?: string;
+  /** How far down the window the finger was. */
+  touchY: number;
+  /** Absent once the action has been undone. */
+  onUndo?: () => void;
+  role?: 'alert';
+}
+
+/** Stands at the foot of a screen, or at its head when the finger is down there and could hit Undo by mistake. */
+export function Toast({message, detail, touchY, onUndo, role}: Props): ReactElement {
+  const styles = useStyles();
+  const {height} = useWindowDimensions();
+  const atTop = touchY > Math.max(height / 2, height - BOTTOM_ZONE * useTextScale());
+  const large = useHasLargeText();
+  return (
+    <View testID="toast" role={role} style={[styles.toast, atTop ? styles.top : styles.bottom, large && styles.tall]}>
+      <View style={styles.message}>
+        <Text style={styles.words}>{message}</Text>
+        {detail !== undefined && !large && (
+          <Text variant="small" style={styles.words}>
+            {detail}
+          </Text>
+        )}
+      </View>
+      {onUndo ? (
+        <Pressable
+          testID="undo"
+          role="button"
+          onPress={onUndo}
+          style={({pressed}) => [styles.undo, pressed && PRESSED]}>
+          <Text style={styles.action}>{t('door.undo.action')}</Text>
+        </Pressable>
+      ) : (
+        <View style={styles.undo}>
+          <Text style={styles.words}>{t('door.undo.done')}</Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  toast: {
+    position: 'absolute',
+    start: GAP,
+    end: GAP,
+    flexDirection: 'row',
+    borderRadius: 8,
+    backgroundColor: colors.toast,
+  },
+  top: {top: 6},
+  bottom: {bottom: 16},
+  tall: {flexDirection: 'column'},
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    gap: 2,
+    minHeight: 56,
+    paddingVertical: 6,
+    paddingStart: 14,
+  },
+  words: {color: colors.onToast},
+  undo: {alignItems: 'flex-end', justifyContent: 'center', minHeight: TARGET, paddingHorizontal: 16},
+  action: {color: colors.toastAction, fontWeight: '700'},
+}));

@@ -1,0 +1,28 @@
+import {createContext, useContext} from 'react';
+
+export interface UndoOffer {
+  /** What was just done, as a sentence. */
+  message: string;
+  undo: () => void;
+  /** Called once if the offer ends untaken: its time ran out, or another took its place. */
+  onLapse?: () => void;
+}
+
+export interface Undo {
+  /** Shows the toast on whichever screen is in front. There is one offer at a time. */
+  offer: (offer: UndoOffer) => void;
+  withdraw: () => void;
+}
+
+export const UndoContext = createContext<Undo | null>(null);
+
+/** Apart from `UndoContext`, so that making an offer renders only the toast. */
+export const ShownOfferContext = createContext<{message: string; touchY: number; onUndo?: () => void} | null>(null);
+
+export function useUndo(): Undo {
+  const undo = useContext(UndoContext);
+  if (!undo) {
+    throw new Error('useUndo needs an UndoProvider');
+  }
+  return undo;
+}

@@ -1,0 +1,20 @@
+import {useDialogs} from '../context/DialogContext';
+import {useSession} from '../context/SessionContext';
+import {useUndo} from '../context/UndoContext';
+
+type Deletable = 'returnVisit' | 'visit' | 'interventionNote';
+
+/** Deletes at once on this phone, and offers Undo. The server never gives a record back, so it is told afterwards. */
+export function useDelete(): (entity: Deletable, id: string, message: string) => Promise<void> {
+  const {store} = useSession();
+  const {showFailure} = useDialogs();
+  const {offer} = useUndo();
+  return async (entity, id, message) => {
+    try {
+      const {takeBack, release} = await store.writeUnsent({op: 'delete', entity, id, fields: {}});
+      offer({message, undo: () => void takeBack().catch(showFailure), onLapse: release});
+    } catch (error) {
+      showFailure(error);
+    }
+  };
+}

@@ -1,0 +1,6 @@
+import {useTextScale} from '../theme';
+
+/** About two lines of the header. A longer title would leave little room under it, so it scrolls with the page. */
+const HEADER_LETTERS = 36;
+
+export const useFitsHeader = (title: string): boolean => title.length * useTextScale() ** 2 <= HEADER_LETTERS;
