@@ -95,8 +95,23 @@ WHEN (app.is_direct_write()) EXECUTE FUNCTION private.guard_putting_away();
 -- an overseer the whole group for each changed visit.
 CREATE POLICY read_in_sight ON visits FOR SELECT TO rv_member
 USING (EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id));
+
+-- A visit made while the caller looked after an RV may arrive for 14 days after they stopped. Only the policy below
+-- asks this, so it gives no sight and no other right.
+CREATE FUNCTION app.tended_lately(wanted uuid, made_at timestamptz) RETURNS boolean
+LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  RETURN EXISTS (
+    SELECT FROM private.tenures JOIN return_visits rv ON rv.id = rv_id,
+      coalesce(ended_at, CASE WHEN holder_id = user_id THEN loan_ends_at END) ended
+    WHERE rv_id = wanted AND user_id = app.user_id()
+      AND made_at >= began_at AND made_at < ended AND app.now() - ended BETWEEN '0' AND '14 days'
+  );
+END $$;
+
 CREATE POLICY log_on_tended ON visits FOR INSERT TO rv_member WITH CHECK (
   (SELECT app.tends(owner_id, holder_id, loan_ends_at) FROM return_visits rv WHERE rv.id = rv_id)
+  OR app.tended_lately(rv_id, created_at)
 );
 CREATE POLICY correct_own ON visits FOR UPDATE TO rv_member USING (
   publisher_id = app.user_id()
@@ -304,7 +319,7 @@ GRANT SELECT ON app.wire_groups, app.wire_transfers, app.wire_partner_requests T
 
 -- These run past the policies, and check their caller with the functions above.
 GRANT EXECUTE ON FUNCTION
-  app.take_turn, app.account_state, app.members, app.delete_account,
+  app.take_turn, app.account_state, app.tended_lately, app.members, app.delete_account,
   app.create_group, app.join_group, app.renew_join_code, app.act_on_member, app.leave_group,
   app.propose_transfer, app.act_on_transfer,
   app.partner_fits, app.invite_partner, app.answer_partner_request

@@ -9,7 +9,10 @@ BEGIN
       OR EXISTS (SELECT FROM transfers WHERE from_id = NEW.publisher_id AND to_id = NEW.partner_id)
       OR EXISTS (SELECT FROM partner_requests WHERE from_id = NEW.publisher_id AND to_id = NEW.partner_id)
     )
-  ) AND (SELECT app.tends(owner_id, holder_id, loan_ends_at) FROM return_visits WHERE id = NEW.rv_id) THEN
+  ) AND (
+    (SELECT app.tends(owner_id, holder_id, loan_ends_at) FROM return_visits WHERE id = NEW.rv_id)
+    OR app.tended_lately(NEW.rv_id, NEW.created_at)
+  ) THEN
     PERFORM app.refuse(400, 'not_a_member.partner', 'partnerId');
   END IF;
 

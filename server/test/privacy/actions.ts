@@ -15,8 +15,15 @@ export async function startInThePast(options: TestServerOptions) {
 export const day = (fromToday = 0): string => new Date(Date.now() + fromToday * DAY).toISOString().slice(0, 10);
 
 /** One change through POST /sync, answered as if it had been a request of its own. */
-export async function write(person: Client, op: string, entity: string, id: string, fields = {}): Promise<Reply> {
-  const reply = await person.post('/sync', {sentAt: secondsAgo(0), changes: [change(op, entity, id, fields)]});
+export async function write(
+  person: Client,
+  op: string,
+  entity: string,
+  id: string,
+  fields = {},
+  more = {},
+): Promise<Reply> {
+  const reply = await person.post('/sync', {sentAt: secondsAgo(0), changes: [change(op, entity, id, fields, more)]});
   const {changeId: _, status, ...verdict} = reply.body.results?.[0] ?? reply;
   return {...reply, status, text: JSON.stringify(verdict), body: {id, ...verdict.row}};
 }

@@ -5,7 +5,8 @@ import {probe, wasStopped} from './probe.ts';
 import {OPERATIONS, rightsIn, type Operation} from './rights.ts';
 import {ACTIVE, buildScene, EVERYONE, SIGNED_IN, type Scene} from './scene.ts';
 
-const FRESH = `jsonb_build_object('id', gen_random_uuid(), 'change_id', gen_random_uuid(), 'partner_id', NULL)`;
+const FRESH = `jsonb_build_object(
+  'id', gen_random_uuid(), 'change_id', gen_random_uuid(), 'partner_id', NULL, 'created_at', app.now())`;
 const valuesOf = (table: string, columns: string, row = '$1') =>
   `SELECT ${columns} FROM jsonb_populate_record(NULL::${table}, ${row})`;
 
@@ -140,6 +141,33 @@ describe.each(engines)('on the %s database', engine => {
     expect(attempts.filter(attempt => !wasStopped(attempt)).map(({person}) => person)).toEqual(['overseer', 'owner']);
   });
 
+  test.each([
+    ['expired', '2 days', '0', ['owner', 'expiredHolder']],
+    ['expired', '2 days', '13 days', ['owner', 'expiredHolder']],
+    ['expired', '2 days', '14 days', ['owner']],
+    ['expired', '1 hour', '0', ['owner']],
+    ['expired', '200 days', '0', ['owner']],
+    // Its last holder was removed from the group a day ago.
+    ['plain', '2 days', '0', ['owner']],
+    ['inherited', '200 days', '0', ['owner']],
+    ['inherited', '200 days', '-90 days', ['owner', 'formerOwner']],
+  ])(
+    'cannot log a visit to the %s RV made %s ago, and sent %s from now, except as %j',
+    async (rv, age, wait, allowed) => {
+      const attempts = await probe(
+        server,
+        'users t LIMIT 1',
+        `INSERT INTO visits (rv_id, visited_at, outcome, created_at)
+        VALUES ('${scene.rvs[rv]}', '2001-01-01', 'met', app.now() - interval '${wait}' - interval '${age}')`,
+        everyone,
+        `SELECT set_config('app.now', (app.now() + interval '${wait}')::text, true)`,
+      );
+      expect(attempts.filter(attempt => !wasStopped(attempt)).map(({person, outcome}) => [person, outcome])).toEqual(
+        allowed.map(name => [name, 'done']),
+      );
+    },
+  );
+
   test('cannot become an overseer through a temporary table that is named like a real one', async () => {
     const seen = await server.database.asMember(everyone.fellow)(query =>
       query(`
@@ -160,6 +188,7 @@ describe.each(engines)('on the %s database', engine => {
     const CALLS: Record<string, string[]> = {
       'account_state() WHERE revision IS NOT NULL': SIGNED_IN,
       'take_turn()': SIGNED_IN,
+      "tended_lately({rv expired}, app.now() - interval '2 days') t WHERE t": ['expiredHolder'],
       'members() WHERE id = {owner}': ACTIVE,
       'members() WHERE id = {pending}': ['admin'],
       'members() WHERE id = {removed}': [],

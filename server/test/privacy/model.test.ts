@@ -1,8 +1,9 @@
 /** Random histories. `STEPS=10000 SEED=7` runs more of them, and others. */
 import {createHash} from 'node:crypto';
-import {clock, DAY, engines, type Person as Account, type TestServer} from '../support/index.ts';
+import {addDays} from '@rvt/rules';
+import {clock, DAY, engines, MINUTE, type Person as Account, type TestServer} from '../support/index.ts';
 import {day, LONG_AGO, startInThePast} from './actions.ts';
-import {isAddressedTo, Model, type Person} from './model.ts';
+import {isAddressedTo, Model, openTransfer, type Person} from './model.ts';
 import {STEPS, type Draw} from './steps.ts';
 
 const TOTAL_STEPS = Number(process.env.STEPS ?? 1000);
@@ -94,8 +95,12 @@ describe.each(engines)('on the %s database', engine => {
     clock.advance(pick([1, 1, 2, 3, 45]) * DAY);
     history.push(day());
     const isPast = ({lastDay}) => lastDay !== null && lastDay < day();
-    if (model.rvs.some(rv => rv.transfers.some(transfer => transfer.stage === 'lent' && isPast(transfer)))) {
-      seen.add('a loan runs out');
+    for (const rv of model.rvs) {
+      const loan = openTransfer(rv);
+      if (loan?.stage === 'lent' && isPast(loan)) {
+        seen.add('a loan runs out');
+        model.stintOf(loan.to, rv)!.endedOn = addDays(loan.lastDay!, 1);
+      }
     }
     model.end(isPast);
     // The job is often down, and that must not matter.
@@ -116,6 +121,10 @@ describe.each(engines)('on the %s database', engine => {
         accounts.set(model.people.at(-1)!, account);
       }
       await pick([passDays, ...Array(14).fill(takeStep)])(model, history);
+      // A minute on either side dwarfs the time that a request takes.
+      clock.advance(MINUTE);
+      model.noteStints(new Date().toISOString());
+      clock.advance(MINUTE);
       await expectSight(model, history);
     }
   });

@@ -35,6 +35,14 @@ export interface Transfer extends Addressed {
   stage: 'proposed' | 'accepted' | 'lent' | 'over';
 }
 
+/** A moment at which someone looked after an RV, and the day on which they stopped, or else today. */
+export interface Stint {
+  person: Person;
+  rv: Rv;
+  during: string;
+  endedOn: string;
+}
+
 export const activeGroup = (person: Person): Group | null =>
   person.standing === 'publisher' || person.standing === 'overseer' ? person.group : null;
 
@@ -59,6 +67,20 @@ const ids = (rows: {id: string}[]) => rows.map(row => row.id).sort();
 export class Model {
   people: Person[] = [];
   rvs: Rv[] = [];
+  stints: Stint[] = [];
+
+  noteStints(now: string): void {
+    for (const rv of this.rvs) {
+      for (const person of this.people.filter(one => this.tends(one, rv))) {
+        this.stints = this.stints.filter(stint => stint.person !== person || stint.rv !== rv);
+        this.stints.push({person, rv, during: now, endedOn: now.slice(0, 10)});
+      }
+    }
+  }
+
+  stintOf(person: Person, rv: Rv): Stint | undefined {
+    return this.stints.find(stint => stint.person === person && stint.rv === rv);
+  }
 
   holds(person: Person, rv: Rv): boolean {
     const loan = openTransfer(rv);
@@ -106,6 +128,7 @@ export class Model {
     }
     for (const leaver of groupEnds ? this.people.filter(other => other.group === group) : [person]) {
       Object.assign(leaver, {group: null, standing: 'none'});
+      this.stints = this.stints.filter(stint => stint.person !== leaver);
     }
     this.end(({from, to, suggestedBy, approved}) => [from, to, !approved && suggestedBy].includes(person));
   }

@@ -101,6 +101,7 @@ export function rightsIn(scene: () => Scene): Record<string, Rights> {
     'private.secret': {},
     'private.sessions': {},
     'private.sign_in_codes': {},
+    'private.tenures': {},
     'private.sign_in_guesses': {},
     'private.join_code_guesses': {},
     'migrations.applied': {},

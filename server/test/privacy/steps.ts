@@ -116,6 +116,23 @@ export const STEPS: Record<string, Step> = {
     send: (as, {rv}) => create(as, 'visit', {rvId: rv.id, visitedAt: day(), outcome: 'not_home'}),
     apply: ({rv}, {id}) => rv.visits.push(id),
   },
+  // Made when the actor last looked after the RV, and sent now.
+  logLate: {
+    mayDoNothing: true,
+    weight: 6,
+    needs: 'rv',
+    allowed: ({model, actor, rv}) => !model.tends(actor, rv) && (model.stintOf(actor, rv)?.endedOn ?? '') > day(-14),
+    async send(as, {model, actor, rv}) {
+      const fields = {rvId: rv.id, visitedAt: day(), outcome: 'not_home'};
+      const during = model.stintOf(actor, rv)?.during;
+      const reply = await write(as, 'create', 'visit', crypto.randomUUID(), fields, during && {updatedAt: during});
+      if (model.tends(actor, rv)) {
+        rv.visits.push(reply.body.id);
+      }
+      return reply;
+    },
+    apply: ({rv}, {id}) => rv.visits.push(id),
+  },
   addNote: {
     weight: 2,
     needs: 'rv',
