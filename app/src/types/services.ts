@@ -18,6 +18,8 @@ export interface LocalStore extends Observable<Snapshot> {
    * fails it takes them back and rejects. Creating an id that the store already holds changes nothing.
    */
   write: (...edits: Edit[]) => Promise<void>;
+  /** As `write`, but the server is not told until `release`, or the app's next start. Till then it can be taken back. */
+  writeUnsent: (edit: Edit) => Promise<{takeBack: () => Promise<void>; release: () => void}>;
   dismissRefused: (changeId: string) => Promise<void>;
   /** Queues again, or forgets, what `missingOnServer` counts. */
   resendMissing: () => Promise<void>;
