@@ -9,8 +9,8 @@ import {enforceCodeLimits, issueCode, withdrawCode, type Caller} from './codes.t
 import {openToAll, type SignInParts} from './parts.ts';
 import {checkJoinCode} from './sign-up.ts';
 
-/** Far longer than the server's own share of sending a mail, which could otherwise be felt in the answer's timing. */
-const COVER_MS = 250;
+/** Far longer than finding an account and composing its mail, which could otherwise be felt in the answer's timing. */
+const COVER_MS = 300;
 
 export async function codeRoute(app: FastifyInstance, parts: SignInParts): Promise<void> {
   const {database, secret, mailer, rateLimits, demo, signUp} = parts;
@@ -21,9 +21,9 @@ export async function codeRoute(app: FastifyInstance, parts: SignInParts): Promi
    * For a request whose mail depends on who the address is. The answer waits for the mail server's greeting, and never
    * for the mail itself, so neither its timing nor a failure tells whether one was sent.
    */
-  async function sendUnseen(email: string, code: string, admitted: boolean): Promise<void> {
+  async function sendUnseen(email: string, code: string, admitted: boolean, spentMs: number): Promise<void> {
     await mailer.reach();
-    const cover = sleep(COVER_MS);
+    const cover = sleep(Math.max(0, COVER_MS - spentMs));
     if (admitted) {
       // The mailer has logged the cause.
       const sent: Promise<unknown> = mailer
@@ -36,6 +36,7 @@ export async function codeRoute(app: FastifyInstance, parts: SignInParts): Promi
   }
 
   async function mailCode(caller: Caller, joinCode?: string): Promise<void> {
+    const began = performance.now();
     const {email, client} = caller;
     const refusal = joinCode && (await database.forSignIn(query => checkJoinCode(query, secret, client, joinCode)));
     if (refusal instanceof HttpError) {
@@ -52,7 +53,7 @@ export async function codeRoute(app: FastifyInstance, parts: SignInParts): Promi
       return {admitted, ...(await issueCode(query, secret, caller, admitted))};
     });
     try {
-      await (anyoneMay ? mailer.send(email, code) : sendUnseen(email, code, admitted));
+      await (anyoneMay ? mailer.send(email, code) : sendUnseen(email, code, admitted, performance.now() - began));
     } catch (error) {
       await withdrawCode(database.lookUp, id);
       throw error;

@@ -5,7 +5,7 @@ import type Joi from 'joi';
 import {HttpError} from './errors.ts';
 
 const DEEPEST = 32;
-/** A full batch of changes with every best time marked has under 90,000. */
+/** A batch of 500 changes, each with all the best times that it can hold, has under 90,000. */
 const MOST_CONTAINERS = 200_000;
 /** That batch has under 270,000. */
 const MOST_ITEMS = 300_000;
