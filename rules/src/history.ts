@@ -11,13 +11,15 @@ const LEAST_DAYS_MET = 2;
 
 type Call = Pick<Visit, 'visitedAt' | 'outcome'>;
 
-function daysWith(outcome: Call['outcome'], block: TimeRange, visits: readonly Call[]): number {
-  const within = visits.filter(visit => {
-    const minutes = minutesOf(visit.visitedAt) ?? -1;
-    const inHours = minutes >= block.startMin && minutes < block.endMin;
-    return visit.outcome === outcome && inHours && weekdayOf(visit.visitedAt) === block.weekday;
-  });
-  return new Set(within.map(visit => dayOf(visit.visitedAt))).size;
+/** Counts, for a part of the week, the days on which a visit in it had this outcome. */
+function daysWith(outcome: Call['outcome'], visits: readonly Call[]): (block: TimeRange) => number {
+  const calls = visits
+    .filter(visit => visit.outcome === outcome)
+    .map(({visitedAt}) => ({day: dayOf(visitedAt), weekday: weekdayOf(visitedAt), minutes: minutesOf(visitedAt) ?? -1}));
+  return ({weekday, startMin, endMin}) => {
+    const within = calls.filter(call => call.weekday === weekday && call.minutes >= startMin && call.minutes < endMin);
+    return new Set(within.map(({day}) => day)).size;
+  };
 }
 
 /** The part of the week in which someone has been met most, and more often than missed, unless it is known already. */
@@ -25,8 +27,9 @@ export function suggestBestTime(
   visits: readonly Call[],
   known: readonly TimeRange[],
 ): {block: TimeRange; met: number} | null {
+  const [daysMet, daysMissed] = [daysWith('met', visits), daysWith('not_home', visits)];
   const [best] = WEEK_BLOCKS.filter(block => !covers(known, block))
-    .map(block => ({block, met: daysWith('met', block, visits), missed: daysWith('not_home', block, visits)}))
+    .map(block => ({block, met: daysMet(block), missed: daysMissed(block)}))
     .filter(({met, missed}) => met >= LEAST_DAYS_MET && met > missed)
     .sort((a, b) => b.met - b.missed - (a.met - a.missed));
   return best ? {block: best.block, met: best.met} : null;

@@ -15,20 +15,20 @@ export interface BookedCall {
 }
 
 export type Reminder = {at: WallClock} & (
-  {kind: 'call'; call: BookedCall} | {kind: 'morning'; day: Day; count: number}
+  {kind: 'call'; call: BookedCall} | {kind: 'morning'; count: number}
 );
+
+const ascending = (a: WallClock, b: WallClock): number => Number(a > b) - Number(a < b);
 
 /** Soonest first. One whose time has passed is still listed while it is of use, since it may yet be on its way. */
 export function remindersFor(calls: readonly BookedCall[], now: WallClock): Reminder[] {
+  const coming = calls.filter(({when}) => when >= dayOf(now)).sort((a, b) => ascending(a.when, b.when));
   const counts = new Map<Day, number>();
-  const reminders: Reminder[] = [];
-  for (const call of calls.filter(({when}) => when >= dayOf(now))) {
-    const day = dayOf(call.when);
-    counts.set(day, (counts.get(day) ?? 0) + 1);
-    if (call.when !== day && call.when > now) {
-      reminders.push({kind: 'call', at: addMinutes(call.when, -REMINDER_LEAD_MIN), call});
-    }
-  }
-  counts.forEach((count, day) => reminders.push({kind: 'morning', at: `${day}T${MORNING}`, day, count}));
-  return reminders.sort((a, b) => Number(a.at > b.at) - Number(a.at < b.at)).slice(0, MOST_REMINDERS);
+  coming.forEach(({when}) => counts.set(dayOf(when), (counts.get(dayOf(when)) ?? 0) + 1));
+  const mornings = [...counts].map(([day, count]): Reminder => ({kind: 'morning', at: `${day}T${MORNING}`, count}));
+  const beforeCalls = coming
+    .filter(({when}) => when !== dayOf(when) && when > now)
+    .slice(0, MOST_REMINDERS)
+    .map((call): Reminder => ({kind: 'call', at: addMinutes(call.when, -REMINDER_LEAD_MIN), call}));
+  return [...mornings, ...beforeCalls].sort((a, b) => ascending(a.at, b.at)).slice(0, MOST_REMINDERS);
 }

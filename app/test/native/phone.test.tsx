@@ -1,7 +1,7 @@
 /** The app as a phone starts it, from index.js, against the real server. */
 import {phone} from '@notifee/react-native';
 import {MapView} from '@rnmapbox/maps';
-import {DEMO_SIGN_IN} from '@rvt/rules';
+import {addDays, DEMO_SIGN_IN, localDay} from '@rvt/rules';
 import {act, configure, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import {AppRegistry, Appearance, AppState, DeviceEventEmitter, Linking} from 'react-native';
 import NativeFetch from 'react-native-background-fetch/src/NativeBackgroundFetch';
@@ -89,6 +89,38 @@ describe('with no screen', () => {
     expect([phone.timesAsked, phone.raised]).toEqual([0, []]);
     render(<Root />);
     await waitFor(() => expect(phone.raised).not.toEqual([]));
+  });
+
+  test('reminders follow the phone into another zone, and a lent call to whoever holds it that day', async () => {
+    phone.allowed = true;
+    const {store, online} = session();
+    const wake = () => wakeClosedApp({taskId: 'closed', timeout: false});
+    const id = crypto.randomUUID();
+    const day = addDays(localDay(new Date()), 3);
+    const write = (op, fields) => store.write({op, entity: 'returnVisit', id, fields});
+    const times = () => [...phone.triggers.values()].filter(set => set.id.endsWith(id)).map(({at}) => at);
+    await write('create', {alias: 'Zed', locationText: 'Quay', nextVisitAt: `${day}T18:00`});
+    const usualZone = getTimeZone();
+    for (const [zone, utc] of [
+      ['Asia/Tokyo', '08:00'],
+      ['Africa/Lagos', '16:00'],
+    ]) {
+      getTimeZone.mockReturnValue(zone);
+      await wake();
+      expect(times()).toEqual([Date.parse(`${day}T${utc}Z`)]);
+    }
+    getTimeZone.mockReturnValue(usualZone);
+
+    const toId = (await ask('GET', '/sync')).me.id;
+    const loan = await online.proposeTransfer({rvId: id, toId, kind: 'temporary', endsAt: addDays(day, 1)});
+    const {acceptedOn} = await ask('POST', `/transfers/${loan.id}/accept`, {});
+    const introduction = {rvId: id, visitedAt: acceptedOn, outcome: 'met', isIntroduction: true, partnerId: toId};
+    await store.write({op: 'create', entity: 'visit', id: crypto.randomUUID(), fields: introduction});
+    await wake();
+    expect(times()).toEqual([]);
+    await write('update', {nextVisitAt: `${addDays(day, 3)}T18:00`});
+    await wake();
+    expect(times()).toHaveLength(1);
   });
 
   test('a phone that was signed out from elsewhere takes its notifications back', async () => {
