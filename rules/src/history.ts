@@ -15,7 +15,11 @@ type Call = Pick<Visit, 'visitedAt' | 'outcome'>;
 function daysWith(outcome: Call['outcome'], visits: readonly Call[]): (block: TimeRange) => number {
   const calls = visits
     .filter(visit => visit.outcome === outcome)
-    .map(({visitedAt}) => ({day: dayOf(visitedAt), weekday: weekdayOf(visitedAt), minutes: minutesOf(visitedAt) ?? -1}));
+    .map(({visitedAt}) => ({
+      day: dayOf(visitedAt),
+      weekday: weekdayOf(visitedAt),
+      minutes: minutesOf(visitedAt) ?? -1,
+    }));
   return ({weekday, startMin, endMin}) => {
     const within = calls.filter(call => call.weekday === weekday && call.minutes >= startMin && call.minutes < endMin);
     return new Set(within.map(({day}) => day)).size;

@@ -14,9 +14,7 @@ export interface BookedCall {
   when: WallClock;
 }
 
-export type Reminder = {at: WallClock} & (
-  {kind: 'call'; call: BookedCall} | {kind: 'morning'; count: number}
-);
+export type Reminder = {at: WallClock} & ({kind: 'call'; call: BookedCall} | {kind: 'morning'; count: number});
 
 const ascending = (a: WallClock, b: WallClock): number => Number(a > b) - Number(a < b);
 

@@ -76,6 +76,22 @@ test('a tap is announced, holds the list for a second, and has re-sorted it by t
   expect(names()).toEqual(['Thanh', 'Rosa']);
 });
 
+test('Undo after quick taps on one card returns to where they began, and after a pause to the last level', async () => {
+  await openList();
+  for (const [pause, undoneTo] of [
+    [300, 50],
+    [4000, 25],
+  ]) {
+    await tap(levelOfSecond(25));
+    await wait(pause);
+    await tap(levelOfSecond(75));
+    await wait(100);
+    await tap(screen.getByText('Undo'));
+    await wait(3000);
+    expect(levelOfSecond(undoneTo)).toBeChecked();
+  }
+});
+
 test('a drag holds the list although the scroll view has cancelled its touch', async () => {
   await openList();
   await tap(levelOfSecond(100));
