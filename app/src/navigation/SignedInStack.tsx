@@ -19,6 +19,10 @@ import {GroupRvsScreen} from '../screens/overseer/GroupRvsScreen';
 import {NoteFormScreen} from '../screens/overseer/NoteFormScreen';
 import {screenOptions, Stack} from './Stack';
 import {Tabs} from './Tabs';
+import {whenOpened} from './whenOpened';
+
+const ImportScreen = whenOpened(async () => (await import('../screens/main/ImportScreen')).ImportScreen);
+const ExportScreen = whenOpened(async () => (await import('../screens/main/ExportScreen')).ExportScreen);
 
 export function SignedInStack(): ReactElement {
   const hasProfile = useSnapshot(snapshot => snapshot.account.me.displayName !== '');
@@ -34,6 +38,8 @@ export function SignedInStack(): ReactElement {
       <Stack.Screen name="Availability" component={AvailabilityScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="LogVisit" component={LogVisitScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
       <Stack.Screen name="RvDetail" component={RvDetailScreen} />

@@ -29,6 +29,8 @@ export type StackParams = {
   GroupForm: {mode: 'create' | 'join'};
   ProfileForm: undefined;
   Availability: undefined;
+  Import: undefined;
+  Export: undefined;
   Privacy: undefined;
   DeleteAccount: undefined;
   Sync: undefined;

@@ -5,6 +5,7 @@ import type {OpenAccount} from './accounts';
 import {authorize} from './http/authorize';
 import {createCall, type Call} from './http/call';
 import {createOnlineActions} from './http/onlineActions';
+import {openImportLog} from './storage/importLog';
 import {createPreferences} from './storage/preferences';
 import {createLocalActions} from './store/localActions';
 import {exchange} from './sync/exchange';
@@ -42,6 +43,7 @@ export function startSession(
       sync,
       online: createOnlineActions(call, sync),
       preferences,
+      importLog: openImportLog(folder),
     },
     call,
     stop() {

@@ -62,7 +62,10 @@ export interface Snapshot {
 }
 
 /** A change as a screen asks for it. The store gives it its id and its stamps. */
-export type Edit = {[E in Entity]: Pick<ChangeTo<E>, 'op' | 'entity' | 'id' | 'fields'>}[Entity];
+export type Edit = {[E in Entity]: Pick<ChangeTo<E>, 'op' | 'entity' | 'id' | 'fields'>}[Entity] & {
+  /** For creating a record that was first made elsewhere, and keeps its age. */
+  createdAt?: Instant;
+};
 
 export interface SyncStatus {
   /** `offline`: the phone has no connection. `failed`: it has one, and the last attempt did not work. */

@@ -10,6 +10,7 @@ import type {
   TransferAction,
   TransferProposal,
 } from '@rvt/rules';
+import type {ImportLog} from './imports';
 import type {Edit, Observable, Snapshot, SyncStatus} from './index';
 
 export interface LocalStore extends Observable<Snapshot> {
@@ -60,6 +61,7 @@ export interface Session {
   online: OnlineActions;
   /** Wiped with the account's records. */
   preferences: Preferences;
+  importLog: ImportLog;
 }
 
 export type AuthState =

@@ -2,6 +2,7 @@ import {account} from './account';
 import {common} from './common';
 import {device} from './device';
 import {door} from './door';
+import {files} from './files';
 import {group} from './group';
 import {inbox} from './inbox';
 import {install} from './install';
@@ -9,6 +10,7 @@ import {list} from './list';
 import {overseer} from './overseer';
 import {besideField, problem} from './problem';
 import {rv} from './rv';
+import {sheet} from './sheet';
 import {sync} from './sync';
 import {transfer} from './transfer';
 
@@ -19,6 +21,7 @@ export const en = {
   common,
   device,
   door,
+  files,
   group,
   inbox,
   install,
@@ -26,6 +29,7 @@ export const en = {
   overseer,
   problem,
   rv,
+  sheet,
   sync,
   transfer,
 } as const;

@@ -3,6 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {OnlineButton} from '../../components/controls/OnlineButton';
 import {Fact} from '../../components/display/Fact';
 import {Notice} from '../../components/display/Notice';
+import {ExportFirstButton} from '../../components/export/ExportFirstButton';
 import {SuccessorChoice} from '../../components/group/SuccessorChoice';
 import {Card} from '../../components/layout/Card';
 import {Screen} from '../../components/layout/Screen';
@@ -10,11 +11,8 @@ import {useClient} from '../../context/ClientContext';
 import {useDialogs} from '../../context/DialogContext';
 import {useAccount, useSession, useSnapshot} from '../../context/SessionContext';
 import {t} from '../../i18n';
-import type {RvRecord, Snapshot} from '../../types';
+import {ownedIn} from '../../utils/owned';
 import {needsSuccessor} from '../../utils/people';
-
-const ownedIn = ({records, account}: Snapshot): RvRecord[] =>
-  [...records.values()].filter(({rv}) => rv.ownerId === account.me.id);
 
 export function DeleteAccountScreen(): ReactElement {
   const client = useClient();
@@ -51,6 +49,7 @@ export function DeleteAccountScreen(): ReactElement {
         <Fact icon="person" text={t('account.deletion.profile')} />
         {owned > 0 && <Fact icon="home" text={t('account.deletion.owned', {count: owned})} />}
         {owned > 0 && <Notice text={t('account.deletion.handOver')} />}
+        <ExportFirstButton />
       </Card>
       <Card title={t('account.deletion.stays')}>
         <Fact icon="swap-horiz" text={t('account.deletion.held')} />

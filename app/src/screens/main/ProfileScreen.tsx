@@ -9,6 +9,7 @@ import {Card} from '../../components/layout/Card';
 import {Row} from '../../components/layout/Row';
 import {TabScreen} from '../../components/layout/TabScreen';
 import {AccountCard} from '../../components/profile/AccountCard';
+import {ImportExportCard} from '../../components/profile/ImportExportCard';
 import {NotificationSettings} from '../../components/profile/NotificationSettings';
 import {useAccount} from '../../context/SessionContext';
 import {useAppearance} from '../../context/ThemeContext';
@@ -64,6 +65,7 @@ export function ProfileScreen(): ReactElement {
         />
         <InstallRow />
       </Card>
+      <ImportExportCard />
       <Card title={t('account.profile.appearance')} icon="dark-mode">
         <Choices
           label={t('account.profile.appearance')}

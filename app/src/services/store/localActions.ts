@@ -73,15 +73,16 @@ export function createLocalActions(
   /** Never earlier than a change that is still queued, so a clock that is set back cannot reorder them. */
   function nextTime(): Instant {
     const now = clock.now().toISOString();
-    const last = snapshot.getState().queue.at(-1)?.updatedAt ?? now;
-    return last > now ? last : now;
+    return snapshot.getState().queue.reduce((latest, {updatedAt}) => (updatedAt > latest ? updatedAt : latest), now);
   }
 
   function draftsOf(edits: Edit[]): Draft[] {
     const shown = snapshot.getState();
-    const updatedAt = nextTime();
+    const now = nextTime();
     const drafts: Draft[] = [];
-    for (const edit of edits.map(checked)) {
+    for (const asked of edits) {
+      const edit = checked(asked);
+      const updatedAt = asked.createdAt ?? now;
       const rvId = rvIdOf(edit, shown, drafts);
       const idle = edit.op === 'create' ? rowOf(edit, rvId, shown) : edit.op === 'update' && isEmpty(edit.fields);
       if (!idle) {

@@ -97,7 +97,7 @@ export async function push(store: Store, call: Call, clock: Clock): Promise<Verd
     );
     notFound.push(...verdicts.filter(({result}) => result.status === 404));
     waiting = waiting.slice(batch.length);
-    store.publish();
+    store.publish(new Set(batch.map(({rvId}) => rvId)));
   }
   return notFound;
 }

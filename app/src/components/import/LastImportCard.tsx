@@ -1,0 +1,60 @@
+import {useNavigation} from '@react-navigation/native';
+import {localTime} from '@rvt/rules';
+import type {ReactElement} from 'react';
+import {useDialogs} from '../../context/DialogContext';
+import {useSession} from '../../context/SessionContext';
+import {useToday} from '../../context/TodayContext';
+import {t} from '../../i18n';
+import {undoImport} from '../../services/import/run';
+import type {ImportRun} from '../../types/imports';
+import {formatWhen} from '../../utils/dates';
+import {Button} from '../controls/Button';
+import {Notice} from '../display/Notice';
+import {Text} from '../display/Text';
+import {Card} from '../layout/Card';
+import {Figure} from './Figure';
+
+export function LastImportCard({run, justFinished}: {run: ImportRun; justFinished: boolean}): ReactElement {
+  const navigation = useNavigation();
+  const session = useSession();
+  const today = useToday();
+  const {tell, showFailure} = useDialogs();
+
+  const undo = async (): Promise<void> => {
+    const count = await undoImport(session);
+    if (count !== undefined) {
+      tell({title: t('files.import.undone'), message: count > 0 ? t('files.import.spared', {count}) : undefined});
+    }
+  };
+
+  return (
+    <Card
+      testID="last-import"
+      icon={justFinished ? 'check-circle-outline' : 'history'}
+      title={t(justFinished ? 'files.import.done' : 'files.import.last')}>
+      {!justFinished && <Text tone="secondary">{formatWhen(localTime(new Date(run.at)), today)}</Text>}
+      {run.finished ? (
+        <>
+          <Figure label={t('files.import.people')} count={run.people} />
+          <Figure label={t('files.import.visitsAdded')} count={run.visits} />
+        </>
+      ) : (
+        <Notice tone="warning" text={t('files.import.unfinished')} />
+      )}
+      {justFinished && (
+        <Button
+          testID="import-to-list"
+          title={t('files.import.toList')}
+          onPress={() => navigation.navigate('Tabs', {screen: 'Visits'}, {pop: true})}
+        />
+      )}
+      <Button
+        testID="import-undo"
+        kind="danger"
+        icon="undo"
+        title={t('files.import.undo')}
+        onPress={() => undo().catch(showFailure)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,73 @@
+import truncate from 'lodash/truncate';
+import type {ReactElement, ReactNode} from 'react';
+import {t} from '../../i18n';
+import type {Preview} from '../../services/import/preview';
+import type {Problem} from '../../services/import/types';
+import {ShowMore} from '../controls/ShowMore';
+import {Notice} from '../display/Notice';
+import {Text} from '../display/Text';
+import {Card} from '../layout/Card';
+import {Row} from '../layout/Row';
+import {Figure} from './Figure';
+
+const EXAMPLES = 3;
+
+function placeOf({row, name: whole}: Problem): string {
+  const name = truncate(whole, {length: 60});
+  return row === undefined
+    ? name || t('files.where.file')
+    : t(name ? 'files.where.namedRow' : 'files.where.row', {row, name});
+}
+
+/** `children` stand between the counts and the remarks. */
+export function PreviewCards({preview, children}: {preview: Preview; children: ReactNode}): ReactElement {
+  const {counts, problems, kept, people} = preview;
+  return (
+    <>
+      <Card testID="import-preview" icon="preview" title={t('files.import.preview')}>
+        <Figure testID="import-new" label={t('files.import.new')} count={counts.new} />
+        <Figure testID="import-visits" label={t('files.import.visits')} count={counts.visits} />
+        <Figure testID="import-here" label={t('files.import.here')} count={counts.here} />
+        {counts.deleted > 0 && <Figure label={t('files.import.deleted')} count={counts.deleted} />}
+        {counts.new + counts.visits === 0 && <Notice text={t('files.import.nothingNew')} />}
+        {counts.here > 0 && <Text tone="secondary">{t('files.import.hereNote')}</Text>}
+      </Card>
+      {problems.length > 0 && (
+        <Card
+          testID="import-problems"
+          icon="warning-amber"
+          title={t('files.import.problems', {count: problems.length})}>
+          <ShowMore items={[...problems.entries()]}>
+            {([index, problem]) => (
+              <Row key={index} label={placeOf(problem)}>
+                <Text variant="small" tone="secondary">
+                  {problem.cause}
+                </Text>
+              </Row>
+            )}
+          </ShowMore>
+        </Card>
+      )}
+      {children}
+      {kept.size > 0 && (
+        <Card testID="import-kept" icon="notes" title={t('files.import.kept')}>
+          <Text tone="secondary">{t('files.import.keptNote')}</Text>
+          <ShowMore items={[...kept]}>
+            {([label, count]) => <Row key={label} label={label} value={t('files.import.times', {count})} />}
+          </ShowMore>
+        </Card>
+      )}
+      {people.length > 0 && (
+        <Card icon="people" title={t('files.import.first')}>
+          {people.slice(0, EXAMPLES).map(({fields}, index) => (
+            <Row key={index} label={fields.alias}>
+              <Text variant="small" tone="secondary">
+                {fields.locationText}
+              </Text>
+            </Row>
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import {DAY_BLOCKS, LIMITS, type TimeRange} from '@rvt/rules';
+import range from 'lodash/range';
+import {t} from '../../../i18n';
+import {dictionary, fillers, listed, lookUp, plain, weekdayWords} from './words';
+
+type Span = Omit<TimeRange, 'weekday'>;
+
+const TOKEN = /(\d\d?):(\d\d) ?- ?(\d\d?):(\d\d)|[\p{L}\p{M}]+|[^\s,./&]/gu;
+
+/** Reads "Mon 08:00-12:00; Sat 12:00-17:00", "Mon-Fri evenings" or "weekends". Undefined if a word is not known. */
+export function createTimesReader(): (cell: string) => TimeRange[] | undefined {
+  const [weekdays, skipped] = [weekdayWords(), fillers()];
+  const until = new Set(['-', ...listed(options => t('sheet.until', options))]);
+  const groups = dictionary([range(1, 6), [6, 0]], days =>
+    listed(options => t(days.length > 2 ? 'sheet.weekdays' : 'sheet.weekend', options)),
+  );
+  const blocks = dictionary(DAY_BLOCKS, ({name}) =>
+    listed(options => `${t(`rv.week.block.${name}`, options)},${t(`sheet.dayPart.${name}`, options)}`),
+  );
+
+  return cell => {
+    const ranges: TimeRange[] = [];
+    let days: number[] = [];
+    let spans: Span[] = [];
+    let through = false;
+    let daysCameFirst = true;
+
+    function endClause(): void {
+      for (const weekday of days.length > 0 ? days : spans.length > 0 ? range(7) : []) {
+        (spans.length > 0 ? spans : DAY_BLOCKS).forEach(({startMin, endMin}) =>
+          ranges.push({weekday, startMin, endMin}),
+        );
+      }
+      [days, spans] = [[], []];
+    }
+
+    for (const [token, ...clock] of plain(cell.replaceAll('\n', ';')).matchAll(TOKEN)) {
+      const [startHour, startMinute, endHour, endMinute] = clock.map(Number) as [number, number, number, number];
+      const span = clock[0]
+        ? {startMin: startHour * 60 + startMinute, endMin: endHour * 60 + endMinute}
+        : blocks.get(token);
+      const weekday = lookUp(weekdays, token) ?? lookUp(weekdays, token.replace(/s$/, ''));
+      const named = weekday === undefined ? groups.get(token) : [weekday];
+      if (span || named) {
+        // "Mon morning, Tue evening" is two clauses, and so is "mornings: Mon, evenings: Tue".
+        if (days.length > 0 && spans.length > 0 && daysCameFirst === Boolean(named)) {
+          endClause();
+        }
+        daysCameFirst = days.length + spans.length === 0 ? Boolean(named) : daysCameFirst;
+      }
+      if (span && span.startMin < span.endMin && span.endMin <= 1440 && !through) {
+        spans.push(span);
+      } else if (named) {
+        const from = days.at(-1)!;
+        days.push(...(through ? range(1, ((named[0]! - from + 7) % 7) + 1).map(step => (from + step) % 7) : named));
+        through = false;
+      } else if (until.has(token) && days.length > 0) {
+        through = true;
+      } else if (token === ';') {
+        endClause();
+      } else if (token !== ':' && !skipped.has(token)) {
+        return undefined;
+      }
+    }
+    endClause();
+    return through || ranges.length > LIMITS.timeRanges ? undefined : ranges;
+  };
+}

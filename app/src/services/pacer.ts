@@ -1,0 +1,15 @@
+const SLICE_MS = 25;
+
+export const nextTurn = (): Promise<void> => new Promise(resolve => setTimeout(resolve));
+
+/** A long loop that lets the screen draw, and take taps, between its slices. */
+export async function eachPaced<Item>(items: Iterable<Item>, work: (item: Item) => void): Promise<void> {
+  let sliceEnds = Date.now() + SLICE_MS;
+  for (const item of items) {
+    work(item);
+    if (Date.now() > sliceEnds) {
+      await nextTurn();
+      sliceEnds = Date.now() + SLICE_MS;
+    }
+  }
+}

@@ -1,0 +1,170 @@
+import {randomUUID} from 'node:crypto';
+import {addDays, localTime, owedVisit} from '@rvt/rules';
+import {startTestServer} from '../../../../server/test/support';
+import {exportFile} from '../../../src/services/export/exportFile';
+import {runImport, undoImport} from '../../../src/services/import/run';
+import {preview, witnessWork} from '../support/files';
+import {groupOf, signedInPhone} from '../support/phone';
+
+const now = () => new Date().toISOString();
+const today = now().slice(0, 10);
+
+const previewOn = (phone, file) =>
+  preview(file, {}, {snapshot: phone.snapshot, history: phone.session.importLog.getState(), now: now(), today});
+const importOn = async (phone, file) =>
+  runImport(phone.session, (await previewOn(phone, file)).people, now(), randomUUID);
+const exportOf = async (phone, kind = 'json') => (await exportFile(kind, phone.snapshot, now(), today)).text;
+
+const named = (phone, alias) => [...phone.snapshot.records.values()].find(({rv}) => rv.alias === alias);
+
+/** Each name with its number of visits, as the server has them. */
+async function synced(phone) {
+  await phone.sync();
+  expect([phone.snapshot.queue, phone.snapshot.notSaved]).toEqual([[], []]);
+  return [...phone.snapshot.records.values()].map(({rv, visits}) => `${rv.alias} ${visits.length}`).sort();
+}
+
+const SHEET = `Name,Address,Best times,Latitude,Longitude,Date,Topic
+Ada,Mill Lane,Mon evenings,53.80123456,-1.5,${addDays(today, -40)} 10:30,Hope
+Ada,Mill Lane,,,,${addDays(today, -200)},
+Bo,Hill Road,,,,${addDays(today, -3)},
+Cy,,,,,,
+`;
+const ALL = ['Ada 2', 'Bo 1', 'Cy 0'];
+
+let server, phone;
+beforeAll(async () => (server = await startTestServer({rateLimits: false})));
+afterAll(() => server.close());
+beforeEach(async () => (phone = await signedInPhone(server)));
+
+test('a preview writes nothing, and an import offline reaches the server with its old dates', async () => {
+  phone.connected.set(false);
+  const stored = phone.everythingStored;
+  const backup = witnessWork([{id: 'x', name: 'Di', createdAt: '2024-05-06T12:00:00.000Z'}]);
+  expect((await previewOn(phone, backup)).counts).toMatchObject({new: 1, here: 0});
+  expect(phone.everythingStored).toBe(stored);
+
+  await importOn(phone, backup);
+  await importOn(phone, SHEET);
+  expect(named(phone, 'Di').rv.createdOn).toBe('2024-05-06');
+  phone.connected.set(true);
+  expect(await synced(phone)).toEqual([...ALL, 'Di 0']);
+  expect(named(phone, 'Di').rv).toMatchObject({createdOn: '2024-05-06', status: 'inactive'});
+  expect(named(phone, 'Ada').rv).toMatchObject({createdOn: addDays(today, -200), status: 'dormant'});
+});
+
+test('the same file adds nothing: after edits, on a second phone, or at a double tap', async () => {
+  const {people} = await previewOn(phone, SHEET);
+  await Promise.all([1, 2].map(() => runImport(phone.session, people, now(), randomUUID)));
+  await runImport(phone.session, people, now(), randomUUID);
+  expect(await synced(phone)).toEqual(ALL);
+  const second = await signedInPhone(server, phone.snapshot.account.me.email);
+  expect((await previewOn(second, SHEET)).counts).toMatchObject({new: 0, here: 3, visits: 0});
+
+  const {rv, visits} = named(phone, 'Ada');
+  await phone.editRv(rv.id, {alias: 'Adaeze', locationText: 'Moved'});
+  await phone.write('update', 'visit', visits[0].id, {topic: 'Peace'});
+  await phone.launch();
+  expect((await previewOn(phone, SHEET)).counts).toMatchObject({new: 0, here: 3, visits: 0});
+});
+
+test('two users can import one export, and it comes back whole', async () => {
+  await importOn(phone, SHEET);
+  await phone.editRv(named(phone, 'Bo').rv.id, {archived: true, nextTopic: 'Why?'});
+  await synced(phone);
+  const other = await signedInPhone(server);
+  await importOn(other, await exportOf(phone));
+  expect(await synced(other)).toEqual(ALL);
+  // The server moves each time by the request's delay.
+  const content = async from =>
+    JSON.parse(await exportOf(from), (key, value) =>
+      ['id', 'exportedAt'].includes(key) ? undefined : key === 'createdAt' ? value.slice(0, 10) : value,
+    );
+  expect(await content(other)).toEqual(await content(phone));
+});
+
+test('an appointment for later on the day of a conversation is still owed, also after an export', async () => {
+  const followUp = {date: '2026-03-01T12:45:00.000Z', notifyMe: true};
+  const contact = {id: 'x', name: 'Di', createdAt: '2026-01-01T12:00:00.000Z'};
+  await importOn(phone, witnessWork([contact], [{contact, date: '2026-03-01T12:15:00.000Z', followUp}]));
+  await synced(phone);
+  const other = await signedInPhone(server);
+  await importOn(other, await exportOf(phone));
+  await synced(other);
+  expect(owedVisit(named(other, 'Di'))).toBe(localTime(new Date(followUp.date)));
+});
+
+test('undo spares what has been written to since, and the file can then be imported again', async () => {
+  await importOn(phone, `${SHEET}Di,Low Road,,,,,`);
+  await synced(phone);
+  await phone.editRv(named(phone, 'Bo').rv.id, {interest: 100});
+  const second = await signedInPhone(server, phone.snapshot.account.me.email);
+  await second.logVisit(named(phone, 'Cy').rv.id);
+  await second.sync();
+  await phone.launch();
+  await phone.sync();
+
+  expect(await undoImport(phone.session)).toBe(2);
+  expect(await synced(phone)).toEqual(['Bo 1', 'Cy 1']);
+  await importOn(phone, SHEET);
+  expect(await synced(phone)).toEqual(['Ada 2', 'Bo 1', 'Cy 1']);
+});
+
+test('someone who is here gains only the visits that they lack, and undo takes only those', async () => {
+  const id = await phone.addRv({alias: 'ADA', locationText: 'Mill lane', notes: 'Mine'});
+  await phone.logVisit(id, {visitedAt: addDays(today, -200)});
+  await importOn(phone, SHEET);
+  expect(await synced(phone)).toEqual(['ADA 2', 'Bo 1', 'Cy 0']);
+  await undoImport(phone.session);
+  expect(await synced(phone)).toEqual(['ADA 1']);
+  expect(phone.rv(id).notes).toBe('Mine');
+});
+
+test('an import that is killed at any write can be run again, and then undone as one', async () => {
+  const rows = Array.from({length: 600}, (_, at) => `P${at % 60},Road,${addDays(today, -at)}`);
+  const file = ['Name,Address,Date', ...rows].join('\n');
+  phone.connected.set(false);
+  for (const nth of [1, 2, 3, 4, 5]) {
+    phone.dieAtWrite(nth);
+    await Promise.race([
+      importOn(phone, file).then(() => Promise.reject(new Error('It was not killed'))),
+      phone.killed,
+    ]);
+    await phone.launch();
+    const {people, counts} = await previewOn(phone, file);
+    expect(counts.visits).toBe(10 * counts.new);
+    await runImport(phone.session, people, now(), randomUUID);
+    expect([...phone.snapshot.records.values()].map(({visits}) => visits.length)).toEqual(Array(60).fill(10));
+    expect(phone.session.importLog.getState().last).toMatchObject({finished: true, people: 60, visits: 600});
+    await undoImport(phone.session);
+    expect(phone.snapshot.records.size).toBe(0);
+  }
+});
+
+test('an export holds nothing that is borrowed, or seen as an overseer', async () => {
+  const [admin, member] = await groupOf(server, 2);
+  const [overseer, publisher] = await Promise.all([admin, member].map(({email}) => signedInPhone(server, email)));
+  await publisher.addRv({alias: 'Overseen'});
+  const lent = await publisher.addRv({alias: 'Lent'});
+  await publisher.sync();
+  const transfer = await publisher.session.online.proposeTransfer({
+    rvId: lent,
+    toId: admin.id,
+    kind: 'temporary',
+    endsAt: addDays(today, 9),
+  });
+  await overseer.session.online.actOnTransfer(transfer.id, 'accept');
+  await publisher.logVisit(lent, {isIntroduction: true, partnerId: admin.id});
+  await publisher.sync();
+  await overseer.addRv({alias: 'Own'});
+  expect(await synced(overseer)).toEqual(['Lent 1', 'Overseen 0', 'Own 0']);
+  expect(overseer.rv(lent).holderId).toBe(admin.id);
+
+  for (const kind of ['json', 'csv']) {
+    expect((await exportOf(overseer, kind)).match(/Own|Lent|Overseen/g)).toEqual(['Own']);
+  }
+  // Outside the group the partner cannot be named by id, and the server would refuse the visit for it.
+  await importOn(phone, await exportOf(publisher));
+  expect(await synced(phone)).toEqual(['Lent 1', 'Overseen 0']);
+  expect(named(phone, 'Lent').visits[0].notes).toContain('Introduction: Yes');
+});
