@@ -1,12 +1,12 @@
 import {chromium, devices} from '@playwright/test';
-import {launchOptions} from './support/chromium.ts';
+import {chromiumPath, launchOptions} from './support/chromium.ts';
 import {button, expect, expectAccessible, expectNothingCutOff, SMALL_PHONE_LARGE_TEXT, test} from './support/index.ts';
 
 const FIRST_VISIT_BYTES = 350_000;
 
 test('Chromium can install the app', async ({world}) => {
   // A private window installs nothing.
-  const profile = await chromium.launchPersistentContext('', launchOptions);
+  const profile = await chromium.launchPersistentContext('', {...launchOptions, executablePath: chromiumPath});
   const page = await profile.newPage();
   await page.goto(world.server.url);
   await page.getByTestId('email').waitFor();
