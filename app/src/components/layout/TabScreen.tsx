@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {InstallOffer} from '../install/InstallOffer';
 import {SyncBanner} from '../sync/SyncBanner';
 import {SyncIndicator} from '../sync/SyncIndicator';
 import {Screen, type ScreenProps} from './Screen';
@@ -6,5 +7,11 @@ import {Screen, type ScreenProps} from './Screen';
 type Props = Pick<ScreenProps, 'title' | 'scroll' | 'children'> & {steady?: boolean};
 
 export function TabScreen({steady, ...props}: Props): ReactElement {
-  return <Screen {...props} inTab actions={<SyncIndicator />} banner={<SyncBanner steady={steady} />} />;
+  const banner = (
+    <>
+      <SyncBanner steady={steady} />
+      <InstallOffer steady={steady} />
+    </>
+  );
+  return <Screen {...props} inTab actions={<SyncIndicator />} banner={banner} />;
 }

@@ -7,6 +7,7 @@ import {Text} from '../../components/display/Text';
 import {FormScreen} from '../../components/form/FormScreen';
 import {TextField} from '../../components/form/TextField';
 import {useForm} from '../../components/form/useForm';
+import {HomeScreenSteps} from '../../components/install/HomeScreenSteps';
 import {Card} from '../../components/layout/Card';
 import {Cluster} from '../../components/layout/Cluster';
 import {useClient, useObservable} from '../../context/ClientContext';
@@ -65,6 +66,7 @@ function AddressStep({last, onSent}: {last?: Address; onSent: (address: Address)
       ) : (
         <EmptyState icon="door-front" title={t('account.signIn.welcome')} message={t('account.signIn.promise')} />
       )}
+      <HomeScreenSteps />
       <DemoNotice />
       <Card>
         {fixedServerUrl === null && (
