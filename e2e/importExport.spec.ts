@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import type {Page} from '@playwright/test';
-import {workbook} from '../app/test/services/support/workbook.ts';
+import {workbook} from './support/workbook.ts';
 import {
   SMALL_PHONE_LARGE_TEXT,
   button,

@@ -3,7 +3,7 @@ import {followTimeZone} from '@rvt/rules';
 import {strToU8, zipSync} from 'fflate';
 import {templateFile} from '../../../src/services/export/csv';
 import {peopleOf, preview, witnessWork} from '../support/files';
-import {workbook} from '../support/workbook';
+import {workbook} from '../../../../e2e/support/workbook';
 
 const read = async (file, choices?) => peopleOf(await preview(file, choices));
 const causes = async file => (await preview(file)).problems.map(({row, cause}) => `${row ?? '-'}: ${cause}`);
