@@ -51,6 +51,8 @@ export interface Group {
   /** The admin: the founder, or whoever the group was handed to. */
   createdBy: string;
   areas: string[];
+  /** From a restore until the admin confirms the members, everyone sees only their own RVs. */
+  paused: boolean;
   createdAt: Instant;
 }
 

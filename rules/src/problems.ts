@@ -97,6 +97,7 @@ export const PROBLEMS = {
     pending: 'You have already asked to join a group. Withdraw that request first.',
     active: 'You are already in a group. Leave it first.',
   },
+  paused: "The server was restored from a backup. This waits until the group's admin has confirmed its members.",
   is_admin: 'The admin stays an overseer. To step down, leave and name a successor.',
   successor_needed: 'Choose a member to take over the group first.',
   not_a_member: {

@@ -102,6 +102,14 @@ export interface ChangeResult {
   error?: Problem;
 }
 
+/** `GET /restores`. The database may lack what was written between the two times. */
+export interface Restore {
+  takenAt: Instant;
+  restoredAt: Instant;
+  /** The host said that the old server had stayed stopped since the backup. */
+  moved: boolean;
+}
+
 export interface TransferProposal {
   rvId: string;
   toId: string;

@@ -9,17 +9,19 @@
 
 -- Policies ask these once per statement, so role and membership are never older than the request. They run as the
 -- caller, who may read their own row, and name their schema because a pinned path costs time on every call.
+-- After a restore a group is paused: until its admin confirms it, nobody counts as its member or overseer, and its
+-- loans are off their RVs (features/restores.sql).
 CREATE FUNCTION app.active_group(OUT found_group uuid)
 LANGUAGE plpgsql STABLE AS $$
 BEGIN
-  SELECT group_id INTO found_group FROM public.users WHERE id = app.user_id() AND membership = 'active';
+  SELECT group_id INTO found_group FROM public.users WHERE id = app.user_id() AND membership = 'active' AND NOT paused;
 END $$;
 
 CREATE FUNCTION app.overseen_group(OUT found_group uuid)
 LANGUAGE plpgsql STABLE AS $$
 BEGIN
   SELECT group_id INTO found_group FROM public.users
-  WHERE id = app.user_id() AND membership = 'active' AND role = 'overseer';
+  WHERE id = app.user_id() AND membership = 'active' AND role = 'overseer' AND NOT paused;
 END $$;
 
 -- As a subquery, this and the policies under it would be set up by every pull.
@@ -34,6 +36,15 @@ RETURN EXISTS (SELECT FROM groups WHERE id = person.group_id AND created_by = pe
 
 CREATE FUNCTION private.is_active_in(member uuid, wanted_group uuid) RETURNS boolean LANGUAGE sql STABLE
 RETURN EXISTS (SELECT FROM users WHERE id = member AND group_id = wanted_group AND membership = 'active');
+
+-- For what would reach other members, or tell of them.
+CREATE FUNCTION private.require_not_paused() RETURNS void
+LANGUAGE plpgsql AS $$
+BEGIN
+  IF (SELECT paused FROM users WHERE id = app.user_id()) THEN
+    PERFORM app.refuse(409, 'paused');
+  END IF;
+END $$;
 
 -- ## Return visits
 
@@ -123,6 +134,32 @@ CREATE POLICY delete_own ON visits FOR DELETE TO rv_member USING (
 );
 GRANT SELECT, DELETE ON visits TO rv_member;
 
+-- Only an RV's owner puts back another's visit. It is credited to nobody, and names who may claim it.
+CREATE FUNCTION private.guard_putting_back() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  IF (private.seen_return_visit(NEW.rv_id)).owner_id <> app.user_id() THEN
+    PERFORM app.refuse(403, 'forbidden.change');
+  END IF;
+  NEW.publisher_id := NULL;
+  NEW.claimant_id := coalesce((SELECT id FROM users WHERE id = NEW.claimant_id), private.unknown_author());
+  RETURN NEW;
+END $$;
+
+-- Triggers run by name, and check_company must see the visit with no author.
+CREATE TRIGGER cancel_credit BEFORE INSERT ON visits FOR EACH ROW
+WHEN (NEW.claimant_id IS NOT NULL) EXECUTE FUNCTION private.guard_putting_back();
+
+-- The credit takes the word of both owner and author. An author whom the backup did not know is back under a new id:
+-- they are a member whose account is younger than the visit.
+CREATE FUNCTION private.may_claim(visit visits, caller users) RETURNS boolean LANGUAGE sql STABLE
+RETURN visit.publisher_id IS NULL AND (
+  visit.claimant_id = caller.id OR (
+    visit.claimant_id = private.unknown_author() AND caller.created_at > visit.created_at
+    AND EXISTS (SELECT FROM return_visits WHERE id = visit.rv_id AND group_id = app.active_group())
+  )
+);
+
 -- ## Overseers' notes
 
 CREATE POLICY read_in_sight ON intervention_notes FOR SELECT TO rv_member
@@ -188,6 +225,7 @@ BEGIN
   IF (rv.owner_id = app.user_id() OR rv.group_id = app.overseen_group()) IS NOT TRUE THEN
     PERFORM app.refuse(403, 'forbidden.transfer');
   END IF;
+  PERFORM private.require_not_paused();
   RETURN rv;
 END $$;
 
@@ -231,6 +269,7 @@ BEGIN
   IF app.tends(rv.owner_id, rv.holder_id, rv.loan_ends_at) IS NOT TRUE THEN
     PERFORM app.refuse(403, 'forbidden.find_partner');
   END IF;
+  PERFORM private.require_not_paused();
   RETURN rv;
 END $$;
 
@@ -261,13 +300,14 @@ LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
   RETURN QUERY
   SELECT member.id, member.display_name::text, member.role, member.membership,
-    CASE WHEN caller.role = 'overseer' AND member.membership = 'active' THEN member.home_area::text END,
+    CASE WHEN caller.role = 'overseer' AND NOT caller.paused AND member.membership = 'active' THEN member.home_area::text END,
     CASE WHEN member.membership = 'pending' THEN member.email::text END
   FROM users caller
   JOIN groups ON groups.id = caller.group_id
   JOIN users member ON member.group_id = caller.group_id
   WHERE caller.id = app.user_id() AND caller.membership = 'active'
     AND (member.membership = 'active' OR groups.created_by = caller.id)
+    AND (NOT caller.paused OR member.id = caller.id OR groups.created_by IN (caller.id, member.id))
   ORDER BY member.display_name, member.id;
 END $$;
 
@@ -279,7 +319,7 @@ BEGIN
   END IF;
 END $$;
 
--- Approving, removing, promoting and demoting.
+-- Approving, removing, promoting and demoting, and confirming the members after a restore.
 CREATE FUNCTION private.require_may_manage(caller users, member_id uuid) RETURNS void
 LANGUAGE plpgsql AS $$
 BEGIN
@@ -321,6 +361,7 @@ GRANT SELECT ON app.wire_groups, app.wire_transfers, app.wire_partner_requests T
 GRANT EXECUTE ON FUNCTION
   app.take_turn, app.account_state, app.tended_lately, app.members, app.delete_account,
   app.create_group, app.join_group, app.renew_join_code, app.act_on_member, app.leave_group,
+  app.restores, app.confirm_members, app.claim_visits,
   app.propose_transfer, app.act_on_transfer,
   app.partner_fits, app.invite_partner, app.answer_partner_request
 TO rv_member;

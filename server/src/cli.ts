@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import {parseArgs} from 'node:util';
-import {backupTo, demo, restoreFrom, serve} from './commands.ts';
+import {deleteAccountOf, listGroups, nameAdmin, restoreFrom} from './backup/commands.ts';
+import {backupTo, demo, serve} from './commands.ts';
 import {describeError} from './log.ts';
 import {OperatorError} from './operator-error.ts';
 import {VERSION} from './package-files.ts';
@@ -11,7 +12,14 @@ Commands
   (none)          Serve the API and the app's browser build
   demo            The same on sample data, in memory, with the code 000000
   backup FILE     Save the whole database to FILE, even while the server runs
-  restore FILE    Load FILE into an empty database
+  restore FILE    Load FILE into an empty database. Everyone signs in again, and each
+                  group's admin confirms its members
+      --move      FILE is from a server that stayed stopped since, so skip both
+  groups          List each group with its admin
+  replace-admin EMAIL NEW_EMAIL
+                  Give a group another admin, who then confirms its members
+  delete-account EMAIL
+                  Delete an account with all its records, for good
   -h, --help      Show this
   -v, --version   Show the version
 
@@ -29,12 +37,18 @@ Settings, from the environment
 
 A HOST that other machines can reach needs mail, and TLS here or in a proxy.`;
 
+const HOST_COMMANDS = new Map<string, [needs: string[], perform: (...given: string[]) => Promise<void>]>([
+  ['groups', [[], listGroups]],
+  ['replace-admin', [['EMAIL', 'NEW_EMAIL'], nameAdmin]],
+  ['delete-account', [['EMAIL'], deleteAccountOf]],
+]);
+
 async function run(): Promise<void> {
   const {values, positionals} = parseArgs({
-    options: {help: {type: 'boolean', short: 'h'}, version: {type: 'boolean', short: 'v'}},
+    options: {help: {type: 'boolean', short: 'h'}, version: {type: 'boolean', short: 'v'}, move: {type: 'boolean'}},
     strict: false,
   });
-  const {help, version, ...unknownOptions} = values;
+  const {help, version, move, ...unknownOptions} = values;
   const [command, file, ...rest] = positionals;
   const [unknownOption] = Object.keys(unknownOptions);
   if (help || version) {
@@ -43,11 +57,22 @@ async function run(): Promise<void> {
   if (unknownOption) {
     throw new OperatorError(`Unknown option "${unknownOption}". Settings come from the environment; see --help.`);
   }
+  if (move !== undefined && (move !== true || command !== 'restore')) {
+    throw new OperatorError('--move goes with restore, and takes no value: return-visit-tracker restore --move FILE');
+  }
+  const hostCommand = HOST_COMMANDS.get(command ?? '');
+  if (hostCommand) {
+    const [needs, perform] = hostCommand;
+    if (positionals.length !== needs.length + 1) {
+      throw new OperatorError(`Usage: return-visit-tracker ${[command, ...needs].join(' ')}`);
+    }
+    return perform(...positionals.slice(1));
+  }
   if (command === 'backup' || command === 'restore') {
     if (!file || rest.length > 0) {
       throw new OperatorError(`Name one file: return-visit-tracker ${command} FILE`);
     }
-    return command === 'backup' ? backupTo(file) : restoreFrom(file);
+    return command === 'backup' ? backupTo(file) : restoreFrom(file, move === true);
   }
   if (command === undefined || (command === 'demo' && file === undefined)) {
     return command ? demo() : serve();

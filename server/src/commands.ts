@@ -2,7 +2,6 @@ import {once} from 'node:events';
 import {DEMO_SIGN_IN} from '@rvt/rules';
 import {adviceOnFirstAccount} from './auth/sign-up.ts';
 import {backUp, backupListener} from './backup/backup.ts';
-import {restore} from './backup/restore.ts';
 import type {Database} from './database/database.ts';
 import {migrate} from './database/migrate.ts';
 import {openDatabase} from './database/open.ts';
@@ -64,9 +63,4 @@ export async function demo(): Promise<void> {
 export async function backupTo(file: string): Promise<void> {
   await backUp(readStorage(process.env), file);
   log(`Saved a backup to ${file}. It holds everyone's records unencrypted, so keep it private.`);
-}
-
-export async function restoreFrom(file: string): Promise<void> {
-  const {takenAt} = await restore(readStorage(process.env), file);
-  log(`Restored the backup taken at ${takenAt}.`);
 }

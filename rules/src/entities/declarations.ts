@@ -5,7 +5,17 @@
 import {TEXT_LIMITS} from '../limits.ts';
 import {DEFAULT_INTEREST, type AlertKind, type Day, type Instant} from '../model.ts';
 import type {Membership, Role, Status, WallClock} from '../model.ts';
-import {byServer, fixed, guarded, instantByServer, nullable, optional, required, type Declaration} from './field.ts';
+import {
+  byServer,
+  fixed,
+  fixedOrNull,
+  guarded,
+  instantByServer,
+  nullable,
+  optional,
+  required,
+  type Declaration,
+} from './field.ts';
 import * as is from './kinds.ts';
 
 export const ENTITIES = {
@@ -59,7 +69,9 @@ export const ENTITIES = {
       notes: nullable(is.text(TEXT_LIMITS.notes)),
       isIntroduction: optional(is.flag, false),
       isStudy: optional(is.flag, false),
-      /** Null once that account is deleted. */
+      /** Set by an owner who puts back another's visit after a restore: whose it was, and so who may claim it. */
+      claimantId: fixedOrNull(is.id),
+      /** Null once that account is deleted, and until a visit that was put back is claimed. */
       publisherId: byServer<string | null>(),
       createdAt: instantByServer(),
       updatedAt: instantByServer(),

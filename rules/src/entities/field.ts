@@ -45,6 +45,12 @@ export const nullable = <T, Kind extends string>(value: Value<T, Kind>): Written
 
 export const fixed = <T>(value: Value<T>): Value<T> & {setBy: 'creator'} => ({...value, setBy: 'creator'});
 
+export const fixedOrNull = <T>(value: Value<T>): Value<T | null> & {setBy: 'creator'; initial: null} => ({
+  ...nullable(value),
+  setBy: 'creator',
+  initial: null,
+});
+
 export const guarded = <F extends Field>(field: F): F & {guarded: true} => ({...field, guarded: true});
 
 export const byServer = <T>(initial?: T): Derived<T> => ({setBy: 'server', initial});

@@ -5,7 +5,7 @@
 CREATE VIEW app.wire_groups WITH (security_invoker) AS
 SELECT id, name,
   CASE WHEN created_by = app.user_id() THEN (SELECT code FROM join_codes WHERE group_id = id) END AS "joinCode",
-  created_by AS "createdBy", areas, app.instant(created_at) AS "createdAt"
+  created_by AS "createdBy", areas, paused, app.instant(created_at) AS "createdAt"
 FROM groups;
 
 CREATE VIEW app.wire_transfers WITH (security_invoker) AS

@@ -30,7 +30,7 @@ BEGIN
   WHERE rv.id = rv_id AND from_id = NEW.id AND state = 'completed' AND kind = 'temporary'
     AND rv.loan_ends_at <= app.now();
   UPDATE return_visits rv SET loan_ends_at = private.start_of(ends_at + 1, private.zone_of(NEW)) FROM transfers
-  WHERE rv.id = rv_id AND from_id = NEW.id AND state = 'completed' AND kind = 'temporary';
+  WHERE rv.id = rv_id AND from_id = NEW.id AND state = 'completed' AND kind = 'temporary' AND NOT NEW.paused;
   UPDATE return_visits SET review_at = app.now() WHERE owner_id = NEW.id;
   RETURN NULL;
 END $$;

@@ -5,7 +5,7 @@ BEGIN
   -- Someone the author had invited may have left the group while the visit waited on a phone.
   IF NEW.partner_id IS NOT NULL AND NEW.partner_id IS DISTINCT FROM OLD.partner_id AND (
     NEW.partner_id = NEW.publisher_id OR NOT (
-      private.is_active_in(NEW.partner_id, app.active_group())
+      private.is_active_in(NEW.partner_id, (SELECT group_id FROM users WHERE id = app.user_id() AND membership = 'active'))
       OR EXISTS (SELECT FROM transfers WHERE from_id = NEW.publisher_id AND to_id = NEW.partner_id)
       OR EXISTS (SELECT FROM partner_requests WHERE from_id = NEW.publisher_id AND to_id = NEW.partner_id)
     )
@@ -13,7 +13,14 @@ BEGIN
     (SELECT app.tends(owner_id, holder_id, loan_ends_at) FROM return_visits WHERE id = NEW.rv_id)
     OR app.tended_lately(NEW.rv_id, NEW.created_at)
   ) THEN
-    PERFORM app.refuse(400, 'not_a_member.partner', 'partnerId');
+    -- The partner may have joined after the backup, which is no reason to lose the visit.
+    IF (SELECT paused FROM users WHERE id = app.user_id())
+      OR EXISTS (SELECT FROM private.restores WHERE restored_at > NEW.updated_at)
+    THEN
+      NEW.partner_id := NULL;
+    ELSE
+      PERFORM app.refuse(400, 'not_a_member.partner', 'partnerId');
+    END IF;
   END IF;
 
   -- A visit that falls short of an introduction is kept as an ordinary one.
@@ -63,7 +70,9 @@ LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
   IF OLD.is_introduction IS NOT TRUE THEN
     UPDATE transfers SET state = 'introduced' WHERE rv_id = NEW.rv_id AND state = 'accepted';
-    UPDATE transfers SET state = 'completed' WHERE rv_id = NEW.rv_id AND state = 'introduced';
+    -- In a paused group the RV changes hands when the admin confirms.
+    UPDATE transfers SET state = 'completed'
+    WHERE rv_id = NEW.rv_id AND state = 'introduced' AND NOT (SELECT paused FROM groups WHERE id = group_id);
   END IF;
   RETURN NULL;
 END $$;

@@ -68,6 +68,10 @@ export async function endOtherSessions(query: Query, {id, userId}: Session): Pro
   await query('DELETE FROM private.sessions WHERE user_id = $1 AND id <> $2', [userId, id]);
 }
 
+export async function endEverySession(query: Query): Promise<void> {
+  await query('DELETE FROM private.sessions');
+}
+
 export async function forgetIdleSessions(query: Query): Promise<void> {
   await query('DELETE FROM private.sessions WHERE expires_at <= $1', [new Date()]);
 }

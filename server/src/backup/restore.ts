@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import {endEverySession} from '../auth/sessions.ts';
 import type {Database} from '../database/database.ts';
 import {appliedMigrations, areKnownMigrations, migrate} from '../database/migrate.ts';
 import {openDatabase} from '../database/open.ts';
@@ -45,8 +46,22 @@ async function load(query: Query, file: string): Promise<void> {
   await query(`UPDATE private.instance SET id = gen_random_uuid(); ANALYZE ${names.join()}`);
 }
 
+/** Since the backup, sessions may have ended and members been removed. In a move, nothing has happened since. */
+export async function followRestore(query: Query, takenAt: string, moved: boolean): Promise<void> {
+  await query('INSERT INTO private.restores (taken_at, moved) VALUES ($1, $2)', [takenAt, moved]);
+  if (!moved) {
+    await endEverySession(query);
+    await query('SELECT private.pause_group(id) FROM groups');
+  }
+}
+
 /** Builds the tables that the backup was taken from, loads them, and migrates on from there, in one transaction. */
-export const restoreInto = (database: Database, file: string, {migrations}: Header): Promise<void> =>
+export const restoreInto = (
+  database: Database,
+  file: string,
+  {migrations, takenAt}: Header,
+  {moved = false} = {},
+): Promise<void> =>
   migrate(database, {
     migrations,
     async work(query) {
@@ -59,14 +74,15 @@ export const restoreInto = (database: Database, file: string, {migrations}: Head
           : error;
       });
     },
+    finish: query => followRestore(query, takenAt, moved),
   });
 
-export async function restore(storage: Storage, file: string): Promise<Header> {
+export async function restore(storage: Storage, file: string, {moved = false} = {}): Promise<Header> {
   const header = await verifyBackup(file);
   if (!areKnownMigrations(header.migrations)) {
     throw new OperatorError(`${file} was written by a later version of this program. Install that version.`);
   }
   const database = await openDatabase(storage);
-  await restoreInto(database, file, header).finally(database.close);
+  await restoreInto(database, file, header, {moved}).finally(database.close);
   return header;
 }

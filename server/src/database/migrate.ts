@@ -17,6 +17,8 @@ const TAKE_TURN = `
 export interface Stopover {
   migrations: string[];
   work(query: Query): Promise<void>;
+  /** Runs last, on today's tables and logic. */
+  finish?(query: Query): Promise<void>;
 }
 
 export async function appliedMigrations(query: Query): Promise<string[]> {
@@ -64,6 +66,7 @@ async function bringUpToDate(query: Query, stopover?: Stopover): Promise<void> {
     pending.filter(file => !earlier.includes(file)),
   );
   await installLogic(query, schema);
+  await stopover?.finish?.(query);
 }
 
 /** Drops the logic, migrates the tables and applies today's logic, all or nothing. A second process waits its turn. */

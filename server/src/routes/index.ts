@@ -2,13 +2,22 @@ import type {FastifyInstance} from 'fastify';
 import {groupRoutes} from './groups.ts';
 import {meRoutes} from './me.ts';
 import {partnerRoutes} from './partners.ts';
+import {restoreRoutes} from './restores.ts';
 import {returnVisitRoutes} from './return-visits.ts';
 import {syncRoutes} from './sync.ts';
 import {transferRoutes} from './transfers.ts';
 
 /** These routes check the shape of their input and nothing else. Who may do what is decided in SQL. */
 export async function memberRoutes(app: FastifyInstance): Promise<void> {
-  for (const routes of [syncRoutes, returnVisitRoutes, groupRoutes, transferRoutes, partnerRoutes, meRoutes]) {
+  for (const routes of [
+    syncRoutes,
+    returnVisitRoutes,
+    groupRoutes,
+    transferRoutes,
+    partnerRoutes,
+    meRoutes,
+    restoreRoutes,
+  ]) {
     await app.register(routes);
   }
 }

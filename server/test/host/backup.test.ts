@@ -1,5 +1,6 @@
 import {createWriteStream, existsSync, readFileSync, statSync, writeFileSync} from 'node:fs';
 import {gunzipSync, gzipSync} from 'node:zlib';
+import omit from 'lodash/omit';
 import {backUp, dump} from '../../src/backup/backup.ts';
 import {tablesToCopy, verifyBackup} from '../../src/backup/format.ts';
 import {restore, restoreInto} from '../../src/backup/restore.ts';
@@ -16,10 +17,10 @@ async function contents(query) {
   for (const {name} of await tablesToCopy(query)) {
     all[name] = (await query(`SELECT to_jsonb(t)::text AS row FROM ${name} t`)).map(({row}) => row).sort();
   }
-  return all;
+  return omit(all, 'private.restores');
 }
 
-const load = async (database, file) => restoreInto(database, file, await verifyBackup(file));
+const load = async (database, file) => restoreInto(database, file, await verifyBackup(file), {moved: true});
 const idOf = async query => (await query('SELECT id FROM private.instance'))[0].id;
 const guards = query =>
   query(`SELECT (SELECT count(*) FROM pg_constraint WHERE contype = 'f' AND convalidated) AS keys,

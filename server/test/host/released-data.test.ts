@@ -96,7 +96,23 @@ describe.each(releases())('what %s wrote', version => {
   }
 
   const expectToRestoreInto = database =>
-    expectToOpenWhole(database, () => restoreInto(database, fixtures.backup, header));
+    expectToOpenWhole(database, () => restoreInto(database, fixtures.backup, header, {moved: true}));
+
+  test('has sessions and a loan, which a restore that is no move ends and pauses', async () => {
+    const database = await openTestDatabase('embedded');
+    await restoreInto(database, fixtures.backup, header);
+    clock.set(header.takenAt);
+    const server = await startTestServer({database});
+    try {
+      expect((await bearer(server.url, phone.accessToken).get('/sync')).status).toBe(401);
+      expect((await server.anonymous.post('/auth/refresh', {refreshToken: phone.refreshToken})).status).toBe(401);
+      for (const {id} of tables['public.users']) {
+        expect(await server.sqlAs(id, 'SELECT FROM return_visits WHERE owner_id <> app.user_id()')).toEqual([]);
+      }
+    } finally {
+      await server.close();
+    }
+  });
 
   test('has every kind of record', () => {
     const names = `alerts availability_slots change_receipts groups intervention_notes join_codes partner_requests

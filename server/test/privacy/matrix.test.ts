@@ -1,9 +1,9 @@
 /** Raw SQL as rv_member, with none of the server's TypeScript in the way. */
 import {engines, type TestServer} from '../support/index.ts';
 import {create, granted, startInThePast, write} from './actions.ts';
-import {probe, wasStopped} from './probe.ts';
-import {OPERATIONS, rightsIn, type Operation} from './rights.ts';
-import {ACTIVE, buildScene, EVERYONE, SIGNED_IN, type Scene} from './scene.ts';
+import {probe, wasStopped, type Attempt} from './probe.ts';
+import {OPERATIONS, rightsIn, type Operation, type Row} from './rights.ts';
+import {ACTIVE, AUDIENCES, buildScene, EVERYONE, SIGNED_IN, type Scene} from './scene.ts';
 
 const FRESH = `jsonb_build_object(
   'id', gen_random_uuid(), 'change_id', gen_random_uuid(), 'partner_id', NULL, 'created_at', app.now())`;
@@ -32,6 +32,7 @@ describe.each(engines)('on the %s database', engine => {
     const {id} = await granted(create(scene.people.loner, 'returnVisit', {alias: 'Gone', locationText: 'Gone'}));
     await granted(write(scene.people.loner, 'delete', 'returnVisit', id));
     await server.signIn('loner@example.org');
+    await server.sql('INSERT INTO private.restores VALUES ($1, $1, true)', ['2000-01-01']);
     // Three receipts say as much as all of them.
     await server.sql('DELETE FROM change_receipts WHERE ctid NOT IN (SELECT ctid FROM change_receipts LIMIT 3)');
   });
@@ -60,6 +61,18 @@ describe.each(engines)('on the %s database', engine => {
     );
     const may = ({person, row}) => rights[table][operation]![1](row).includes(person);
     return {allowed: attempts.filter(may), denied: attempts.filter(attempt => !may(attempt))};
+  }
+
+  async function expectCallers(call: string, allowed: string[], sabotage?: string) {
+    const lists = {rv: scene.rvs, to: scene.transfers};
+    const statement = call.replace(
+      /\{(?:(rv|to) )?(\w+)\}/g,
+      (_, list, name) => `'${list ? lists[list][name] : (everyone[name] ?? scene[name])}'`,
+    );
+    const attempts = await probe(server, 'users t LIMIT 1', `SELECT FROM app.${statement}`, everyone, sabotage);
+    expect(
+      attempts.filter(attempt => !wasStopped(attempt)).map(({person, outcome}) => `${person}: ${outcome}`),
+    ).toEqual(EVERYONE.filter(name => allowed.includes(name)).map(name => `${name}: done`));
   }
 
   test('cannot gain a table that this matrix leaves out', async () => {
@@ -168,6 +181,47 @@ describe.each(engines)('on the %s database', engine => {
     },
   );
 
+  describe('while the group is paused after a restore', () => {
+    const PAUSE = 'SELECT private.pause_group(id) FROM groups';
+    const reached = (attempts: Attempt[]) =>
+      attempts.filter(attempt => !wasStopped(attempt)).map(({person, row}) => `${person} ${row.id ?? row.transfer_id}`);
+    const UNDER_AN_RV = ['return_visits', 'visits', 'intervention_notes', 'transfers', 'partner_requests', 'alerts'];
+
+    test.each([...UNDER_AN_RV, 'suggestion_reasons'])(
+      'can reach %s only as the owner, and as before once it is confirmed',
+      async table => {
+        const ownerOf = (row: Row) =>
+          AUDIENCES[Object.keys(AUDIENCES).find(name => [row.id, row.rv_id].includes(scene.rvs[name])) ?? 'plain']
+            .owner;
+        for (const operation of OPERATIONS.filter(
+          one => rights[table][one] && `${one} ${table}` !== 'insert return_visits',
+        )) {
+          const {allowed, denied} = await cell(table, operation, PAUSE);
+          expect(reached([...allowed, ...denied])).toEqual(
+            reached(allowed.filter(({person, row}) => person === ownerOf(row)).map(one => ({...one, outcome: 'done'}))),
+          );
+        }
+        const {allowed, denied} = await cell(table, 'select', `${PAUSE}; UPDATE groups SET paused = false`);
+        expect([allowed.filter(wasStopped), reached(denied)]).toEqual([[], []]);
+      },
+    );
+
+    test.each<[string, string[]]>([
+      ['members() WHERE id = {owner}', ['admin', 'owner']],
+      ['members() WHERE id = {admin}', ACTIVE],
+      ['members() WHERE "homeArea" IS NOT NULL', []],
+      ['partner_fits({rv lent})', []],
+      ['invite_partner({rv lent}, {fellow})', []],
+      ['answer_partner_request({invitation}, true)', []],
+      ["propose_transfer({rv plain}, {fellow}, 'permanent')", []],
+      ["act_on_transfer({to proposedTo}, 'accept')", []],
+      ["act_on_transfer({to holder}, 'return')", ['owner']],
+      ["act_on_member({overseer}, 'remove')", ['admin']],
+      ["set_areas('{}')", []],
+      ['confirm_members()', ['admin', 'otherAdmin']],
+    ])('cannot call %s except as %j', (call, allowed) => expectCallers(call, allowed, PAUSE));
+  });
+
   test('cannot become an overseer through a temporary table that is named like a real one', async () => {
     const seen = await server.database.asMember(everyone.fellow)(query =>
       query(`
@@ -198,6 +252,9 @@ describe.each(engines)('on the %s database', engine => {
       "create_group('New')": GROUPLESS,
       'join_group({joinCode})': [...GROUPLESS, 'pending'],
       'renew_join_code()': ADMINS,
+      'restores()': SIGNED_IN,
+      'confirm_members()': ADMINS,
+      'claim_visits(ARRAY(SELECT id FROM visits))': [],
       "act_on_member({pending}, 'approve')": ['admin'],
       "act_on_member({fellow}, 'promote')": ['admin'],
       "act_on_member({overseer}, 'demote')": ['admin'],
@@ -235,17 +292,9 @@ describe.each(engines)('on the %s database', engine => {
       'administered_group() g WHERE g IS NOT NULL': ADMINS,
     };
 
-    test.each(Object.entries({...CALLS, ...HELPERS}))('cannot call %s without the right', async (call, allowed) => {
-      const lists = {rv: scene.rvs, to: scene.transfers};
-      const statement = call.replace(
-        /\{(?:(rv|to) )?(\w+)\}/g,
-        (_, list, name) => `'${list ? lists[list][name] : (everyone[name] ?? scene[name])}'`,
-      );
-      const attempts = await probe(server, 'users t LIMIT 1', `SELECT FROM app.${statement}`, everyone);
-      expect(
-        attempts.filter(attempt => !wasStopped(attempt)).map(({person, outcome}) => `${person}: ${outcome}`),
-      ).toEqual(EVERYONE.filter(name => allowed.includes(name)).map(name => `${name}: done`));
-    });
+    test.each(Object.entries({...CALLS, ...HELPERS}))('cannot call %s without the right', (call, allowed) =>
+      expectCallers(call, allowed),
+    );
 
     test('cannot call one that is not tried here', async () => {
       const callable = await server.sql(

@@ -3,7 +3,7 @@ import {createHash} from 'node:crypto';
 import {addDays} from '@rvt/rules';
 import {clock, DAY, engines, MINUTE, type Person as Account, type TestServer} from '../support/index.ts';
 import {day, LONG_AGO, startInThePast} from './actions.ts';
-import {isAddressedTo, Model, openTransfer, type Person} from './model.ts';
+import {isAddressedTo, isPaused, Model, openTransfer, type Person} from './model.ts';
 import {STEPS, type Draw} from './steps.ts';
 
 const TOTAL_STEPS = Number(process.env.STEPS ?? 1000);
@@ -97,7 +97,7 @@ describe.each(engines)('on the %s database', engine => {
     const isPast = ({lastDay}) => lastDay !== null && lastDay < day();
     for (const rv of model.rvs) {
       const loan = openTransfer(rv);
-      if (loan?.stage === 'lent' && isPast(loan)) {
+      if (loan?.stage === 'lent' && isPast(loan) && !isPaused(loan.to)) {
         seen.add('a loan runs out');
         model.stintOf(loan.to, rv)!.endedOn = addDays(loan.lastDay!, 1);
       }
@@ -106,6 +106,17 @@ describe.each(engines)('on the %s database', engine => {
     // The job is often down, and that must not matter.
     if (pick([true, false])) {
       await server.runJob();
+    }
+  }
+
+  /** What a restore does to the groups, with the tables as they are. */
+  async function pause(model: Model, history: string[]) {
+    history.push('pause');
+    for (const group of new Set(model.people.flatMap(person => person.group ?? []))) {
+      const wanted = 'SELECT id FROM groups WHERE created_by = $1';
+      await server.sql(`SELECT private.pause_group((${wanted}))`, [group.admin.id]);
+      const [{code}] = await server.sql(`SELECT code FROM join_codes WHERE group_id = (${wanted})`, [group.admin.id]);
+      Object.assign(group, {paused: true, joinCode: code});
     }
   }
 
@@ -120,7 +131,7 @@ describe.each(engines)('on the %s database', engine => {
         model.people.push({id: account.id, group: null, standing: 'none'});
         accounts.set(model.people.at(-1)!, account);
       }
-      await pick([passDays, ...Array(14).fill(takeStep)])(model, history);
+      await pick([pause, ...Array(3).fill(passDays), ...Array(42).fill(takeStep)])(model, history);
       // A minute on either side dwarfs the time that a request takes.
       clock.advance(MINUTE);
       model.noteStints(new Date().toISOString());

@@ -3,6 +3,8 @@
 export interface Group {
   joinCode: string;
   admin: Person;
+  /** After a restore, until its admin confirms it. */
+  paused?: boolean;
 }
 
 export interface Person {
@@ -32,7 +34,7 @@ export interface Transfer extends Addressed {
   lastDay: string | null;
   suggestedBy: Person | null;
   approved: boolean;
-  stage: 'proposed' | 'accepted' | 'lent' | 'over';
+  stage: 'proposed' | 'accepted' | 'introduced' | 'lent' | 'over';
 }
 
 /** A moment at which someone looked after an RV, and the day on which they stopped, or else today. */
@@ -48,8 +50,10 @@ export const activeGroup = (person: Person): Group | null =>
 
 export const together = (a: Person, b: Person): boolean => activeGroup(a) !== null && activeGroup(a) === activeGroup(b);
 
+export const isPaused = (person: Person): boolean => person.group?.paused === true;
+
 export const oversees = (person: Person, rv: Rv): boolean =>
-  person.standing === 'overseer' && together(person, rv.owner);
+  person.standing === 'overseer' && together(person, rv.owner) && !isPaused(person);
 
 export const isAdmin = (person: Person): boolean => person.group?.admin === person;
 
@@ -57,7 +61,7 @@ export const openTransfer = (rv: Rv): Transfer | undefined =>
   rv.transfers.find(transfer => transfer.approved && transfer.stage !== 'over');
 
 export const isAddressedTo = (person: Person, row: Addressed | Transfer): boolean =>
-  row.to === person && activeGroup(person) === row.group && (!('approved' in row) || row.approved);
+  row.to === person && activeGroup(person) === row.group && !isPaused(person) && (!('approved' in row) || row.approved);
 
 const isKeptFrom = (person: Person, row: Addressed | Transfer): boolean =>
   'approved' in row && !row.approved && row.to === person && row.suggestedBy !== person;
@@ -84,7 +88,7 @@ export class Model {
 
   holds(person: Person, rv: Rv): boolean {
     const loan = openTransfer(rv);
-    return loan?.stage === 'lent' && loan.to === person;
+    return loan?.stage === 'lent' && loan.to === person && !isPaused(person);
   }
 
   tends(person: Person, rv: Rv): boolean {
@@ -110,7 +114,11 @@ export class Model {
       transfers: seenOrAddressed('transfers'),
       partnerRequests: seenOrAddressed('invitations'),
       members: ids(
-        this.people.filter(other => together(person, other) || (isAdmin(person) && other.group === person.group)),
+        this.people.filter(
+          other =>
+            (together(person, other) && (!isPaused(person) || other === person || isAdmin(other))) ||
+            (isAdmin(person) && other.group === person.group),
+        ),
       ),
     };
   }
@@ -131,6 +139,18 @@ export class Model {
       this.stints = this.stints.filter(stint => stint.person !== leaver);
     }
     this.end(({from, to, suggestedBy, approved}) => [from, to, !approved && suggestedBy].includes(person));
+  }
+
+  complete(rv: Rv): void {
+    const transfer = openTransfer(rv)!;
+    if (isPaused(rv.owner)) {
+      transfer.stage = 'introduced';
+    } else if (transfer.lastDay) {
+      transfer.stage = 'lent';
+    } else {
+      rv.owner = transfer.to;
+      this.end(other => rv.transfers.includes(other));
+    }
   }
 
   end(isEnded: (transfer: Transfer) => boolean): void {

@@ -56,7 +56,7 @@ export function rightsIn(scene: () => Scene): Record<string, Rights> {
       insert: ['owner or holder', row => tenders(rv(row.rv_id))],
       update: visitAuthor,
       delete: visitAuthor,
-      insertable: `${VISIT_FIELDS} id rv_id created_at`,
+      insertable: `${VISIT_FIELDS} id rv_id claimant_id created_at`,
       updatable: VISIT_FIELDS,
     },
     intervention_notes: {
@@ -98,6 +98,7 @@ export function rightsIn(scene: () => Scene): Record<string, Rights> {
     change_receipts: {select: itsUser, insert: anyUser, insertable: 'change_id status stamp error'},
     'private.deleted_ids': {},
     'private.instance': {},
+    'private.restores': {},
     'private.secret': {},
     'private.sessions': {},
     'private.sign_in_codes': {},

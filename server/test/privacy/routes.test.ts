@@ -58,6 +58,9 @@ const NAMING_A_SUCCESSOR = {
   'DELETE /me': (as: Client, successorId: string) => as.delete(`/me?successorId=${successorId}`),
 };
 
+/** It answers 200 with the ids that it took. */
+const NAMING_A_LIST = ['POST /visits/claim'];
+
 const OPEN_TO_ALL = [
   'GET /health',
   'GET /config',
@@ -68,6 +71,7 @@ const OPEN_TO_ALL = [
 ];
 const NAMING_NOTHING = [
   ...['GET /sync', 'POST /auth/sign-out', 'POST /auth/sign-out-others'],
+  ...['GET /restores', 'POST /groups/confirm'],
   ...['POST /groups', 'POST /groups/join', 'POST /groups/join-code', 'PUT /groups/areas'],
 ];
 
@@ -110,7 +114,12 @@ describe.each(engines)('on the %s database', engine => {
   }
 
   test('cannot gain a route that these tests leave out', () => {
-    const tried = [...Object.keys({...NAMING_A_RECORD, ...NAMING_A_SUCCESSOR}), ...NAMING_NOTHING, ...OPEN_TO_ALL];
+    const tried = [
+      ...Object.keys({...NAMING_A_RECORD, ...NAMING_A_SUCCESSOR}),
+      ...NAMING_A_LIST,
+      ...NAMING_NOTHING,
+      ...OPEN_TO_ALL,
+    ];
     expect(routes.filter(route => !route.startsWith('HEAD')).sort()).toEqual(tried.sort());
   });
 
@@ -137,6 +146,13 @@ describe.each(engines)('on the %s database', engine => {
   test.each(Object.entries(NAMING_A_SUCCESSOR))('cannot tell hidden from missing by %s', async (_, call) => {
     const {admin, otherAdmin} = scene.people;
     expect(comparable(await call(admin, otherAdmin.id))).toEqual(comparable(await call(admin, randomUUID())));
+  });
+
+  test('cannot tell hidden from missing by POST /visits/claim', async () => {
+    for (const name of SIGNED_IN) {
+      const ids = [randomUUID(), ...(await hiddenFrom(name, 'visits'))];
+      expect((await scene.people[name].post('/visits/claim', {ids})).body).toEqual({claimed: []});
+    }
   });
 
   test('cannot tell hidden from deleted by creating a record with that id', async () => {

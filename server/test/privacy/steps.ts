@@ -1,7 +1,7 @@
 /** The steps of a random history: what the rules say of each, the request that asks for it, and its effect. */
 import type {Client, Reply} from '../support/index.ts';
 import {create, day, introduce, write} from './actions.ts';
-import {activeGroup, isAddressedTo, isAdmin, openTransfer, oversees, together} from './model.ts';
+import {activeGroup, isAddressedTo, isAdmin, isPaused, openTransfer, oversees, together} from './model.ts';
 import type {Model, Person, Rv, Transfer} from './model.ts';
 
 /** Every step is drawn with all of these, and uses the ones that it needs. */
@@ -44,7 +44,7 @@ const act = (action: string, weight: number, allowed: Step['allowed'], effect: P
   apply: ({transfer}) => Object.assign(transfer, effect),
 });
 
-const underWay = ({stage}: Transfer) => stage === 'proposed' || stage === 'accepted';
+const underWay = ({stage}: Transfer) => stage !== 'lent' && stage !== 'over';
 
 const mayDepart = ({model, actor, other}: Draw) =>
   !isAdmin(actor) || model.fellowsOf(actor).length === 0 || model.fellowsOf(actor).includes(other);
@@ -70,6 +70,18 @@ export const STEPS: Record<string, Step> = {
   promote: manage('promote', 2, 'publisher', ({other}) => (other.standing = 'overseer')),
   demote: manage('demote', 2, 'overseer', ({other}) => (other.standing = 'publisher')),
   remove: manage('remove', 2, null, ({model, other}) => model.depart(other)),
+  confirm: {
+    weight: 4,
+    mayDoNothing: true,
+    allowed: ({actor}) => isAdmin(actor) && isPaused(actor),
+    send: as => as.post('/groups/confirm'),
+    apply({model, actor}) {
+      actor.group!.paused = false;
+      model.rvs
+        .filter(rv => together(actor, rv.owner) && openTransfer(rv)?.stage === 'introduced')
+        .forEach(rv => model.complete(rv));
+    },
+  },
   leave: {
     weight: 2,
     allowed: mayDepart,
@@ -143,7 +155,8 @@ export const STEPS: Record<string, Step> = {
   invite: {
     weight: 2,
     needs: 'rv',
-    allowed: ({model, actor, other, rv}) => model.tends(actor, rv) && other !== actor && together(actor, other),
+    allowed: ({model, actor, other, rv}) =>
+      model.tends(actor, rv) && other !== actor && together(actor, other) && !isPaused(actor),
     send: (as, {rv, other}) =>
       as.post('/partner-requests', {rvId: rv.id, toId: other.id, message: crypto.randomUUID()}),
     apply: ({actor, other, rv}, {id}) => rv.invitations.push({id, from: actor, to: other, group: actor.group!}),
@@ -153,7 +166,10 @@ export const STEPS: Record<string, Step> = {
     weight: 16,
     needs: 'rv',
     allowed: ({actor, other, rv}) =>
-      (actor === rv.owner ? !openTransfer(rv) : oversees(actor, rv)) && other !== rv.owner && together(other, rv.owner),
+      (actor === rv.owner ? !openTransfer(rv) : oversees(actor, rv)) &&
+      other !== rv.owner &&
+      together(other, rv.owner) &&
+      !isPaused(actor),
     send: (as, {rv, other, days}) =>
       as.post('/transfers', {
         rvId: rv.id,
@@ -182,9 +198,14 @@ export const STEPS: Record<string, Step> = {
   accept: act('accept', 20, ({actor, transfer: t}) => isAddressedTo(actor, t) && t.stage === 'proposed', {
     stage: 'accepted',
   }),
-  decline: act('decline', 3, ({actor, transfer: t}) => actor === (t.approved ? t.to : t.from) && underWay(t), {
-    stage: 'over',
-  }),
+  decline: act(
+    'decline',
+    3,
+    ({actor, transfer: t}) => (t.approved ? isAddressedTo(actor, t) : actor === t.from) && underWay(t),
+    {
+      stage: 'over',
+    },
+  ),
   cancel: act(
     'cancel',
     4,
@@ -192,9 +213,14 @@ export const STEPS: Record<string, Step> = {
       (actor === t.from || (actor === t.suggestedBy && !t.approved && model.sees(actor, rv))) && underWay(t),
     {stage: 'over'},
   ),
-  endLoan: act('return', 4, ({actor, transfer: t}) => [t.from, t.to].includes(actor) && t.stage === 'lent', {
-    stage: 'over',
-  }),
+  endLoan: act(
+    'return',
+    4,
+    ({actor, transfer: t}) => (actor === t.from || isAddressedTo(actor, t)) && t.stage === 'lent',
+    {
+      stage: 'over',
+    },
+  ),
   // Anyone who may log a visit may call it an introduction. Only the right one moves the RV.
   introduce: {
     mayDoNothing: true,
@@ -211,14 +237,6 @@ export const STEPS: Record<string, Step> = {
       }
       return reply;
     },
-    apply({model, rv}) {
-      const transfer = openTransfer(rv)!;
-      if (transfer.lastDay) {
-        transfer.stage = 'lent';
-      } else {
-        rv.owner = transfer.to;
-        model.end(other => rv.transfers.includes(other));
-      }
-    },
+    apply: ({model, rv}) => model.complete(rv),
   },
 };

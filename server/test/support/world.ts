@@ -18,7 +18,7 @@ export const goToDay = (offset: number): void => clock.set(`${day(offset)}T12:00
 export const outcome = ({status, body = undefined, error = body?.error}): string =>
   [status, error?.code, error?.field].filter(Boolean).join(' ');
 
-function withPhone(person: Person) {
+export function withPhone(person: Person) {
   const push = async (...changes) => (await person.post('/sync', {sentAt: secondsAgo(0), changes})).body.results;
   const write = async (...parts: Parameters<typeof change>) => (await push(change(...parts)))[0];
   return {

@@ -41,7 +41,7 @@ onEachEngine(world => {
     goToDay(0);
     await world.runJob();
     const rvId = await admin.addRv();
-    ids = {rvId: [rvId, rvId], partnerId: [group.ann.id, group.bob.id]};
+    ids = {rvId: [rvId, rvId], claimantId: [null, null], partnerId: [group.ann.id, group.bob.id]};
   });
 
   async function existing(entity: string): Promise<string> {
@@ -90,7 +90,7 @@ onEachEngine(world => {
       return ENTITY_NAMES.map(entity => new Set(entity === 'user' ? [pull.me] : pull[`${entity}s`]));
     };
     try {
-      await restoreInto(restored, file, await verifyBackup(file));
+      await restoreInto(restored, file, await verifyBackup(file), {moved: true});
       expect(await pullFrom(restored)).toEqual(await pullFrom(world.server().database));
     } finally {
       await restored.close();

@@ -7,7 +7,8 @@ export const VERSION = 1;
 
 type Kept = {id: string; createdAt: Instant};
 
-export type ExportedVisit = Kept & Omit<Fields['visit'], 'rvId'> & {publisherName?: string; partnerName?: string};
+export type ExportedVisit = Kept &
+  Omit<Fields['visit'], 'rvId' | 'claimantId'> & {publisherName?: string; partnerName?: string};
 export type ExportedRv = Kept & Fields['returnVisit'] & {nextVisitOwed: boolean; visits: ExportedVisit[]};
 
 /** Whatever a phone may write is exported, so a newly declared field cannot be forgotten. */
@@ -22,4 +23,4 @@ export const rvFieldsOf = ({rv}: RvRecord): Fields['returnVisit'] => ({
   ...pickRv(rv),
   archived: rv.status === 'archived',
 });
-export const visitFieldsOf = picker<Omit<Fields['visit'], 'rvId'>>('visit');
+export const visitFieldsOf = picker<Omit<Fields['visit'], 'rvId' | 'claimantId'>>('visit');

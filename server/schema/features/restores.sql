@@ -1,0 +1,98 @@
+-- What follows a restore. A backup may hold members who have since been removed, so each group is paused until its
+-- admin confirms it. access.sql says what a pause withholds.
+
+CREATE FUNCTION app.restores() RETURNS TABLE ("takenAt" text, "restoredAt" text, moved boolean)
+LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  RETURN QUERY SELECT app.instant(taken_at), app.instant(restored_at), r.moved
+  FROM private.restores r WHERE app.user_id() IS NOT NULL ORDER BY restored_at;
+END $$;
+
+CREATE FUNCTION private.copy_pause() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+  NEW.paused := EXISTS (SELECT FROM groups WHERE id = NEW.group_id AND paused);
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER copy_pause BEFORE UPDATE OF group_id ON users FOR EACH ROW EXECUTE FUNCTION private.copy_pause();
+
+-- A paused loan is taken off its RV and lives on in its transfer, so the policies have nothing more to ask.
+CREATE FUNCTION private.follow_pause() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE users SET paused = NEW.paused WHERE group_id = NEW.id;
+  IF NEW.paused THEN
+    UPDATE return_visits SET holder_id = owner_id, loan_ends_at = NULL WHERE group_id = NEW.id AND holder_id <> owner_id;
+    RETURN NULL;
+  END IF;
+
+  PERFORM private.expire_transfers(ARRAY(
+    SELECT rv_id FROM transfers WHERE group_id = NEW.id AND private.is_live(state, kind)
+  ));
+  UPDATE return_visits rv SET holder_id = to_id, loan_ends_at = private.start_of(ends_at + 1, private.zone_of(owner))
+  FROM transfers t JOIN users owner ON owner.id = from_id
+  WHERE rv.id = rv_id AND t.group_id = NEW.id AND state = 'completed' AND kind = 'temporary';
+  UPDATE transfers SET state = 'completed' WHERE group_id = NEW.id AND state = 'introduced';
+  -- Holders are owed the alerts that the owners have had meanwhile.
+  UPDATE return_visits SET review_at = app.now() WHERE group_id = NEW.id AND holder_id <> owner_id;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER follow_pause AFTER UPDATE OF paused ON groups FOR EACH ROW
+WHEN (OLD.paused <> NEW.paused) EXECUTE FUNCTION private.follow_pause();
+
+CREATE FUNCTION app.confirm_members() RETURNS void
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  caller users := private.take_turn();
+BEGIN
+  PERFORM private.require_may_manage(caller, caller.id);
+  UPDATE groups SET paused = false WHERE id = caller.group_id AND paused;
+END $$;
+
+-- A join code is renewed too, since the backup's may have been withdrawn.
+CREATE FUNCTION private.pause_group(wanted uuid) RETURNS void
+LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE groups SET paused = true WHERE id = wanted;
+  PERFORM private.issue_join_code(wanted);
+END $$;
+
+-- For the host. Whatever the former admin may have confirmed, the new one confirms again.
+CREATE FUNCTION private.replace_admin(wanted uuid, successor_id uuid) RETURNS void
+LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM private.lock_circles(wanted || ARRAY(SELECT private.circle_of(users) FROM users WHERE id = successor_id));
+  PERFORM private.pause_group(wanted);
+  UPDATE users SET role = 'publisher' WHERE id = (SELECT created_by FROM groups WHERE id = wanted);
+  UPDATE users SET (group_id, membership, role) = (wanted, 'active', 'overseer') WHERE id = successor_id;
+  UPDATE groups SET created_by = successor_id WHERE id = wanted;
+END $$;
+
+CREATE FUNCTION private.unknown_author() RETURNS uuid LANGUAGE sql IMMUTABLE
+RETURN '00000000-0000-0000-0000-000000000000'::uuid;
+
+-- Returns those of the visits that the caller has claimed, now or before.
+CREATE FUNCTION app.claim_visits(visit_ids uuid[]) RETURNS SETOF uuid
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  caller users := private.take_turn(ARRAY(
+    SELECT private.circle_of(owner)
+    FROM visits v JOIN return_visits rv ON rv.id = rv_id JOIN users owner ON owner.id = owner_id
+    WHERE v.id = ANY (visit_ids) AND claimant_id = app.user_id() AND publisher_id IS NULL
+  ));
+BEGIN
+  UPDATE visits v SET publisher_id = caller.id, claimant_id = caller.id, partner_id = nullif(partner_id, caller.id)
+  WHERE id = ANY (visit_ids) AND private.may_claim(v, caller);
+  RETURN QUERY SELECT id FROM visits WHERE id = ANY (visit_ids) AND claimant_id = caller.id;
+END $$;
+
+CREATE FUNCTION private.forget_claimant() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  UPDATE visits SET claimant_id = NULL WHERE claimant_id = OLD.id;
+  RETURN OLD;
+END $$;
+
+CREATE TRIGGER forget_claimant BEFORE DELETE ON users FOR EACH ROW EXECUTE FUNCTION private.forget_claimant();

@@ -1,0 +1,56 @@
+/** `restore`, and the commands for what it cannot know. */
+import {migrate} from '../database/migrate.ts';
+import {hasEmbeddedDatabase, openDatabase} from '../database/open.ts';
+import type {Query} from '../database/transactions.ts';
+import {OperatorError} from '../operator-error.ts';
+import {readStorage} from '../settings.ts';
+import {deleteAccount, describeGroups, replaceAdmin} from './accounts.ts';
+import {restore} from './restore.ts';
+
+const log = console.log;
+
+const AFTER_A_RESTORE = `
+Everyone must sign in again. Nobody sees another's return visits until their group's admin has confirmed its members.
+Before you start the server, put right what has changed since the backup:
+  return-visit-tracker replace-admin EMAIL NEW_EMAIL   if a group has had another admin since
+  return-visit-tracker delete-account EMAIL            if someone has deleted their account since`;
+
+async function inDatabase<T>(work: (query: Query) => Promise<T>): Promise<T> {
+  const storage = readStorage(process.env);
+  if (!storage.databaseUrl && !hasEmbeddedDatabase(storage.dataDir)) {
+    throw new OperatorError(
+      `There is no database in ${storage.dataDir}. Set DATA_DIR or DATABASE_URL as the server has it.`,
+    );
+  }
+  const database = await openDatabase(storage);
+  try {
+    await migrate(database);
+    return await database.unrestricted(work);
+  } finally {
+    await database.close();
+  }
+}
+
+export async function listGroups(): Promise<void> {
+  log((await inDatabase(describeGroups)).join('\n') || 'There are no groups.');
+}
+
+export async function restoreFrom(file: string, moved: boolean): Promise<void> {
+  const {takenAt} = await restore(readStorage(process.env), file, {moved});
+  log(`Restored the backup taken at ${takenAt}.`);
+  await listGroups();
+  log(moved ? 'This is a move, so everyone stays signed in.' : AFTER_A_RESTORE);
+}
+
+export async function nameAdmin(email: string, newEmail: string): Promise<void> {
+  const isNew = await inDatabase(query => replaceAdmin(query, email, newEmail));
+  log(
+    `${newEmail} is now the admin${isNew ? ', with a new account' : ''}, and ${email} an ordinary member.\n` +
+      "Nobody in that group sees another's return visits until the new admin has confirmed its members.",
+  );
+}
+
+export async function deleteAccountOf(email: string): Promise<void> {
+  await inDatabase(query => deleteAccount(query, email));
+  log(`Deleted the account of ${email}, with all its records.`);
+}
