@@ -8,5 +8,5 @@ export interface Cell<State> extends Observable<State> {
 
 export function createCell<State>(initial: State): Cell<State> {
   const {getState, setState, subscribe} = createStore<State>(() => initial);
-  return {getState, subscribe, set: state => setState(state, true)};
+  return {getState, subscribe, set: state => setState(() => state, true)};
 }
