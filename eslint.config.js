@@ -35,7 +35,12 @@ export default defineConfig(
   },
 
   // app → rules ← server, and in the app: navigation → screens → components → hooks, context → services → utils.
-  forbid(['rules/src/**'], 'Rules are pure: they import joi and each other.', '^(?!joi$|\\.)', layers('app', 'server')),
+  forbid(
+    ['rules/src/**'],
+    'Rules are pure: they import joi, a hash and each other.',
+    '^(?!joi$|@noble/hashes/|\\.)',
+    layers('app', 'server'),
+  ),
   forbid(['server/src/**'], 'The server shares only rules with the app.', '(^|/)app/'),
   forbid(['app/src/screens/**'], 'Screens reach data through hooks and context.', SERVER, HTTP_AND_STORAGE, NAVIGATORS),
   forbid(['app/src/components/**'], DOWNWARDS, SERVER, HTTP_AND_STORAGE, NAVIGATORS, layers('screens')),

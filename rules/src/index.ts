@@ -4,6 +4,7 @@ export * from './calendarEvent.ts';
 export * from './checksum.ts';
 export * from './clock.ts';
 export * from './coordinates.ts';
+export * from './crossing.ts';
 export * from './dashboard.ts';
 export * from './days.ts';
 export * from './demo.ts';

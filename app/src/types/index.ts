@@ -4,6 +4,7 @@ import type {
   AvailabilitySlot,
   Change,
   ChangeTo,
+  CrossedText,
   Entity,
   Group,
   Instant,
@@ -45,10 +46,18 @@ export interface Account {
   partnerRequests: PartnerRequest[];
 }
 
+/** Whom a change was about, and whether the RV was then the user's own. */
+export interface About {
+  alias: string;
+  own: boolean;
+}
+
 /** A change that the server refused, kept with the user's own text until they dismiss it. */
 export interface RefusedChange {
   change: Change;
   problem: Problem;
+  rvId: string | null;
+  about?: About;
 }
 
 /** Immutable. A part, or a record, keeps its identity until it changes. */
@@ -65,6 +74,10 @@ export interface Snapshot {
 export type Edit = {[E in Entity]: Pick<ChangeTo<E>, 'op' | 'entity' | 'id' | 'fields'>}[Entity] & {
   /** For creating a record that was first made elsewhere, and keeps its age. */
   createdAt?: Instant;
+  /** The values that the user's form began with. Without it, they saw the record as the store shows it now. */
+  before?: object;
+  /** Crossed texts of this record that the user has kept, merged or let go. */
+  settles?: CrossedText[];
 };
 
 export interface SyncStatus {

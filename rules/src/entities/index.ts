@@ -2,6 +2,7 @@
 import {ENTITIES} from './declarations.ts';
 import type {Declaration, Field} from './field.ts';
 
+export type {CrossedText} from './crossed.ts';
 export {ENTITIES, type Declaration, type Field};
 
 export type Entity = keyof typeof ENTITIES;

@@ -9,7 +9,7 @@ const batch = Joi.object({
   changes: Joi.array()
     .max(LIMITS.changesPerBatch)
     .required()
-    .description('Each is {changeId, op, entity, id, fields, updatedAt, notBefore?}, and gets its own verdict.'),
+    .description('Each is {changeId, op, entity, id, fields, updatedAt, notBefore?, saw?}, and gets its own verdict.'),
 });
 
 const pushOptions = Joi.object({

@@ -1,5 +1,6 @@
 /** Every change that the server has not taken, in order, each under a key of its own. */
 import type {Change, Problem} from '@rvt/rules';
+import type {About} from '../../types';
 import {valuesUnder, type Folder} from '../storage/folders';
 
 const ENTRY_PREFIX = 'change/';
@@ -12,6 +13,7 @@ export interface Entry {
   /** A `missing` change would give a restored server what it lacks, and waits for the user to say so. */
   state: 'queued' | 'missing' | 'refused';
   problem?: Problem;
+  about?: About;
 }
 export type Draft = Omit<Entry, 'position'>;
 

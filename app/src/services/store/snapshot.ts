@@ -60,7 +60,9 @@ export function snapshotOf(
 ): Snapshot {
   const waiting = outbox.entries.filter(entry => entry.state !== 'refused');
   const queue = outbox.inState('queued').map(entry => entry.change);
-  const notSaved = outbox.entries.flatMap(({change, problem}) => (problem ? [{change, problem}] : []));
+  const notSaved = outbox.entries.flatMap(({change, problem, rvId, about}) =>
+    problem ? [{change, problem, rvId, about}] : [],
+  );
   return unlessSame(before, {
     account: overlayAccount(replica.account, waiting, before?.account),
     records: overlayRecords(replica, waiting, before?.records ?? new Map(), only),
