@@ -3,14 +3,16 @@ import {useClient, useObservable} from '../context/ClientContext';
 import {reportError, startCrashReports} from '../services/device/crashReports';
 import {pushChannel} from '../services/device/push';
 import {clearReminders} from '../services/device/reminders';
+import {removeSharedFiles} from '../services/files/shareFile';
 
-/** For the app's root: crash reports follow the server's setting, and a sign-out clears the notifications. */
+/** For the app's root: crash reports follow the server's setting, and a sign-out leaves nothing of the user's. */
 export function useDeviceServices(): void {
   const client = useClient();
   const dsn = useObservable(client.config)?.sentryDsn ?? null;
   const signedOut = useObservable(client).phase === 'signedOut';
 
   useEffect(() => startCrashReports(dsn), [dsn]);
+  useEffect(() => void removeSharedFiles(), [signedOut]);
   useEffect(() => {
     if (signedOut) {
       pushChannel?.withdrawAllBut([]).catch(reportError);

@@ -21,11 +21,11 @@ jest.mock('react-native-background-fetch/src/NativeBackgroundFetch', () => ({
   addListener() {},
   removeListeners() {},
 }));
-jest.mock('react-native-blob-util', () => ({}));
+jest.mock('react-native-blob-util', () => require('./fakes/files'));
 jest.mock('react-native-localize', () => ({
   ...require('react-native-localize/mock'),
   getLocales: jest.fn(require('react-native-localize/mock').getLocales),
   getTimeZone: jest.fn(() => new Intl.DateTimeFormat().resolvedOptions().timeZone),
 }));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('react-native-share', () => ({}));
+jest.mock('react-native-share', () => ({open: jest.fn()}));

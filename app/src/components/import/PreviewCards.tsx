@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import truncate from 'lodash/truncate';
 import type {ReactElement, ReactNode} from 'react';
 import {t} from '../../i18n';
@@ -21,7 +22,8 @@ function placeOf({row, name: whole}: Problem): string {
 
 /** `children` stand between the counts and the remarks. */
 export function PreviewCards({preview, children}: {preview: Preview; children: ReactNode}): ReactElement {
-  const {counts, problems, kept, people} = preview;
+  const {counts, kept, people} = preview;
+  const [leftOut, problems] = partition(preview.problems, 'harmless');
   return (
     <>
       <Card testID="import-preview" icon="preview" title={t('files.import.preview')}>
@@ -31,6 +33,11 @@ export function PreviewCards({preview, children}: {preview: Preview; children: R
         {counts.deleted > 0 && <Figure label={t('files.import.deleted')} count={counts.deleted} />}
         {counts.new + counts.visits === 0 && <Notice text={t('files.import.nothingNew')} />}
         {counts.here > 0 && <Text tone="secondary">{t('files.import.hereNote')}</Text>}
+        {leftOut.map(({row, cause}) => (
+          <Text key={row} variant="small" tone="secondary">
+            {cause}
+          </Text>
+        ))}
       </Card>
       {problems.length > 0 && (
         <Card

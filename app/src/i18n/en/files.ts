@@ -76,7 +76,7 @@ export const files = {
     extraCells: 'This row has more cells than there are headings, so check its columns. The rest goes in the notes.',
     repeated: 'This repeats row {{row}}, so it comes in once.',
     joined: 'This has the same name as row {{row}} and no address. It is read as a visit to that person.',
-    notPerson: 'This is not a person, and is left out: {{text}}',
+    notPerson: 'Left out, as it is not a person: {{text}}',
     orphans_one: '{{count}} conversation belongs to nobody in the file, and is left out.',
     orphans_other: '{{count}} conversations belong to nobody in the file, and are left out.',
     comments: 'Comments attached to cells are not read. Copy any that you need into a column first.',

@@ -33,6 +33,8 @@ export interface Problem {
   row?: number;
   name?: string;
   cause: string;
+  /** A title or a total: worth a mention, but no fault of the file. */
+  harmless?: boolean;
 }
 
 export interface Found {

@@ -162,7 +162,7 @@ describe('rows', () => {
         'Calls\nName,Address,Interest,Last visit\n,Red door,,\nAda,A,60%,2027-03-01\nBo,B,,,oops\nCy,C,,\nCy,C,,',
       ),
     ).toEqual([
-      '1: This is not a person, and is left out: Calls',
+      '1: Left out, as it is not a person: Calls',
       '3: There is no name. This person comes in as “No name”.',
       '4: “60%” is not one of the four interest levels. It becomes 50%.',
       expect.stringMatching(/^4: A visit on .* has not happened yet/),

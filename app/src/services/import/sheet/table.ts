@@ -52,6 +52,7 @@ const isFilled = (cells: string[]): boolean => cells.some(cell => cell.trim());
 
 export const notAPerson = ({number, cells}: Row): Problem => ({
   row: number,
+  harmless: true,
   cause: t('files.problem.notPerson', {text: cells.filter(Boolean).join(' ')}),
 });
 
