@@ -74,9 +74,9 @@ test('Acceptance 9: Temporary transfer return', async ({world}) => {
   const {transfers, returnVisits} = await ana.pull();
   expect([transfers[0].state, returnVisits[0].holderId]).toEqual(['returned', ana.id]);
   await Promise.all([syncNow(anas), syncNow(bens)]);
-  await expect(inboxItem(anas, 'Transfer to Ben')).toContainText('back with you');
+  await expect(inboxItem(anas, 'Transfer to Ben')).toContainText('The loan to Ben ended');
   await expect(bens.getByTestId('rv-card')).toHaveCount(0);
-  await expect(await openInboxAt(bens, 'Transfer from Ana')).toContainText('back with Ana');
+  await expect(await openInboxAt(bens, 'Transfer from Ana')).toContainText('The loan from Ana ended');
   expect((await ben.request('GET', `/rvs/${rvId}`)).status).toBe(404);
 });
 
@@ -136,8 +136,8 @@ test('each person learns of the other’s refusal, cancellation or early return'
   await lend(30);
   await button(await openInboxAt(bens, 'looking after this for Ana'), 'End loan now').click();
   await bens.getByTestId('confirm').click();
-  await expect(inboxItem(bens, 'back with Ana')).not.toContainText('Rosamund');
-  await openInboxAt(anas, 'back with you');
+  await expect(inboxItem(bens, 'The loan from Ana ended')).not.toContainText('Rosamund');
+  await openInboxAt(anas, 'The loan to Ben ended');
 });
 
 test('an introduction logged offline completes the loan on reconnecting', async ({world}) => {

@@ -23,5 +23,6 @@ export const LIMITS = {
   timeRanges: 168,
   languagesPerUser: 20,
   areasPerGroup: 200,
+  transfersAtOnce: 500,
   loanDays: 365,
 } as const;

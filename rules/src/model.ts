@@ -28,7 +28,7 @@ export type TransferState =
 export const TRANSFER_ACTIONS = ['approve', 'accept', 'decline', 'cancel', 'return'] as const;
 export type TransferAction = (typeof TRANSFER_ACTIONS)[number];
 
-export const MEMBER_ACTIONS = ['approve', 'remove', 'promote', 'demote'] as const;
+export const MEMBER_ACTIONS = ['approve', 'decline', 'remove', 'promote', 'demote'] as const;
 export type MemberAction = (typeof MEMBER_ACTIONS)[number];
 
 export type AlertKind = 'dormant' | 'inactive' | 'transfer_due' | 'suggestion';
@@ -91,10 +91,19 @@ export interface Transfer extends Addressed {
   ownerApprovedAt: Instant | null;
   /** The day of acceptance on the owner's clock: the earliest date for the introduction. */
   acceptedOn: Day | null;
+  /** Shared by the transfers that were proposed together. Null for one that was proposed alone. */
+  proposalId: string | null;
 }
+
+/** `ended`: the RV was archived or handed over, its sender's loan ended, or one of the two left the group. */
+export type InvitationEnding = 'withdrawn' | 'moved' | 'expired' | 'ended';
 
 export interface PartnerRequest extends Addressed {
   proposedAt: WallClock | null;
   message: string | null;
   state: 'pending' | 'accepted' | 'declined' | 'cancelled';
+  /** Why it was cancelled. */
+  ending: InvitationEnding | null;
+  /** The time of the invitation that this one replaced. */
+  movedFrom: WallClock | null;
 }

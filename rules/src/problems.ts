@@ -80,16 +80,19 @@ export const PROBLEMS = {
     transfer_step: 'This step of the transfer is not yours to take.',
     find_partner: 'Only its owner or holder can find a partner for a return visit.',
     answer: 'Only the person who was invited can answer.',
+    withdraw: 'Only its sender can withdraw or move an invitation.',
   },
   limit_reached: {
     return_visits: 'You can keep up to {{limit, number}} return visits. Delete an old one first.',
     visits: 'A return visit can hold up to {{limit, number}} visits. Delete an old one first.',
     notes: 'A return visit can hold up to {{limit, number}} notes. Delete an old one first.',
+    areas: 'A group can list up to {{limit, number}} areas. Remove one first.',
     free_times: 'A week can hold up to {{limit, number}} free times. Remove one first.',
     transfers: 'You can propose up to {{limit, number}} transfers for one return visit.',
     invitations: 'You can send up to {{limit, number}} invitations for one return visit.',
   },
   in_the_future: 'A visit cannot be in the future. Check its date.',
+  in_the_past: 'That day has passed. Choose today or a later day.',
   archived: 'This return visit is archived. Its owner must restore it first.',
 
   unknown_join_code: 'No group has this code. Check it with the admin.',
@@ -98,6 +101,7 @@ export const PROBLEMS = {
     active: 'You are already in a group. Leave it first.',
   },
   paused: "The server was restored from a backup. This waits until the group's admin has confirmed its members.",
+  already_approved: 'This person has already been approved, and is a member.',
   is_admin: 'The admin stays an overseer. To step down, leave and name a successor.',
   successor_needed: 'Choose a member to take over the group first.',
   not_a_member: {
@@ -127,5 +131,7 @@ export const PROBLEMS = {
     accepted: 'This invitation has already been accepted.',
     declined: 'This invitation has already been declined.',
     cancelled: 'This invitation has already been cancelled.',
+    moved: 'This invitation has been moved to another time.',
+    expired: 'The day of this invitation has passed.',
   },
 } as const;

@@ -118,6 +118,18 @@ export interface TransferProposal {
   reason?: string | null;
 }
 
+export type TransfersProposal = Omit<TransferProposal, 'rvId'> & {rvIds: string[]};
+
+export interface AreasChange {
+  add?: string[];
+  remove?: string[];
+}
+
+export interface InvitationMove {
+  proposedAt: WallClock;
+  message?: string | null;
+}
+
 export interface PartnerInvitation {
   rvId: string;
   toId: string;

@@ -282,6 +282,17 @@ BEGIN
   END IF;
 END $$;
 
+CREATE FUNCTION private.require_may_withdraw(request partner_requests) RETURNS void
+LANGUAGE plpgsql AS $$
+BEGIN
+  IF app.is_invited(request, app.user_id(), app.active_group()) IS NOT TRUE THEN
+    PERFORM private.seen_return_visit(request.rv_id);
+  END IF;
+  IF request.from_id IS DISTINCT FROM app.user_id() THEN
+    PERFORM app.refuse(403, 'forbidden.withdraw');
+  END IF;
+END $$;
+
 -- ## Groups
 
 -- Someone who asks to join reads this row too, to know whom they are waiting for.
@@ -308,7 +319,7 @@ BEGIN
   WHERE caller.id = app.user_id() AND caller.membership = 'active'
     AND (member.membership = 'active' OR groups.created_by = caller.id)
     AND (NOT caller.paused OR member.id = caller.id OR groups.created_by IN (caller.id, member.id))
-  ORDER BY member.display_name, member.id;
+  ORDER BY lower(btrim(member.display_name)), member.created_at, member.id;
 END $$;
 
 CREATE FUNCTION private.require_may_renew_code(caller users) RETURNS void
@@ -319,7 +330,7 @@ BEGIN
   END IF;
 END $$;
 
--- Approving, removing, promoting and demoting, and confirming the members after a restore.
+-- Approving, turning down, removing, promoting and demoting, and confirming the members after a restore.
 CREATE FUNCTION private.require_may_manage(caller users, member_id uuid) RETURNS void
 LANGUAGE plpgsql AS $$
 BEGIN
@@ -352,7 +363,7 @@ GRANT EXECUTE ON FUNCTION
   app.user_id, app.now, app.instant, app.new_revision, app.refuse, app.refuse_unseen, app.is_direct_write,
   app.active_group, app.overseen_group, app.administered_group, app.borrows, app.sees, app.tends,
   app.is_offered, app.sees_transfer, app.sees_transfer_to_another, app.is_invited,
-  app.pull, app.set_areas, app.alert_message,
+  app.pull, app.set_areas, app.act_on_transfers, app.alert_message,
   app.push, app.apply_set, app.write, app.each, app.winning_fields
 TO rv_member;
 GRANT SELECT ON app.wire_groups, app.wire_transfers, app.wire_partner_requests TO rv_member;
@@ -362,6 +373,6 @@ GRANT EXECUTE ON FUNCTION
   app.take_turn, app.account_state, app.tended_lately, app.members, app.delete_account,
   app.create_group, app.join_group, app.renew_join_code, app.act_on_member, app.leave_group,
   app.restores, app.confirm_members, app.claim_visits,
-  app.propose_transfer, app.act_on_transfer,
-  app.partner_fits, app.invite_partner, app.answer_partner_request
+  app.propose_transfer, app.propose_transfers, app.act_on_transfer,
+  app.partner_fits, app.invite_partner, app.answer_partner_request, app.withdraw_invitation, app.move_invitation
 TO rv_member;

@@ -18,10 +18,11 @@ export type StackParams = {
   RvForm: {rvId: string} | undefined;
   /** `outcome` is chosen at the start; `visitId` corrects a visit; `transferId` logs that transfer's introduction. */
   LogVisit: {rvId: string; outcome?: Outcome; visitId?: string; transferId?: string};
-  /** From an overseer who is not the owner, a suggestion. */
-  TransferForm: {rvId: string};
+  /** From an overseer who is not the owner, a suggestion. `ownerId` offers all of that member's RVs to choose from. */
+  TransferForm: {rvId: string; ownerId?: never} | {rvId?: never; ownerId: string};
   PartnerFinder: {rvId: string};
-  PartnerInvite: {rvId: string; toId: string};
+  /** `requestId` moves that invitation to another time. */
+  PartnerInvite: {rvId: string; toId: string; requestId?: string};
   NoteForm: {rvId: string};
   GroupRvs: GroupFilter | undefined;
   Areas: undefined;

@@ -1,6 +1,8 @@
 /** What the screens may ask of the services. */
 import type {
+  AreasChange,
   Group,
+  InvitationMove,
   MemberAction,
   Partner,
   PartnerInvitation,
@@ -9,6 +11,7 @@ import type {
   Transfer,
   TransferAction,
   TransferProposal,
+  TransfersProposal,
 } from '@rvt/rules';
 import type {ImportLog} from './imports';
 import type {Edit, Observable, Snapshot, SyncStatus} from './index';
@@ -38,13 +41,16 @@ export interface OnlineActions {
   joinGroup: (joinCode: string) => Promise<void>;
   leaveGroup: (successorId?: string) => Promise<void>;
   renewJoinCode: () => Promise<Group>;
-  setAreas: (areas: string[]) => Promise<Group>;
+  changeAreas: (change: AreasChange) => Promise<Group>;
   actOnMember: (userId: string, action: MemberAction) => Promise<void>;
   proposeTransfer: (proposal: TransferProposal) => Promise<Transfer>;
   actOnTransfer: (id: string, action: TransferAction) => Promise<Transfer>;
+  proposeTransfers: (proposal: TransfersProposal) => Promise<{transfers: Transfer[]}>;
+  actOnTransfers: (ids: string[], action: TransferAction) => Promise<{transfers: Transfer[]}>;
   findPartners: (rvId: string) => Promise<Partner[]>;
   invitePartner: (invitation: PartnerInvitation) => Promise<PartnerRequest>;
-  answerPartnerRequest: (id: string, answer: 'accept' | 'decline') => Promise<PartnerRequest>;
+  answerPartnerRequest: (id: string, answer: 'accept' | 'decline' | 'cancel') => Promise<PartnerRequest>;
+  moveInvitation: (id: string, move: InvitationMove) => Promise<PartnerRequest>;
   signOutOtherDevices: () => Promise<void>;
 }
 

@@ -2,11 +2,32 @@ import {holderAt, type Member, type ReturnVisit} from '@rvt/rules';
 import {t} from '../i18n';
 import type {Account} from '../types';
 
-/** "You", a member's name, or "Former member" for anyone who has left the group or deleted their account. */
-export const nameOf = ({me, members}: Account, userId: string | null): string =>
-  userId === me.id
-    ? t('common.you')
-    : (members.find(member => member.id === userId)?.displayName ?? t('common.formerMember'));
+const nameKey = ({displayName}: Member): string => displayName.trim().replace(/\s+/g, ' ').normalize().toLowerCase();
+
+/** The active members who share this one's name, itself included. Every phone gets them in the same order. */
+export const namesakesOf = ({members}: Account, member: Member): Member[] =>
+  members.filter(other => other.membership === 'active' && nameKey(other) === nameKey(member));
+
+/** A name as the whole group reads it. Namesakes are numbered, since email and home area are not everyone's to see. */
+export function memberName(account: Account, member: Member): string {
+  const namesakes = namesakesOf(account, member);
+  const number = namesakes.findIndex(({id}) => id === member.id) + 1;
+  return namesakes.length > 1 && number > 0
+    ? t('group.namesake.name', {name: member.displayName, number})
+    : member.displayName;
+}
+
+/**
+ * "You", a member's name, or "Former member" for anyone who has left the group or deleted their account.
+ * A transfer or an invitation has its own copy of a name, which stands in for the first and the last of those.
+ */
+export function nameOf(account: Account, userId: string | null, knownAs?: string | null): string {
+  const member = account.members.find(({id}) => id === userId);
+  if (userId === account.me.id && !knownAs) {
+    return t('common.you');
+  }
+  return member ? memberName(account, member) : (knownAs ?? t('common.formerMember'));
+}
 
 /** The group's active members other than the user, by name. */
 export const otherMembers = ({me, members}: Account): Member[] =>

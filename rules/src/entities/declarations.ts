@@ -93,6 +93,8 @@ export const ENTITIES = {
       role: byServer<Role>('publisher'),
       /** Null for someone who has never joined a group, or who left by choice. */
       membership: byServer<Membership | null>(null),
+      /** Their last request to join was not accepted, so they were never a member of that group. */
+      turnedDown: byServer<boolean>(false),
       createdAt: instantByServer(),
       updatedAt: instantByServer(),
     },

@@ -44,14 +44,16 @@ export const groupRequest = Joi.object({name: filledText(TEXT_LIMITS.groupName).
 
 export const joinRequest = Joi.object({joinCode: joinCode.required()});
 
-export const areasRequest = Joi.object({
-  areas: Joi.array().max(LIMITS.areasPerGroup).items(filledText(TEXT_LIMITS.area)).required(),
-});
+const areas = Joi.array().max(LIMITS.areasPerGroup).items(filledText(TEXT_LIMITS.area));
+
+export const areasRequest = Joi.object({areas: areas.required()});
+
+export const areasChange = Joi.object({add: areas, remove: areas});
 
 const addressed = Joi.object({rvId: uuid.required(), toId: uuid.required()});
 const message = optionalText(TEXT_LIMITS.message).allow(null);
 
-export const transferRequest = addressed.keys({
+const terms = {
   kind: Joi.string()
     .valid(...TRANSFER_KINDS)
     .required(),
@@ -61,6 +63,20 @@ export const transferRequest = addressed.keys({
     otherwise: Joi.allow(null).custom((_, helpers) => helpers.error('end_date')),
   }),
   reason: message,
-});
+};
+const several = Joi.array()
+  .min(1)
+  .max(LIMITS.transfersAtOnce)
+  .items(uuid)
+  .unique((a: string, b: string) => a.toLowerCase() === b.toLowerCase())
+  .required();
+
+export const transferRequest = addressed.keys(terms);
+
+export const transfersRequest = Joi.object({toId: uuid.required(), rvIds: several, ...terms});
+
+export const transfersStep = Joi.object({ids: several});
 
 export const partnerRequest = addressed.keys({proposedAt: wallClock.allow(null), message});
+
+export const moveRequest = Joi.object({proposedAt: wallClock.required(), message});

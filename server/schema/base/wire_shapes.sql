@@ -12,12 +12,13 @@ CREATE VIEW app.wire_transfers WITH (security_invoker) AS
 SELECT id, rv_id AS "rvId", from_id AS "fromId", from_name AS "fromName", to_id AS "toId", to_name AS "toName", kind,
   ends_at AS "endsAt", coalesce(reason, (SELECT s.reason FROM suggestion_reasons s WHERE transfer_id = id)) AS reason,
   state, suggested_by AS "suggestedBy", app.instant(owner_approved_at) AS "ownerApprovedAt",
-  accepted_on AS "acceptedOn", app.instant(created_at) AS "createdAt", app.instant(updated_at) AS "updatedAt"
+  accepted_on AS "acceptedOn", proposal_id AS "proposalId",
+  app.instant(created_at) AS "createdAt", app.instant(updated_at) AS "updatedAt"
 FROM transfers;
 
 CREATE VIEW app.wire_partner_requests WITH (security_invoker) AS
 SELECT id, rv_id AS "rvId", from_id AS "fromId", from_name AS "fromName", to_id AS "toId", to_name AS "toName",
-  proposed_at AS "proposedAt", message, state,
+  proposed_at AS "proposedAt", message, state, ending, moved_from AS "movedFrom",
   app.instant(created_at) AS "createdAt", app.instant(updated_at) AS "updatedAt"
 FROM partner_requests;
 

@@ -3,6 +3,7 @@ CREATE FUNCTION private.review(rv_ids uuid[]) RETURNS void
 LANGUAGE plpgsql AS $$
 BEGIN
   PERFORM private.expire_transfers(rv_ids);
+  PERFORM private.settle_invitations(rv_ids);
 
   WITH reviewed AS (
     UPDATE return_visits rv
@@ -14,6 +15,7 @@ BEGIN
           UNION ALL SELECT private.inactive_on(last_met_at, created_on) WHERE NOT archived
           UNION ALL SELECT unnest(ARRAY[ends_at - 3, ends_at + 1]) FROM transfers
           WHERE rv_id = rv.id AND private.is_live(state, kind)
+          UNION ALL SELECT left(proposed_at, 10)::date + 1 FROM partner_requests WHERE rv_id = rv.id AND state = 'pending'
         ) events (day)
         WHERE day > private.day_in(zone)
       )

@@ -22,7 +22,7 @@ BEGIN
     UPDATE transfers SET state = private.ended_state(state)
     WHERE private.is_live(state, kind)
       AND (from_id = NEW.id OR to_id = NEW.id OR (suggested_by = NEW.id AND owner_approved_at IS NULL));
-    UPDATE partner_requests SET state = 'cancelled' WHERE state = 'pending' AND (from_id = NEW.id OR to_id = NEW.id);
+    PERFORM private.settle_invitations(ARRAY(SELECT rv_id FROM partner_requests WHERE from_id = NEW.id OR to_id = NEW.id));
   END IF;
 
   UPDATE return_visits SET group_id = CASE WHEN NEW.membership = 'active' THEN NEW.group_id END
@@ -38,6 +38,16 @@ END $$;
 CREATE TRIGGER follow_membership AFTER UPDATE ON users FOR EACH ROW
 WHEN ((OLD.group_id, OLD.membership, OLD.role) IS DISTINCT FROM (NEW.group_id, NEW.membership, NEW.role))
 EXECUTE FUNCTION private.follow_membership();
+
+CREATE FUNCTION private.forget_refusal() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+  NEW.turned_down := false;
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER forget_refusal BEFORE UPDATE OF group_id ON users FOR EACH ROW
+WHEN (OLD.turned_down AND NEW.group_id IS NOT NULL) EXECUTE FUNCTION private.forget_refusal();
 
 -- Eight characters, without the look-alikes 0, O, 1, I and L.
 CREATE FUNCTION private.issue_join_code(for_group uuid) RETURNS void
@@ -70,6 +80,13 @@ DECLARE
   caller users := private.take_turn();
   created uuid;
 BEGIN
+  -- The same request, sent again because its answer was lost.
+  IF EXISTS (
+    SELECT FROM groups WHERE created_by = caller.id AND name = group_name
+      AND NOT EXISTS (SELECT FROM users WHERE group_id = groups.id AND id <> caller.id)
+  ) THEN
+    RETURN;
+  END IF;
   PERFORM private.require_no_group(caller);
   INSERT INTO groups (name, created_by) VALUES (group_name, caller.id) RETURNING id INTO created;
   PERFORM private.issue_join_code(created);
@@ -111,7 +128,7 @@ BEGIN
   END IF;
 END $$;
 
-CREATE TYPE app.member_action AS ENUM ('approve', 'remove', 'promote', 'demote');
+CREATE TYPE app.member_action AS ENUM ('approve', 'decline', 'remove', 'promote', 'demote');
 
 CREATE FUNCTION app.act_on_member(member_id uuid, action app.member_action) RETURNS void
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
@@ -124,14 +141,18 @@ BEGIN
     PERFORM app.refuse(409, 'is_admin');
   ELSIF standing = 'pending' AND action IN ('promote', 'demote') THEN
     PERFORM app.refuse(409, 'not_approved.member');
+  ELSIF standing <> 'pending' AND action = 'decline' THEN
+    PERFORM app.refuse(409, 'already_approved');
   END IF;
 
   CASE action
     WHEN 'approve' THEN UPDATE users SET membership = 'active' WHERE id = member_id AND membership = 'pending';
     WHEN 'promote' THEN UPDATE users SET role = 'overseer' WHERE id = member_id AND role <> 'overseer';
     WHEN 'demote' THEN UPDATE users SET role = 'publisher' WHERE id = member_id AND role <> 'publisher';
+    WHEN 'decline' THEN UPDATE users SET (group_id, membership, turned_down) = (NULL, NULL, true) WHERE id = member_id;
     WHEN 'remove' THEN
-      UPDATE users SET (group_id, membership, role) = (NULL, 'removed', 'publisher') WHERE id = member_id;
+      UPDATE users SET (group_id, membership, role, turned_down) = (NULL, 'removed', 'publisher', standing = 'pending')
+      WHERE id = member_id;
   END CASE;
 END $$;
 

@@ -1,8 +1,3 @@
-CREATE TRIGGER derive BEFORE INSERT OR UPDATE ON partner_requests FOR EACH ROW
-EXECUTE FUNCTION private.derive_addressed();
-CREATE TRIGGER touch_return_visit AFTER INSERT OR UPDATE ON partner_requests FOR EACH ROW
-EXECUTE FUNCTION private.touch_return_visit();
-
 -- Minutes from the start of the week, so that times which overlap merge as ranges do.
 CREATE FUNCTION private.in_week(weekday int, start_min int, end_min int) RETURNS int4range LANGUAGE sql IMMUTABLE
 RETURN int4range(weekday * 1440 + start_min, weekday * 1440 + end_min);
@@ -42,47 +37,4 @@ BEGIN
     FROM availability_slots WHERE user_id = member.id
   ) free
   WHERE member.group_id = rv.group_id AND member.membership = 'active' AND member.id <> app.user_id();
-END $$;
-
-CREATE FUNCTION app.invite_partner(for_rv uuid, partner uuid, for_time text DEFAULT NULL, note text DEFAULT NULL)
-RETURNS uuid
-LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-DECLARE
-  caller users := private.take_turn();
-  rv return_visits := private.tended_return_visit(for_rv);
-  invited uuid;
-BEGIN
-  IF partner = caller.id OR NOT private.is_active_in(partner, rv.group_id) THEN
-    PERFORM app.refuse(400, 'not_a_member.partner', 'toId');
-  END IF;
-
-  -- The same invitation, sent again, is still one invitation.
-  SELECT id INTO invited FROM partner_requests
-  WHERE rv_id = rv.id AND state = 'pending'
-    AND (from_id, to_id, proposed_at, message) IS NOT DISTINCT FROM (caller.id, partner, for_time, note);
-  IF NOT FOUND THEN
-    IF (SELECT count(*) FROM partner_requests WHERE rv_id = rv.id AND from_id = caller.id) >= 5000 THEN
-      PERFORM app.refuse(409, 'limit_reached.invitations', params => '{"limit": 5000}');
-    END IF;
-    INSERT INTO partner_requests (rv_id, from_id, to_id, proposed_at, message)
-    VALUES (rv.id, caller.id, partner, for_time, note) RETURNING id INTO invited;
-  END IF;
-  RETURN invited;
-END $$;
-
-CREATE FUNCTION app.answer_partner_request(request_id uuid, accepted boolean) RETURNS uuid
-LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-DECLARE
-  answer app.request_state := CASE WHEN accepted THEN 'accepted' ELSE 'declined' END;
-  request partner_requests;
-BEGIN
-  PERFORM private.take_turn();
-  SELECT * INTO request FROM partner_requests WHERE id = request_id;
-  PERFORM private.require_may_answer(request);
-  IF request.state = 'pending' THEN
-    UPDATE partner_requests SET state = answer WHERE id = request_id;
-  ELSIF request.state <> answer THEN
-    PERFORM app.refuse(409, 'request_over.' || request.state);
-  END IF;
-  RETURN request_id;
 END $$;

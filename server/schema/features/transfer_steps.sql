@@ -18,15 +18,14 @@ BEGIN
   IF NEW.state = 'completed' AND NEW.kind = 'permanent' THEN
     UPDATE return_visits SET owner_id = NEW.to_id, holder_id = NEW.to_id WHERE id = NEW.rv_id;
     UPDATE transfers SET state = 'cancelled' WHERE rv_id = NEW.rv_id AND state = 'proposed';
-    UPDATE partner_requests SET state = 'cancelled' WHERE rv_id = NEW.rv_id AND state = 'pending';
+    PERFORM private.settle_invitations(ARRAY[NEW.rv_id]);
   ELSIF NEW.state = 'completed' THEN
     UPDATE return_visits
     SET holder_id = NEW.to_id, loan_ends_at = private.start_of(NEW.ends_at + 1, private.zone_of(owner))
     FROM users owner WHERE return_visits.id = NEW.rv_id AND owner.id = owner_id;
   ELSIF NEW.state = 'returned' THEN
     UPDATE return_visits SET holder_id = owner_id, loan_ends_at = NULL WHERE id = NEW.rv_id;
-    UPDATE partner_requests SET state = 'cancelled'
-    WHERE rv_id = NEW.rv_id AND state = 'pending' AND from_id = NEW.to_id;
+    PERFORM private.settle_invitations(ARRAY[NEW.rv_id]);
   ELSIF NEW.state = 'proposed' AND NEW.owner_approved_at IS NULL THEN
     INSERT INTO alerts (user_id, rv_id, kind, transfer_id) VALUES (NEW.from_id, NEW.rv_id, 'suggestion', NEW.id);
   END IF;

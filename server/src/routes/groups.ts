@@ -1,10 +1,23 @@
-import {areasRequest, fold, groupRequest, joinRequest, MEMBER_ACTIONS, values, type MemberAction} from '@rvt/rules';
+import {
+  areasChange,
+  areasRequest,
+  fold,
+  groupRequest,
+  joinRequest,
+  LIMITS,
+  MEMBER_ACTIONS,
+  values,
+  type AreasChange,
+  type MemberAction,
+} from '@rvt/rules';
 import type {FastifyInstance} from 'fastify';
 import Joi from 'joi';
-import {callThenRead} from './records.ts';
+import {HttpError} from '../http/errors.ts';
+import {callThenRead, readRecord} from './records.ts';
 
 const SUMMARIES: Record<MemberAction, string> = {
   approve: 'Let in someone who asked to join',
+  decline: 'Turn down a request to join',
   remove: 'Remove a member, or turn down a request to join',
   promote: 'Appoint an overseer',
   demote: 'Stand an overseer down',
@@ -40,6 +53,26 @@ export async function groupRoutes(app: FastifyInstance): Promise<void> {
     '/groups/areas',
     {schema: {summary: "Replace the group's list of areas", body: areasRequest}},
     async ({asMember, body}) => callThenRead(asMember, 'app.set_areas($1)', [distinctAreas(body.areas)], 'groups'),
+  );
+
+  app.patch<{Body: AreasChange}>(
+    '/groups/areas',
+    {schema: {summary: 'Add or remove areas, and leave the others', body: areasChange}},
+    async ({asMember, body: {add = [], remove = []}}) =>
+      asMember(async query => {
+        await query('SELECT app.take_turn()');
+        // Someone who is no overseer finds no list here, and is refused below.
+        const [group] = await query<{areas: string[]}>(
+          'SELECT areas::text[] FROM groups WHERE id = app.overseen_group()',
+        );
+        const removed = new Set(remove.map(fold));
+        const areas = distinctAreas([...(group?.areas ?? []).filter(area => !removed.has(fold(area))), ...add]);
+        if (areas.length > LIMITS.areasPerGroup) {
+          throw new HttpError(409, 'limit_reached.areas', {limit: LIMITS.areasPerGroup});
+        }
+        await query('SELECT app.set_areas($1)', [areas.sort((a, b) => a.localeCompare(b))]);
+        return readRecord(query, 'groups');
+      }),
   );
 
   app.post<{Body: {successorId?: string | null}}>(

@@ -1,4 +1,11 @@
-import {partnerRequest, rankPartners, type PartnerFit, type PartnerInvitation} from '@rvt/rules';
+import {
+  moveRequest,
+  partnerRequest,
+  rankPartners,
+  type InvitationMove,
+  type PartnerFit,
+  type PartnerInvitation,
+} from '@rvt/rules';
 import type {FastifyInstance} from 'fastify';
 import {byId, callThenRead, type ById} from './records.ts';
 
@@ -20,6 +27,25 @@ export async function partnerRoutes(app: FastifyInstance): Promise<void> {
         asMember,
         'app.invite_partner($1, $2, $3, $4)',
         [rvId, toId, proposedAt, message],
+        'partner_requests',
+      ),
+  );
+
+  app.post<ById>(
+    '/partner-requests/:id/cancel',
+    {schema: {summary: 'Withdraw my invitation', params: byId}},
+    async ({asMember, params}) =>
+      callThenRead(asMember, 'app.withdraw_invitation($1)', [params.id], 'partner_requests'),
+  );
+
+  app.post<ById & {Body: InvitationMove}>(
+    '/partner-requests/:id/move',
+    {schema: {summary: 'Replace my invitation by one for another time', params: byId, body: moveRequest}},
+    async ({asMember, params, body: {proposedAt, message}}) =>
+      callThenRead(
+        asMember,
+        'app.move_invitation($1, $2, $3)',
+        [params.id, proposedAt, message === null ? '' : message],
         'partner_requests',
       ),
   );

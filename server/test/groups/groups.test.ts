@@ -141,4 +141,42 @@ onEachEngine(world => {
     await Promise.all([...save(), admin.onMember(ann, 'remove'), ...save()]);
     expect((await ann.pull()).returnVisits).toMatchObject(Array(8).fill({groupId: null}));
   });
+
+  test('creating a group again after a lost reply gives the same group', async () => {
+    const ann = await world.person();
+    const {body: group} = await ann.post('/groups', {name: 'Riverside'});
+    expect((await ann.post('/groups', {name: 'Riverside'})).body).toEqual(group);
+  });
+
+  test('declining turns down an applicant, and never removes a member', async () => {
+    const {admin, ann, join, joinCode} = await world.group();
+    const [cy, di] = [await join('Cy', {approved: false}), await join('Di', {approved: false})];
+    expect(outcome(await admin.onMember(ann, 'decline'))).toBe('409 already_approved');
+    expect(await me(ann)).toMatchObject({membership: 'active'});
+
+    await Promise.all([admin.onMember(cy, 'decline'), admin.onMember(di, 'remove'), admin.onMember(ann, 'remove')]);
+    expect([await me(cy), await me(di), await me(ann)]).toMatchObject([
+      {...NO_GROUP, turnedDown: true},
+      {...NO_GROUP, membership: 'removed', turnedDown: true},
+      {...NO_GROUP, membership: 'removed', turnedDown: false},
+    ]);
+    expect((await cy.post('/groups/join', {joinCode})).body).toMatchObject({membership: 'pending', turnedDown: false});
+  });
+
+  test('two overseers who change the areas at once both have their way', async () => {
+    const {admin, ann, bob} = await world.group();
+    const change = (person, body) => person.send('PATCH', '/groups/areas', body);
+    await admin.onMember(ann, 'promote');
+    await admin.put('/groups/areas', {areas: ['São João', 'Old Town']});
+    await Promise.all([
+      change(admin, {add: [' Mill Lane ', 'OLD TOWN']}),
+      change(ann, {add: ['Docks'], remove: ['sao joao', 'Nowhere']}),
+      change(ann, {add: ['Hillside']}),
+    ]);
+    expect((await bob.pull()).group.areas).toEqual(['Docks', 'Hillside', 'Mill Lane', 'Old Town']);
+    expect(outcome(await change(bob, {remove: ['Docks']}))).toBe('403 forbidden');
+    expect(outcome(await change(ann, {add: Array.from({length: 197}, (_, n) => `Area ${n}`)}))).toBe(
+      '409 limit_reached',
+    );
+  });
 });

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {change, day, handOver, onEachEngine, outcome} from '../support/world.ts';
+import {change, day, goToDay, handOver, onEachEngine, outcome} from '../support/world.ts';
 
 const KM_PER_DEGREE = 111.195;
 const hours = (weekday: number, from: number, to: number) => ({weekday, startMin: from * 60, endMin: to * 60});
@@ -104,5 +104,88 @@ onEachEngine(world => {
     ]);
     expect((await ann.pull()).partnerRequests).toMatchObject([{state: 'accepted'}]);
     expect(await bob.rv(invitation.rvId)).toBeUndefined();
+  });
+
+  const invite = async (sender, rvId, to, offset = 2) =>
+    (await sender.post('/partner-requests', {rvId, toId: to.id, proposedAt: `${day(offset)}T10:00`, message: 'Bakery'}))
+      .body;
+  const act = (person, request, word, body?) => person.post(`/partner-requests/${request.id}/${word}`, body);
+  const stored = async request =>
+    (await world.sql(`SELECT concat_ws(' ', state, ending) AS is FROM partner_requests WHERE id = $1`, [request.id]))[0]
+      ?.is;
+
+  test('only its sender withdraws an invitation, before or after it is accepted', async () => {
+    const request = await invite(ann, await ann.addRv(), bob);
+    await act(bob, request, 'accept');
+    const tries = [bob, admin, await join('Cy'), ann, ann].map(person => () => act(person, request, 'cancel'));
+    for (const expected of ['403 forbidden', '403 forbidden', '404 not_found', '200', '200']) {
+      expect(outcome(await tries.shift()!())).toBe(expected);
+    }
+    expect((await bob.pull()).partnerRequests).toMatchObject([{state: 'cancelled', ending: 'withdrawn'}]);
+    expect(outcome(await act(bob, request, 'accept'))).toBe('409 request_over');
+  });
+
+  test('a moved invitation is asked again, and an answer to the old time does not count', async () => {
+    const request = await invite(ann, await ann.addRv(), bob);
+    const move = (proposedAt, person = ann) => act(person, request, 'move', {proposedAt});
+    await act(bob, request, 'accept');
+    expect(outcome(await move(day(3), bob))).toBe('403 forbidden');
+    expect(outcome(await move(day(-1)))).toBe('400 in_the_past proposedAt');
+    expect((await move(request.proposedAt)).body).toMatchObject({id: request.id, state: 'accepted'});
+
+    const {body: moved} = await move(day(3));
+    expect(moved).toMatchObject({
+      state: 'pending',
+      proposedAt: day(3),
+      movedFrom: request.proposedAt,
+      message: 'Bakery',
+    });
+    expect((await move(day(3))).body.id).toBe(moved.id);
+    expect(outcome(await move(day(4)))).toBe('409 request_over');
+    expect((await act(bob, request, 'accept')).body.error.params.reason).toBe('moved');
+    expect([await stored(request), await stored(moved)]).toEqual(['cancelled moved', 'pending']);
+  });
+
+  test('an unanswered invitation expires after its day, and an accepted one that took place stays', async () => {
+    const id = await ann.addRv();
+    const [unanswered, accepted] = [await invite(ann, id, bob), await invite(ann, id, admin)];
+    await act(admin, accepted, 'accept');
+    goToDay(2);
+    await world.runJob();
+    expect(await stored(unanswered)).toBe('pending');
+    goToDay(3);
+    expect(outcome(await act(bob, unanswered, 'accept'))).toBe('409 request_over');
+    await world.runJob();
+    expect((await bob.pull()).partnerRequests).toMatchObject([{state: 'cancelled', ending: 'expired'}]);
+    await ann.editRv(id, {archived: true});
+    expect(await stored(accepted)).toBe('accepted');
+    expect(outcome(await ann.post('/partner-requests', {rvId: id, toId: bob.id}))).toBe('409 archived');
+  });
+
+  test.each([
+    ['the RV is archived', id => ann.editRv(id, {archived: true}), 'cancelled ended'],
+    ['the RV is handed over', id => handOver(ann, id, admin), 'cancelled ended'],
+    ['the RV is deleted', id => ann.delete(`/rvs/${id}`), undefined],
+    ['its sender leaves', () => ann.post('/groups/leave'), 'cancelled ended'],
+    ['the partner is removed', () => admin.onMember(bob, 'remove'), 'cancelled ended'],
+    ['the partner deletes their account', () => bob.delete('/me'), 'cancelled ended'],
+  ])('an accepted invitation ends when %s', async (_, happen, expected) => {
+    const id = await ann.addRv();
+    const request = await invite(ann, id, bob);
+    await act(bob, request, 'accept');
+    await happen(id);
+    expect(await stored(request)).toBe(expected);
+  });
+
+  test('a holder’s invitation ends with the loan, and the owner’s outlives it', async () => {
+    const id = await ann.addRv();
+    await handOver(ann, id, bob, 1);
+    const requests = [await invite(bob, id, admin, 5), await invite(ann, id, admin, 5)];
+    await Promise.all(requests.map(request => act(admin, request, 'accept')));
+    await world.runJob();
+    expect(await stored(requests[0])).toBe('accepted');
+    goToDay(2);
+    await world.runJob();
+    expect(await Promise.all(requests.map(stored))).toEqual(['cancelled ended', 'accepted']);
   });
 });

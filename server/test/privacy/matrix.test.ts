@@ -214,6 +214,8 @@ describe.each(engines)('on the %s database', engine => {
       ['invite_partner({rv lent}, {fellow})', []],
       ['answer_partner_request({invitation}, true)', []],
       ["propose_transfer({rv plain}, {fellow}, 'permanent')", []],
+      ["propose_transfers(ARRAY[{rv plain}]::uuid[], {fellow}, 'permanent')", []],
+      ["move_invitation({invitation}, '2002-01-01', NULL)", []],
       ["act_on_transfer({to proposedTo}, 'accept')", []],
       ["act_on_transfer({to holder}, 'return')", ['owner']],
       ["act_on_member({overseer}, 'remove')", ['admin']],
@@ -256,6 +258,8 @@ describe.each(engines)('on the %s database', engine => {
       'confirm_members()': ADMINS,
       'claim_visits(ARRAY(SELECT id FROM visits))': [],
       "act_on_member({pending}, 'approve')": ['admin'],
+      "act_on_member({pending}, 'decline')": ['admin'],
+      "act_on_member({fellow}, 'decline')": [],
       "act_on_member({fellow}, 'promote')": ['admin'],
       "act_on_member({overseer}, 'demote')": ['admin'],
       "act_on_member({fellow}, 'remove')": ['admin'],
@@ -277,19 +281,34 @@ describe.each(engines)('on the %s database', engine => {
       "act_on_transfer({to holder}, 'return')": ['owner', 'holder'],
       "act_on_transfer({to cancelledFor}, 'accept')": [],
       "act_on_transfer({to expiredHolder}, 'accept')": [],
+      "propose_transfers(ARRAY[{rv plain}, {rv inherited}]::uuid[], {fellow}, 'permanent')": [
+        'owner',
+        'admin',
+        'overseer',
+      ],
+      "propose_transfers(ARRAY[{rv plain}, {rv foreign}]::uuid[], {fellow}, 'permanent')": [],
+      "propose_transfers(ARRAY[{rv proposed}]::uuid[], {proposedTo}, 'permanent', NULL, 'I am away')": [
+        'owner',
+        'admin',
+        'overseer',
+      ],
       'partner_fits({rv lent})': ['owner', 'holder'],
       'partner_fits({rv expired})': ['owner'],
       'partner_fits({rv waiting})': [],
       'invite_partner({rv lent}, {fellow})': ['owner', 'holder'],
       'invite_partner({rv lent}, {pending})': [],
       'answer_partner_request({invitation}, true)': ['partner'],
+      'withdraw_invitation({invitation})': ['owner'],
+      "move_invitation({invitation}, '2002-01-01', NULL)": ['owner'],
     };
 
-    /** These run as their caller, but the policies rest on their answers. */
+    /** These run as their caller, but the policies rest on their answers, or they call those above. */
     const HELPERS: Record<string, string[]> = {
       'active_group() g WHERE g IS NOT NULL': [...ACTIVE, 'otherAdmin'],
       'overseen_group() g WHERE g IS NOT NULL': [...ADMINS, 'overseer'],
       'administered_group() g WHERE g IS NOT NULL': ADMINS,
+      "act_on_transfers(ARRAY[{to proposedTo}, {to suggestedTo}]::uuid[], 'accept')": ['proposedTo'],
+      "act_on_transfers(ARRAY[{to proposedTo}, {to acceptedBy}]::uuid[], 'cancel')": ['owner'],
     };
 
     test.each(Object.entries({...CALLS, ...HELPERS}))('cannot call %s without the right', (call, allowed) =>

@@ -65,7 +65,8 @@ describe.each(engines)('on the %s database', engine => {
       for (let tries = 0; tries < 100; tries++) {
         const rv = pick(model.rvs);
         const [actor, other] = [pick(model.people), pick(model.people)];
-        const draw = {model, actor, other, rv, transfer: pick(rv?.transfers ?? []), days: pick([0, 0, 1, 2, 3, 200])};
+        const [transfer, invitation] = [pick(rv?.transfers ?? []), pick(rv?.invitations ?? [])];
+        const draw = {model, actor, other, rv, transfer, invitation, days: pick([0, 0, 1, 2, 3, 200])};
         if ((!needs || draw[needs]) && (!lawful || allowed(draw))) {
           return [name, draw];
         }
@@ -76,9 +77,9 @@ describe.each(engines)('on the %s database', engine => {
   async function takeStep(model: Model, history: string[]) {
     const [name, draw] = nextStep(model);
     const {needs, mayDoNothing, allowed, send, apply} = STEPS[name];
-    const {actor, rv, transfer} = draw;
+    const {actor, rv} = draw;
     const lawful = allowed(draw);
-    const hidden = needs && !model.sees(actor, rv) && !(needs === 'transfer' && isAddressedTo(actor, transfer));
+    const hidden = needs && !model.sees(actor, rv) && (needs === 'rv' || !isAddressedTo(actor, draw[needs]));
     const {status, body} = await send(accounts.get(actor)!, draw);
     history.push(`${model.people.indexOf(actor)} ${name} ${status}`);
     seen.add(lawful ? name : hidden ? 'hidden' : 'refused');
@@ -132,6 +133,7 @@ describe.each(engines)('on the %s database', engine => {
         accounts.set(model.people.at(-1)!, account);
       }
       await pick([pause, ...Array(3).fill(passDays), ...Array(42).fill(takeStep)])(model, history);
+      model.settleInvitations(day());
       // A minute on either side dwarfs the time that a request takes.
       clock.advance(MINUTE);
       model.noteStints(new Date().toISOString());

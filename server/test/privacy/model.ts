@@ -19,7 +19,7 @@ export interface Rv {
   visits: string[];
   notes: string[];
   transfers: Transfer[];
-  invitations: Addressed[];
+  invitations: Invitation[];
 }
 
 export interface Addressed {
@@ -27,6 +27,12 @@ export interface Addressed {
   from: Person;
   to: Person;
   group: Group;
+}
+
+export interface Invitation extends Addressed {
+  day: string | null;
+  /** Once its day has passed, one that was accepted is as much over as the rest. */
+  stage: 'pending' | 'accepted' | 'over';
 }
 
 export interface Transfer extends Addressed {
@@ -121,6 +127,19 @@ export class Model {
         ),
       ),
     };
+  }
+
+  settleInvitations(today: string): void {
+    for (const rv of this.rvs) {
+      const loan = openTransfer(rv);
+      for (const invitation of rv.invitations) {
+        const {from, to, group, day} = invitation;
+        const inHand = from === rv.owner || (loan?.stage === 'lent' && loan.to === from);
+        if (!inHand || (day ?? today) < today || activeGroup(from) !== group || activeGroup(to) !== group) {
+          invitation.stage = 'over';
+        }
+      }
+    }
   }
 
   fellowsOf(person: Person): Person[] {

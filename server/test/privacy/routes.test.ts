@@ -23,6 +23,10 @@ const changes = (kind: Named, entity: string, fields: object, ...ops: string[]):
 
 const visit = () => ({visitedAt: day(), outcome: 'met'});
 
+const TRANSFER_STEPS = ['approve', 'accept', 'decline', 'cancel', 'return'];
+const proposeAll = (as: Client, rvIds: string[], toId: string) =>
+  as.post('/transfers/batch', {rvIds, toId, kind: 'permanent'});
+
 const NAMING_A_RECORD: Record<string, Call[]> = {
   'GET /rvs/:id': [['return_visits', (as, id) => as.get(`/rvs/${id}`)]],
   'DELETE /rvs/:id': [['return_visits', (as, id) => as.delete(`/rvs/${id}`)]],
@@ -35,9 +39,22 @@ const NAMING_A_RECORD: Record<string, Call[]> = {
     ['return_visits', (as, rvId, {people}) => as.post('/partner-requests', {rvId, toId: people.fellow.id})],
     ['members', (as, toId, {rvs}) => as.post('/partner-requests', {rvId: rvs.plain, toId})],
   ],
-  ...each('/transfers/:id', 'transfers', ['approve', 'accept', 'decline', 'cancel', 'return']),
-  ...each('/partner-requests/:id', 'partner_requests', ['accept', 'decline']),
-  ...each('/groups/members/:userId', 'members', ['approve', 'remove', 'promote', 'demote']),
+  ...each('/transfers/:id', 'transfers', TRANSFER_STEPS),
+  ...each('/partner-requests/:id', 'partner_requests', ['accept', 'decline', 'cancel']),
+  'POST /partner-requests/:id/move': [
+    ['partner_requests', (as, id) => as.post(`/partner-requests/${id}/move`, {proposedAt: day(3)})],
+  ],
+  'POST /transfers/batch': [
+    ['return_visits', (as, id, {rvs, people}) => proposeAll(as, [rvs.lent, id], people.fellow.id)],
+    ['members', (as, toId, {rvs}) => proposeAll(as, [rvs.plain], toId)],
+  ],
+  ...Object.fromEntries(
+    TRANSFER_STEPS.map(step => [
+      `POST /transfers/batch/${step}`,
+      [['transfers', (as, id) => as.post(`/transfers/batch/${step}`, {ids: [id]})] satisfies Call],
+    ]),
+  ),
+  ...each('/groups/members/:userId', 'members', ['approve', 'decline', 'remove', 'promote', 'demote']),
   'POST /sync': [
     ...changes('return_visits', 'returnVisit', {interest: 25, archived: true}, 'update', 'delete'),
     ...changes('visits', 'visit', {topic: 'Mine now'}, 'update', 'delete'),
@@ -72,7 +89,7 @@ const OPEN_TO_ALL = [
 const NAMING_NOTHING = [
   ...['GET /sync', 'POST /auth/sign-out', 'POST /auth/sign-out-others'],
   ...['GET /restores', 'POST /groups/confirm'],
-  ...['POST /groups', 'POST /groups/join', 'POST /groups/join-code', 'PUT /groups/areas'],
+  ...['POST /groups', 'POST /groups/join', 'POST /groups/join-code', 'PUT /groups/areas', 'PATCH /groups/areas'],
 ];
 
 const ADDRESSED = `SELECT to_id FROM (SELECT rv_id, from_id, to_id FROM transfers

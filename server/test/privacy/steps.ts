@@ -2,7 +2,7 @@
 import type {Client, Reply} from '../support/index.ts';
 import {create, day, introduce, write} from './actions.ts';
 import {activeGroup, isAddressedTo, isAdmin, isPaused, openTransfer, oversees, together} from './model.ts';
-import type {Model, Person, Rv, Transfer} from './model.ts';
+import type {Invitation, Model, Person, Rv, Transfer} from './model.ts';
 
 /** Every step is drawn with all of these, and uses the ones that it needs. */
 export interface Draw {
@@ -11,13 +11,14 @@ export interface Draw {
   other: Person;
   rv: Rv;
   transfer: Transfer;
-  /** Zero for a permanent transfer. */
+  invitation: Invitation;
+  /** Zero for a permanent transfer, or an invitation with no day. */
   days: number;
 }
 
 export interface Step {
   weight: number;
-  needs?: 'rv' | 'transfer';
+  needs?: 'rv' | 'transfer' | 'invitation';
   /** It may succeed with no effect, as a repeat does. What everyone sees afterwards shows that it had none. */
   mayDoNothing?: true;
   /** Whether the step takes effect. */
@@ -46,6 +47,39 @@ const act = (action: string, weight: number, allowed: Step['allowed'], effect: P
 
 const underWay = ({stage}: Transfer) => stage !== 'lent' && stage !== 'over';
 
+const maySettle = ({model, actor, rv, invitation}: Draw) =>
+  actor === invitation.from && model.sees(actor, rv) && invitation.stage !== 'over';
+
+const mayPropose = ({actor, other, rv}: Draw) =>
+  (actor === rv.owner ? !openTransfer(rv) : oversees(actor, rv)) &&
+  other !== rv.owner &&
+  together(other, rv.owner) &&
+  !isPaused(actor);
+
+const termsOf = ({other, days}: Draw) => ({
+  toId: other.id,
+  reason: crypto.randomUUID(),
+  ...(days ? {kind: 'temporary', endsAt: day(days)} : {kind: 'permanent'}),
+});
+
+const addTransfer = ({actor, other, rv, days}: Draw, {id}: {id: string}) =>
+  rv.transfers.push({
+    id,
+    from: rv.owner,
+    to: other,
+    group: activeGroup(rv.owner)!,
+    lastDay: days ? day(days) : null,
+    suggestedBy: actor === rv.owner ? null : actor,
+    approved: actor === rv.owner,
+    stage: 'proposed',
+  });
+
+/** The drawn RV and the newest, which may be anyone's. */
+const pairOf = ({model, rv}: Draw) => [...new Set([rv, model.rvs.at(-1)!])];
+
+const mayAccept = (actor: Person, transfer: Transfer) =>
+  isAddressedTo(actor, transfer) && transfer.stage === 'proposed';
+
 const mayDepart = ({model, actor, other}: Draw) =>
   !isAdmin(actor) || model.fellowsOf(actor).length === 0 || model.fellowsOf(actor).includes(other);
 
@@ -54,6 +88,7 @@ const depart = ({model, actor, other}: Draw) =>
 
 export const STEPS: Record<string, Step> = {
   found: {
+    mayDoNothing: true,
     weight: 2,
     allowed: ({actor}) => !actor.group,
     send: as => as.post('/groups', {name: 'Group'}),
@@ -70,6 +105,13 @@ export const STEPS: Record<string, Step> = {
   promote: manage('promote', 2, 'publisher', ({other}) => (other.standing = 'overseer')),
   demote: manage('demote', 2, 'overseer', ({other}) => (other.standing = 'publisher')),
   remove: manage('remove', 2, null, ({model, other}) => model.depart(other)),
+  turnDown: {...manage('decline', 3, 'pending', ({model, other}) => model.depart(other)), mayDoNothing: undefined},
+  editAreas: {
+    weight: 1,
+    allowed: ({actor}) => actor.standing === 'overseer' && !isPaused(actor),
+    send: as => as.send('PATCH', '/groups/areas', {add: ['Mill Lane']}),
+    apply() {},
+  },
   confirm: {
     weight: 4,
     mayDoNothing: true,
@@ -153,41 +195,90 @@ export const STEPS: Record<string, Step> = {
     apply: ({rv}, {id}) => rv.notes.push(id),
   },
   invite: {
-    weight: 2,
+    weight: 6,
     needs: 'rv',
     allowed: ({model, actor, other, rv}) =>
       model.tends(actor, rv) && other !== actor && together(actor, other) && !isPaused(actor),
-    send: (as, {rv, other}) =>
-      as.post('/partner-requests', {rvId: rv.id, toId: other.id, message: crypto.randomUUID()}),
-    apply: ({actor, other, rv}, {id}) => rv.invitations.push({id, from: actor, to: other, group: actor.group!}),
+    send: (as, {rv, other, days}) =>
+      as.post('/partner-requests', {
+        rvId: rv.id,
+        toId: other.id,
+        proposedAt: days ? day(days) : null,
+        message: crypto.randomUUID(),
+      }),
+    apply: ({actor, other, rv, days}, {id}) =>
+      rv.invitations.push({
+        id,
+        from: actor,
+        to: other,
+        group: actor.group!,
+        day: days ? day(days) : null,
+        stage: 'pending',
+      }),
+  },
+  comeAlong: {
+    weight: 4,
+    mayDoNothing: true,
+    needs: 'invitation',
+    allowed: ({actor, invitation}) => isAddressedTo(actor, invitation) && invitation.stage === 'pending',
+    send: (as, {invitation}) => as.post(`/partner-requests/${invitation.id}/accept`),
+    apply: ({invitation}) => (invitation.stage = 'accepted'),
+  },
+  withdraw: {
+    weight: 2,
+    mayDoNothing: true,
+    needs: 'invitation',
+    allowed: maySettle,
+    send: (as, {invitation}) => as.post(`/partner-requests/${invitation.id}/cancel`),
+    apply: ({invitation}) => (invitation.stage = 'over'),
+  },
+  move: {
+    weight: 3,
+    needs: 'invitation',
+    allowed: draw => maySettle(draw) && !isPaused(draw.actor),
+    send: (as, {invitation, days}) =>
+      as.post(`/partner-requests/${invitation.id}/move`, {proposedAt: day(days), message: crypto.randomUUID()}),
+    apply({rv, invitation, days}, {id}) {
+      rv.invitations.push({...invitation, id, day: day(days), stage: 'pending'});
+      invitation.stage = 'over';
+    },
   },
 
   propose: {
-    weight: 16,
+    weight: 12,
     needs: 'rv',
-    allowed: ({actor, other, rv}) =>
-      (actor === rv.owner ? !openTransfer(rv) : oversees(actor, rv)) &&
-      other !== rv.owner &&
-      together(other, rv.owner) &&
-      !isPaused(actor),
-    send: (as, {rv, other, days}) =>
-      as.post('/transfers', {
-        rvId: rv.id,
-        toId: other.id,
-        reason: crypto.randomUUID(),
-        ...(days ? {kind: 'temporary', endsAt: day(days)} : {kind: 'permanent'}),
+    allowed: mayPropose,
+    send: (as, draw) => as.post('/transfers', {rvId: draw.rv.id, ...termsOf(draw)}),
+    apply: addTransfer,
+  },
+  proposeSeveral: {
+    weight: 5,
+    needs: 'rv',
+    allowed: draw => pairOf(draw).every(rv => mayPropose({...draw, rv})),
+    send: (as, draw) => as.post('/transfers/batch', {rvIds: pairOf(draw).map(({id}) => id), ...termsOf(draw)}),
+    apply: (draw, {transfers}) =>
+      pairOf(draw).forEach(rv =>
+        addTransfer(
+          {...draw, rv},
+          transfers.find(({rvId}) => rvId === rv.id),
+        ),
+      ),
+  },
+  // All that are addressed to the actor and all that are hidden from them.
+  acceptSeveral: {
+    weight: 6,
+    mayDoNothing: true,
+    allowed: ({model, actor}) => model.rvs.some(rv => rv.transfers.some(transfer => mayAccept(actor, transfer))),
+    send: (as, {model, actor}) =>
+      as.post('/transfers/batch/accept', {
+        ids: model.rvs.flatMap(rv =>
+          rv.transfers.filter(one => isAddressedTo(actor, one) || !model.sees(actor, rv)).map(({id}) => id),
+        ),
       }),
-    apply: ({actor, other, rv, days}, {id}) =>
-      rv.transfers.push({
-        id,
-        from: rv.owner,
-        to: other,
-        group: activeGroup(rv.owner)!,
-        lastDay: days ? day(days) : null,
-        suggestedBy: actor === rv.owner ? null : actor,
-        approved: actor === rv.owner,
-        stage: 'proposed',
-      }),
+    apply: ({model, actor}) =>
+      model.rvs
+        .flatMap(rv => rv.transfers.filter(transfer => mayAccept(actor, transfer)))
+        .forEach(transfer => (transfer.stage = 'accepted')),
   },
   approve: act(
     'approve',
@@ -195,7 +286,7 @@ export const STEPS: Record<string, Step> = {
     ({actor, rv, transfer: t}) => actor === t.from && t.stage === 'proposed' && !t.approved && !openTransfer(rv),
     {approved: true},
   ),
-  accept: act('accept', 20, ({actor, transfer: t}) => isAddressedTo(actor, t) && t.stage === 'proposed', {
+  accept: act('accept', 14, ({actor, transfer}) => mayAccept(actor, transfer), {
     stage: 'accepted',
   }),
   decline: act(

@@ -234,4 +234,75 @@ onEachEngine(world => {
     await ann.editMe({displayName: 'Annette'});
     expect((await bob.pull()).transfers).toMatchObject([{fromName: 'Anna', toName: 'Robert'}]);
   });
+
+  describe('several at once', () => {
+    const addRvs = (owner, count) => Promise.all(Array.from({length: count}, () => owner.addRv()));
+    const propose = (sender, rvIds, to, more = {}) =>
+      sender.post('/transfers/batch', {rvIds, toId: to.id, kind: 'permanent', ...more});
+    const step = (person, transfers, action) =>
+      person.post(`/transfers/batch/${action}`, {ids: transfers.map(transfer => transfer.id)});
+    const proposalIds = transfers => new Set(transfers.map(transfer => transfer.proposalId));
+
+    test('are answered as one, apart from another proposal, and each moves on its own introduction', async () => {
+      const rvIds = [id, ...(await addRvs(ann, 2))];
+      const {transfers} = (await propose(ann, rvIds, bob)).body;
+      const {transfers: others} = (await propose(ann, await addRvs(ann, 2), bob)).body;
+      expect([transfers, others, [...transfers, ...others]].map(list => proposalIds(list).size)).toEqual([1, 1, 2]);
+      expect(proposalIds((await propose(ann, rvIds, bob)).body.transfers)).toEqual(proposalIds(transfers));
+
+      expect(outcome(await step(ann, transfers, 'accept'))).toBe('403 forbidden');
+      expect((await step(bob, transfers, 'accept')).body.transfers).toMatchObject(Array(3).fill({state: 'accepted'}));
+      expect(await stateOf(others[0])).toBe('proposed');
+      expect((await bob.pull()).returnVisits).toEqual([]);
+
+      await introduce();
+      expect((await bob.pull()).returnVisits).toMatchObject([{id, ownerId: bob.id}]);
+      expect((await ann.pull()).returnVisits).toHaveLength(4);
+    });
+
+    test('are proposed all or not at all', async () => {
+      const [busy, bobs] = [await ann.addRv(), await bob.addRv()];
+      await ann.propose(busy, admin);
+      expect(outcome(await propose(ann, [id, busy], bob))).toBe('409 transfer_open');
+      expect(outcome(await propose(ann, [id, busy, bobs], bob))).toBe('404 not_found');
+      for (const rvIds of [
+        [],
+        [id, id],
+        [id, id.toUpperCase()],
+        Array.from({length: 501}, () => crypto.randomUUID()),
+      ]) {
+        expect((await propose(ann, rvIds, bob)).status).toBe(400);
+      }
+      expect((await bob.pull()).transfers).toEqual([]);
+    });
+
+    test('are not held up by one that was cancelled or deleted meanwhile', async () => {
+      const {transfers} = (await propose(ann, await addRvs(ann, 3), bob)).body;
+      const [cancelled, deleted, standing] = transfers;
+      await step(ann, [cancelled, deleted], 'cancel');
+      await ann.delete(`/rvs/${deleted.rvId}`);
+      expect((await step(bob, transfers, 'accept')).body.transfers).toMatchObject([
+        {id: standing.id, state: 'accepted'},
+      ]);
+      expect(outcome(await step(bob, [cancelled, deleted], 'accept'))).toBe('409 transfer_over');
+    });
+
+    test('from an overseer wait for each owner, who answers for their own', async () => {
+      const cy = await join('Cy');
+      const rvIds = [...(await addRvs(ann, 2)), ...(await addRvs(cy, 2))];
+      const {transfers} = (await propose(admin, rvIds, bob, {reason: 'For the owner'})).body;
+      expect(proposalIds(transfers).size).toBe(2);
+      expect(proposalIds((await propose(admin, rvIds, bob, {reason: 'For the owner'})).body.transfers)).toEqual(
+        proposalIds(transfers),
+      );
+      expect(outcome(await step(bob, transfers, 'accept'))).toBe('404 not_found');
+      expect(outcome(await step(admin, transfers, 'approve'))).toBe('403 forbidden');
+
+      await step(ann, transfers, 'approve');
+      expect(await bob.pull()).toMatchObject({
+        returnVisits: [],
+        transfers: Array(2).fill({fromId: ann.id, reason: null}),
+      });
+    });
+  });
 });

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Pressable, StyleSheet} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {GAP, PRESSED, TARGET} from '../../theme';
 import {onSpaceKey} from '../../utils/keyboard';
 import {Icon} from '../display/Icon';
@@ -7,12 +7,14 @@ import {Text} from '../display/Text';
 
 interface Props {
   label: string;
+  /** A grey line under the label. */
+  detail?: string;
   checked: boolean;
   onChange: (checked: boolean) => void;
   testID?: string;
 }
 
-export function Checkbox({label, checked, onChange, testID}: Props): ReactElement {
+export function Checkbox({label, detail, checked, onChange, testID}: Props): ReactElement {
   const toggle = (): void => onChange(!checked);
   return (
     <Pressable
@@ -23,11 +25,19 @@ export function Checkbox({label, checked, onChange, testID}: Props): ReactElemen
       {...onSpaceKey(toggle)}
       style={({pressed}) => [styles.line, pressed && PRESSED]}>
       <Icon name={checked ? 'check-box' : 'check-box-outline-blank'} size={26} />
-      <Text>{label}</Text>
+      <View style={styles.words}>
+        <Text>{label}</Text>
+        {detail !== undefined && (
+          <Text variant="small" tone="secondary">
+            {detail}
+          </Text>
+        )}
+      </View>
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   line: {flexDirection: 'row', alignItems: 'center', gap: GAP, minHeight: TARGET},
+  words: {flexShrink: 1},
 });

@@ -11,7 +11,7 @@ export function JoinRequest({member}: {member: Member}): ReactElement {
       <Text tone="secondary">{member.email}</Text>
       <Cluster>
         <MemberActionButton member={member} action="approve" />
-        <MemberActionButton member={member} action="remove" />
+        <MemberActionButton member={member} action="decline" />
       </Cluster>
     </>
   );

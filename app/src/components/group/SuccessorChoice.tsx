@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useAccount} from '../../context/SessionContext';
 import {t} from '../../i18n';
-import {otherMembers} from '../../utils/people';
+import {memberName, otherMembers} from '../../utils/people';
 import {Text} from '../display/Text';
 import {MemberChoice} from './MemberChoice';
 
@@ -12,7 +12,8 @@ interface Props {
 
 /** Asks an admin who is going to name the next one. */
 export function SuccessorChoice({value, onChange}: Props): ReactElement {
-  const options = otherMembers(useAccount()).map(member => ({value: member.id, label: member.displayName}));
+  const account = useAccount();
+  const options = otherMembers(account).map(member => ({value: member.id, label: memberName(account, member)}));
   return (
     <>
       <Text variant="strong">{t('group.successor.label')}</Text>

@@ -21,13 +21,13 @@ function useContent(item: InboxItem): {icon: IconName; title: string; body: Reac
   const today = useToday();
   switch (item.kind) {
     case 'transfer': {
-      const {transfer, record} = item;
+      const {transfer} = item;
       const received = partyTo(transfer, account.me.id) === 'recipient';
       const name = (received ? transfer.fromName : transfer.toName) ?? t('common.formerMember');
       return {
         icon: 'swap-horiz',
         title: t(`inbox.transfer.${received ? 'received' : transfer.ownerApprovedAt ? 'sent' : 'suggested'}`, {name}),
-        body: <TransferStatus transfer={transfer} record={record} forward="primary" />,
+        body: <TransferStatus transfers={[transfer]} forward="primary" />,
       };
     }
     case 'partner':

@@ -8,7 +8,7 @@ import {Icon} from '../display/Icon';
 interface Props {
   query: string;
   onChange: (query: string) => void;
-  onFocus: () => void;
+  onFocus?: () => void;
 }
 
 export function SearchBox({query, onChange, onFocus}: Props): ReactElement {
@@ -31,7 +31,7 @@ export function SearchBox({query, onChange, onFocus}: Props): ReactElement {
         onChangeText={onChange}
         onFocus={() => {
           setFocused(true);
-          onFocus();
+          onFocus?.();
         }}
         onBlur={() => setFocused(false)}
         autoCapitalize="none"

@@ -1,12 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
-import {dayOf, type Partner} from '@rvt/rules';
+import {invitationStep, type Partner} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {useAccount} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import {GAP, themedStyles} from '../../theme';
 import type {RvRecord} from '../../types';
 import {formatWhen} from '../../utils/dates';
+import {nameOf} from '../../utils/people';
 import {OnlineButton} from '../controls/OnlineButton';
 import {Badge} from '../display/Badge';
 import {Text} from '../display/Text';
@@ -20,7 +22,10 @@ export function PartnerCard({partner, record}: {partner: Partner; record: RvReco
   const navigation = useNavigation();
   const today = useToday();
   const {userId, displayName, score, parts, availabilityKnown} = partner;
-  const asked = record.partnerRequests.find(({toId}) => toId === userId);
+  const account = useAccount();
+  const asked = record.partnerRequests.find(
+    request => request.toId === userId && ['pending', 'accepted'].includes(invitationStep(request, today)),
+  );
   const partWords = {
     distance: percent(parts.distance),
     overlap: availabilityKnown ? percent(parts.overlap) : t('transfer.partner.unknown'),
@@ -30,7 +35,7 @@ export function PartnerCard({partner, record}: {partner: Partner; record: RvReco
     <Card testID="partner">
       <Cluster style={styles.ends}>
         <Text variant="heading" role="heading" aria-level={2}>
-          {displayName}
+          {nameOf(account, userId, displayName)}
         </Text>
         <Badge tone="accent" text={t('transfer.partner.match', {percent: percent(score)})} />
       </Cluster>
@@ -44,7 +49,7 @@ export function PartnerCard({partner, record}: {partner: Partner; record: RvReco
         ))}
       </View>
       {asked?.state === 'pending' && <Badge tone="accent" text={t('transfer.partner.invited.pending')} />}
-      {asked?.state === 'accepted' && asked.proposedAt !== null && dayOf(asked.proposedAt) >= today && (
+      {asked?.state === 'accepted' && asked.proposedAt !== null && (
         <Badge
           tone="success"
           text={t('transfer.partner.invited.accepted', {when: formatWhen(asked.proposedAt, today)})}

@@ -80,6 +80,8 @@ export const account = {
     profile: 'Your profile and availability',
     owned_one: 'Your 1 return visit, with its visits and notes',
     owned_other: 'Your {{count}} return visits, with their visits and notes',
+    groupEnds: 'Your group ends, since you are its last member.',
+    unknown: 'This phone does not know yet what would be deleted',
     stays: 'What stays',
     held: 'Return visits that you hold for others go back to them.',
     logged: 'Visits that you logged for others stay, without your name.',

@@ -10,6 +10,10 @@ export const group = {
     title: 'You were removed from the group',
     message: 'You keep your own return visits, and its overseers no longer see them.',
   },
+  turnedDown: {
+    title: 'Your request was not accepted',
+    message: 'Nobody in that group has seen your return visits. You can ask again, or carry on by yourself.',
+  },
   pending: {
     title: 'Waiting for approval',
     message:
@@ -42,6 +46,10 @@ export const group = {
   members: 'Members ({{count}})',
   membersHint: 'Tap a member to change their role or remove them.',
   you: '{{name}} (you)',
+  namesake: {
+    name: '{{name}} ({{number}})',
+    yours: 'Another member has your name, so the group sees you as {{name}}. You can change your name in Profile.',
+  },
   chooseMember: 'Choose someone',
   asks: '{{name}} asks to join',
   code: {
@@ -57,7 +65,7 @@ export const group = {
       title: 'Approve {{name}}?',
       message: 'They will see the members’ names, and the overseers will see their return visits.',
     },
-    turnAway: {
+    decline: {
       button: 'Decline',
       title: 'Decline {{name}}?',
       message: 'They stay outside the group, and can ask again.',
@@ -65,6 +73,9 @@ export const group = {
     remove: {
       button: 'Remove from group',
       title: 'Remove {{name}}?',
+      takes_one: '{{count}} return visit leaves the group’s care with them.',
+      takes_other: '{{count}} return visits leave the group’s care with them.',
+      takesNone: 'No current return visit leaves the group’s care with them.',
       message:
         'They keep their own return visits, which the overseers will no longer see. Temporary transfers to or from them end, and their open requests are cancelled.',
     },
@@ -84,6 +95,10 @@ export const group = {
     title: 'Leave the group?',
     message:
       'You keep your own return visits, and nobody else sees them. Temporary transfers to or from you end, and open requests are cancelled.',
+    transferFirst_one: 'You have {{count}} return visit. Should someone here carry it on?',
+    transferFirst_other: 'You have {{count}} return visits. Should someone here carry them on?',
+    unfinished_one: '{{count}} transfer is not finished. Leaving now cancels it.',
+    unfinished_other: '{{count}} transfers are not finished. Leaving now cancels them.',
     last: 'You are its only member, so the group ends. You keep your return visits.',
     handOver: 'Hand over and leave',
   },

@@ -10,6 +10,7 @@ import {LeaveGroupButton} from '../../components/group/LeaveGroupButton';
 import {MemberList} from '../../components/group/MemberList';
 import {Card} from '../../components/layout/Card';
 import {Screen} from '../../components/layout/Screen';
+import {TransferSeveralButton} from '../../components/transfer/TransferSeveralButton';
 import {useAccount, useSession} from '../../context/SessionContext';
 import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';
@@ -21,6 +22,7 @@ function ActiveGroup({group}: {group: Group}): ReactElement {
     <>
       <Card icon="groups" title={group.name}>
         <Text tone="secondary">{t(`group.sight.${account.me.role}`)}</Text>
+        <TransferSeveralButton ownerId={account.me.id} />
       </Card>
       {askingToJoin(account).map(member => (
         <Card
@@ -41,7 +43,7 @@ function ActiveGroup({group}: {group: Group}): ReactElement {
 export function GroupScreen({navigation}: ScreenOf<'Group'>): ReactElement {
   const {online} = useSession();
   const {me, group} = useAccount();
-  const outside = me.membership === 'removed' ? 'removed' : 'none';
+  const outside = me.turnedDown ? 'turnedDown' : me.membership === 'removed' ? 'removed' : 'none';
   return (
     <Screen title={t('group.title')}>
       {me.membership === 'active' && group ? (

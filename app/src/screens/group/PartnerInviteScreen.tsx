@@ -19,22 +19,32 @@ interface Values {
 }
 
 export function PartnerInviteScreen({navigation, route}: ScreenOf<'PartnerInvite'>): ReactElement {
-  const {rvId, toId} = route.params;
+  const {rvId, toId, requestId} = route.params;
   const {online} = useSession();
   const name = nameOf(useAccount(), toId);
   const record = useRecord(rvId);
   const today = useToday();
   const isPast = (when: WallClock | null): boolean => when !== null && dayOf(when) < today;
-  const planned = record ? plannedVisit(record) : null;
+  const moved = record?.partnerRequests.find(({id}) => id === requestId);
+  const planned = moved ? moved.proposedAt : record ? plannedVisit(record) : null;
 
   const toInput = ({proposedAt, message}: Values) => ({rvId, toId, proposedAt, message: message.trim() || null});
   const form = useForm<Values>({
-    initialValues: {proposedAt: isPast(planned) ? null : planned, message: ''},
+    initialValues: {proposedAt: isPast(planned) ? null : planned, message: moved?.message ?? ''},
     schema: partnerRequest,
     toInput,
-    validate: ({proposedAt}) => (isPast(proposedAt) ? {proposedAt: t('transfer.partner.past')} : {}),
+    validate: ({proposedAt}) =>
+      isPast(proposedAt)
+        ? {proposedAt: t('problem.in_the_past')}
+        : moved && !proposedAt
+          ? {proposedAt: t('transfer.partner.chooseDay')}
+          : {},
     onSubmit: async values => {
-      await online.invitePartner(toInput(values));
+      const invitation = toInput(values);
+      const {proposedAt, message} = invitation;
+      await (requestId && proposedAt
+        ? online.moveInvitation(requestId, {proposedAt, message})
+        : online.invitePartner(invitation));
       navigation.goBack();
     },
   });
@@ -42,10 +52,14 @@ export function PartnerInviteScreen({navigation, route}: ScreenOf<'PartnerInvite
     return <RvGone />;
   }
   return (
-    <FormScreen title={t('transfer.partner.inviteTitle')} form={form} submitTitle={t('transfer.form.send')} online>
+    <FormScreen
+      title={t(moved ? 'transfer.invitation.move' : 'transfer.partner.inviteTitle')}
+      form={form}
+      submitTitle={t('transfer.form.send', {count: 1})}
+      online>
       <Card>
-        <Text>{t('transfer.partner.inviteIntro', {name})}</Text>
-        <DayField name="proposedAt" label={t('transfer.partner.when')} min={today} optional withTime />
+        <Text>{t(moved ? 'transfer.partner.moveIntro' : 'transfer.partner.inviteIntro', {name})}</Text>
+        <DayField name="proposedAt" label={t('transfer.partner.when')} min={today} optional={!moved} withTime />
         <TextField
           name="message"
           label={t('transfer.partner.message')}

@@ -1,5 +1,7 @@
-import {addDays, LIMITS, TRANSFER_KINDS, transferRequest, type Day, type TransferKind} from '@rvt/rules';
-import type {ReactElement} from 'react';
+import {addDays, LIMITS, TRANSFER_KINDS, transfersRequest, type Day, type TransferKind} from '@rvt/rules';
+import sortBy from 'lodash/sortBy';
+import {useMemo, useState, type ReactElement} from 'react';
+import {Button} from '../../components/controls/Button';
 import {Notice} from '../../components/display/Notice';
 import {Text} from '../../components/display/Text';
 import {ChoiceField} from '../../components/form/ChoiceField';
@@ -12,72 +14,104 @@ import {MemberChoice} from '../../components/group/MemberChoice';
 import {NobodyToAsk} from '../../components/group/NobodyToAsk';
 import {Card} from '../../components/layout/Card';
 import {RvGone} from '../../components/rv/RvGone';
-import {useAccount, useRecord, useSession} from '../../context/SessionContext';
+import {RvChoice} from '../../components/transfer/RvChoice';
+import {useAccount, useSession, useSnapshot} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';
 import {isOverseer, nameOf, otherMembers} from '../../utils/people';
+import {isTransferable} from '../../utils/transfers';
 
 interface Values {
   toId: string;
   kind: TransferKind;
   endsAt: Day | null;
+  rvIds: string[];
   reason: string;
 }
 
 /** The one that can be undone comes first. */
-const BLANK: Values = {toId: '', kind: 'temporary', endsAt: null, reason: ''};
+const BLANK: Values = {toId: '', kind: 'temporary', endsAt: null, rvIds: [], reason: ''};
 
-export function TransferFormScreen({navigation, route}: ScreenOf<'TransferForm'>): ReactElement {
-  const {rvId} = route.params;
+export function TransferFormScreen({navigation, route: {params}}: ScreenOf<'TransferForm'>): ReactElement {
+  const {rvId} = params;
   const {online} = useSession();
   const account = useAccount();
-  const rv = useRecord(rvId)?.rv;
+  const records = useSnapshot(snapshot => snapshot.records);
   const today = useToday();
+  const ownerId = rvId ? records.get(rvId)?.rv.ownerId : params.ownerId;
+  const [choosing, setChoosing] = useState(!rvId);
   const [min, max] = [addDays(today, 1), addDays(today, LIMITS.loanDays)];
 
-  const toInput = ({toId, kind, endsAt, reason}: Values) => ({
-    rvId,
+  const toInput = ({toId, kind, endsAt, rvIds, reason}: Values) => ({
     toId,
     kind,
     endsAt: kind === 'temporary' ? endsAt : null,
+    rvIds: rvIds.filter(id => records.has(id)),
     reason: reason.trim() || null,
   });
   const form = useForm({
-    initialValues: BLANK,
-    schema: transferRequest,
+    initialValues: {...BLANK, rvIds: rvId ? [rvId] : []},
+    schema: transfersRequest,
     toInput,
-    validate: ({toId, kind, endsAt}) => ({
-      ...(toId === '' && {toId: t('transfer.form.chooseRecipient')}),
-      ...(kind === 'temporary' &&
-        (endsAt === null || endsAt < min || endsAt > max) && {
-          endsAt: t('transfer.form.endsAtRange', {days: LIMITS.loanDays}),
+    validate: values => {
+      const {toId, kind, endsAt, rvIds} = toInput(values);
+      return {
+        ...(toId === '' && {toId: t('transfer.form.chooseRecipient')}),
+        ...(kind === 'temporary' &&
+          (endsAt === null || endsAt < min || endsAt > max) && {
+            endsAt: t('transfer.form.endsAtRange', {days: LIMITS.loanDays}),
+          }),
+        ...(rvIds.length === 0 && {rvIds: t('transfer.form.chooseSome')}),
+        ...(rvIds.length > LIMITS.transfersAtOnce && {
+          rvIds: t('transfer.form.tooMany', {limit: LIMITS.transfersAtOnce}),
         }),
-    }),
+      };
+    },
     onSubmit: async values => {
-      await online.proposeTransfer(toInput(values));
-      navigation.goBack();
+      const {rvIds, ...terms} = toInput(values);
+      await (rvIds.length === 1
+        ? online.proposeTransfer({rvId: rvIds[0]!, ...terms})
+        : online.proposeTransfers({rvIds, ...terms}));
+      if (rvId && rvIds.length === 1) {
+        navigation.goBack();
+      } else {
+        navigation.popTo('Tabs', {screen: 'Inbox'});
+      }
     },
   });
-  if (!rv) {
+  const {kind, toId, rvIds} = form.values;
+
+  const sorted = useMemo(() => {
+    const owned = [...records.values()].filter(({rv}) => rv.ownerId === ownerId);
+    return sortBy(
+      owned.sort((a, b) => a.rv.alias.localeCompare(b.rv.alias)),
+      ({rv}) => rv.id !== rvId,
+    );
+  }, [records, ownerId, rvId]);
+  if (!ownerId) {
     return <RvGone />;
   }
 
-  const suggesting = rv.ownerId !== account.me.id;
+  const suggesting = ownerId !== account.me.id;
   const title = t(suggesting ? 'transfer.form.suggestTitle' : 'transfer.title');
   const recipients = [...otherMembers(account), account.me]
-    .filter(({id}) => id !== rv.ownerId)
+    .filter(({id}) => id !== ownerId)
     .map(({id}) => ({value: id, label: nameOf(account, id)}));
   if (recipients.length === 0) {
     return <NobodyToAsk title={title} />;
   }
-  const words = {alias: rv.alias, owner: nameOf(account, rv.ownerId)};
-  const {kind, toId} = form.values;
+  // One that another phone has taken meanwhile stays in the list for as long as it is ticked.
+  const offered = sorted.filter(record => isTransferable(record, ownerId, today) || rvIds.includes(record.rv.id));
+  const count = toInput(form.values).rvIds.length;
+  const words = {alias: offered[0]?.rv.alias ?? '', owner: nameOf(account, ownerId)};
   const outcome = kind === 'permanent' && isOverseer(account) ? 'permanentOverseer' : kind;
   return (
-    <FormScreen title={title} form={form} submitTitle={t('transfer.form.send')} online>
+    <FormScreen title={title} form={form} submitTitle={t('transfer.form.send', {count: count || 1})} online>
       <Card>
-        <Text>{t(suggesting ? 'transfer.form.suggestIntro' : 'transfer.form.intro', words)}</Text>
+        <Text>
+          {t(`transfer.form.${suggesting ? 'suggestIntro' : 'intro'}.${choosing ? 'several' : 'single'}`, words)}
+        </Text>
         <Field name="toId" label={t('transfer.form.to')}>
           <MemberChoice
             label={t('transfer.form.to')}
@@ -95,9 +129,27 @@ export function TransferFormScreen({navigation, route}: ScreenOf<'TransferForm'>
         />
         {kind === 'temporary' && <DayField name="endsAt" label={t('transfer.form.endsAt')} min={min} max={max} />}
         {!suggesting && (
-          <Notice tone={kind === 'permanent' ? 'warning' : 'accent'} text={t(`transfer.form.outcome.${outcome}`)} />
+          <Notice
+            tone={kind === 'permanent' ? 'warning' : 'accent'}
+            text={t(`transfer.form.outcome.${outcome}`, {count: choosing ? offered.length : 1})}
+          />
         )}
       </Card>
+      {choosing && (
+        <Card>
+          <Field name="rvIds" label={t('transfer.form.which')}>
+            <RvChoice records={offered} chosen={rvIds} onChange={ids => void form.setFieldValue('rvIds', ids)} />
+          </Field>
+        </Card>
+      )}
+      {!choosing && offered.length > 1 && (
+        <Button
+          kind="outline"
+          icon="playlist-add"
+          title={t('transfer.form.addMore')}
+          onPress={() => setChoosing(true)}
+        />
+      )}
       <Card>
         <TextField
           name="reason"

@@ -1,3 +1,4 @@
+import {holderAt} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {IconButton} from '../../components/controls/IconButton';
 import {Notice} from '../../components/display/Notice';
@@ -60,7 +61,9 @@ export function RvDetailScreen({navigation, route}: ScreenOf<'RvDetail'>): React
           {rv.alias}
         </Text>
       )}
-      {!editable && <Notice text={t('rv.detail.readOnly', {name: nameOf(account, rv.holderId)})} />}
+      {!editable && (
+        <Notice text={t('rv.detail.readOnly', {name: nameOf(account, holderAt(rv, new Date().toISOString()))})} />
+      )}
       <LastAndNext record={record} tends={editable} />
       {editable && <DoorButtons rvId={rv.id} />}
       <TransferCard record={record} />

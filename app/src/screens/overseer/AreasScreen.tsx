@@ -13,15 +13,9 @@ import {GAP, themedStyles} from '../../theme';
 
 export function AreasScreen(): ReactElement {
   const styles = useStyles();
-  const {online, store, sync} = useSession();
+  const {online} = useSession();
   const listed = useAccount().group?.areas ?? [];
 
-  /** The list is sent whole, so it is fetched first: another overseer may just have changed it. */
-  const replace = async (area: string, replacement: string[]): Promise<void> => {
-    await sync.now();
-    const others = (store.getState().account.group?.areas ?? []).filter(other => fold(other) !== fold(area));
-    await online.setAreas([...others, ...replacement].sort((a, b) => a.localeCompare(b)));
-  };
   const form = useForm({
     initialValues: {areas: ''},
     schema: areasRequest,
@@ -36,8 +30,10 @@ export function AreasScreen(): ReactElement {
         : {areas: t('overseer.areas.full', {limit: LIMITS.areasPerGroup})};
     },
     onSubmit: async ({areas}): Promise<void> => {
-      await replace(areas, [areas.trim()]);
-      form.resetForm();
+      await online.changeAreas({add: [areas.trim()]});
+      // The next area may be half typed by now.
+      await form.setValues(latest => (latest.areas === areas ? form.initialValues : latest), false);
+      await form.setTouched({}, false);
     },
   });
   return (
@@ -59,7 +55,7 @@ export function AreasScreen(): ReactElement {
                 kind="outline"
                 title={t('overseer.areas.remove')}
                 label={t('overseer.areas.removeName', {area})}
-                onPress={() => replace(area, [])}
+                onPress={() => online.changeAreas({remove: [area]})}
               />
             </Cluster>
           ))}
@@ -70,5 +66,5 @@ export function AreasScreen(): ReactElement {
 }
 
 const useStyles = themedStyles(colors => ({
-  area: {justifyContent: 'space-between', padding: 6, paddingLeft: GAP, borderRadius: 8, backgroundColor: colors.row},
+  area: {justifyContent: 'space-between', padding: 6, paddingStart: GAP, borderRadius: 8, backgroundColor: colors.row},
 }));

@@ -6,7 +6,7 @@ const FIRST_TIMEOUT_MS = 15_000;
 const LONGEST_TIMEOUT_MS = 120_000;
 
 export interface Request extends Pick<AxiosRequestConfig, 'params' | 'data' | 'headers'> {
-  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
   url: string;
   /** A key of the expected reply, or none for a 204. It tells our server's answer from a captive portal's. */
   expect?: string;

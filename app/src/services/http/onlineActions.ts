@@ -33,14 +33,17 @@ export function createOnlineActions(call: Call, sync: Syncer): OnlineActions {
     },
     leaveGroup: successorId => post('/groups/leave', {successorId}),
     renewJoinCode: () => post('/groups/join-code', {}, 'id'),
-    setAreas: areas => act({method: 'PUT', url: '/groups/areas', data: {areas}, expect: 'id'}),
+    changeAreas: change => act({method: 'PATCH', url: '/groups/areas', data: change, expect: 'id'}),
     actOnMember: (userId, action) => post(`/groups/members/${userId}/${action}`, {}),
     proposeTransfer: proposal => post('/transfers', proposal, 'id'),
     actOnTransfer: (id, action) => post(`/transfers/${id}/${action}`, {}, 'id'),
+    proposeTransfers: proposal => post('/transfers/batch', proposal, 'transfers'),
+    actOnTransfers: (ids, action) => post(`/transfers/batch/${action}`, {ids}, 'transfers'),
     findPartners: async rvId =>
       (await ask<{partners: Partner[]}>({method: 'GET', url: `/rvs/${rvId}/partners`, expect: 'partners'})).partners,
     invitePartner: invitation => post('/partner-requests', invitation, 'id'),
     answerPartnerRequest: (id, answer) => post(`/partner-requests/${id}/${answer}`, {}, 'id'),
+    moveInvitation: (id, move) => post(`/partner-requests/${id}/move`, move, 'id'),
     signOutOtherDevices: () => call({method: 'POST', url: '/auth/sign-out-others', data: {}}),
   };
 }
