@@ -15,6 +15,8 @@ Commands
   restore FILE    Load FILE into an empty database. Everyone signs in again, and each
                   group's admin confirms its members
       --move      FILE is from a server that stayed stopped since, so skip both
+      --identity KEY_FILE
+                  The secret key of an encrypted FILE
   groups          List each group with its admin
   replace-admin EMAIL NEW_EMAIL
                   Give a group another admin, who then confirms its members
@@ -28,6 +30,8 @@ Settings, from the environment
   DATA_DIR                      Folder of the embedded database (your data folder)
   DATABASE_URL                  A PostgreSQL 15+ database to use instead (on another
                                 machine: verified TLS, unless its sslmode says otherwise)
+  BACKUP_DIR                    Folder of the daily backups (DATA_DIR/backups), or off
+  BACKUP_PUBLIC_KEY             An age public key to encrypt backups to (unset: plain)
   SMTP_URL, MAIL_FROM           Mail for sign-in codes (unset: they are printed)
   SIGN_UP                       Addresses, with commas, that need no join code; or open
                                 (unset: open without mail, else by join code only)
@@ -45,10 +49,10 @@ const HOST_COMMANDS = new Map<string, [needs: string[], perform: (...given: stri
 
 async function run(): Promise<void> {
   const {values, positionals} = parseArgs({
-    options: {help: {type: 'boolean', short: 'h'}, version: {type: 'boolean', short: 'v'}, move: {type: 'boolean'}},
+    options: {help: {type: 'boolean', short: 'h'}, version: {type: 'boolean', short: 'v'}, move: {type: 'boolean'}, identity: {type: 'string', short: 'i'}},
     strict: false,
   });
-  const {help, version, move, ...unknownOptions} = values;
+  const {help, version, move, identity, ...unknownOptions} = values;
   const [command, file, ...rest] = positionals;
   const [unknownOption] = Object.keys(unknownOptions);
   if (help || version) {
@@ -59,6 +63,9 @@ async function run(): Promise<void> {
   }
   if (move !== undefined && (move !== true || command !== 'restore')) {
     throw new OperatorError('--move goes with restore, and takes no value: return-visit-tracker restore --move FILE');
+  }
+  if (identity !== undefined && (typeof identity !== 'string' || command !== 'restore')) {
+    throw new OperatorError('--identity goes with restore: return-visit-tracker restore --identity KEY_FILE FILE');
   }
   const hostCommand = HOST_COMMANDS.get(command ?? '');
   if (hostCommand) {
@@ -72,7 +79,7 @@ async function run(): Promise<void> {
     if (!file || rest.length > 0) {
       throw new OperatorError(`Name one file: return-visit-tracker ${command} FILE`);
     }
-    return command === 'backup' ? backupTo(file) : restoreFrom(file, move === true);
+    return command === 'backup' ? backupTo(file) : restoreFrom(file, move === true, identity);
   }
   if (command === undefined || (command === 'demo' && file === undefined)) {
     return command ? demo() : serve();

@@ -1,14 +1,15 @@
 import {once} from 'node:events';
 import {DEMO_SIGN_IN} from '@rvt/rules';
 import {adviceOnFirstAccount} from './auth/sign-up.ts';
-import {backUp, backupListener} from './backup/backup.ts';
+import {backUp, backupListener} from './backup/save.ts';
+import type {BackupPlan} from './backup/daily.ts';
 import type {Database} from './database/database.ts';
 import {migrate} from './database/migrate.ts';
 import {openDatabase} from './database/open.ts';
 import {seedDemo} from './demo/index.ts';
 import {WEB_DIR} from './package-files.ts';
 import {startServer} from './server.ts';
-import {readDemoSettings, readSettings, readStorage, type Settings} from './settings.ts';
+import {readBackupKeys, readBackupPlan, readDemoSettings, readSettings, readStorage, type Settings} from './settings.ts';
 
 const log = console.log;
 
@@ -21,8 +22,8 @@ function stopRequested(): Promise<unknown> {
   return once(requests, 'stop');
 }
 
-async function serveUntil(stop: Promise<unknown>, settings: Settings, database: Database, note: string): Promise<void> {
-  const server = await startServer({settings, database, log, webDir: WEB_DIR});
+async function serveUntil(stop: Promise<unknown>, settings: Settings, database: Database, note: string, backups?: BackupPlan): Promise<void> {
+  const server = await startServer({settings, database, backups, log, webDir: WEB_DIR});
   const advice = await adviceOnFirstAccount(database.lookUp, settings);
   log([`Return Visit Tracker is running at ${server.url}`, note, advice].filter(Boolean).join('\n'));
   await stop;
@@ -32,6 +33,7 @@ async function serveUntil(stop: Promise<unknown>, settings: Settings, database: 
 export async function serve(): Promise<void> {
   const settings = readSettings(process.env);
   const storage = readStorage(process.env);
+  const backups = readBackupPlan(process.env);
   const stop = stopRequested();
   const database = await openDatabase(storage);
   try {
@@ -39,7 +41,9 @@ export async function serve(): Promise<void> {
     database.lock?.answerWith(backupListener(database, log));
     const place = storage.databaseUrl ? 'the database at DATABASE_URL' : storage.dataDir;
     const codes = settings.mail ? 'sent by email' : 'printed here, since SMTP_URL is not set';
-    await serveUntil(stop, settings, database, `Data is kept in ${place}\nCodes for signing in are ${codes}.`);
+    const copies = backups ? `${backups.publicKeys.length > 0 ? 'encrypted, and ' : ''}kept in ${backups.folder}` : 'off';
+    const note = `Data is kept in ${place}\nDaily backups are ${copies}\nCodes for signing in are ${codes}.`;
+    await serveUntil(stop, settings, database, note, backups);
   } finally {
     await database.close();
   }
@@ -61,6 +65,7 @@ export async function demo(): Promise<void> {
 }
 
 export async function backupTo(file: string): Promise<void> {
-  await backUp(readStorage(process.env), file);
-  log(`Saved a backup to ${file}. It holds everyone's records unencrypted, so keep it private.`);
+  const publicKeys = readBackupKeys(process.env);
+  await backUp(readStorage(process.env), file, publicKeys);
+  log(publicKeys.length > 0 ? `Saved an encrypted backup to ${file}.` : `Saved a backup to ${file}. It holds everyone's records unencrypted, so keep it private.`);
 }

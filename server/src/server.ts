@@ -1,7 +1,9 @@
 import {isIPv6, type AddressInfo} from 'node:net';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {Cron} from 'croner';
 import {forgetOldSignIns} from './auth/limits.ts';
 import {forgetIdleSessions} from './auth/sessions.ts';
+import {keepBackups, type BackupPlan} from './backup/daily.ts';
 import type {Database} from './database/database.ts';
 import {assertPoliciesBind} from './database/policy-check.ts';
 import {buildApp, type AppParts} from './http/app.ts';
@@ -10,6 +12,8 @@ import {describeError} from './log.ts';
 import {OperatorError} from './operator-error.ts';
 
 const GRACE_MS = 5000;
+/** A longer backup goes on while the server answers. */
+const BACKUP_WAIT_MS = 5000;
 
 export interface RunningServer {
   url: string;
@@ -18,6 +22,9 @@ export interface RunningServer {
 }
 
 export async function runUpkeep(database: Database, {serving = true} = {}): Promise<void> {
+  if (database.disk?.canSpare(0) === false) {
+    throw new OperatorError('The disk of DATA_DIR is full, so the server only reads. Free 50 MB on it.');
+  }
   await runHourlyJob(database.unrestricted, {serving});
   await forgetOldSignIns(database.lookUp);
   await forgetIdleSessions(database.lookUp);
@@ -33,21 +40,37 @@ function explainListenFailure({code, message}: NodeJS.ErrnoException, port: numb
 }
 
 /** Serves a migrated database. It listens only once the job has caught up. */
-export async function startServer(parts: AppParts): Promise<RunningServer> {
-  const {database, settings, log} = parts;
+export async function startServer(parts: AppParts & {backups?: BackupPlan}): Promise<RunningServer> {
+  const {database, settings, backups, log} = parts;
   const {host, port} = settings;
-  await assertPoliciesBind(database.lookUp);
-  await runUpkeep(database, {serving: false});
+  /** A disk that is too full for the job is no reason not to serve. */
+  const upkeep = (serving: boolean): Promise<void> =>
+    runUpkeep(database, {serving}).catch(error =>
+      error instanceof OperatorError ? log(error.message) : Promise.reject(error),
+    );
+  const stopping = new AbortController();
+  const backUp = (): Promise<void> => keepBackups(database, backups, log, stopping.signal);
 
+  await assertPoliciesBind(database.lookUp);
+  await upkeep(false);
   const app = await buildApp(parts);
   await app.ready();
-  await app.listen({host, port}).catch(error => Promise.reject(explainListenFailure(error, port)));
 
-  let upkeep = Promise.resolve();
+  let work = backUp();
+  await Promise.race([work, sleep(BACKUP_WAIT_MS, undefined, {ref: false})]);
+  await app.listen({host, port}).catch(async error => {
+    stopping.abort();
+    await work;
+    throw explainListenFailure(error, port);
+  });
+
   // Hourly, since midnight differs by time zone.
   const schedule = new Cron('0 * * * *', {protect: true, timezone: 'UTC'}, () => {
-    upkeep = runUpkeep(database).catch(error => log(`The hourly job failed: ${describeError(error)}`));
-    return upkeep;
+    work = work
+      .then(() => upkeep(true))
+      .catch(error => log(`The hourly job failed: ${describeError(error)}`))
+      .then(backUp);
+    return work;
   });
 
   const address = `${isIPv6(host) ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`;
@@ -55,8 +78,9 @@ export async function startServer(parts: AppParts): Promise<RunningServer> {
     url: `${settings.tls ? 'https' : 'http'}://${address}`,
     async stop() {
       schedule.stop();
+      stopping.abort();
       const impatience = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
-      await Promise.all([app.close(), upkeep]);
+      await Promise.all([app.close(), work]);
       clearTimeout(impatience);
     },
   };

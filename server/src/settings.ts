@@ -7,6 +7,8 @@ import envPaths from 'env-paths';
 import Joi from 'joi';
 import addressparser from 'nodemailer/lib/addressparser/index.js';
 import {addressFrom} from './auth/addresses.ts';
+import type {BackupPlan} from './backup/daily.ts';
+import {isPublicKey} from './backup/encryption.ts';
 import {OperatorError} from './operator-error.ts';
 
 type Environment = Record<string, string | undefined>;
@@ -45,6 +47,7 @@ const RULES = {
   PORT: [value => /^\d+$/.test(value) && Number(value) <= 65535, 'a whole number from 0 to 65535'],
   HOST: [fits(Joi.string().hostname()), 'an IP address or a host name, with no port'],
   DATABASE_URL: [value => /^postgres(ql)?:\/\//.test(value), 'a URL like postgres://user:password@host/database'],
+  BACKUP_PUBLIC_KEY: [value => listed(value).every(isPublicKey), 'a public key from age-keygen (age1…), or several with commas between them'],
   SMTP_URL: [isUrl(/^smtps?:\/\/./), 'a URL like smtps://user:password@mail.example.org'],
   MAIL_FROM: [value => /.@./.test(addressparser(value, {flatten: true})[0]?.address ?? ''), 'an email address'],
   SIGN_UP: [
@@ -122,6 +125,17 @@ export function readStorage(env: Environment): Storage {
     dataDir: path.resolve(given(env, 'DATA_DIR') ?? envPaths('return-visit-tracker', {suffix: ''}).data),
     databaseUrl: read(env, 'DATABASE_URL'),
   };
+}
+
+export function readBackupKeys(env: Environment): string[] {
+  const keys = read(env, 'BACKUP_PUBLIC_KEY');
+  return keys ? listed(keys) : [];
+}
+
+export function readBackupPlan(env: Environment): BackupPlan | undefined {
+  const folder = given(env, 'BACKUP_DIR') ?? path.join(readStorage(env).dataDir, 'backups');
+  const publicKeys = readBackupKeys(env);
+  return OFF.test(folder) ? undefined : {folder: path.resolve(folder), publicKeys};
 }
 
 export function readSettings(env: Environment): Settings {

@@ -1,103 +1,89 @@
-import {randomUUID} from 'node:crypto';
-import {once} from 'node:events';
-import {createWriteStream, lstatSync} from 'node:fs';
-import {rename, rm} from 'node:fs/promises';
-import http from 'node:http';
+/** Reads one snapshot of the database. */
+import {randomBytes} from 'node:crypto';
 import type {Writable} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
+import {setImmediate} from 'node:timers/promises';
 import {createGzip} from 'node:zlib';
 import type {Database} from '../database/database.ts';
-import {reachHolder} from '../database/folder-lock.ts';
 import {appliedMigrations} from '../database/migrate.ts';
-import {hasEmbeddedDatabase, openDatabase} from '../database/open.ts';
 import type {Query} from '../database/transactions.ts';
-import {describeError, type Log} from '../log.ts';
 import {OperatorError} from '../operator-error.ts';
-import type {Storage} from '../settings.ts';
-import {END, FORMAT, tablesToCopy, verifyBackup, type Batch, type Header} from './format.ts';
+import {createTally, FORMAT, tablesToCopy, type Batch, type End, type Header, type Table} from './format.ts';
 
-const BATCH_ROWS = 1000;
-const STALL_MS = 30_000;
+const PAGES_PER_BATCH = 32;
 
-const line = (entry: Header | Batch | typeof END): string => `${JSON.stringify(entry)}\n`;
+/** `source` is where the table's rows are read from. */
+interface Snapshot {
+  header: Header;
+  tables: (Table & {source: string})[];
+}
 
-async function* lines(query: Query, migrations: string[]): AsyncGenerator<string> {
-  yield line({format: FORMAT, takenAt: new Date().toISOString(), migrations});
-  for (const {name, columns} of await tablesToCopy(query)) {
-    await query(`DECLARE source CURSOR FOR SELECT row_to_json(t)::text AS row FROM (SELECT ${columns} FROM ${name}) t`);
-    for (let rows; (rows = await query<{row: string}>(`FETCH ${BATCH_ROWS} FROM source`)).length > 0;) {
-      yield line({table: name, rows: `[${rows.map(({row}) => row).join()}]`});
+const line = (entry: Header | Batch | End): string => `${JSON.stringify(entry)}\n`;
+
+async function* lines(query: Query, {header, tables}: Snapshot): AsyncGenerator<string> {
+  yield line(header);
+  const tally = createTally();
+  for (const {name, columns, source} of tables) {
+    const [size] = await query<{pages: number}>(
+      `SELECT (pg_relation_size($1) / current_setting('block_size')::int)::int AS pages`,
+      [source],
+    );
+    for (let page = 0; page < size!.pages; page += PAGES_PER_BATCH) {
+      const [found] = await query<{rows: string | null; count: number}>(
+        `SELECT '[' || string_agg(row_to_json(t)::text, ',') || ']' AS rows, count(*)::int FROM (
+           SELECT ${columns} FROM ${source} WHERE ctid >= '(${page},0)' AND ctid < '(${page + PAGES_PER_BATCH},0)') t`,
+      );
+      if (found?.rows) {
+        const batch = {table: name, rows: found.rows};
+        tally.add(batch, found.count);
+        yield line(batch);
+      }
+      // Lets waiting requests in.
+      await setImmediate();
     }
-    await query('CLOSE source');
   }
-  yield line(END);
+  yield line(tally.end());
 }
 
-/** Writes one snapshot of the database. */
-export function dump(database: Database, destination: Writable): Promise<void> {
-  return database.unrestricted(async query => {
-    // With row_security off, a role that the policies bind gets an error instead of a partial backup.
-    await query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY; SET LOCAL row_security = off');
-    const migrations = await appliedMigrations(query);
-    if (migrations.length === 0) {
-      throw new OperatorError('There is nothing to back up: the server has never run on this database.');
-    }
-    await pipeline(lines(query, migrations), createGzip(), destination);
-  });
-}
-
-/** Only one process can open the embedded database, so that process takes the backups. */
-export function backupListener(database: Database, log: Log): http.RequestListener {
-  return (_request, response) => {
-    // A reader that stalls would keep the one connection from everyone else.
-    response.setTimeout(STALL_MS, () => response.destroy());
-    dump(database, response).catch(error => {
-      log(`A backup failed: ${describeError(error)}`);
-      response.destroy();
-    });
+async function begin(query: Query): Promise<Snapshot> {
+  // With row_security off, a role that the policies bind gets an error instead of a partial backup.
+  await query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ; SET LOCAL row_security = off');
+  const migrations = await appliedMigrations(query);
+  if (migrations.length === 0) {
+    throw new OperatorError('There is nothing to back up: the server has never run on this database.');
+  }
+  const tables = await tablesToCopy(query);
+  await query(`LOCK ${tables.map(({name}) => name).join()} IN ACCESS SHARE MODE`);
+  return {
+    header: {format: FORMAT, takenAt: new Date().toISOString(), migrations, counted: true},
+    tables: tables.map(table => ({...table, source: table.name})),
   };
 }
 
-async function dumpFrom(storage: Storage, destination: Writable): Promise<void> {
-  if (!storage.databaseUrl) {
-    if (!hasEmbeddedDatabase(storage.dataDir)) {
-      throw new OperatorError(
-        `There is no database in ${storage.dataDir}. Set DATA_DIR or DATABASE_URL as the server has it.`,
-      );
-    }
-    const socket = await reachHolder(storage.dataDir);
-    if (socket) {
-      const [response] = await once(http.get({createConnection: () => socket}), 'response');
-      if (response.statusCode !== 200) {
-        throw new OperatorError(`The database in ${storage.dataDir} is being opened or restored. Try again shortly.`);
-      }
-      return pipeline(response, destination);
-    }
-  }
-  const database = await openDatabase(storage);
-  await dump(database, destination).finally(database.close);
+const write = (query: Query, snapshot: Snapshot, destination: Writable): Promise<void> =>
+  pipeline(lines(query, snapshot), createGzip(), destination);
+
+/** Copying is many times quicker than writing JSON, and the embedded database's one connection is held only for that. */
+async function dumpFromCopies({unrestricted, lookUp}: Database, destination: Writable): Promise<void> {
+  const snapshot = await unrestricted(async query => {
+    const {header, tables} = await begin(query);
+    const copies = tables.map(table => ({...table, source: `pg_temp.copy_${randomBytes(8).toString('hex')}`}));
+    await query(copies.map(copy => `CREATE TABLE ${copy.source} AS SELECT ${copy.columns} FROM ${copy.name};`).join(''));
+    return {header, tables: copies};
+  });
+  await write(lookUp, snapshot, destination).finally(() =>
+    lookUp(`DROP TABLE ${snapshot.tables.map(({source}) => source).join()}`),
+  );
 }
 
-/** The file appears only once it has been read back whole. It replaces an earlier backup or an empty file. */
-export async function backUp(storage: Storage, file: string): Promise<void> {
-  const existing = lstatSync(file, {throwIfNoEntry: false});
-  if (existing && !(existing.isFile() && existing.size === 0)) {
-    await verifyBackup(file).catch(() => {
-      throw new OperatorError(`${file} exists and is not a backup. Choose another name.`);
-    });
-  }
-  const draft = `${file}.${randomUUID()}.part`;
-  const destination = createWriteStream(draft, {mode: 0o600, flush: true});
-  try {
-    await once(destination, 'open');
-    await dumpFrom(storage, destination);
-    await verifyBackup(draft);
-    await rename(draft, file);
-  } catch (error) {
-    destination.destroy();
-    await rm(draft, {force: true});
-    throw error instanceof OperatorError
-      ? error
-      : new OperatorError(`The backup failed: ${(error as Error).message.replace(draft, file)}.`);
-  }
+async function hasRoomForCopies({disk, lookUp}: Database): Promise<boolean> {
+  const size = 'SELECT sum(pg_table_size(relid))::float8 AS bytes FROM pg_stat_user_tables';
+  // The backup itself may be going to the same disk.
+  return disk !== undefined && disk.hasRoomFor(2 * (await lookUp<{bytes: number}>(size))[0]!.bytes);
+}
+
+export async function dump(database: Database, destination: Writable): Promise<void> {
+  return (await hasRoomForCopies(database))
+    ? dumpFromCopies(database, destination)
+    : database.unrestricted(async query => write(query, await begin(query), destination));
 }

@@ -5,6 +5,7 @@ import type {Query} from '../database/transactions.ts';
 import {OperatorError} from '../operator-error.ts';
 import {readStorage} from '../settings.ts';
 import {deleteAccount, describeGroups, replaceAdmin} from './accounts.ts';
+import {readSecretKeys} from './encryption.ts';
 import {restore} from './restore.ts';
 
 const log = console.log;
@@ -35,9 +36,14 @@ export async function listGroups(): Promise<void> {
   log((await inDatabase(describeGroups)).join('\n') || 'There are no groups.');
 }
 
-export async function restoreFrom(file: string, moved: boolean): Promise<void> {
-  const {takenAt} = await restore(readStorage(process.env), file, {moved});
-  log(`Restored the backup taken at ${takenAt}.`);
+export async function restoreFrom(file: string, moved: boolean, identityFile?: string): Promise<void> {
+  const secretKeys = identityFile === undefined ? [] : await readSecretKeys(identityFile);
+  const {takenAt, counts, counted} = await restore(readStorage(process.env), file, {moved, secretKeys});
+  const [accounts, rvs, visits] = ['users', 'return_visits', 'visits'].map(table => counts[`public.${table}`] ?? 0);
+  log(`Restored the backup taken at ${takenAt}. Accounts: ${accounts}. Return visits: ${rvs}. Visits: ${visits}.`);
+  if (!counted) {
+    log('Version 1.0.0 wrote no counts into its backups, so check that these are the numbers you expect.');
+  }
   await listGroups();
   log(moved ? 'This is a move, so everyone stays signed in.' : AFTER_A_RESTORE);
 }

@@ -1,9 +1,12 @@
 import pg from 'pg';
+import type {Disk} from './disk.ts';
 import {transactionsOn, type Transactions} from './transactions.ts';
 
 /** The embedded engine and a PostgreSQL server look alike from here on. */
 export interface Database extends Transactions {
   pool: pg.Pool;
+  /** Known only for the embedded database. */
+  disk?: Disk;
   /** Does what the engine does not do for itself after the job. */
   tidy(): Promise<void>;
   close(): Promise<void>;

@@ -12,7 +12,7 @@ const FROM_SOURCE = [process.execPath, '--import', 'tsx', 'server/src/cli.ts'];
 function launch(args: string[], env: Environment, [program, ...leading] = FROM_SOURCE) {
   const child = spawn(program, [...leading, ...args], {
     cwd: ROOT,
-    env: {PATH: process.env.PATH, PORT: '0', ...env},
+    env: {PATH: process.env.PATH, PORT: '0', ...(!env.DATA_DIR && {BACKUP_DIR: 'off'}), ...env},
   });
   const output = {stdout: '', stderr: ''};
   child.stdout.on('data', chunk => (output.stdout += chunk));
