@@ -49,7 +49,12 @@ const HOST_COMMANDS = new Map<string, [needs: string[], perform: (...given: stri
 
 async function run(): Promise<void> {
   const {values, positionals} = parseArgs({
-    options: {help: {type: 'boolean', short: 'h'}, version: {type: 'boolean', short: 'v'}, move: {type: 'boolean'}, identity: {type: 'string', short: 'i'}},
+    options: {
+      help: {type: 'boolean', short: 'h'},
+      version: {type: 'boolean', short: 'v'},
+      move: {type: 'boolean'},
+      identity: {type: 'string', short: 'i'},
+    },
     strict: false,
   });
   const {help, version, move, identity, ...unknownOptions} = values;

@@ -9,7 +9,14 @@ import {openDatabase} from './database/open.ts';
 import {seedDemo} from './demo/index.ts';
 import {WEB_DIR} from './package-files.ts';
 import {startServer} from './server.ts';
-import {readBackupKeys, readBackupPlan, readDemoSettings, readSettings, readStorage, type Settings} from './settings.ts';
+import {
+  readBackupKeys,
+  readBackupPlan,
+  readDemoSettings,
+  readSettings,
+  readStorage,
+  type Settings,
+} from './settings.ts';
 
 const log = console.log;
 
@@ -22,7 +29,13 @@ function stopRequested(): Promise<unknown> {
   return once(requests, 'stop');
 }
 
-async function serveUntil(stop: Promise<unknown>, settings: Settings, database: Database, note: string, backups?: BackupPlan): Promise<void> {
+async function serveUntil(
+  stop: Promise<unknown>,
+  settings: Settings,
+  database: Database,
+  note: string,
+  backups?: BackupPlan,
+): Promise<void> {
   const server = await startServer({settings, database, backups, log, webDir: WEB_DIR});
   const advice = await adviceOnFirstAccount(database.lookUp, settings);
   log([`Return Visit Tracker is running at ${server.url}`, note, advice].filter(Boolean).join('\n'));
@@ -41,7 +54,9 @@ export async function serve(): Promise<void> {
     database.lock?.answerWith(backupListener(database, log));
     const place = storage.databaseUrl ? 'the database at DATABASE_URL' : storage.dataDir;
     const codes = settings.mail ? 'sent by email' : 'printed here, since SMTP_URL is not set';
-    const copies = backups ? `${backups.publicKeys.length > 0 ? 'encrypted, and ' : ''}kept in ${backups.folder}` : 'off';
+    const copies = backups
+      ? `${backups.publicKeys.length > 0 ? 'encrypted, and ' : ''}kept in ${backups.folder}`
+      : 'off';
     const note = `Data is kept in ${place}\nDaily backups are ${copies}\nCodes for signing in are ${codes}.`;
     await serveUntil(stop, settings, database, note, backups);
   } finally {
@@ -67,5 +82,9 @@ export async function demo(): Promise<void> {
 export async function backupTo(file: string): Promise<void> {
   const publicKeys = readBackupKeys(process.env);
   await backUp(readStorage(process.env), file, publicKeys);
-  log(publicKeys.length > 0 ? `Saved an encrypted backup to ${file}.` : `Saved a backup to ${file}. It holds everyone's records unencrypted, so keep it private.`);
+  log(
+    publicKeys.length > 0
+      ? `Saved an encrypted backup to ${file}.`
+      : `Saved a backup to ${file}. It holds everyone's records unencrypted, so keep it private.`,
+  );
 }

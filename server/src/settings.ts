@@ -47,7 +47,10 @@ const RULES = {
   PORT: [value => /^\d+$/.test(value) && Number(value) <= 65535, 'a whole number from 0 to 65535'],
   HOST: [fits(Joi.string().hostname()), 'an IP address or a host name, with no port'],
   DATABASE_URL: [value => /^postgres(ql)?:\/\//.test(value), 'a URL like postgres://user:password@host/database'],
-  BACKUP_PUBLIC_KEY: [value => listed(value).every(isPublicKey), 'a public key from age-keygen (age1…), or several with commas between them'],
+  BACKUP_PUBLIC_KEY: [
+    value => listed(value).every(isPublicKey),
+    'a public key from age-keygen (age1…), or several with commas between them',
+  ],
   SMTP_URL: [isUrl(/^smtps?:\/\/./), 'a URL like smtps://user:password@mail.example.org'],
   MAIL_FROM: [value => /.@./.test(addressparser(value, {flatten: true})[0]?.address ?? ''), 'an email address'],
   SIGN_UP: [

@@ -68,7 +68,9 @@ async function dumpFromCopies({unrestricted, lookUp}: Database, destination: Wri
   const snapshot = await unrestricted(async query => {
     const {header, tables} = await begin(query);
     const copies = tables.map(table => ({...table, source: `pg_temp.copy_${randomBytes(8).toString('hex')}`}));
-    await query(copies.map(copy => `CREATE TABLE ${copy.source} AS SELECT ${copy.columns} FROM ${copy.name};`).join(''));
+    await query(
+      copies.map(copy => `CREATE TABLE ${copy.source} AS SELECT ${copy.columns} FROM ${copy.name};`).join(''),
+    );
     return {header, tables: copies};
   });
   await write(lookUp, snapshot, destination).finally(() =>

@@ -42,7 +42,9 @@ export function encryptionTo(publicKeys: string[]): {encrypt: (plain: Bytes) => 
 
 export async function* decrypt(encrypted: Bytes, secretKeys: SecretKey[], file: string): Bytes {
   if (secretKeys.length === 0) {
-    throw new OperatorError(`${file} is encrypted. Name the file with its secret key: restore --identity KEY_FILE FILE`);
+    throw new OperatorError(
+      `${file} is encrypted. Name the file with its secret key: restore --identity KEY_FILE FILE`,
+    );
   }
   const decrypter = new Decrypter();
   secretKeys.forEach(key => decrypter.addIdentity(key));

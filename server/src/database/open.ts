@@ -41,6 +41,8 @@ export async function openDatabase({databaseUrl, dataDir}: Storage): Promise<Ope
     return {...database, lock, close: () => database.close().finally(lock.release)};
   } catch (error) {
     await lock.release();
-    throw error instanceof OperatorError ? error : new OperatorError(`The database in ${dataDir} cannot be opened: ${(error as Error).message}.`);
+    throw error instanceof OperatorError
+      ? error
+      : new OperatorError(`The database in ${dataDir} cannot be opened: ${(error as Error).message}.`);
   }
 }

@@ -57,6 +57,8 @@ export async function vacuum(query: Query, disk: Disk): Promise<void> {
   }
   if (lacking !== undefined) {
     const megabytes = Math.ceil((lacking + LEAST_FREE) / MEGABYTE);
-    throw new OperatorError(`Deleted text stays in the database's files until the disk of DATA_DIR has ${megabytes} MB free.`);
+    throw new OperatorError(
+      `Deleted text stays in the database's files until the disk of DATA_DIR has ${megabytes} MB free.`,
+    );
   }
 }

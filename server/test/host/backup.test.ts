@@ -1,12 +1,16 @@
 import {createWriteStream, existsSync, readFileSync, statSync, writeFileSync} from 'node:fs';
 import {gunzipSync, gzipSync} from 'node:zlib';
 import omit from 'lodash/omit';
-import {backUp, dump} from '../../src/backup/backup.ts';
-import {tablesToCopy, verifyBackup} from '../../src/backup/format.ts';
+import {generateIdentity, identityToRecipient} from 'age-encryption';
+import {dump} from '../../src/backup/backup.ts';
+import {tablesToCopy} from '../../src/backup/format.ts';
+import {verifyBackup} from '../../src/backup/read.ts';
 import {restore, restoreInto} from '../../src/backup/restore.ts';
+import {backUp, saveBackup} from '../../src/backup/save.ts';
 import {appliedMigrations} from '../../src/database/migrate.ts';
 import {seedDemo} from '../../src/demo/index.ts';
 import {engines, openTestDatabase, saveRv, startTestServer} from '../support/index.ts';
+import {fixturesOf} from '../support/fixtures.ts';
 import {describePostgres, scratchPaths, times} from './helpers.ts';
 
 const scratch = scratchPaths();
@@ -25,6 +29,8 @@ const idOf = async query => (await query('SELECT id FROM private.instance'))[0].
 const guards = query =>
   query(`SELECT (SELECT count(*) FROM pg_constraint WHERE contype = 'f' AND convalidated) AS keys,
                 (SELECT count(*) FROM pg_trigger WHERE tgenabled = 'O' AND NOT tgisinternal) AS triggers`);
+
+const without = (table: string) => (text: string) => text.replace(new RegExp(`^\\{"table":"${table}".*\n`, 'm'), '');
 
 async function withEmpty(engine, use) {
   const database = await openTestDatabase(engine);
@@ -50,7 +56,7 @@ describe.each(engines)('a backup of %s', engine => {
       lng: -1e-7,
     });
     await server.sql(
-      `INSERT INTO private.deleted_ids SELECT gen_random_uuid(), 'visits' FROM generate_series(1, 2500)`,
+      `INSERT INTO private.deleted_ids SELECT gen_random_uuid(), 'visits' FROM generate_series(1, 6000)`,
     );
     await dump(server.database, createWriteStream(file));
   });
@@ -66,18 +72,60 @@ describe.each(engines)('a backup of %s', engine => {
     }),
   );
 
-  test('with a table missing restores nothing, and leaves room for a whole one', () =>
+  test('is held to its counts and its checksum', async () => {
+    await expect(verifyBackup(edited(file, without('private.deleted_ids')))).rejects.toThrow(
+      /written with 6000 rows of private.deleted_ids, and holds [1-9]/,
+    );
+    for (const edit of [
+      text => text.replace('Blue gate', 'Blue gale'),
+      text => text.replace(/^\{"table.*\n/m, '$&$&'),
+      text => text.replace(/\{"end".*/, '{"end":true}'),
+      text => text + text,
+    ]) {
+      await expect(verifyBackup(edited(file, edit))).rejects.toThrow('is damaged');
+    }
+  });
+
+  test('is taken after a browser has unpacked it', () =>
     withEmpty(engine, async database => {
-      const partial = edited(file, text => text.replace(/^\{"table":"public.groups".*\n/m, ''));
-      await expect(load(database, partial)).rejects.toThrow('Nothing was restored');
+      const unpacked = scratch();
+      writeFileSync(unpacked, gunzipSync(readFileSync(file)));
+      await load(database, unpacked);
+      expect(await contents(database.lookUp)).toEqual(await contents(server.sql));
+    }));
+
+  test('can be encrypted, and then restores only with one of its keys', () =>
+    withEmpty(engine, async database => {
+      const [mine, spare, other] = await Promise.all(times(3, generateIdentity));
+      const publicKeys = await Promise.all([spare, mine].map(identityToRecipient));
+      const sealed = scratch();
+      await saveBackup(sealed, destination => dump(server.database, destination), {publicKeys});
+      await expect(verifyBackup(sealed)).rejects.toThrow('is encrypted');
+      await expect(verifyBackup(sealed, [other])).rejects.toThrow('another key');
+      await restoreInto(database, sealed, await verifyBackup(sealed, [mine]), {moved: true, secretKeys: [mine]});
+      expect(await contents(database.lookUp)).toEqual(await contents(server.sql));
+
+      writeFileSync(sealed, readFileSync(sealed).subarray(0, -1));
+      await expect(verifyBackup(sealed, [mine])).rejects.toThrow('is damaged');
+      const halfway = async destination => void destination.end(readFileSync(file).subarray(0, 900));
+      await expect(saveBackup(scratch('half'), halfway, {publicKeys})).rejects.toThrow('is damaged');
+      expect(existsSync(scratch('half'))).toBe(false);
+    }));
+
+  test('from 1.0.0, with a line missing, restores nothing and leaves room for a whole one', () =>
+    withEmpty(engine, async database => {
+      const {backup} = fixturesOf('1.0.0');
+      for (const table of ['public.groups', 'public.visits']) {
+        await expect(load(database, edited(backup, without(table)))).rejects.toThrow('Nothing was restored');
+      }
       expect(await appliedMigrations(database.lookUp)).toEqual([]);
-      await load(database, file);
+      await load(database, backup);
     }));
 
   test('is refused when it is damaged, before anything is created', async () => {
     const whole = readFileSync(file);
     const flipped = at => Buffer.from(whole).fill(whole.at(at) ^ 1, at, at + 1);
-    const unfinished = readFileSync(edited(file, text => text.replace('{"end":true}\n', '')));
+    const unfinished = readFileSync(edited(file, text => text.replace(/\{"end".*\n/, '')));
     const [dataDir, damaged] = [scratch(), scratch()];
     for (const bytes of [
       '',
@@ -91,7 +139,7 @@ describe.each(engines)('a backup of %s', engine => {
       writeFileSync(damaged, bytes);
       await expect(restore({dataDir}, damaged)).rejects.toThrow('is damaged, or is not a backup');
     }
-    const later = edited(file, text => text.replace('"]}\n', '","999_later"]}\n'));
+    const later = edited(file, text => text.replace('"],', '","999_later"],'));
     await expect(restore({dataDir}, later)).rejects.toThrow('later version');
     await expect(restore({dataDir}, scratch())).rejects.toThrow('cannot be read');
     expect(existsSync(dataDir)).toBe(false);

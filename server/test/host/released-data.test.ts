@@ -19,7 +19,7 @@ writeFileSync(
 );
 jest.unstable_mockModule('../../src/package-files.ts', () => ({...packageFiles, MIGRATIONS_DIR}));
 
-const {readBatches, verifyBackup} = await import('../../src/backup/format.ts');
+const {readBatches, verifyBackup} = await import('../../src/backup/read.ts');
 const {restoreInto} = await import('../../src/backup/restore.ts');
 const {appliedMigrations, migrate} = await import('../../src/database/migrate.ts');
 const {openDatabase} = await import('../../src/database/open.ts');

@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {createWriteStream} from 'node:fs';
 import {deleteAccount, describeGroups, replaceAdmin} from '../../src/backup/accounts.ts';
 import {dump} from '../../src/backup/backup.ts';
-import {verifyBackup} from '../../src/backup/format.ts';
+import {verifyBackup} from '../../src/backup/read.ts';
 import {restoreInto} from '../../src/backup/restore.ts';
 import {
   bearer,

@@ -3,7 +3,7 @@ import {createWriteStream, readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {ENTITIES, ENTITY_NAMES, withDefaults, writableFields} from '@rvt/rules';
 import {dump} from '../../src/backup/backup.ts';
-import {verifyBackup} from '../../src/backup/format.ts';
+import {verifyBackup} from '../../src/backup/read.ts';
 import {restoreInto} from '../../src/backup/restore.ts';
 import {SCHEMA_DIR} from '../../src/package-files.ts';
 import {GENERATED_SQL} from '../../src/sync/generate.ts';
