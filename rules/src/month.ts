@@ -1,0 +1,108 @@
+/** One publisher's figures for a month. They follow who made each visit, and not who has the RV now. */
+import {monthOf, type Month} from './calendar.ts';
+import type {ReturnVisit, Visit} from './entities/index.ts';
+import type {Transfer} from './model.ts';
+
+export const FIGURES = ['studies', 'met', 'added', 'notHome'] as const;
+export type Figure = (typeof FIGURES)[number];
+
+/** What one RV adds to each figure, by month. A person counts once in a month, and a not-home each time. */
+export type Share = Partial<Record<Month, Partial<Record<Figure, number>>>>;
+
+/** The shares of RVs that have left the phone. They hold months and numbers, under part of a random id. */
+export type KeptShares = Readonly<Record<string, Share>>;
+
+export interface Countable {
+  rv: Pick<ReturnVisit, 'id' | 'ownerId' | 'createdOn'>;
+  visits: readonly Pick<Visit, 'publisherId' | 'visitedAt' | 'outcome' | 'isStudy'>[];
+  /** Newest first. */
+  transfers: readonly Pick<Transfer, 'kind' | 'state' | 'fromId'>[];
+}
+
+export const keptKeyOf = (rvId: string): string => rvId.slice(-12);
+
+function firstOwnerOf({rv, transfers}: Countable): string | null {
+  const first = transfers.filter(({kind, state}) => kind === 'permanent' && state === 'completed').at(-1);
+  return first ? first.fromId : rv.ownerId;
+}
+
+/** With `from`, the months before it are left out. */
+export function shareOf(record: Countable, userId: string, from: Month = ''): Share {
+  const share: Share = {};
+  if (firstOwnerOf(record) === userId) {
+    share[monthOf(record.rv.createdOn)] = {added: 1};
+  }
+  for (const {publisherId, visitedAt, outcome, isStudy} of record.visits) {
+    if (publisherId === userId && outcome !== 'declined' && visitedAt >= from) {
+      const counts = (share[monthOf(visitedAt)] ??= {});
+      if (outcome === 'not_home') {
+        counts.notHome = (counts.notHome ?? 0) + 1;
+      } else {
+        counts.met = 1;
+        if (isStudy) {
+          counts.studies = 1;
+        }
+      }
+    }
+  }
+  return share;
+}
+
+/** Takes over the shares of RVs that are leaving. It returns `kept` itself when they add nothing. */
+export function keepShares(kept: KeptShares, leaving: readonly Countable[], userId: string): KeptShares {
+  const shares = leaving
+    .map(record => [keptKeyOf(record.rv.id), shareOf(record, userId)] as const)
+    .filter(([key, share]) => key in kept || Object.keys(share).length > 0);
+  return shares.length === 0 ? kept : {...kept, ...Object.fromEntries(shares)};
+}
+
+/** For RVs that should never have counted, such as a duplicate that was deleted. */
+export const dropKept = (kept: KeptShares, month: Month, figure: Figure): KeptShares =>
+  Object.fromEntries(
+    Object.entries(kept).map(([key, share]) => [
+      key,
+      share[month] ? {...share, [month]: {...share[month], [figure]: 0}} : share,
+    ]),
+  );
+
+export interface Tally<Item> {
+  total: number;
+  people: {record: Item; count: number}[];
+  /** The part of the total that comes from RVs that have left. */
+  kept: number;
+}
+
+export type MonthTallies<Item> = Record<Figure, Tally<Item>>;
+
+/** The figures of each month asked for. An RV that has come back counts from its visits again. */
+export function talliesOf<Item extends Countable>(
+  records: Iterable<Item>,
+  kept: KeptShares,
+  userId: string,
+  months: readonly Month[],
+): MonthTallies<Item>[] {
+  const none = (): Tally<Item> => ({total: 0, people: [], kept: 0});
+  const tallies = months.map(() => ({studies: none(), met: none(), added: none(), notHome: none()}));
+  const add = (share: Share, record?: Item): void =>
+    tallies.forEach((figures, index) => {
+      const counts = share[months[index] ?? ''];
+      for (const figure of counts ? FIGURES : []) {
+        const count = counts?.[figure] ?? 0;
+        figures[figure].total += count;
+        if (!record) {
+          figures[figure].kept += count;
+        } else if (count > 0) {
+          figures[figure].people.push({record, count});
+        }
+      }
+    });
+
+  const gone = new Map(Object.entries(kept));
+  const earliest = [...months].sort()[0];
+  for (const record of records) {
+    gone.delete(keptKeyOf(record.rv.id));
+    add(shareOf(record, userId, earliest), record);
+  }
+  gone.forEach(share => add(share));
+  return tallies;
+}
