@@ -15,14 +15,17 @@ textarea {
   field-sizing: content;
 }
 
-[role='radio'] {
+[role='radio'],
+[data-quick] {
+  cursor: pointer;
   -webkit-user-select: none;
   user-select: none;
   touch-action: manipulation;
 }
 
 /* Not opacity, which would have the browser sort the page into layers again on each press. */
-[role='radio']:active {
+[role='radio']:active,
+[data-quick]:active {
   box-shadow: inset 0 0 0 100px rgb(128 128 128 / 30%);
 }
 

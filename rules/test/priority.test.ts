@@ -4,7 +4,16 @@ import {addDays, INTEREST_LEVELS, NO_FILTER, passesFilter, priorityOf, sortRecor
 const TODAY = '2027-01-06';
 const day = (fromToday: number) => addDays(TODAY, fromToday);
 const record = (id: string, fields = {}, visits = []) => ({
-  rv: {id, interest: 50, status: 'active', createdOn: TODAY, lastVisitAt: null, nextVisitAt: null, ...fields},
+  rv: {
+    id,
+    alias: 'Rosa',
+    interest: 50,
+    status: 'active',
+    createdOn: TODAY,
+    lastVisitAt: null,
+    nextVisitAt: null,
+    ...fields,
+  },
   visits,
 });
 const order = (records, sort = 'priority', today = TODAY) => sortRecords(records, sort, today).map(({rv}) => rv.id);
@@ -34,6 +43,8 @@ const FIGURES = {
   priority: byPriority,
   interest: one => [-one.interest, -waited(one), ...byPriority(one)],
   nextVisit: one => [one.nextIn ?? 999, ...byPriority(one)],
+  // Everyone here is called Rosa.
+  name: byPriority,
 };
 
 describe.each(SORTS)('the order by %s', sort => {
@@ -116,4 +127,11 @@ describe('a filter', () => {
     const passed = records.filter(({rv}) => passesFilter(rv, {...NO_FILTER, ...choices}, TODAY));
     expect(passed.map(({rv}) => rv.id)).toEqual(ids);
   });
+});
+
+test('names follow the alphabet of the language, whatever their case, with numbers by value', () => {
+  const records = ['Zoe', 'Åke', 'flat 10', 'Émile', 'Flat 9', 'adam'].map(alias => record(alias, {alias}));
+  const inOrder = language => sortRecords(records, 'name', TODAY, language).map(({rv}) => rv.alias);
+  expect(inOrder('en')).toEqual(['adam', 'Åke', 'Émile', 'Flat 9', 'flat 10', 'Zoe']);
+  expect(inOrder('sv')).toEqual(['adam', 'Émile', 'Flat 9', 'flat 10', 'Zoe', 'Åke']);
 });

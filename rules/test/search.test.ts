@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import {fold, matchIn, searchRecords} from '../src/index.ts';
+import {fold, matchesIn, searchRecords} from '../src/index.ts';
 
-const record = (fields = {}, topics: (string | null)[] = []) => ({
-  rv: {alias: 'Someone', area: null, locationText: 'No. 4', notes: '', ...fields},
-  visits: topics.map(topic => ({topic})),
+const record = (fields = {}, topics: (string | null)[] = [], notes: string | null = null) => ({
+  rv: {alias: 'Someone', area: null, locationText: 'No. 4', contact: null, notes: '', nextTopic: null, ...fields},
+  visits: topics.map(topic => ({topic, notes})),
 });
 const finds = (query: string, one) => searchRecords([one], query).length === 1;
 const anyText = fc.string({
@@ -43,6 +43,20 @@ test.each([
   ['rosa', '\u202aRo\u00adsa\u202c'],
   ['(back', 'Flat (back door)'],
   ['🌹', 'Rosa 🌹'],
+  ['st marys', "St. Mary's Close"],
+  ["St. Mary's", 'St Marys Close'],
+  ['stmarys', 'St. Mary’s Close'],
+  ['anne marie', 'Anne-Marie'],
+  ['anne-marie', 'Anne Marie'],
+  ['annemarie', '(Anne - Marie)'],
+  ['anne marie', 'Annemarie'],
+  ['valdes teodoro', 'Teodoro Valdés'],
+  ['5550142', '(555) 01-42'],
+  ['(555) 0142', '5550142'],
+  ['0090012', '07700 900.123'],
+  ['+447700', '(+44) 7700 900123'],
+  ['0301234567', '030/1234567'],
+  ['555 0142', '٥٥٥٠١٤٢'],
 ])('%j finds %j', (query, alias) => {
   expect(finds(query, record({alias}))).toBe(true);
 });
@@ -57,7 +71,11 @@ test.each([
   ['.*', 'Rosa'],
   ['%', 'Rosa'],
   ['null', 'Rosa'],
-  ['rosa no', 'Rosa'],
+  ['rosano', 'Rosa'],
+  ['rosa', 'Zero sales'],
+  ['rosa quarry', 'Rosa'],
+  ['1/2', 'Flat 12'],
+  ['a+b', 'ab'],
 ])('%j does not find %j', (query, alias) => {
   expect(finds(query, record({alias}, [null]))).toBe(false);
 });
@@ -67,20 +85,33 @@ test.each([
   ['area', record({area: 'Blue gate'})],
   ['locationText', record({locationText: 'Blue gate'})],
   ['notes', record({notes: 'Blue gate'})],
+  ['contact', record({contact: 'Blue gate'})],
+  ['nextTopic', record({nextTopic: 'Blue gate'})],
+  ['visitNotes', record({}, ['Blue'], 'Blue gate')],
   ['topic', record({}, [null, 'Psalm 37', 'Blue gate'])],
 ])('search looks in the %s', (field, one) => {
   expect(searchRecords([record(), one], 'blue gate')).toEqual([one]);
-  expect(matchIn(one, 'blue gate')).toEqual({field, excerpt: 'Blue gate'});
+  expect(matchesIn(one, 'blue gate')).toEqual([{field, excerpt: 'Blue gate'}]);
+});
+
+test('words may lie in different texts, and each that is not in view is pointed out', () => {
+  const one = record({alias: 'Teodoro Valdés', locationText: 'Quarry Road', contact: '555 0142'});
+  expect(finds('0142 teodoro quarry', one)).toBe(true);
+  expect(matchesIn(one, '0142 teodoro quarry', ['alias'])).toEqual([
+    {field: 'locationText', excerpt: 'Quarry Road'},
+    {field: 'contact', excerpt: '555 0142'},
+  ]);
+  expect(matchesIn(one, 'valdes', ['alias'])).toEqual([]);
 });
 
 test('a blank query finds everything and points at nothing', () => {
   expect(finds(' \t', record())).toBe(true);
-  expect(matchIn(record(), ' ')).toBeNull();
+  expect(matchesIn(record(), ' ')).toEqual([]);
 });
 
 test('an excerpt keeps the user’s spelling and a few words on either side', () => {
   const notes = 'Große Straße, größer als früher.\n\nThe café has a blue gate and a very loud dog';
-  expect(matchIn(record({notes}), 'CAFE')?.excerpt).toBe('…als früher. The café has a blue…');
+  expect(matchesIn(record({notes}), 'CAFE')[0].excerpt).toBe('…als früher. The café has a blue…');
 });
 
 test('any run of whole words in the notes is found', () => {
@@ -89,6 +120,18 @@ test('any run of whole words in the notes is found', () => {
       finds(words, record({notes: `${before} ${words} ${after}`})),
     ),
     {seed: 1, numRuns: 1000},
+  );
+});
+
+test('neither the order of the words nor their stops, hyphens and apostrophes matter', () => {
+  const words = fc.array(fc.stringMatching(/^[a-cñ0-2]{1,4}$/), {minLength: 1, maxLength: 5});
+  const gap = fc.constantFrom(' ', '-', '. ', '’', '', ' – ');
+  fc.assert(
+    fc.property(words, gap, gap, (parts, stored, typed) => {
+      const one = record({notes: parts.join(stored)});
+      return finds(parts.join(typed), one) && finds([...parts].reverse().join(' '), one);
+    }),
+    {seed: 3, numRuns: 500},
   );
 });
 

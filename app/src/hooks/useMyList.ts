@@ -2,6 +2,7 @@ import {NO_FILTER, sortRecords, type Filter, type Sort} from '@rvt/rules';
 import {useMemo} from 'react';
 import {useSession} from '../context/SessionContext';
 import {useToday} from '../context/TodayContext';
+import {deviceLanguage} from '../services/platform/locale';
 import type {RvRecord} from '../types';
 import {isMine} from '../utils/people';
 import {useDeferredSnapshot} from './useDeferredSnapshot';
@@ -21,6 +22,6 @@ export function useMyList(): RvRecord[] {
   const today = useToday();
   return useMemo(() => {
     const mine = [...records.values()].filter(({rv}) => isMine(rv, userId));
-    return sortRecords(mine, sort, today);
+    return sortRecords(mine, sort, today, deviceLanguage());
   }, [records, userId, sort, today]);
 }

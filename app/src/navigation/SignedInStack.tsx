@@ -9,6 +9,7 @@ import {TransferFormScreen} from '../screens/group/TransferFormScreen';
 import {AvailabilityScreen} from '../screens/main/AvailabilityScreen';
 import {DeleteAccountScreen} from '../screens/main/DeleteAccountScreen';
 import {LogVisitScreen} from '../screens/main/LogVisitScreen';
+import {MonthPeopleScreen} from '../screens/main/MonthPeopleScreen';
 import {PrivacyScreen} from '../screens/main/PrivacyScreen';
 import {ProfileFormScreen} from '../screens/main/ProfileFormScreen';
 import {RvDetailScreen} from '../screens/main/RvDetailScreen';
@@ -40,6 +41,7 @@ export function SignedInStack(): ReactElement {
       <Stack.Screen name="LogVisit" component={LogVisitScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="MonthPeople" component={MonthPeopleScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
       <Stack.Screen name="RvDetail" component={RvDetailScreen} />

@@ -6,7 +6,7 @@ import {useInboxNotifications} from '../hooks/useInboxNotifications';
 import {useReminders} from '../hooks/useReminders';
 import {InboxScreen} from '../screens/main/InboxScreen';
 import {ProfileScreen} from '../screens/main/ProfileScreen';
-import {RvListScreen} from '../screens/main/RvListScreen';
+import {VisitsScreen} from '../screens/main/VisitsScreen';
 import {DashboardScreen} from '../screens/overseer/DashboardScreen';
 import {TabBar} from './TabBar';
 import type {TabParams} from './types';
@@ -20,7 +20,7 @@ export function Tabs(): ReactElement {
   useReopenInterruptedForm();
   return (
     <Tab.Navigator screenOptions={{headerShown: false}} tabBar={props => <TabBar {...props} />}>
-      <Tab.Screen name="Visits" component={RvListScreen} />
+      <Tab.Screen name="Visits" component={VisitsScreen} />
       <Tab.Screen name="Inbox" component={InboxScreen} />
       {me.role === 'overseer' && me.membership === 'active' && (
         <Tab.Screen name="Overseer" component={DashboardScreen} />

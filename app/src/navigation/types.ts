@@ -1,6 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {GroupFilter, Outcome} from '@rvt/rules';
+import type {Figure, GroupFilter, Month, Outcome} from '@rvt/rules';
 
 export type TabParams = {
   Visits: undefined;
@@ -24,6 +24,7 @@ export type StackParams = {
   /** `requestId` moves that invitation to another time. */
   PartnerInvite: {rvId: string; toId: string; requestId?: string};
   NoteForm: {rvId: string};
+  MonthPeople: {month: Month; figure: Figure};
   GroupRvs: GroupFilter | undefined;
   Areas: undefined;
   Group: undefined;

@@ -6,6 +6,7 @@ import {authorize} from './http/authorize';
 import {createCall, type Call} from './http/call';
 import {createOnlineActions} from './http/onlineActions';
 import {openImportLog} from './storage/importLog';
+import {keepSharesOfLeavers} from './keptShares';
 import {createPreferences} from './storage/preferences';
 import {createLocalActions} from './store/localActions';
 import {exchange} from './sync/exchange';
@@ -33,6 +34,7 @@ export function startSession(
   const actions = createLocalActions(store, platform, sync.soon);
   const preferences = createPreferences(folder);
   preferences.load(folder.contents);
+  const stopKeepingShares = keepSharesOfLeavers(actions, preferences, platform.reportError);
   actions.keepTimeZone();
   const stopWatchingZone = platform.foreground.subscribe(actions.keepTimeZone);
 
@@ -50,6 +52,7 @@ export function startSession(
       stopped = true;
       sync.stop();
       stopWatchingZone();
+      stopKeepingShares();
       return folder.close();
     },
   };

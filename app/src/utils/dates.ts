@@ -1,16 +1,29 @@
-import {dayOf, daysBetween, type Day, type WallClock} from '@rvt/rules';
+import {dayOf, daysBetween, firstDayOf, type Day, type Month, type WallClock} from '@rvt/rules';
+import once from 'lodash/once';
 import {t} from '../i18n';
 
 /** Formats in the device's locale. A wall-clock value is read and written as UTC, so no zone can shift it. */
 export function wallClockFormat(options: Intl.DateTimeFormatOptions): (when: WallClock) => string {
-  const format = new Intl.DateTimeFormat(undefined, {...options, timeZone: 'UTC'});
-  return when => format.format(new Date(`${dayOf(when)}T${when.slice(11) || '00:00'}Z`));
+  const format = once(() => new Intl.DateTimeFormat(undefined, {...options, timeZone: 'UTC'}));
+  return when => format().format(new Date(`${dayOf(when)}T${when.slice(11) || '00:00'}Z`));
 }
 
 const withinYear = wallClockFormat({weekday: 'short', day: 'numeric', month: 'short'});
 const withYear = wallClockFormat({day: 'numeric', month: 'short', year: 'numeric'});
 const inFull = wallClockFormat({weekday: 'short', day: 'numeric', month: 'short', year: 'numeric'});
 export const formatTime = wallClockFormat({hour: 'numeric', minute: '2-digit'});
+
+export const formatFullDay = wallClockFormat({weekday: 'long', day: 'numeric', month: 'long', year: 'numeric'});
+
+const MONTH_FORMATS = {
+  withYear: wallClockFormat({month: 'long', year: 'numeric'}),
+  long: wallClockFormat({month: 'long'}),
+  short: wallClockFormat({month: 'short'}),
+  year: wallClockFormat({year: 'numeric'}),
+};
+
+export const formatMonth = (month: Month, part: keyof typeof MONTH_FORMATS = 'withYear'): string =>
+  MONTH_FORMATS[part](firstDayOf(month));
 
 const NEAR_DAYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {[-1]: 'yesterday', 0: 'today', 1: 'tomorrow'};
 

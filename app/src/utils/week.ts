@@ -2,8 +2,10 @@ import {addDays, blocksCovered, clockAt, DAY_BLOCKS, outsideBlocks, type TimeRan
 import {t} from '../i18n';
 import {formatTime, wallClockFormat} from './dates';
 
-/** Weekdays as they are shown: from Monday, so that the weekend stays together. */
-export const WEEK = [1, 2, 3, 4, 5, 6, 0] as const;
+export const weekdaysFrom = (first: number): number[] => Array.from({length: 7}, (_, index) => (first + index) % 7);
+
+/** In a sentence the days run from Monday, so that "Sat, Sun" stay together. */
+const WEEK = weekdaysFrom(1);
 
 const A_SUNDAY = '2023-01-01';
 

@@ -99,6 +99,21 @@ test('every tab opens, and a pin dropped on the map reaches the server', async (
   });
 });
 
+test('Not home in the Plan is counted in the Month', async () => {
+  await signIn('grace@example.org');
+  await pressId('view-plan');
+  await pressId('toggle-month');
+  await pressId(`day-${localDay(new Date())}`);
+  await tap((await screen.findAllByTestId('not-home'))[0]);
+  await screen.findByTestId('another-day');
+
+  await pressId('view-month');
+  await pressId('month-notHome');
+  expect(await screen.findByTestId('month-people')).toHaveTextContent(/Amélie1 time/);
+  await press('Undo');
+  await waitFor(() => expect(screen.getByTestId('month-people')).not.toHaveTextContent(/Amélie/));
+});
+
 test('a visit is logged through the phone’s own picker and calendar', async () => {
   await signIn('grace@example.org');
   fireEvent.press(screen.getAllByTestId('rv-alias')[0]);

@@ -8,7 +8,7 @@ import {AccessibilityInfo} from 'react-native';
 import {DialogProvider} from '../../src/components/dialog/DialogProvider';
 import {UndoProvider} from '../../src/components/undo/UndoProvider';
 import {SessionProvider} from '../../src/context/SessionContext';
-import {RvListScreen} from '../../src/screens/main/RvListScreen';
+import {VisitsScreen} from '../../src/screens/main/VisitsScreen';
 import {createCell} from '../../src/services/observable';
 import {clock} from '../../src/services/platform/clock';
 import {createDisk} from '../../src/services/storage/disk';
@@ -38,7 +38,7 @@ async function openList() {
         <NavigationContainer>
           <UndoProvider>
             <Stack.Navigator>
-              <Stack.Screen name="Visits" component={RvListScreen} />
+              <Stack.Screen name="Visits" component={VisitsScreen} />
             </Stack.Navigator>
           </UndoProvider>
         </NavigationContainer>

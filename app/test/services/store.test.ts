@@ -1,5 +1,6 @@
-import {addDays, statusOn} from '@rvt/rules';
+import {addDays, monthOf, statusOn, talliesOf} from '@rvt/rules';
 import {startTestServer} from '../../../server/test/support';
+import {forgetShares} from '../../src/services/keptShares';
 import {signedInPhone} from './support/phone';
 
 const today = new Date().toISOString().slice(0, 10);
@@ -170,4 +171,22 @@ describe('when storage fails', () => {
     expect(phone.everythingStored).toBe(before);
     expect(phone.reported.map(String)).toEqual(['Failure: storage']);
   });
+});
+
+test('an RV deleted offline goes on counting in its month, until it is taken back', async () => {
+  const studies = () => {
+    const {userId, preferences} = phone.session;
+    const kept = preferences.getState().keptShares ?? {};
+    return talliesOf(phone.snapshot.records.values(), kept, userId, [monthOf(today)])[0].studies.total;
+  };
+  const id = await phone.addRv();
+  await phone.logVisit(id, {isStudy: true});
+  await phone.write('delete', 'returnVisit', id);
+  expect([phone.snapshot.records.size, studies()]).toEqual([0, 1]);
+
+  await phone.sync();
+  await phone.launch();
+  expect(studies()).toBe(1);
+  await forgetShares(phone.session.preferences, [id]);
+  expect(studies()).toBe(0);
 });

@@ -3,9 +3,10 @@ import {useField} from 'formik';
 import type {ReactElement} from 'react';
 import {Pressable, useWindowDimensions, View} from 'react-native';
 import {t} from '../../i18n';
+import {firstWeekday} from '../../services/platform/locale';
 import {MAX_WIDTH, PRESSED, TARGET, themedStyles, useTextScale} from '../../theme';
 import {onSpaceKey} from '../../utils/keyboard';
-import {describeOddTimes, formatHours, WEEK, weekdayName} from '../../utils/week';
+import {describeOddTimes, formatHours, weekdayName, weekdaysFrom} from '../../utils/week';
 import {Button} from '../controls/Button';
 import {Icon} from '../display/Icon';
 import {Text} from '../display/Text';
@@ -70,7 +71,7 @@ export function WeekField(field: FieldProps): ReactElement {
             ))}
           </View>
         )}
-        {WEEK.map(weekday => (
+        {weekdaysFrom(firstWeekday()).map(weekday => (
           <View key={weekday} style={asGrid ? styles.line : styles.stack}>
             <Text variant={asGrid ? 'body' : 'strong'} style={asGrid && dayColumn}>
               {weekdayName(weekday, asGrid ? 'short' : 'long')}

@@ -7,7 +7,7 @@ import {Text} from '../display/Text';
 import {FixedLine} from './FixedLine';
 import {levelWords} from './levelWords';
 
-const SIZE = 52;
+const SIZE = 44;
 
 /** As wide at 25% as at 100%, so that a change of level wraps no text beside it. */
 export function InterestBadge({level}: {level: Interest}): ReactElement {
@@ -24,5 +24,5 @@ export function InterestBadge({level}: {level: Interest}): ReactElement {
 
 const styles = StyleSheet.create({
   badge: {minHeight: SIZE, borderRadius: SIZE / 2, justifyContent: 'center'},
-  percent: {flexShrink: 0, fontSize: textSize(15), fontWeight: '700'},
+  percent: {flexShrink: 0, fontSize: textSize(14), fontWeight: '700'},
 });

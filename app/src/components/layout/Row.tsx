@@ -9,6 +9,8 @@ interface Props {
   label: string;
   /** At the right, in grey. */
   value?: string;
+  /** At the right, in bold blue. */
+  figure?: number;
   icon?: IconName;
   /** Further lines under the label. */
   children?: ReactNode;
@@ -17,7 +19,7 @@ interface Props {
 }
 
 /** The grey rounded row inside a card: a figure, a person, or a way to another screen. */
-export function Row({label, value, icon, children, onPress, testID}: Props): ReactElement {
+export function Row({label, value, figure, icon, children, onPress, testID}: Props): ReactElement {
   const styles = useStyles();
   const content = (
     <>
@@ -29,6 +31,11 @@ export function Row({label, value, icon, children, onPress, testID}: Props): Rea
         </Cluster>
         {children}
       </View>
+      {figure !== undefined && (
+        <Text variant="heading" tone="accent" style={styles.figure}>
+          {figure.toLocaleString()}
+        </Text>
+      )}
     </>
   );
   return onPress ? (
@@ -53,6 +60,7 @@ const useStyles = themedStyles(colors => ({
     borderRadius: 8,
     backgroundColor: colors.row,
   },
+  figure: {flexShrink: 0},
   lines: {flex: 1, gap: 4},
   ends: {justifyContent: 'space-between', rowGap: 0},
 }));

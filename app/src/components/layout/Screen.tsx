@@ -12,6 +12,8 @@ export interface ScreenProps {
   title: string;
   /** At the right of the header. */
   actions?: ReactNode;
+  /** At the foot of the header. */
+  tabs?: ReactNode;
   /** Under the header, outside the scrolling part. */
   banner?: ReactNode;
   /** Stays in view, above the keyboard. */
@@ -28,6 +30,7 @@ export interface ScreenProps {
 export function Screen({
   title,
   actions,
+  tabs,
   banner,
   footer,
   scroll = true,
@@ -59,6 +62,7 @@ export function Screen({
             <View style={styles.actions}>{actions}</View>
           </View>
         </View>
+        {tabs}
       </View>
       <View role="main" style={[styles.fill, sides, !inTab && {paddingBottom: insets.bottom}]}>
         {banner}

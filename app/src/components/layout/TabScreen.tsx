@@ -1,17 +1,23 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {InstallOffer} from '../install/InstallOffer';
 import {SyncBanner} from '../sync/SyncBanner';
 import {SyncIndicator} from '../sync/SyncIndicator';
 import {Screen, type ScreenProps} from './Screen';
 
-type Props = Pick<ScreenProps, 'title' | 'scroll' | 'children'> & {steady?: boolean};
+type Props = Pick<ScreenProps, 'title' | 'tabs' | 'scroll' | 'children'> & {steady?: boolean; action?: ReactNode};
 
-export function TabScreen({steady, ...props}: Props): ReactElement {
+export function TabScreen({steady, action, ...props}: Props): ReactElement {
+  const actions = (
+    <>
+      <SyncIndicator />
+      {action}
+    </>
+  );
   const banner = (
     <>
       <SyncBanner steady={steady} />
       <InstallOffer steady={steady} />
     </>
   );
-  return <Screen {...props} inTab actions={<SyncIndicator />} banner={banner} />;
+  return <Screen {...props} inTab actions={actions} banner={banner} />;
 }

@@ -8,13 +8,14 @@ import {isMine} from '../../utils/people';
 import {Button} from '../controls/Button';
 import {EmptyState} from '../display/EmptyState';
 import {Spinner} from '../display/Spinner';
-import type {ListView} from './ListToolbar';
+import {ONLY_ARCHIVED} from './filterOptions';
+import type {ListChoices} from './useListChoices';
 
 interface Props {
   searching: boolean;
   /** What the search finds before any filter. None of it is listed. */
   hidden: readonly RvRecord[];
-  onChange: (change: Partial<ListView>) => void;
+  onChange: (change: Partial<ListChoices>) => void;
 }
 
 /** Says why nothing is listed, and offers the way on. */
@@ -24,28 +25,26 @@ export function EmptyList({searching, hidden, onChange}: Props): ReactElement {
   // Asked of the store itself, since the list hears of new records a moment later.
   const hasAny = useSnapshot(({records}) => [...records.values()].some(({rv}) => isMine(rv, userId)));
   const {hasPulled, phase} = useSyncStatus();
+  const showAll = (): void => onChange({query: '', filter: NO_FILTER});
 
   if (hidden.some(({rv}) => rv.status !== 'archived')) {
     return (
       <EmptyState icon="filter-alt" title={t('list.empty.filtered')}>
-        <Button title={t('list.empty.showAll')} onPress={() => onChange({filter: NO_FILTER})} />
+        <Button title={t('list.empty.showAll')} onPress={showAll} />
       </EmptyState>
     );
   }
   if (hidden.length > 0) {
     return (
       <EmptyState icon="archive" title={t('list.empty.archived', {count: hidden.length})}>
-        <Button
-          title={t('list.empty.showArchived')}
-          onPress={() => onChange({filter: {...NO_FILTER, statuses: ['archived']}})}
-        />
+        <Button title={t('list.empty.showArchived')} onPress={() => onChange({filter: ONLY_ARCHIVED})} />
       </EmptyState>
     );
   }
   if (hasAny && searching) {
     return (
       <EmptyState icon="search-off" title={t('list.empty.noMatch')} message={t('list.empty.noMatchMessage')}>
-        <Button title={t('list.empty.showAll')} onPress={() => onChange({query: ''})} />
+        <Button title={t('list.empty.showAll')} onPress={showAll} />
       </EmptyState>
     );
   }

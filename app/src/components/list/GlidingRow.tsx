@@ -43,8 +43,10 @@ export function GlidingRow({item: {rv}, children, onFocusCapture}: CellRendererP
   );
 }
 
+const BETWEEN_CARDS = 7;
+
 const useStyles = themedStyles(colors => ({
-  row: {paddingHorizontal: GAP, paddingBottom: GAP},
+  row: {paddingHorizontal: GAP, paddingBottom: BETWEEN_CARDS},
   above: {zIndex: 1},
   moving: {pointerEvents: 'none'},
   outline: {
@@ -52,7 +54,7 @@ const useStyles = themedStyles(colors => ({
     top: 0,
     left: GAP,
     right: GAP,
-    bottom: GAP,
+    bottom: BETWEEN_CARDS,
     borderWidth: 2,
     borderRadius: RADIUS,
     borderColor: colors.accent,

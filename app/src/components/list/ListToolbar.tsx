@@ -1,27 +1,23 @@
-import {NO_FILTER, type Filter, type Sort} from '@rvt/rules';
+import {NO_FILTER} from '@rvt/rules';
 import {memo, useState, type ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {t} from '../../i18n';
-import {GAP, RADIUS, themedStyles, useHasLargeText, useTextScale} from '../../theme';
-import {Button} from '../controls/Button';
-import {Text} from '../display/Text';
+import {GAP, useHasLargeText, useTextScale} from '../../theme';
+import {Pill} from '../controls/Pill';
 import {FilterDialog} from './FilterDialog';
-import {chosenLabels} from './filterOptions';
+import {chosenLabels, ONLY_ARCHIVED} from './filterOptions';
+import {HiddenBar} from './HiddenBar';
 import {SearchBox} from './SearchBox';
 import {SortDialog} from './SortDialog';
-import {ToolbarPill} from './ToolbarPill';
+import type {ListChoices} from './useListChoices';
 
-export interface ListView {
-  query: string;
-  sort: Sort;
-  filter: Filter;
-}
-
-interface Props extends ListView {
-  /** How many RVs are listed, and how many the user has. */
+interface Props extends ListChoices {
+  /** How many RVs are listed, and how many would be with the filter cleared. */
   count: number;
   total: number;
-  onChange: (change: Partial<ListView>) => void;
+  /** How many more the search finds among the archived. */
+  hiddenArchived: number;
+  onChange: (change: Partial<ListChoices>) => void;
   onSearchFocus: () => void;
 }
 
@@ -34,28 +30,29 @@ export const ListToolbar = memo(function ListToolbar({
   filter,
   count,
   total,
+  hiddenArchived,
   onChange,
   onSearchFocus,
 }: Props): ReactElement {
-  const styles = useStyles();
   const [dialog, setDialog] = useState<'sort' | 'filter'>();
   const close = (): void => setDialog(undefined);
   const worded = useWindowDimensions().width >= WIDTH_FOR_WORDS * useTextScale() && query === '';
   const large = useHasLargeText();
   const sortName = t(`list.sort.name.${sort}`);
   const chosen = chosenLabels(filter);
+  const counted = filter.statuses.includes('archived') ? 'withArchived' : large ? 'share' : 'showing';
   return (
     <View style={styles.toolbar}>
       <View style={styles.controls}>
         <SearchBox query={query} onFocus={onSearchFocus} onChange={typed => onChange({query: typed})} />
-        <ToolbarPill
+        <Pill
           testID="sort"
           icon="sort"
           label={t('list.sort.label', {sort: sortName})}
           title={worded ? sortName : undefined}
           onPress={() => setDialog('sort')}
         />
-        <ToolbarPill
+        <Pill
           testID="filter"
           icon="filter-alt"
           label={t('list.filter.title')}
@@ -65,20 +62,27 @@ export const ListToolbar = memo(function ListToolbar({
         />
       </View>
       {chosen.length > 0 && (
-        <View testID="filter-bar" style={styles.filterBar}>
-          <View style={styles.words}>
-            <Text variant="small" style={styles.count}>
-              {t(large ? 'list.filter.share' : 'list.filter.showing', {count, total})}
-            </Text>
-            {!large && <Text variant="small">{chosen.join(', ')}</Text>}
-          </View>
-          <Button
-            kind="plain"
-            title={t('list.filter.clear')}
-            label={t('list.filter.clearLabel')}
-            onPress={() => onChange({filter: NO_FILTER})}
-          />
-        </View>
+        <HiddenBar
+          testID="filter-bar"
+          title={t(`list.filter.${counted}`, {count, total})}
+          detail={large ? undefined : chosen.join(', ')}
+          action={{
+            title: t('list.filter.clear'),
+            label: t('list.filter.clearLabel'),
+            onPress: () => onChange({filter: NO_FILTER}),
+          }}
+        />
+      )}
+      {hiddenArchived > 0 && (
+        <HiddenBar
+          testID="archived-bar"
+          title={t('list.alsoArchived', {count: hiddenArchived})}
+          action={{
+            title: t('list.show'),
+            label: t('list.empty.showArchived'),
+            onPress: () => onChange({filter: ONLY_ARCHIVED}),
+          }}
+        />
       )}
       {dialog === 'sort' && <SortDialog chosen={sort} onChoose={choice => onChange({sort: choice})} onClose={close} />}
       {dialog === 'filter' && (
@@ -88,16 +92,7 @@ export const ListToolbar = memo(function ListToolbar({
   );
 });
 
-const useStyles = themedStyles(colors => ({
-  toolbar: {gap: GAP, padding: GAP},
+const styles = StyleSheet.create({
+  toolbar: {gap: 8, paddingHorizontal: GAP, paddingVertical: 6},
   controls: {flexDirection: 'row', gap: 8},
-  filterBar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: 14,
-    borderRadius: RADIUS,
-    backgroundColor: colors.accentSoft,
-  },
-  words: {flex: 1, paddingVertical: 6},
-  count: {fontWeight: '700'},
-}));
+});

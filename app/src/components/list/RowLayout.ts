@@ -2,7 +2,7 @@ import type {RvRecord} from '../../types';
 
 type Rows = readonly RvRecord[];
 
-const USUAL_HEIGHT = 154;
+const USUAL_HEIGHT = 114;
 
 /**
  * Where each card lies. FlatList remembers heights by position, so it loses them at every re-sort and the list

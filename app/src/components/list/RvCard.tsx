@@ -36,7 +36,7 @@ export const RvCard = memo(function RvCard({record, onInterest, ownerName, query
       <Pressable
         role="button"
         onPress={() => navigation.navigate('RvDetail', {rvId: id})}
-        style={({pressed}) => [styles.top, !stacked && styles.beside, pressed && PRESSED]}>
+        style={({pressed}) => [styles.top, !stacked && styles.beside, !onInterest && styles.alone, pressed && PRESSED]}>
         <LatestLevel rv={record.rv}>{level => <InterestBadge level={level} />}</LatestLevel>
         <RvSummary
           record={record}
@@ -44,7 +44,7 @@ export const RvCard = memo(function RvCard({record, onInterest, ownerName, query
           query={query}
           cornerWidth={stacked ? 0 : PENDING_WIDTH * scale}
         />
-        <PendingCorner rvId={id} edge={stacked ? 'top' : 'bottom'} />
+        <PendingCorner rvId={id} />
       </Pressable>
       {onInterest && (
         <View style={styles.levels}>
@@ -59,7 +59,8 @@ export const RvCard = memo(function RvCard({record, onInterest, ownerName, query
 
 const useStyles = themedStyles(colors => ({
   card: {borderRadius: RADIUS, backgroundColor: colors.card},
-  top: {columnGap: 12, rowGap: 6, padding: 12, borderRadius: RADIUS},
+  top: {columnGap: 10, rowGap: 6, paddingHorizontal: 8, paddingTop: 5, paddingBottom: 4, borderRadius: RADIUS},
   beside: {flexDirection: 'row', alignItems: 'center'},
-  levels: {paddingHorizontal: 12, paddingBottom: 12},
+  alone: {paddingTop: 10, paddingBottom: 10},
+  levels: {paddingHorizontal: 8, paddingBottom: 6},
 }));

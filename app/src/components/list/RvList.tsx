@@ -3,9 +3,7 @@ import type {Interest} from '@rvt/rules';
 import {memo, useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement} from 'react';
 import {FlatList, StyleSheet, type ListRenderItem, type NativeScrollEvent, type ViewStyle} from 'react-native';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
-import {GAP} from '../../theme';
 import type {RvRecord} from '../../types';
-import {ADD_BUTTON_SPACE} from './AddButton';
 import {GlidingRow, RowContext} from './GlidingRow';
 import {RowLayout} from './RowLayout';
 import {RvCard} from './RvCard';
@@ -62,12 +60,11 @@ export const RvList = memo(function RvList({rows, view, query, markedId, touches
         onScroll={onScroll}
         onLayout={({nativeEvent}) => layout.viewed({height: nativeEvent.layout.height})}
         scrollEventThrottle={16}
-        initialNumToRender={5}
+        initialNumToRender={6}
         windowSize={3}
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         style={styles.list}
-        contentContainerStyle={styles.content}
       />
     </RowContext>
   );
@@ -76,5 +73,4 @@ export const RvList = memo(function RvList({rows, view, query, markedId, touches
 const styles = StyleSheet.create({
   // A browser would otherwise scroll after whichever card it had picked as its anchor.
   list: {overflowAnchor: 'none'} as ViewStyle,
-  content: {paddingBottom: ADD_BUTTON_SPACE + GAP},
 });

@@ -1,14 +1,14 @@
-import {dueState, holderAt, matchIn, statusOn, type ReturnVisit} from '@rvt/rules';
+import {dueState, holderAt, matchesIn, statusOn, type Match, type ReturnVisit} from '@rvt/rules';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSnapshot} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
-import {textSize} from '../../theme';
 import type {Account, RvRecord} from '../../types';
 import {formatAgo} from '../../utils/dates';
 import {describeNextVisit} from '../../utils/nextVisit';
 import {nameOf} from '../../utils/people';
+import {DottedLine} from '../display/DottedLine';
 import {Text} from '../display/Text';
 import {Cluster} from '../layout/Cluster';
 import {StatusBadge} from '../rv/StatusBadge';
@@ -17,11 +17,12 @@ interface Props {
   record: RvRecord;
   ownerName?: string;
   query: string;
-  /** Kept free at the end of the last line. */
+  /** Kept free at the end of the first line. */
   cornerWidth: number;
 }
 
-const DUE_TONES = {none: 'secondary', upcoming: 'secondary', today: 'accent', overdue: 'warning'} as const;
+const DUE_TONES = {upcoming: undefined, today: 'accent', overdue: 'warning'} as const;
+const MOST_MATCHES = 2;
 
 function describeLoan(rv: ReturnVisit, account: Account): string | null {
   if (holderAt(rv, new Date().toISOString()) === rv.ownerId) {
@@ -33,10 +34,13 @@ function describeLoan(rv: ReturnVisit, account: Account): string | null {
 }
 
 /** Why a search found this record, when the card would not otherwise show it. */
-function describeMatch(record: RvRecord, query: string): string | null {
-  const {field, excerpt = ''} = matchIn(record, query) ?? {};
-  const onCard = field === 'alias' || field === 'area' || (field === 'locationText' && !record.rv.area);
-  return !field || onCard ? null : t(`list.card.match.${field}`, {excerpt});
+function describeMatches(record: RvRecord, query: string): string[] {
+  const onCard: Match['field'][] = ['alias', record.rv.area ? 'area' : 'locationText'];
+  return matchesIn(record, query, onCard)
+    .flatMap(({field, excerpt}) =>
+      field === 'alias' || field === 'area' ? [] : t(`list.card.match.${field}`, {excerpt}),
+    )
+    .slice(0, MOST_MATCHES);
 }
 
 /** The words on a card. */
@@ -44,40 +48,36 @@ export const RvSummary = memo(function RvSummary({record, ownerName, query, corn
   const {rv} = record;
   const today = useToday();
   const loan = useSnapshot(({account}) => describeLoan(rv, account));
-  const match = describeMatch(record, query);
   const due = dueState(record, today);
   const lastVisit = rv.lastVisitAt ? formatAgo(rv.lastVisitAt, today) : t('list.card.noVisit');
   return (
     <View style={styles.lines}>
-      <Cluster style={styles.nameLine}>
-        <Text testID="rv-alias" style={styles.name}>
+      <Cluster style={[styles.nameLine, {marginEnd: cornerWidth}]}>
+        <Text testID="rv-alias" variant="heading" style={styles.name}>
           {rv.alias}
         </Text>
         <StatusBadge status={statusOn(rv, today)} />
       </Cluster>
-      <Text variant="small" tone="secondary">
-        {t('list.card.summary', {where: rv.area || rv.locationText, when: lastVisit})}
-      </Text>
+      <DottedLine
+        parts={[
+          {text: rv.area || rv.locationText},
+          {text: lastVisit},
+          ...(due === 'none' ? [] : [{text: describeNextVisit(record, today), stress: DUE_TONES[due]}]),
+        ]}
+      />
       {(ownerName || loan) && <Text variant="small">{[ownerName, loan].filter(Boolean).join(' · ')}</Text>}
-      {match && (
-        <Text variant="small" numberOfLines={3} style={styles.match}>
+      {describeMatches(record, query).map(match => (
+        <Text key={match} variant="small" numberOfLines={3} style={styles.match}>
           {match}
         </Text>
-      )}
-      <Text
-        variant="small"
-        tone={DUE_TONES[due]}
-        style={[{marginRight: cornerWidth}, DUE_TONES[due] !== 'secondary' && styles.urgent]}>
-        {describeNextVisit(record, today)}
-      </Text>
+      ))}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  lines: {flexGrow: 1, flexShrink: 1, gap: 3},
-  nameLine: {justifyContent: 'space-between', rowGap: 2},
-  name: {fontSize: textSize(18), fontWeight: '700', maxWidth: '100%'},
+  lines: {flexGrow: 1, flexShrink: 1},
+  nameLine: {rowGap: 2},
+  name: {maxWidth: '100%'},
   match: {fontStyle: 'italic'},
-  urgent: {fontWeight: '600'},
 });

@@ -1,7 +1,9 @@
-import {INTEREST_LEVELS, PROGRESS_STAGES, STATUSES, type Filter} from '@rvt/rules';
+import {INTEREST_LEVELS, NO_FILTER, PROGRESS_STAGES, STATUSES, type Filter} from '@rvt/rules';
 import {t} from '../../i18n';
 import type {Option} from '../controls/Choices';
 import {levelWords} from '../interest/levelWords';
+
+export const ONLY_ARCHIVED: Filter = {...NO_FILTER, statuses: ['archived']};
 
 /** Each part of a filter, with what it offers. */
 export const filterOptions = (): [keyof Filter, Option<string | number>[]][] => [

@@ -40,8 +40,6 @@ export const common = {
     daysAgo: '{{count}} days ago',
     at: '{{day}}, {{time}}',
     none: 'No date',
-    previousMonth: 'Previous month',
-    nextMonth: 'Next month',
     time: 'Time',
     anyTime: 'Any time',
   },

@@ -1,4 +1,5 @@
 import {account} from './account';
+import {calendar} from './calendar';
 import {common} from './common';
 import {device} from './device';
 import {door} from './door';
@@ -7,7 +8,9 @@ import {group} from './group';
 import {inbox} from './inbox';
 import {install} from './install';
 import {list} from './list';
+import {month} from './month';
 import {overseer} from './overseer';
+import {plan} from './plan';
 import {besideField, problem} from './problem';
 import {rv} from './rv';
 import {sheet} from './sheet';
@@ -18,6 +21,7 @@ import {transfer} from './transfer';
 export const en = {
   account,
   besideField,
+  calendar,
   common,
   device,
   door,
@@ -26,7 +30,9 @@ export const en = {
   inbox,
   install,
   list,
+  month,
   overseer,
+  plan,
   problem,
   rv,
   sheet,

@@ -2,47 +2,50 @@ import {useIsFocused} from '@react-navigation/native';
 import {passesFilter, prepareSearch, searchRecords, type Interest} from '@rvt/rules';
 import {useCallback, useDeferredValue, useEffect, useMemo, useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {Announcer} from '../../components/display/Announcer';
-import {TabScreen} from '../../components/layout/TabScreen';
-import {ADD_BUTTON_SPACE, AddButton} from '../../components/list/AddButton';
-import {EmptyList} from '../../components/list/EmptyList';
-import {ListToolbar, type ListView} from '../../components/list/ListToolbar';
-import {RvList} from '../../components/list/RvList';
-import {UndoToast} from '../../components/list/UndoToast';
-import {useTouchPause} from '../../components/list/useTouchPause';
 import {useToday} from '../../context/TodayContext';
 import {afterPaint} from '../../hooks/afterPaint';
 import {useFrozen} from '../../hooks/useFrozen';
 import {useInterestChange} from '../../hooks/useInterestChange';
-import {useListFilter, useListSort, useMyList} from '../../hooks/useMyList';
+import {useMyList} from '../../hooks/useMyList';
 import {t} from '../../i18n';
 import {GAP} from '../../theme';
+import {Announcer} from '../display/Announcer';
+import {EmptyList} from './EmptyList';
+import {ListToolbar} from './ListToolbar';
+import {RvList} from './RvList';
+import {UndoToast} from './UndoToast';
+import type {ListChoices} from './useListChoices';
+import type {TouchWatcher} from './useTouchPause';
 
-export function RvListScreen(): ReactElement {
+interface Props {
+  choices: ListChoices;
+  onChoose: (change: Partial<ListChoices>) => void;
+  /** A finger is on the list, or just was. */
+  frozen: boolean;
+  touches: TouchWatcher;
+}
+
+export function ListView({choices, onChoose, frozen, touches}: Props): ReactElement {
   const today = useToday();
-  const [sort, setSort] = useListSort();
-  const [filter, setFilter] = useListFilter();
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed);
+  const {sort, filter} = choices;
+  const query = useDeferredValue(choices.query);
   const view = JSON.stringify([sort, filter, query]);
 
   const mine = useMyList();
   const found = useMemo(() => searchRecords(mine, query), [mine, query]);
   const rows = useMemo(() => found.filter(({rv}) => passesFilter(rv, filter, today)), [found, filter, today]);
-
-  const focused = useIsFocused();
-  const [touched, touches] = useTouchPause();
-  const frozen = touched && focused;
+  const archived = useMemo(() => found.filter(({rv}) => rv.status === 'archived').length, [found]);
   const steadyRows = useFrozen(rows, frozen, view);
+  const mentionsArchived = query.trim() !== '' && steadyRows.length > 0 && !filter.statuses.includes('archived');
+
   const {change, announcement, setInterest, undo, forget} = useInterestChange();
   const [touchY, setTouchY] = useState(0);
-
+  const focused = useIsFocused();
   useEffect(() => {
     if (!focused) {
-      touches.release();
       forget();
     }
-  }, [focused, touches, forget]);
+  }, [focused, forget]);
 
   const onInterest = useCallback(
     (rvId: string, level: Interest) => {
@@ -53,30 +56,23 @@ export function RvListScreen(): ReactElement {
     [touches, setInterest],
   );
   const onSearchFocus = useCallback(() => prepareSearch(mine), [mine]);
-  const changeView = useCallback(
-    (next: Partial<ListView>) => {
+  const choose = useCallback(
+    (next: Partial<ListChoices>) => {
       touches.release();
       forget();
-      setTyped(current => next.query ?? current);
-      if (next.sort) {
-        setSort(next.sort);
-      }
-      if (next.filter) {
-        setFilter(next.filter);
-      }
+      onChoose(next);
     },
-    [touches, forget, setSort, setFilter],
+    [touches, forget, onChoose],
   );
 
   return (
-    <TabScreen title={t('list.title')} scroll={false} steady={frozen}>
+    <>
       <ListToolbar
-        query={typed}
-        sort={sort}
-        filter={filter}
+        {...choices}
         count={steadyRows.length}
-        total={mine.length}
-        onChange={changeView}
+        total={found.length - archived}
+        hiddenArchived={mentionsArchived ? archived : 0}
+        onChange={choose}
         onSearchFocus={onSearchFocus}
       />
       {steadyRows.length > 0 ? (
@@ -89,14 +85,10 @@ export function RvListScreen(): ReactElement {
           onInterest={onInterest}
         />
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.aboveAddButton}
-          contentContainerStyle={styles.empty}>
-          <EmptyList searching={query !== ''} hidden={found} onChange={changeView} />
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
+          <EmptyList searching={query !== ''} hidden={found} onChange={choose} />
         </ScrollView>
       )}
-      <AddButton />
       {change && (
         <UndoToast
           change={change}
@@ -110,11 +102,10 @@ export function RvListScreen(): ReactElement {
         />
       )}
       <Announcer text={announcement || (query ? t('list.found', {count: rows.length}) : '')} />
-    </TabScreen>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  aboveAddButton: {marginBottom: ADD_BUTTON_SPACE},
-  empty: {flexGrow: 1, paddingHorizontal: GAP},
+  empty: {flexGrow: 1, paddingHorizontal: GAP, paddingBottom: GAP},
 });

@@ -5,26 +5,30 @@ import {Icon, type IconName} from '../display/Icon';
 import {Text} from '../display/Text';
 
 interface Props {
-  icon: IconName;
-  label: string;
-  /** Left out where the search box needs the room. */
+  icon?: IconName;
   title?: string;
+  /** For a screen reader, where the title is left out or says too little. */
+  label?: string;
   filled?: boolean;
+  /** It is a switch, which is on while filled. */
+  toggles?: boolean;
   onPress: () => void;
   testID: string;
 }
 
-export function ToolbarPill({icon, label, title, filled, ...props}: Props): ReactElement {
+/** An outlined control above a list, filled while it is narrowing or reordering it. */
+export function Pill({icon, label, title, filled = false, toggles, ...props}: Props): ReactElement {
   const styles = useStyles();
   const large = useHasLargeText();
   const tone = filled ? 'onPrimary' : 'accent';
   return (
     <Pressable
       {...props}
+      {...(toggles && {'aria-pressed': filled, accessibilityState: {selected: filled}})}
       role="button"
       aria-label={label}
-      style={({pressed}) => [styles.pill, large && styles.tight, filled && styles.filled, pressed && PRESSED]}>
-      <Icon name={icon} size={large ? 34 : 22} tone={tone} />
+      style={({pressed}) => [styles.pill, !title && styles.round, filled && styles.filled, pressed && PRESSED]}>
+      {icon && <Icon name={icon} size={large ? 34 : 22} tone={tone} />}
       {title && (
         <Text tone={tone} style={styles.title}>
           {title}
@@ -38,15 +42,18 @@ const useStyles = themedStyles(colors => ({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 4,
+    maxWidth: '100%',
+    minWidth: TARGET,
     minHeight: TARGET,
-    paddingHorizontal: 13,
+    paddingHorizontal: 12,
     borderWidth: 1,
-    borderRadius: TARGET,
+    borderRadius: TARGET / 2,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  tight: {paddingHorizontal: 7},
+  round: {paddingHorizontal: 0},
   filled: {borderColor: colors.primary, backgroundColor: colors.primary},
-  title: {fontSize: textSize(15), paddingRight: 2},
+  title: {fontSize: textSize(15), paddingHorizontal: 1},
 }));

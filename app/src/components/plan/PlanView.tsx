@@ -1,0 +1,124 @@
+import {useNavigation} from '@react-navigation/native';
+import {addDays, PLAN_SECTIONS, weekdayOf, type Day} from '@rvt/rules';
+import sumBy from 'lodash/sumBy';
+import {memo, useCallback, useEffect, useState, type ReactElement} from 'react';
+import {useToday} from '../../context/TodayContext';
+import {afterPaint} from '../../hooks/afterPaint';
+import {useNotHome} from '../../hooks/useNotHome';
+import {useWrite} from '../../hooks/useWrite';
+import {t} from '../../i18n';
+import {Pill} from '../controls/Pill';
+import {EmptyState} from '../display/EmptyState';
+import {Notice} from '../display/Notice';
+import {DayDialog} from '../form/DayDialog';
+import {Cluster} from '../layout/Cluster';
+import {AreaPill} from './AreaPill';
+import {CallRow, type CallAction} from './CallRow';
+import {PlanCalendar} from './PlanCalendar';
+import {PlanCard} from './PlanCard';
+import {useHere} from './useHere';
+import {usePlan} from './usePlan';
+
+const WEEKDAY_KEYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
+
+/** A screen holds no more. The sections below them are drawn after the first paint. */
+const FIRST_ROWS = 8;
+
+/** Who to call on, on the chosen day. Each section is a `PlanCard`. */
+export const PlanView = memo(function PlanView(): ReactElement {
+  const navigation = useNavigation();
+  const today = useToday();
+  const [picked, setPicked] = useState<Day | null>(null);
+  const day = picked ?? today;
+  const [area, setArea] = useState<string | null>(null);
+  const [here, toggleHere] = useHere();
+  const [rebooking, setRebooking] = useState<string>();
+  const {plan, counts, areas, holdPlace} = usePlan(day, area, here.pin);
+  const notHome = useNotHome();
+  const write = useWrite();
+
+  const onAction = useCallback(
+    (action: CallAction, rvId: string) => {
+      holdPlace(rvId);
+      const actions = {
+        open: () => navigation.navigate('RvDetail', {rvId}),
+        met: () => navigation.navigate('LogVisit', {rvId, outcome: 'met'}),
+        notHome: () => notHome(rvId),
+        anotherDay: () => setRebooking(rvId),
+      };
+      actions[action]();
+    },
+    [holdPlace, navigation, notHome],
+  );
+
+  const [painted, setPainted] = useState(false);
+  useEffect(() => afterPaint(() => setPainted(true)), []);
+  const sections = PLAN_SECTIONS.filter(
+    (_, index) => painted || sumBy(PLAN_SECTIONS.slice(0, index), above => plan[above].length) < FIRST_ROWS,
+  );
+
+  const rows = Object.values(plan).flat();
+  const nearest = here.state === 'found' || here.state === 'locating';
+  return (
+    <>
+      <PlanCalendar day={day} counts={counts} onChoose={chosen => setPicked(chosen === today ? null : chosen)} />
+      <Cluster>
+        {(areas.length > 0 || area !== null) && <AreaPill areas={areas} chosen={area} onChoose={setArea} />}
+        <Pill
+          testID="nearest-first"
+          icon="near-me"
+          title={t(here.state === 'locating' ? 'plan.locating' : 'plan.nearest')}
+          filled={nearest}
+          toggles
+          onPress={toggleHere}
+        />
+        {day !== today && <Pill testID="plan-today" title={t('rv.pickDay.today')} onPress={() => setPicked(null)} />}
+      </Cluster>
+      {(here.state === 'denied' || here.state === 'unavailable') && (
+        <Notice tone="error" text={t(`plan.location.${here.state}`)} />
+      )}
+      {here.pin && rows.length > 0 && rows.every(({km}) => km === null) && <Notice text={t('plan.location.noPins')} />}
+      {sections.map(section => (
+        <PlanCard
+          key={`${day} ${section}`}
+          testID={`plan-${section}`}
+          title={
+            section === 'usuallyHome'
+              ? t(`plan.usuallyHome.${WEEKDAY_KEYS[weekdayOf(day)] ?? 'sun'}`)
+              : t(`plan.section.${section}`)
+          }
+          items={plan[section]}>
+          {row => (
+            <CallRow
+              key={row.rvId}
+              {...row}
+              section={section}
+              day={day}
+              inOneArea={area !== null}
+              onAction={onAction}
+            />
+          )}
+        </PlanCard>
+      ))}
+      {rows.length === 0 && (
+        <EmptyState
+          icon="event-available"
+          title={t('plan.empty.title')}
+          message={t(
+            area !== null ? 'plan.empty.inArea' : counts.size > 0 ? 'plan.empty.otherDays' : 'plan.empty.none',
+          )}
+        />
+      )}
+      {rebooking && (
+        <DayDialog
+          title={t('plan.anotherDay')}
+          chosen={null}
+          min={addDays(today, 1)}
+          // The time is dropped, since nobody agreed to it for the new day.
+          onChoose={nextVisitAt => write({op: 'update', entity: 'returnVisit', id: rebooking, fields: {nextVisitAt}})}
+          onClose={() => setRebooking(undefined)}
+        />
+      )}
+    </>
+  );
+});

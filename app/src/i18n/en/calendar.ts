@@ -1,0 +1,4 @@
+export const calendar = {
+  previous: {week: 'Previous week', month: 'Previous month', year: 'Previous year'},
+  next: {week: 'Next week', month: 'Next month', year: 'Next year'},
+} as const;

@@ -1,0 +1,66 @@
+import {dropKept, sortRecords} from '@rvt/rules';
+import sumBy from 'lodash/sumBy';
+import {useMemo, type ReactElement} from 'react';
+import {Button} from '../../components/controls/Button';
+import {ShowMore} from '../../components/controls/ShowMore';
+import {Text} from '../../components/display/Text';
+import {Card} from '../../components/layout/Card';
+import {Row} from '../../components/layout/Row';
+import {Screen} from '../../components/layout/Screen';
+import {useKeptShares, useTallies} from '../../components/month/useTallies';
+import {useDialogs} from '../../context/DialogContext';
+import {useAccount} from '../../context/SessionContext';
+import {useToday} from '../../context/TodayContext';
+import {t} from '../../i18n';
+import type {ScreenOf} from '../../navigation/types';
+import {deviceLanguage} from '../../services/platform/locale';
+import {formatMonth} from '../../utils/dates';
+import {isMine, isOverseer} from '../../utils/people';
+
+/** The people behind one of a month's figures. */
+export function MonthPeopleScreen({navigation, route}: ScreenOf<'MonthPeople'>): ReactElement {
+  const {month, figure} = route.params;
+  const account = useAccount();
+  const today = useToday();
+  const {confirm} = useDialogs();
+  const [keptShares, setKeptShares] = useKeptShares();
+  const [figures] = useTallies(useMemo(() => [month], [month]));
+  const {total = 0, kept = 0, people = []} = figures?.[figure] ?? {};
+  // A loan can end while the phone is offline and still has the record.
+  const inSight = people.filter(({record}) => isOverseer(account) || isMine(record.rv, account.me.id));
+  const named = sortRecords(
+    inSight.map(({record, count}) => ({...record, count})),
+    'name',
+    today,
+    deviceLanguage(),
+  );
+  const gone = total - sumBy(named, 'count');
+
+  const stopCounting = async (): Promise<void> => {
+    const question = {title: t('month.drop.title'), message: t('month.drop.message'), action: t('month.drop.action')};
+    if (await confirm({...question, destructive: true})) {
+      setKeptShares(dropKept(keptShares, month, figure));
+    }
+  };
+  return (
+    <Screen title={t(`month.figure.${figure}`)}>
+      <Card testID="month-people" title={t('month.total', {month: formatMonth(month), total: total.toLocaleString()})}>
+        <Text variant="small" tone="secondary">
+          {t(`month.meaning.${figure}`)}
+        </Text>
+        <ShowMore items={named}>
+          {({rv, count}) => (
+            <Row
+              key={rv.id}
+              label={rv.alias}
+              value={figure === 'notHome' ? t('month.times', {count}) : (rv.area ?? undefined)}
+              onPress={() => navigation.navigate('RvDetail', {rvId: rv.id})}
+            />
+          )}
+        </ShowMore>
+        {gone > 0 && <Row testID="month-gone" label={t('month.gone')} figure={gone} />}
+        {kept > 0 && <Button kind="plain" title={t('month.drop.action')} onPress={stopCounting} />}
+      </Card>
+    </Screen>
+  );
+}

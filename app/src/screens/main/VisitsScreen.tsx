@@ -1,0 +1,40 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useState, type ReactElement} from 'react';
+import {TabScreen} from '../../components/layout/TabScreen';
+import {ListView} from '../../components/list/ListView';
+import {useListChoices} from '../../components/list/useListChoices';
+import {useTouchPause} from '../../components/list/useTouchPause';
+import {MonthView} from '../../components/month/MonthView';
+import {PlanView} from '../../components/plan/PlanView';
+import {AddButton} from '../../components/visits/AddButton';
+import {ScrollingView} from '../../components/visits/ScrollingView';
+import {ViewTabs, type VisitsView} from '../../components/visits/ViewTabs';
+import {t} from '../../i18n';
+import {useHasLargeText} from '../../theme';
+
+/** Always opens on the list. */
+export function VisitsScreen(): ReactElement {
+  const [view, setView] = useState<VisitsView>('list');
+  const [choices, choose] = useListChoices();
+  const focused = useIsFocused();
+  const [touched, touches] = useTouchPause();
+  const steady = touched && focused;
+  useEffect(() => touches.release, [focused, view, touches]);
+
+  return (
+    <TabScreen
+      title={t(useHasLargeText() ? 'common.tab.visits' : 'list.title')}
+      action={<AddButton />}
+      tabs={<ViewTabs chosen={view} onChoose={setView} />}
+      scroll={false}
+      steady={steady}>
+      {view === 'list' ? (
+        <ListView choices={choices} onChoose={choose} frozen={steady} touches={touches} />
+      ) : (
+        <ScrollingView key={view} {...touches.handlers}>
+          {view === 'plan' ? <PlanView /> : <MonthView />}
+        </ScrollingView>
+      )}
+    </TabScreen>
+  );
+}
