@@ -1,8 +1,20 @@
-import {DEMO_SIGN_IN, INTEREST_LEVELS, PROGRESS_STAGES, STATUSES} from '@rvt/rules';
+import {
+  DEMO_SIGN_IN,
+  INTEREST_LEVELS,
+  localDay,
+  monthOf,
+  planOf,
+  PROGRESS_STAGES,
+  STATUSES,
+  talliesOf,
+  weekdayOf,
+  weekOf,
+} from '@rvt/rules';
+import {recordsIn} from '../../../app/src/services/store/records.ts';
 import {seedDemo} from '../../src/demo/index.ts';
 import {startTestServer} from '../support/index.ts';
 
-test("the demo shows its admin every state, and every kind of the server's alerts", async () => {
+test('the demo shows its admin every state, every kind of alert, and a full Plan and Month', async () => {
   const server = await startTestServer();
   await seedDemo(server.database.unrestricted);
   await server.runJob();
@@ -19,4 +31,18 @@ test("the demo shows its admin every state, and every kind of the server's alert
   expect(seen(pull.transfers, 'state')).toEqual(new Set(['proposed', 'accepted', 'declined', 'completed']));
   expect(seen(pull.partnerRequests, 'state')).toEqual(new Set(['pending', 'accepted']));
   expect(seen(pull.members, 'membership')).toEqual(new Set(['active', 'pending']));
+
+  const today = localDay(new Date());
+  const records = [...recordsIn(pull).values()].filter(({rv}) => rv.holderId === admin.id);
+  expect(planOf(records, {day: today, today}).booked).not.toEqual([]);
+  for (const day of weekOf(today, weekdayOf(today))) {
+    const {overdue, usuallyHome} = planOf(records, {day, today});
+    expect(Math.min(overdue.length, usuallyHome.length)).toBeGreaterThan(0);
+  }
+  // Today's visits alone fill the month, as they must on the 1st.
+  const todays = records
+    .map(record => ({...record, visits: record.visits.filter(({visitedAt}) => visitedAt >= today)}))
+    .filter(({visits}) => visits.length > 0);
+  const [figures] = talliesOf(todays, {}, admin.id, [monthOf(today)]);
+  expect(Object.values(figures).filter(({total}) => total === 0)).toEqual([]);
 });
