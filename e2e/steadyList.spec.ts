@@ -203,19 +203,19 @@ test('the toast keeps clear of the finger, and names the place of a card that gl
   await stopTime(page);
   const toast = page.getByTestId('toast');
 
-  await level(page, 'Person 04', 25).evaluate(radio => radio.scrollIntoView({block: 'end'}));
+  await level(page, 'Person 06', 25).evaluate(radio => radio.scrollIntoView({block: 'end'}));
   await page.getByTestId('rv-list').evaluate(list => list.scrollBy(0, 30));
   await pass(page, 500);
-  const {x, y} = await centreOf(level(page, 'Person 04', 25));
-  const [places, way] = [await follow(page, 'Person 03'), await follow(page, 'Person 04')];
+  const {x, y} = await centreOf(level(page, 'Person 06', 25));
+  const [places, way] = [await follow(page, 'Person 05'), await follow(page, 'Person 06')];
   await page.touchscreen.tap(x, y);
-  await expect(level(page, 'Person 04', 25)).toBeChecked();
+  await expect(level(page, 'Person 06', 25)).toBeChecked();
   await pass(page, 100);
   await expect(toast).toContainText('60th on the list');
   expect((await centreOf(toast)).y).toBeLessThan((await page.getByTestId('rv-list').boundingBox())!.y);
 
   await pass(page, LONGER_THAN_THE_PAUSE_MS);
-  await expect(cardOf(page, 'Person 04')).toHaveCount(0);
+  await expect(cardOf(page, 'Person 06')).toHaveCount(0);
   expect(await places()).toHaveLength(1);
   expect(Math.max(...(await way()))).toBeGreaterThan(y);
   expect(await page.getByTestId('rv-card').count()).toBeLessThan(25);

@@ -6,12 +6,13 @@ import type {Edit, RvRecord} from '../../types';
 import type {ImportBatch, ImportProgress, ImportRun} from '../../types/imports';
 import type {Session} from '../../types/services';
 import {rvFieldsOf} from '../export/ownFormat';
+import {forgetShares} from '../keptShares';
 import {eachPaced, nextTurn} from '../pacer';
 import {additionsFor, type Addition} from './additions';
 import type {FittedPerson} from './fit';
 import {personPrint, visitPrint} from './prints';
 
-type Target = Pick<Session, 'store' | 'importLog' | 'userId'>;
+type Target = Pick<Session, 'store' | 'importLog' | 'preferences' | 'userId'>;
 
 /** Few enough to be one transaction on the disk, so that a kill leaves no person half written. */
 const EDITS_PER_WRITE = 500;
@@ -132,9 +133,10 @@ const isAsWritten = (record: RvRecord, print: string): boolean =>
 /** Resolves to how many records were spared, because somebody has written to them since. */
 export const undoImport = (target: Target): Promise<number | undefined> =>
   showing(target, 'undoing', async report => {
-    const {store, importLog, userId} = target;
+    const {store, importLog, preferences, userId} = target;
     const {last, batches} = importLog.getState();
     const own = batches.filter(({runId}) => runId === last?.id);
+    const people = own.flatMap(batch => batch.people);
     const owned = (id: string): RvRecord | undefined => {
       const record = store.getState().records.get(id);
       return record?.rv.ownerId === userId ? record : undefined;
@@ -144,13 +146,10 @@ export const undoImport = (target: Target): Promise<number | undefined> =>
     const judge = (entity: 'returnVisit' | 'visit', id: string, asWritten: boolean): unknown =>
       asWritten ? edits.push({op: 'delete', entity, id, fields: {}}) : spared++;
 
-    await eachPaced(
-      own.flatMap(({people}) => people),
-      ({id, print}) => {
-        const record = owned(id);
-        return record && judge('returnVisit', id, isAsWritten(record, print));
-      },
-    );
+    await eachPaced(people, ({id, print}) => {
+      const record = owned(id);
+      return record && judge('returnVisit', id, isAsWritten(record, print));
+    });
     await eachPaced(
       own.flatMap(({visits}) => visits),
       ({id, rvId, print}) => {
@@ -163,6 +162,10 @@ export const undoImport = (target: Target): Promise<number | undefined> =>
       await nextTurn();
       await store.write(...some);
     }
+    await forgetShares(
+      preferences,
+      people.map(({id}) => id),
+    );
     await importLog.save(null);
     return spared;
   });
