@@ -84,6 +84,8 @@ export interface ChangeTo<E extends Entity> {
   updatedAt: Instant;
   /** On the server's clock: the latest stamp that this change is known to follow. */
   notBefore?: Instant;
+  /** What its author had before them, as crossing.ts writes it. Text that is not in here outlives the change. */
+  saw?: string[];
 }
 export type Change = {[E in Entity]: ChangeTo<E>}[Entity];
 

@@ -177,6 +177,23 @@ CREATE POLICY delete_own ON intervention_notes FOR DELETE TO rv_member USING (
 );
 GRANT SELECT, DELETE ON intervention_notes TO rv_member;
 
+-- ## Crossed text
+-- It stands in its record's row, so it has that row's sight, and whoever may edit the row may settle it.
+
+-- An RV's owner and holder may also let go of what crossed on someone else's visit or note. Nothing else is written.
+CREATE FUNCTION app.let_go_under_tended(change app.change) RETURNS boolean
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  IF change.entity = 'visit' THEN
+    UPDATE visits SET crossed = app.unsettled(change, id, crossed) WHERE id = change.id
+      AND (SELECT app.tends(owner_id, holder_id, loan_ends_at) FROM return_visits rv WHERE rv.id = rv_id);
+  ELSIF change.entity = 'interventionNote' THEN
+    UPDATE intervention_notes SET crossed = app.unsettled(change, id, crossed) WHERE id = change.id
+      AND (SELECT app.tends(owner_id, holder_id, loan_ends_at) FROM return_visits rv WHERE rv.id = rv_id);
+  END IF;
+  RETURN FOUND;
+END $$;
+
 -- ## Alerts
 
 CREATE POLICY read_own ON alerts FOR SELECT TO rv_member
@@ -364,13 +381,14 @@ GRANT EXECUTE ON FUNCTION
   app.active_group, app.overseen_group, app.administered_group, app.borrows, app.sees, app.tends,
   app.is_offered, app.sees_transfer, app.sees_transfer_to_another, app.is_invited,
   app.pull, app.set_areas, app.act_on_transfers, app.alert_message,
-  app.push, app.apply_set, app.write, app.each, app.winning_fields
+  app.push, app.apply_set, app.write, app.each, app.is_later, app.winning_fields,
+  app.fingerprint, app.unsettled, app.crossed_after, app.is_news, app.is_asked_about_since
 TO rv_member;
 GRANT SELECT ON app.wire_groups, app.wire_transfers, app.wire_partner_requests TO rv_member;
 
 -- These run past the policies, and check their caller with the functions above.
 GRANT EXECUTE ON FUNCTION
-  app.take_turn, app.account_state, app.tended_lately, app.members, app.delete_account,
+  app.take_turn, app.account_state, app.tended_lately, app.let_go_under_tended, app.members, app.delete_account,
   app.create_group, app.join_group, app.renew_join_code, app.act_on_member, app.leave_group,
   app.restores, app.confirm_members, app.claim_visits,
   app.propose_transfer, app.propose_transfers, app.act_on_transfer,

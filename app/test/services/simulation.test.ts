@@ -13,7 +13,7 @@ afterAll(async () => {
 });
 
 test(
-  `in ${histories} histories of faults, every phone ends equal to the server and no change is lost`,
+  `in ${histories} histories of faults, every phone ends equal to the server and no change or text is lost`,
   async () => {
     const seen = {};
     for (let seed = firstSeed; seed < firstSeed + histories; seed++) {
@@ -36,13 +36,20 @@ test(
         'disk full',
         'doubled request',
         'dropped request',
-        'late request',
         'late commit',
+        'late request',
+        'late visit',
+        'loan ended',
         'lost reply',
         'notSaved',
         'server error',
         'session ended',
         'slow request',
+        'stale delete',
+        'text in its field',
+        'text kept beside its field',
+        'text removed knowingly',
+        'text under Not saved',
         'tokens expired',
         'work before a request arrives',
         'work during a request',

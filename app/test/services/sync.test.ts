@@ -171,7 +171,7 @@ describe('two phones', () => {
 
 test('a kill at any write of a sync leaves every field on the phone, with no network to fetch it again', async () => {
   const rvId = phone.newId();
-  const ids = {rvId: [rvId], partnerId: [member.id]};
+  const ids = {rvId: [rvId], partnerId: [member.id], claimantId: [null]};
   const {archived: _, ...rv} = sampleFields('returnVisit', 'create', 0, ids);
   const {isIntroduction: __, ...visit} = sampleFields('visit', 'create', 0, ids);
   await phone.write('create', 'returnVisit', rvId, rv);
@@ -270,7 +270,7 @@ describe('a bad network', () => {
 
 describe('sight', () => {
   test('that begins brings the whole history, and that ends leaves nothing in storage', async () => {
-    const id = await phone.addRv({alias: 'Marked alias'});
+    const id = await phone.addRv({alias: 'Rosa', locationText: 'Marked place'});
     await phone.logVisit(id, {topic: 'Marked topic'});
     await phone.sync();
     clock.advance(10 * MINUTE);
@@ -285,7 +285,11 @@ describe('sight', () => {
     await overseer.post(`/groups/members/${member.id}/demote`);
     await watcher.sync();
     expect(watcher.everythingStored).not.toContain('Marked');
-    expect(watcher.snapshot.notSaved).toMatchObject([{change: {fields: {text: 'My own words'}}}]);
+    expect(watcher.snapshot.notSaved).toMatchObject([
+      {change: {fields: {text: 'My own words'}}, about: {alias: 'Rosa', own: false}},
+    ]);
+    await watcher.session.store.dismissRefused(watcher.snapshot.notSaved[0].change.changeId);
+    expect(watcher.everythingStored).not.toContain('Rosa');
   });
 
   test('a refused change is taken back, and those under a refused create keep their text', async () => {

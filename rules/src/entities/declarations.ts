@@ -5,6 +5,7 @@
 import {TEXT_LIMITS} from '../limits.ts';
 import {DEFAULT_INTEREST, type AlertKind, type Day, type Instant} from '../model.ts';
 import type {Membership, Role, Status, WallClock} from '../model.ts';
+import {crossed} from './crossed.ts';
 import {
   byServer,
   fixed,
@@ -38,6 +39,7 @@ export const ENTITIES = {
       nextTopic: nullable(is.text(TEXT_LIMITS.topic)),
       /** Read back as `status`. */
       archived: guarded(optional(is.flag, false)),
+      crossed,
       ownerId: byServer<string>(),
       holderId: byServer<string>(),
       groupId: byServer<string | null>(null),
@@ -69,6 +71,7 @@ export const ENTITIES = {
       notes: nullable(is.text(TEXT_LIMITS.notes)),
       isIntroduction: optional(is.flag, false),
       isStudy: optional(is.flag, false),
+      crossed,
       /** Set by an owner who puts back another's visit after a restore: whose it was, and so who may claim it. */
       claimantId: fixedOrNull(is.id),
       /** Null once that account is deleted, and until a visit that was put back is claimed. */
@@ -88,6 +91,7 @@ export const ENTITIES = {
       homeLng: nullable(is.longitude),
       languages: optional(is.languages, []),
       timeZone: optional(is.timeZone, 'UTC'),
+      crossed,
       email: byServer<string>(),
       groupId: byServer<string | null>(null),
       role: byServer<Role>('publisher'),
@@ -128,6 +132,7 @@ export const ENTITIES = {
     fields: {
       rvId: fixed(is.id),
       text: required(is.filledText(TEXT_LIMITS.notes)),
+      crossed,
       overseerId: byServer<string | null>(),
       createdAt: instantByServer(),
     },

@@ -28,6 +28,8 @@ export const uuid = checked('uuid', value => /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f
   'UUID',
 );
 
+export const fingerprint = checked('fingerprint', value => /^[\da-f-]{16,36}$/.test(value));
+
 export const day = checked('day', isDay).description('YYYY-MM-DD');
 
 export const wallClock = checked('wall_clock', isWallClock).description('YYYY-MM-DD or YYYY-MM-DDTHH:mm');

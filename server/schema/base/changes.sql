@@ -2,7 +2,10 @@
 -- record twice, and runs as the caller, so policies and column grants decide. It answers how many records it wrote.
 -- Creates whose ids are all taken go on as updates: the caller's own record is merged, and another's is not found.
 
-CREATE TYPE app.change AS (change_id uuid, op text, entity text, id uuid, fields jsonb, stamp timestamptz);
+-- The last two say what its author had seen: see server/src/sync/seen.ts.
+CREATE TYPE app.change AS (
+  change_id uuid, op text, entity text, id uuid, fields jsonb, stamp timestamptz, saw jsonb, seen_until timestamptz
+);
 
 -- A plan is kept for sets of every size. The condition holds for all, but makes the planner expect one row, and so
 -- find each record by its key instead of scanning.
@@ -11,19 +14,22 @@ LANGUAGE sql IMMUTABLE AS $$
   SELECT * FROM unnest(changes) WHERE op = changes[1].op
 $$;
 
--- The fields that beat what is stored, with the row's new stamps. On equal stamps the later arrival wins.
 -- A stamp well into the future dates from a server clock that has since been put right, and protects nothing.
+CREATE FUNCTION app.is_later(stored text, stamp text) RETURNS boolean LANGUAGE sql STABLE
+RETURN stamp COLLATE "C" < stored AND stored::timestamptz < app.now() + interval '1 minute';
+
+-- The fields that beat what is stored, with the row's new stamps. On equal stamps the later arrival wins.
 -- A loop over so few fields is several times quicker than starting a query.
 CREATE FUNCTION app.winning_fields(change app.change, stamps jsonb DEFAULT '{}') RETURNS jsonb
 LANGUAGE plpgsql STABLE AS $$
 DECLARE
-  stamp text COLLATE "C" := app.instant(change.stamp);
+  stamp text := app.instant(change.stamp);
   names jsonb := jsonb_path_query_array(change.fields, '$.keyvalue().key');
   name text;
 BEGIN
   FOR place IN 0 .. jsonb_array_length(names) - 1 LOOP
     name := names ->> place;
-    IF stamp < stamps ->> name AND (stamps ->> name)::timestamptz < app.now() + interval '1 minute' THEN
+    IF app.is_later(stamps ->> name, stamp) THEN
       change.fields := change.fields - name;
     ELSE
       stamps := stamps || jsonb_build_object(name, stamp);

@@ -7,6 +7,9 @@ DECLARE
   counts record;
 BEGIN
   counts := app.write_entity(change.entity, change.op, changes);
+  IF counts.written = 0 AND change.op = 'update' AND change.fields = '{}' AND change.saw IS NOT NULL THEN
+    counts.written := app.let_go_under_tended(change)::int;
+  END IF;
   IF counts.written < cardinality(changes) THEN
     RAISE insufficient_privilege;
   END IF;
@@ -77,12 +80,16 @@ DECLARE
 BEGIN
   PERFORM app.take_turn();
   FOR changes IN
-    SELECT array_agg((change_id, op, entity, id, fields, greatest(stamp, resent_stamp))::app.change ORDER BY place)
+    SELECT array_agg(
+      (change_id, op, entity, id, fields, greatest(stamp, resent_stamp), saw, seen_until)::app.change ORDER BY place
+    )
     FROM (
       -- A phone whose reply was lost never learnt its stamps, so its later changes are raised to them here.
       SELECT sent.*, receipt.status, max(receipt.stamp) OVER (PARTITION BY id ORDER BY place) AS resent_stamp
-      FROM jsonb_to_recordset(batch)
-        sent (place int, set_number int, change_id uuid, op text, entity text, id uuid, fields jsonb, stamp timestamptz)
+      FROM jsonb_to_recordset(batch) sent (
+        place int, set_number int, change_id uuid, op text, entity text, id uuid, fields jsonb, stamp timestamptz,
+        saw jsonb, seen_until timestamptz
+      )
       LEFT JOIN LATERAL (SELECT status, stamp FROM change_receipts WHERE change_id = sent.change_id OFFSET 0) receipt
         ON true
     ) change

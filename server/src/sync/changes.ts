@@ -12,9 +12,10 @@ import {
   type Problem,
 } from '@rvt/rules';
 import Joi from 'joi';
+import type {Seen} from './seen.ts';
 
 /** The type `app.change`. Its fields are named as columns. */
-export interface StampedChange {
+export interface StampedChange extends Seen {
   change_id: string;
   op: Op;
   entity: Entity;
@@ -33,6 +34,7 @@ const changeSchema = Joi.object<Change>({
   fields: Joi.object().default({}),
   updatedAt: values.instant.required(),
   notBefore: values.instant,
+  saw: Joi.array().items(values.fingerprint),
 })
   .required()
   .label('A change');
@@ -54,7 +56,12 @@ function asColumns(fields: Record<string, unknown>): Record<string, unknown> {
   return typeof fields.timeZone === 'string' ? {...columns, fallback_zone: fallbackZoneFor(fields.timeZone)} : columns;
 }
 
-export function readChange(input: unknown, sentAt: Instant, now: number): StampedChange | Problem {
+export function readChange(
+  input: unknown,
+  sentAt: Instant,
+  now: number,
+  seenBy: (change: Change) => Seen,
+): StampedChange | Problem {
   const {value: change, problems} = check(changeSchema, input);
   let [refusal] = problems;
   if (!refusal) {
@@ -69,5 +76,13 @@ export function readChange(input: unknown, sentAt: Instant, now: number): Stampe
   }
   const {changeId, op, entity, id, fields} = change;
   const stamp = stampOf(change, sentAt, now);
-  return {change_id: changeId.toLowerCase(), op, entity, id: id.toLowerCase(), fields: asColumns(fields), stamp};
+  return {
+    change_id: changeId.toLowerCase(),
+    op,
+    entity,
+    id: id.toLowerCase(),
+    fields: asColumns(fields),
+    stamp,
+    ...seenBy(change),
+  };
 }

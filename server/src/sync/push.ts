@@ -1,6 +1,7 @@
 import {problemFrom, type ChangeResult, type Instant} from '@rvt/rules';
 import type {Transaction} from '../database/transactions.ts';
 import {readChange, type StampedChange} from './changes.ts';
+import {readerOfSeen} from './seen.ts';
 import {setsFor} from './sets.ts';
 
 export interface Batch {
@@ -15,7 +16,8 @@ export async function push(
   withRows: boolean,
 ): Promise<ChangeResult[]> {
   const now = Date.now();
-  const read = changes.map(change => readChange(change, sentAt, now));
+  const seenBy = readerOfSeen();
+  const read = changes.map(change => readChange(change, sentAt, now, seenBy));
 
   // A change that appears twice in one batch is a resend like any other.
   const distinct = new Map<string, StampedChange>();

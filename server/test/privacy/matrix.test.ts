@@ -64,9 +64,14 @@ describe.each(engines)('on the %s database', engine => {
   }
 
   async function expectCallers(call: string, allowed: string[], sabotage?: string) {
-    const lists = {rv: scene.rvs, to: scene.transfers};
+    const [lent] = await server.sql(
+      `SELECT (SELECT id FROM visits WHERE rv_id = $1 LIMIT 1) AS visits,
+          (SELECT id FROM intervention_notes WHERE rv_id = $1 LIMIT 1) AS intervention_notes`,
+      [scene.rvs.lent],
+    );
+    const lists = {rv: scene.rvs, to: scene.transfers, lent};
     const statement = call.replace(
-      /\{(?:(rv|to) )?(\w+)\}/g,
+      /\{(?:(rv|to|lent) )?(\w+)\}/g,
       (_, list, name) => `'${list ? lists[list][name] : (everyone[name] ?? scene[name])}'`,
     );
     const attempts = await probe(server, 'users t LIMIT 1', `SELECT FROM app.${statement}`, everyone, sabotage);
@@ -240,10 +245,15 @@ describe.each(engines)('on the %s database', engine => {
     const ADMINS = ['admin', 'otherAdmin'];
     const butAdmin = SIGNED_IN.filter(name => name !== 'admin');
 
+    const letGo = (entity: string, table: string) =>
+      `let_go_under_tended(jsonb_populate_record(NULL::app.change, jsonb_build_object('entity', '${entity}', 'id', {lent ${table}}))) t WHERE t`;
+
     /** Each call, and all for whom it gives a row. `{name}` is that person's id, or the id of that RV or transfer. */
     const CALLS: Record<string, string[]> = {
       'account_state() WHERE revision IS NOT NULL': SIGNED_IN,
       'take_turn()': SIGNED_IN,
+      [letGo('visit', 'visits')]: ['owner', 'holder'],
+      [letGo('interventionNote', 'intervention_notes')]: ['owner', 'holder'],
       "tended_lately({rv expired}, app.now() - interval '2 days') t WHERE t": ['expiredHolder'],
       'members() WHERE id = {owner}': ACTIVE,
       'members() WHERE id = {pending}': ['admin'],

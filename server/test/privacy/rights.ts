@@ -49,7 +49,7 @@ export function rightsIn(scene: () => Scene): Record<string, Rights> {
       update: ['owner or holder', row => tenders(rv(row.id))],
       delete: ['the owner, with no transfer open', row => deleter(rv(row.id))],
       insertable: `${RV_FIELDS} id created_at`,
-      updatable: RV_FIELDS,
+      updatable: `${RV_FIELDS} crossed`,
     },
     visits: {
       select: inSight,
@@ -57,7 +57,7 @@ export function rightsIn(scene: () => Scene): Record<string, Rights> {
       update: visitAuthor,
       delete: visitAuthor,
       insertable: `${VISIT_FIELDS} id rv_id claimant_id created_at`,
-      updatable: VISIT_FIELDS,
+      updatable: `${VISIT_FIELDS} crossed`,
     },
     intervention_notes: {
       select: inSight,
@@ -65,7 +65,7 @@ export function rightsIn(scene: () => Scene): Record<string, Rights> {
       update: noteAuthor,
       delete: noteAuthor,
       insertable: 'text stamps id rv_id created_at',
-      updatable: 'text stamps',
+      updatable: 'text stamps crossed',
     },
     transfers: {select: addressed},
     partner_requests: {select: addressed},
@@ -79,7 +79,7 @@ export function rightsIn(scene: () => Scene): Record<string, Rights> {
     users: {
       select: self,
       update: self,
-      updatable: 'display_name home_area home_lat home_lng languages time_zone fallback_zone updated_at stamps',
+      updatable: 'display_name home_area home_lat home_lng languages time_zone fallback_zone updated_at stamps crossed',
     },
     availability_slots: {
       select: itsUser,
@@ -96,6 +96,7 @@ export function rightsIn(scene: () => Scene): Record<string, Rights> {
     },
     join_codes: {select: ['the admin', row => [row.code === scene().joinCode ? 'admin' : 'otherAdmin']]},
     change_receipts: {select: itsUser, insert: anyUser, insertable: 'change_id status stamp error'},
+    'private.backups': {},
     'private.deleted_ids': {},
     'private.instance': {},
     'private.restores': {},

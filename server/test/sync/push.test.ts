@@ -15,7 +15,7 @@ onEachEngine(world => {
     expect(row).toEqual({
       ...ROSA,
       ...{id: row.id, ownerId: ann.id, holderId: ann.id, groupId: null, loanEndsAt: null},
-      ...{area: null, lat: null, lng: null, contact: null, language: 'en', bestTimes: [], notes: ''},
+      ...{area: null, lat: null, lng: null, contact: null, language: 'en', bestTimes: [], notes: '', crossed: null},
       ...{interest: 50, progressStage: 'initial', status: 'active'},
       ...{lastVisitAt: null, lastMetAt: null, nextVisitAt: null, plannedAt: null, nextTopic: null, createdOn: day(-2)},
       ...{createdAt: stamp, updatedAt: stamp, revision: expect.any(Number)},

@@ -5,6 +5,7 @@
 import {
   lastDatesOf,
   localDay,
+  settled,
   statusOn,
   withDefaults,
   type Change,
@@ -27,7 +28,10 @@ function changeList<Row extends {id: string}>(rows: Row[], change: Change, blank
   if (op === 'delete' || (op === 'update' && !before)) {
     return others;
   }
-  const after = op === 'create' ? (before ?? withDefaults(entity, {...blank, ...fields, id})) : {...before, ...fields};
+  const after =
+    op === 'create'
+      ? (before ?? withDefaults(entity, {...blank, ...fields, id}))
+      : {...settled(before!, change.saw), ...fields};
   return [...others, {...after, ...mark} as unknown as Row];
 }
 
@@ -56,7 +60,7 @@ function withFields(record: RvRecord, change: ChangeTo<'returnVisit'>): RvRecord
   const status =
     archived === undefined ? rv.status : statusOn({...rv, status: archived ? 'archived' : 'active'}, dayMade(change));
   const plannedAt = 'nextVisitAt' in fields ? planStamp(record, change.updatedAt) : rv.plannedAt;
-  return {...record, rv: {...rv, ...fields, status, plannedAt}};
+  return {...record, rv: {...settled(rv, change.saw), ...fields, status, plannedAt}};
 }
 
 function changeRv(record: RvRecord | undefined, change: ChangeTo<'returnVisit'>, me: User): RvRecord | undefined {
@@ -106,7 +110,7 @@ export function applyToRecord(
 export function applyToAccount(account: Account, change: Change): Account {
   switch (change.entity) {
     case 'user':
-      return {...account, me: {...account.me, ...change.fields}};
+      return {...account, me: {...settled(account.me, change.saw), ...change.fields}};
     case 'availabilitySlot':
       return {...account, availabilitySlots: changeList(account.availabilitySlots, change, {userId: account.me.id})};
     default:

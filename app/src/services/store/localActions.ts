@@ -6,13 +6,12 @@ import type {Edit, RvRecord, Snapshot} from '../../types';
 import type {Platform} from '../../types/platform';
 import type {LocalStore} from '../../types/services';
 import {Failure} from '../failure';
+import {applyToRecord} from './applyChange';
 import type {Draft, Entry} from './outbox';
+import {LISTS, aboutOf, latestStampIn, rowIn, seenBy} from './seen';
 import type {Store} from './store';
 
 type Contents = Pick<Snapshot, 'account' | 'records'>;
-type Row = {id: string; updatedAt?: Instant};
-
-const LISTS = {visit: 'visits', alert: 'alerts', interventionNote: 'interventionNotes'} as const;
 
 function checked(edit: Edit): Edit {
   const fields = omitBy(edit.fields, value => value === undefined);
@@ -24,27 +23,14 @@ function checked(edit: Edit): Edit {
   if (problem) {
     throw new Failure('refused', problem, 400);
   }
-  return {op: edit.op, entity: edit.entity, id: edit.id, fields};
+  return {...edit, fields};
 }
 
-function rowsLike({entity}: Edit, {account}: Contents, record: RvRecord | undefined): Row[] {
-  switch (entity) {
-    case 'user':
-      return [account.me];
-    case 'availabilitySlot':
-      return account.availabilitySlots;
-    case 'returnVisit':
-      return record ? [record.rv] : [];
-    default:
-      return record?.[LISTS[entity]] ?? [];
-  }
-}
-
-const rowOf = (edit: Edit, rvId: string | null, contents: Contents): Row | undefined =>
-  rowsLike(edit, contents, rvId === null ? undefined : contents.records.get(rvId)).find(({id}) => id === edit.id);
+const recordIn = ({records}: Contents, rvId: string | null): RvRecord | undefined =>
+  rvId === null ? undefined : records.get(rvId);
 
 /** The RV that an edit is to or under. The edit names it, or it is where the row is. */
-function rvIdOf(edit: Edit, contents: Contents, earlier: Draft[]): string | null {
+function rvIdOf(edit: Edit, {account, records}: Contents, earlier: Draft[]): string | null {
   if (edit.entity === 'returnVisit') {
     return edit.id;
   }
@@ -55,7 +41,7 @@ function rvIdOf(edit: Edit, contents: Contents, earlier: Draft[]): string | null
     return null;
   }
   const sibling = earlier.find(({change}) => change.id === edit.id);
-  return sibling?.rvId ?? [...contents.records.keys()].find(rvId => rowOf(edit, rvId, contents)) ?? null;
+  return sibling?.rvId ?? [...records.values()].find(record => rowIn(edit, account, record))?.rv.id ?? null;
 }
 
 export interface LocalActions extends LocalStore {
@@ -80,14 +66,27 @@ export function createLocalActions(
     const shown = snapshot.getState();
     const now = nextTime();
     const drafts: Draft[] = [];
+    const draftsTo = new Map<string | null, Draft[]>();
     for (const asked of edits) {
       const edit = checked(asked);
-      const updatedAt = asked.createdAt ?? now;
+      const {op, entity, id, fields} = edit;
       const rvId = rvIdOf(edit, shown, drafts);
-      const idle = edit.op === 'create' ? rowOf(edit, rvId, shown) : edit.op === 'update' && isEmpty(edit.fields);
+      const earlier = draftsTo.get(rvId) ?? [];
+      // An edit has seen what those before it wrote. A create replaces nothing, and may be one of thousands.
+      const record = (op === 'create' ? [] : earlier).reduce(
+        (last, {change}) => applyToRecord(last, change, shown.account.me, true),
+        recordIn(shown, rvId),
+      );
+      const row = rowIn(edit, shown.account, record);
+      const saw = seenBy(edit, row, record);
+      const idle = op === 'create' ? row : op === 'update' && isEmpty(fields) && !saw;
       if (!idle) {
-        const notBefore = rowOf(edit, rvId, replica)?.updatedAt;
-        drafts.push({rvId, state: 'queued', change: {...edit, changeId: newId(), updatedAt, notBefore} as Change});
+        const notBefore = latestStampIn(edit, replica.account, recordIn(replica, rvId));
+        const change = {op, entity, id, fields, changeId: newId(), updatedAt: asked.createdAt ?? now, notBefore, saw};
+        const about = aboutOf(edit, shown.account, record) ?? earlier[0]?.about;
+        drafts.push({rvId, state: 'queued', change: change as Change, about});
+        draftsTo.set(rvId, earlier);
+        earlier.push(drafts.at(-1)!);
       }
     }
     return drafts;

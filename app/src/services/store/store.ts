@@ -4,6 +4,7 @@ import {createCell} from '../observable';
 import type {Folder} from '../storage/folders';
 import {Outbox} from './outbox';
 import {Replica} from './replica';
+import {withWhatWasSeen} from './seen';
 import {snapshotOf} from './snapshot';
 
 /** One account's data on the phone. `localActions.ts` and `sync/` change its two halves, then publish. */
@@ -18,6 +19,7 @@ export interface Store {
 export function openStore(folder: Folder, me: User): Store {
   const replica = new Replica(folder, me);
   const outbox = new Outbox(folder);
+  outbox.entries = withWhatWasSeen(outbox.entries, replica);
   const snapshot = createCell(snapshotOf(replica, outbox));
   return {
     replica,

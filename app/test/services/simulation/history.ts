@@ -6,7 +6,7 @@ import {diceFor} from '../support/dice';
 import {Phone, answer, groupOf, noAnswer, outage, portalPage, timedOut, until} from '../support/phone';
 import {nextEdit} from './edits';
 import {Ledger} from './ledger';
-import {changeSight} from './sight';
+import {changeSight, endLoan, offerLoan, runningLoan} from './sight';
 
 const STEPS = 45;
 const CLOCK_ERRORS = [0, 0, 365 * DAY, -365 * DAY, 7 * MINUTE];
@@ -99,14 +99,14 @@ export async function runHistory(server, seed: number, count: (event: string, ti
   const unlessKilled = (phone, work) => Promise.race([work, phone.killed.then(() => (phone.dead = true))]);
   const isUsable = phone => !phone.dead && phone.auth.phase === 'signedIn' && !phone.revoked;
 
-  async function edit(phone) {
+  async function edit(phone, calledOn?: string) {
     if (phone.dead || phone.auth.phase !== 'signedIn') {
       return;
     }
     tick();
-    const {edit, saw} = nextEdit(phone, dice);
+    const {edit, shown} = nextEdit(phone, dice, calledOn);
     const saving = phone.session.store.write(edit);
-    const entry = ledger.note(phone, phone.snapshot.queue.at(-1), saw);
+    const entry = ledger.note(phone, phone.snapshot.queue.at(-1), shown, edit.settles);
     await unlessKilled(
       phone,
       saving.then(
@@ -177,6 +177,13 @@ export async function runHistory(server, seed: number, count: (event: string, ti
   await edit(phones[1]);
   await sync(phones[1]);
   await sync(phones[2]);
+  if (dice.oneIn(3)) {
+    await offerLoan([...phones[1].snapshot.records.keys()][0], people[1], people[2]);
+    await sync(phones[1]);
+    await edit(phones[1]);
+    await sync(phones[1]);
+    await sync(phones[3]);
+  }
   calm = false;
 
   for (let step = 0; step < STEPS; step++) {
@@ -187,6 +194,18 @@ export async function runHistory(server, seed: number, count: (event: string, ti
       await edit(phone);
     } else if (roll < 78) {
       await sync(phone);
+    } else if (roll < 80) {
+      const loan = await runningLoan(dice.pick(people.slice(1)));
+      if (loan) {
+        count('loan ended');
+        await edit(
+          phones.find(({person}) => person.id === loan.toId),
+          loan.rvId,
+        );
+        tick();
+        await endLoan(loan, people, dice);
+        ledger.loanEnded(loan);
+      }
     } else if (roll < 85) {
       count('change of sight');
       await changeSight(people, dice);
@@ -225,5 +244,7 @@ export async function runHistory(server, seed: number, count: (event: string, ti
   if (problems.length > 0) {
     throw problems[0];
   }
-  Object.entries(ledger.check(pulls)).forEach(([outcome, times]) => count(outcome, times));
+  Object.entries({...ledger.check(pulls), ...ledger.checkTexts(pulls, phones)}).forEach(([outcome, times]) =>
+    count(outcome, times),
+  );
 }

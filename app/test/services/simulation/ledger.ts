@@ -4,6 +4,7 @@
  */
 import assert from 'node:assert/strict';
 import isEqual from 'lodash/isEqual';
+import {checkTexts} from './texts';
 
 const LISTS = {
   returnVisit: 'returnVisits',
@@ -19,10 +20,11 @@ export class Ledger {
   /** From here on a slow request or a clock jump may have moved a stamp, up to the moment its change arrived. */
   blurredFrom = Infinity;
   private readonly edits = new Map();
+  private readonly endedLoans: {rvId: string; toId: string; moment: number}[] = [];
 
-  /** `saw` is the row as the phone showed it. `outcome` stays `unknown` if the app died during the save. */
-  note(phone, change, saw) {
-    const edit = {...change, phone, saw, madeAt: this.moment, order: this.edits.size, outcome: 'unknown'};
+  /** `shown` is the record as its user saw it. `outcome` stays `unknown` if the app died during the save. */
+  note(phone, change, shown, settles) {
+    const edit = {...change, phone, shown, settles, madeAt: this.moment, order: this.edits.size, outcome: 'unknown'};
     this.edits.set(change.changeId, edit);
     return edit;
   }
@@ -34,18 +36,23 @@ export class Ledger {
     }
   }
 
+  loanEnded({rvId, toId}) {
+    this.endedLoans.push({rvId, toId, moment: this.moment});
+  }
+
   blur() {
     this.blurredFrom = Math.min(this.blurredFrom, this.moment);
   }
 
   /** Overhears the server's verdicts, whether or not they reach the phone. */
   overhear(phone, results) {
-    for (const {changeId, status} of results) {
+    for (const {changeId, status, error} of results) {
       const edit = this.edits.get(changeId);
       assert.equal(edit?.phone, phone, 'A phone sent a change that its user never made');
       assert.notEqual(edit.outcome, 'failed', 'A change was sent after its save had been reported as failed');
       assert.equal(status, edit.status ?? status, 'A resend got another verdict');
       edit.status = status;
+      edit.refusal = error?.code;
       edit.arrivedAt ??= this.moment;
     }
   }
@@ -55,9 +62,26 @@ export class Ledger {
       return false;
     }
     const value = earlier.fields[field];
-    const sawIt = typeof value === 'string' && value.startsWith('typed ') && later.saw?.[field] === value;
+    const sawIt = typeof value === 'string' && value.startsWith('typed ') && later.shown?.[field] === value;
     const latestStamp = earlier.arrivedAt < this.blurredFrom ? earlier.madeAt : earlier.arrivedAt;
     return later.phone === earlier.phone || sawIt || (!later.misdated && later.madeAt > latestStamp);
+  }
+
+  /** No typed text is lost. Returns how many texts ended each way, and how many changes crossed a delete or a loan's end. */
+  checkTexts(pulls, phones) {
+    const edits = [...this.edits.values()];
+    const isLate = ({entity, status, fields, phone, madeAt, arrivedAt}) =>
+      entity === 'visit' &&
+      status === 200 &&
+      this.endedLoans.some(
+        ({rvId, toId, moment}) =>
+          rvId === fields.rvId && toId === phone.person.id && madeAt <= moment && moment < arrivedAt,
+      );
+    return {
+      ...checkTexts(edits, pulls, phones),
+      'late visit': edits.filter(isLate).length,
+      'stale delete': edits.filter(({refusal}) => refusal === 'stale_delete').length,
+    };
   }
 
   /** Every saved change is applied, beaten by a later one, or under Not saved. Returns how many ended each way. */
@@ -71,8 +95,9 @@ export class Ledger {
     for (const edit of edits.filter(({outcome, status}) => outcome === 'saved' || status !== undefined)) {
       assert.notEqual(edit.status, undefined, `A saved ${edit.op} of a ${edit.entity} never reached the server`);
       const kept = edit.phone.snapshot.notSaved.find(({change}) => change.changeId === edit.changeId);
-      assert.deepEqual(kept?.change.fields, edit.status === 200 ? undefined : edit.fields, 'Not saved is wrong');
-      tally.notSaved += Number(edit.status !== 200);
+      const isDone = edit.status === 200 || (edit.op === 'delete' && edit.status === 404);
+      assert.deepEqual(kept?.change.fields, isDone ? undefined : edit.fields, 'Not saved is wrong');
+      tally.notSaved += Number(!isDone);
     }
 
     const accepted = edits.filter(({status}) => status === 200);
