@@ -42,7 +42,7 @@ const rankOf = ({rv, visits}: Ranked, today: Day): Rank => ({
 });
 
 /** By code unit, so that no locale can change an order. */
-const ascending = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
+export const ascending = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
 const byPriority = (a: Rank, b: Rank): number =>
   b.priority - a.priority || ascending(a.next, b.next) || b.interest - a.interest || ascending(a.id, b.id);

@@ -2,6 +2,7 @@
 import {addMinutes} from './clock.ts';
 import {dayOf} from './days.ts';
 import type {Day, WallClock} from './model.ts';
+import {ascending} from './priority.ts';
 
 /** Android may deliver a reminder up to an hour late, unless the user grants a special permission. */
 export const REMINDER_LEAD_MIN = 60;
@@ -15,8 +16,6 @@ export interface BookedCall {
 }
 
 export type Reminder = {at: WallClock} & ({kind: 'call'; call: BookedCall} | {kind: 'morning'; count: number});
-
-const ascending = (a: WallClock, b: WallClock): number => Number(a > b) - Number(a < b);
 
 /** Soonest first. One whose time has passed is still listed while it is of use, since it may yet be on its way. */
 export function remindersFor(calls: readonly BookedCall[], now: WallClock): Reminder[] {

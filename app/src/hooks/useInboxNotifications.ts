@@ -18,7 +18,9 @@ export function useInboxNotifications(): void {
     () =>
       pushChannel?.onMessage(noticeId => {
         const reminder = readReminder(noticeId);
-        navigation.navigate('Tabs', {screen: reminder ? 'Visits' : 'Inbox'}, {pop: true});
+        navigation.navigate('Tabs', reminder ? {screen: 'Visits', params: {view: 'plan'}} : {screen: 'Inbox'}, {
+          pop: true,
+        });
         if (reminder?.rvId) {
           navigation.navigate('RvDetail', {rvId: reminder.rvId});
         }

@@ -3,7 +3,8 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Figure, GroupFilter, Month, Outcome} from '@rvt/rules';
 
 export type TabParams = {
-  Visits: undefined;
+  /** A morning's reminder asks for the plan. */
+  Visits: {view?: 'plan'} | undefined;
   Inbox: undefined;
   Overseer: undefined;
   Profile: undefined;

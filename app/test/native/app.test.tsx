@@ -211,6 +211,9 @@ test('reminders follow the booked calls, name nobody, open the record, and go at
   await edit({nextVisitAt: `${day}T10:30`});
   await expectTimes(['07:30', '09:30']);
 
+  phone.tray.push(onThatDay()[0]);
+  await act(phone.tap);
+  expect(await screen.findByRole('tab', {name: 'Plan'})).toBeSelected();
   phone.tray.push(onThatDay()[1]);
   await act(phone.tap);
   expect(await screen.findByTestId('next-time')).toHaveTextContent('Psalm 37', {exact: false});

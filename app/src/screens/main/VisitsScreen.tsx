@@ -1,5 +1,6 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState, type ReactElement} from 'react';
+import {useCallback, useEffect, useState, type ReactElement} from 'react';
 import {TabScreen} from '../../components/layout/TabScreen';
 import {ListView} from '../../components/list/ListView';
 import {useListChoices} from '../../components/list/useListChoices';
@@ -10,11 +11,23 @@ import {AddButton} from '../../components/visits/AddButton';
 import {ScrollingView} from '../../components/visits/ScrollingView';
 import {ViewTabs, type VisitsView} from '../../components/visits/ViewTabs';
 import {t} from '../../i18n';
+import type {TabParams} from '../../navigation/types';
 import {useHasLargeText} from '../../theme';
 
-/** Always opens on the list. */
-export function VisitsScreen(): ReactElement {
-  const [view, setView] = useState<VisitsView>('list');
+/** Opens on the list, unless a reminder asks for the plan. */
+export function VisitsScreen({navigation, route}: BottomTabScreenProps<TabParams, 'Visits'>): ReactElement {
+  const [chosen, setChosen] = useState<VisitsView>('list');
+  const asked = route.params?.view;
+  const view = asked ?? chosen;
+  const setView = useCallback(
+    (next: VisitsView) => {
+      setChosen(next);
+      if (asked) {
+        navigation.setParams({view: undefined});
+      }
+    },
+    [asked, navigation],
+  );
   const [choices, choose] = useListChoices();
   const focused = useIsFocused();
   const [touched, touches] = useTouchPause();
