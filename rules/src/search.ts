@@ -3,14 +3,16 @@ import type {ReturnVisit, Visit} from './entities/index.ts';
 
 const RV_TEXTS = ['alias', 'area', 'locationText', 'contact', 'notes', 'nextTopic'] as const;
 
+type Crossed = Partial<Pick<ReturnVisit, 'crossed'>>;
+
 /** Never changed in place: its folded text is remembered for as long as the object lives. */
 export interface Searchable {
-  rv: Pick<ReturnVisit, (typeof RV_TEXTS)[number]>;
-  visits: readonly Pick<Visit, 'topic' | 'notes'>[];
+  rv: Pick<ReturnVisit, (typeof RV_TEXTS)[number]> & Crossed;
+  visits: readonly Pick<Visit, 'topic' | 'notes' | keyof Crossed>[];
 }
 
 export interface Match {
-  field: keyof Searchable['rv'] | 'topic' | 'visitNotes';
+  field: (typeof RV_TEXTS)[number] | 'topic' | 'visitNotes' | 'crossed';
   /** The matching words with a few on either side, as the user wrote them. */
   excerpt: string;
 }
@@ -27,6 +29,7 @@ const textsOf = ({rv, visits}: Searchable): Text[] => [
     ['topic', topic ?? ''],
     ['visitNotes', notes ?? ''],
   ]),
+  ...[rv, ...visits].flatMap(({crossed}) => crossed?.map(({text}): Text => ['crossed', text]) ?? []),
 ];
 
 const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;

@@ -5,13 +5,13 @@ import {useUndo} from '../context/UndoContext';
 type Deletable = 'returnVisit' | 'visit' | 'interventionNote';
 
 /** Deletes at once on this phone, and offers Undo. The server never gives a record back, so it is told afterwards. */
-export function useDelete(): (entity: Deletable, id: string, message: string) => Promise<void> {
+export function useDelete(): (entity: Deletable, id: string, message: string, before?: object) => Promise<void> {
   const {store} = useSession();
   const {showFailure} = useDialogs();
   const {offer} = useUndo();
-  return async (entity, id, message) => {
+  return async (entity, id, message, before) => {
     try {
-      const {takeBack, release} = await store.writeUnsent({op: 'delete', entity, id, fields: {}});
+      const {takeBack, release} = await store.writeUnsent({op: 'delete', entity, id, fields: {}, before});
       offer({message, undo: () => void takeBack().catch(showFailure), onLapse: release});
     } catch (error) {
       showFailure(error);

@@ -10,6 +10,7 @@ import {AvailabilityScreen} from '../screens/main/AvailabilityScreen';
 import {DeleteAccountScreen} from '../screens/main/DeleteAccountScreen';
 import {LogVisitScreen} from '../screens/main/LogVisitScreen';
 import {MonthPeopleScreen} from '../screens/main/MonthPeopleScreen';
+import {MergeTextScreen} from '../screens/main/MergeTextScreen';
 import {PrivacyScreen} from '../screens/main/PrivacyScreen';
 import {ProfileFormScreen} from '../screens/main/ProfileFormScreen';
 import {RvDetailScreen} from '../screens/main/RvDetailScreen';
@@ -42,6 +43,7 @@ export function SignedInStack(): ReactElement {
       <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="MonthPeople" component={MonthPeopleScreen} />
+      <Stack.Screen name="MergeText" component={MergeTextScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
       <Stack.Screen name="RvDetail" component={RvDetailScreen} />

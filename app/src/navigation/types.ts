@@ -24,6 +24,8 @@ export type StackParams = {
   PartnerFinder: {rvId: string};
   /** `requestId` moves that invitation to another time. */
   PartnerInvite: {rvId: string; toId: string; requestId?: string};
+  /** Without an RV, the text is one of the user's own details. */
+  MergeText: {rvId?: string; fingerprint: string};
   NoteForm: {rvId: string};
   MonthPeople: {month: Month; figure: Figure};
   GroupRvs: GroupFilter | undefined;

@@ -10,7 +10,7 @@ import {describeTimes} from './week';
 /** Opening the Inbox queues a read mark for each alert, which nobody thinks of as a change of theirs. */
 export const changesMade = ({queue}: Snapshot): Change[] => queue.filter(({entity}) => entity !== 'alert');
 
-export const nameChange = ({entity, op}: Change): string =>
+export const nameChange = ({entity, op}: Pick<Change, 'entity' | 'op'>): string =>
   entity === 'returnVisit' || entity === 'visit' || entity === 'interventionNote'
     ? t(`sync.change.${entity}.${op}`)
     : t(`sync.change.${entity}`);
@@ -39,13 +39,16 @@ const WORDING = {
 type Worded<E extends Entity> = NameOf<E, {setBy: 'phone'; kind: keyof typeof WORDING}> | 'pin';
 
 /** A declared field that the catalogue has no label for is a type error here. */
-const labelOf = (entity: Entity, name: string): string =>
+export const labelOf = (entity: Entity, name: string): string =>
   entity === 'user'
     ? t(`account.field.${name as Worded<'user'>}`)
     : t(`rv.field.${name as Worded<Exclude<Entity, 'user'>>}`);
 
 /** What the user entered in a change, as a label and a value for each field. */
-export function enteredIn({entity, fields}: Change, today: Day): [label: string, value: string][] {
+export function enteredIn(
+  {entity, fields}: Pick<Change, 'entity' | 'fields'>,
+  today: Day,
+): [label: string, value: string][] {
   const given = fields as Record<string, never>;
   const declared = writableFields(entity, 'update');
   const entries = declared.map(({name, kind}) => {

@@ -5,6 +5,7 @@ import {useSnapshot} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import type {Account, RvRecord} from '../../types';
+import {hasCrossings} from '../../utils/crossings';
 import {formatAgo} from '../../utils/dates';
 import {describeNextVisit} from '../../utils/nextVisit';
 import {nameOf} from '../../utils/people';
@@ -65,6 +66,11 @@ export const RvSummary = memo(function RvSummary({record, ownerName, query, corn
           ...(due === 'none' ? [] : [{text: describeNextVisit(record, today), stress: DUE_TONES[due]}]),
         ]}
       />
+      {hasCrossings(record) && (
+        <Text variant="small" tone="warning">
+          {t('crossing.onCard')}
+        </Text>
+      )}
       {(ownerName || loan) && <Text variant="small">{[ownerName, loan].filter(Boolean).join(' · ')}</Text>}
       {describeMatches(record, query).map(match => (
         <Text key={match} variant="small" numberOfLines={3} style={styles.match}>

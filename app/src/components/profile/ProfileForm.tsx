@@ -37,7 +37,7 @@ export function ProfileForm({first, onSaved}: Props): ReactElement {
     toInput: tidy,
     onSubmit: async (values, initial) => {
       const fields = first ? tidy(values) : changedFields(tidy(initial), tidy(values), ['homeLat', 'homeLng']);
-      await store.write({op: 'update', entity: 'user', id, fields});
+      await store.write({op: 'update', entity: 'user', id, fields, before: initial});
       onSaved();
     },
   });

@@ -11,7 +11,10 @@ import {Dialog} from '../dialog/Dialog';
 import {Text} from '../display/Text';
 
 /** The question stays in this dialog, because iOS cannot present one modal while another is closing. */
-function Menu({record: {rv, transfers}, onClose}: {record: RvRecord; onClose: () => void}): ReactElement {
+function Menu({record, onClose}: {record: RvRecord; onClose: () => void}): ReactElement {
+  const {rv, transfers} = record;
+  // What a pull brings behind this dialog has not been seen.
+  const [seen] = useState(record);
   const navigation = useNavigation();
   const {archive, restore} = useArchive();
   const remove = useDelete();
@@ -33,7 +36,7 @@ function Menu({record: {rv, transfers}, onClose}: {record: RvRecord; onClose: ()
   const confirmed = (): void => {
     onClose();
     navigation.goBack();
-    void remove('returnVisit', rv.id, t('door.undo.deleted', {name: rv.alias}));
+    void remove('returnVisit', rv.id, t('door.undo.deleted', {name: rv.alias}), seen);
   };
   return (
     <Dialog title={deleting ? t('rv.detail.deleteTitle', {alias: rv.alias}) : rv.alias} onClose={onClose}>

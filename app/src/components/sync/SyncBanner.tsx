@@ -5,6 +5,7 @@ import {useSnapshot, useSyncStatus} from '../../context/SessionContext';
 import {useFrozen} from '../../hooks/useFrozen';
 import {t} from '../../i18n';
 import {GAP, PRESSED, TARGET, themedStyles} from '../../theme';
+import {deletesToAskAbout} from '../../utils/notSaved';
 import {Icon} from '../display/Icon';
 import {Text} from '../display/Text';
 
@@ -15,7 +16,10 @@ export function SyncBanner({steady = false}: {steady?: boolean}): ReactElement |
   const {phase, behind} = useSyncStatus();
   const failure = behind ? (`sync.behind.${behind}.banner` as const) : 'sync.retrying';
   const serverLacks = useSnapshot(snapshot => snapshot.missingOnServer > 0);
-  const warning = useFrozen(phase === 'failed' ? failure : serverLacks ? 'sync.serverLacks' : null, steady);
+  const question = useSnapshot(snapshot =>
+    deletesToAskAbout(snapshot).length > 0 ? 'crossing.staleDelete.banner' : null,
+  );
+  const warning = useFrozen(phase === 'failed' ? failure : serverLacks ? 'sync.serverLacks' : question, steady);
   if (!warning) {
     return null;
   }

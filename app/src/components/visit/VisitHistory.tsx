@@ -60,7 +60,7 @@ function VisitMenu({visit, onClose}: {visit: Visit; onClose: () => void}): React
   };
   const remove = (): void => {
     onClose();
-    void deleteRow('visit', visit.id, t('door.undo.visitDeleted'));
+    void deleteRow('visit', visit.id, t('door.undo.visitDeleted'), visit);
   };
   // The question stays in this dialog, because iOS cannot present one modal while another is closing.
   return (

@@ -26,6 +26,7 @@ export function useVisitForm(context: VisitContext, onSaved: () => void): Formik
       entity: 'returnVisit',
       id: rv.id,
       fields: rvChangesOf(record, values, initial),
+      before: {nextTopic: initial.topic},
     };
     // A plan follows the visit at which it was made. But once an introduction lands, the RV may be another's to change.
     await (isIntroduction ? store.write(changed, logged) : store.write(logged, changed));
@@ -33,7 +34,7 @@ export function useVisitForm(context: VisitContext, onSaved: () => void): Formik
 
   function correct(values: VisitValues, initial: VisitValues): Promise<void> {
     const fields = changedFields(visitFieldsOf(initial), visitFieldsOf(values));
-    return store.write({op: 'update', entity: 'visit', id: values.id, fields});
+    return store.write({op: 'update', entity: 'visit', id: values.id, fields, before: initial});
   }
 
   /** Nobody should be nudged back to a door whose last word was no. */

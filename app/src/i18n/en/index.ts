@@ -1,6 +1,7 @@
 import {account} from './account';
 import {calendar} from './calendar';
 import {common} from './common';
+import {crossing} from './crossing';
 import {device} from './device';
 import {door} from './door';
 import {files} from './files';
@@ -9,6 +10,7 @@ import {inbox} from './inbox';
 import {install} from './install';
 import {list} from './list';
 import {month} from './month';
+import {notSaved} from './notSaved';
 import {overseer} from './overseer';
 import {plan} from './plan';
 import {besideField, problem} from './problem';
@@ -23,6 +25,7 @@ export const en = {
   besideField,
   calendar,
   common,
+  crossing,
   device,
   door,
   files,
@@ -31,6 +34,7 @@ export const en = {
   install,
   list,
   month,
+  notSaved,
   overseer,
   plan,
   problem,

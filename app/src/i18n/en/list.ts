@@ -43,6 +43,7 @@ export const list = {
     lentTo: 'Lent to {{name}}',
     heldFor: 'On loan from {{name}}',
     match: {
+      crossed: 'Other version: {{excerpt}}',
       locationText: 'Location: {{excerpt}}',
       contact: 'Contact: {{excerpt}}',
       notes: 'Notes: {{excerpt}}',

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/controls/Button';
 import {Choices} from '../../components/controls/Choices';
+import {CrossedCard} from '../../components/crossing/CrossedCard';
 import {Fact} from '../../components/display/Fact';
 import {Text} from '../../components/display/Text';
 import {InstallRow} from '../../components/install/InstallRow';
@@ -15,6 +16,7 @@ import {useAccount} from '../../context/SessionContext';
 import {useAppearance} from '../../context/ThemeContext';
 import {t} from '../../i18n';
 import type {Account} from '../../types';
+import {crossingsOn} from '../../utils/crossings';
 import {languageName} from '../../utils/languages';
 import {describeTimes} from '../../utils/week';
 
@@ -37,6 +39,7 @@ export function ProfileScreen(): ReactElement {
         <Fact icon="translate" label={t('account.field.languages')} text={me.languages.map(languageName).join(', ')} />
         <Button kind="outline" icon="edit" title={t('account.profile.edit')} onPress={() => navigate('ProfileForm')} />
       </Card>
+      <CrossedCard crossings={crossingsOn('user', me)} />
       <Card>
         <Row
           testID="open-group"

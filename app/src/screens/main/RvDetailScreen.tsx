@@ -1,6 +1,8 @@
 import {holderAt} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {IconButton} from '../../components/controls/IconButton';
+import {CrossedCard} from '../../components/crossing/CrossedCard';
+import {StaleDeletes} from '../../components/crossing/StaleDeletes';
 import {Notice} from '../../components/display/Notice';
 import {Text} from '../../components/display/Text';
 import {InterestCard} from '../../components/interest/InterestCard';
@@ -23,6 +25,7 @@ import {useStanding} from '../../hooks/useStanding';
 import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';
 import type {RvRecord} from '../../types';
+import {crossingsIn} from '../../utils/crossings';
 import {nameOf} from '../../utils/people';
 
 /** Whom the user introduced, where that is why the RV has left their phone. */
@@ -66,6 +69,8 @@ export function RvDetailScreen({navigation, route}: ScreenOf<'RvDetail'>): React
       )}
       <LastAndNext record={record} tends={editable} />
       {editable && <DoorButtons rvId={rv.id} />}
+      <StaleDeletes rvId={rv.id} />
+      <CrossedCard crossings={crossingsIn(record)} tends={editable} />
       <TransferCard record={record} />
       <RvFacts record={record} />
       <InterestCard record={record} />

@@ -2,6 +2,7 @@ import {localTime} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {OnlineButton} from '../../components/controls/OnlineButton';
 import {ShowMore} from '../../components/controls/ShowMore';
+import {StaleDeletes} from '../../components/crossing/StaleDeletes';
 import type {SoftTone} from '../../components/display/Badge';
 import {Notice} from '../../components/display/Notice';
 import {Card} from '../../components/layout/Card';
@@ -53,6 +54,7 @@ export function SyncScreen(): ReactElement {
         />
       </Card>
       <MissingCard />
+      <StaleDeletes />
       <NotSavedCard />
       {waiting.length > 0 && (
         <Card testID="waiting" icon="schedule" title={t('sync.waiting')}>

@@ -16,6 +16,8 @@ const BYTE_ORDER_MARK = '\ufeff';
 type Cells = Record<Exclude<Column, 'surname' | 'pin' | 'lastVisitAt'>, string>;
 
 const text = (value: string | null): string => toCell(value ?? '');
+const notesOf = ({notes, otherVersions}: ExportedRv | ExportedVisit): string =>
+  text([notes, otherVersions].filter(Boolean).join('\n'));
 const when = (value: WallClock | null): string => value?.replace('T', ' ') ?? '';
 const yesIf = (value: boolean): string => (value ? t('sheet.yes') : '');
 const clock = (minutes: number): string =>
@@ -35,7 +37,7 @@ const personCells = (rv: ExportedRv) =>
     bestTimes: rv.bestTimes.map(range).join('; '),
     nextVisitAt: when(rv.nextVisitAt),
     nextTopic: text(rv.nextTopic),
-    notes: text(rv.notes),
+    notes: notesOf(rv),
     lat: String(rv.lat ?? ''),
     lng: String(rv.lng ?? ''),
     archived: yesIf(rv.archived),
@@ -67,7 +69,7 @@ export async function csvOf(returnVisits: ExportedRv[]): Promise<string> {
       outcome: outcomeWord(visit.outcome),
       topic: text(visit.topic),
       isStudy: yesIf(visit.isStudy),
-      visitNotes: text(visit.notes),
+      visitNotes: notesOf(visit),
       company: text(companyOf(visit)),
     }));
     const rows: Partial<Cells>[] = [

@@ -1,12 +1,19 @@
-import {owedVisit, type Day, type Instant} from '@rvt/rules';
+import {owedVisit, type Crossable, type Day, type Instant} from '@rvt/rules';
 import sortBy from 'lodash/sortBy';
 import {t} from '../../i18n';
 import type {Snapshot} from '../../types';
+import {labelOf} from '../../utils/describeChange';
 import {ownedIn} from '../../utils/owned';
 import type {OutgoingFile} from '../files/types';
 import {eachPaced} from '../pacer';
 import {csvOf} from './csv';
 import {FORMAT, VERSION, rvFieldsOf, visitFieldsOf, type ExportedRv} from './ownFormat';
+
+/** Crossed text that nobody has settled yet. An import adds it to the notes. */
+function otherVersionsOf(entity: 'returnVisit' | 'visit', {crossed}: Crossable): {otherVersions?: string} {
+  const lines = crossed?.map(({field, text}) => t('crossing.exported', {field: labelOf(entity, field), text}));
+  return lines ? {otherVersions: lines.join('\n')} : {};
+}
 
 /** Oldest first. Only what the user owns: never a borrowed record, nor one that they see as an overseer. */
 async function exportedFrom(snapshot: Snapshot): Promise<ExportedRv[]> {
@@ -21,6 +28,7 @@ async function exportedFrom(snapshot: Snapshot): Promise<ExportedRv[]> {
         id: visit.id,
         createdAt: visit.createdAt,
         ...visitFieldsOf(visit),
+        ...otherVersionsOf('visit', visit),
         ...(visit.publisherId !== me.id && {publisherName: nameOf(visit.publisherId)}),
         ...(visit.partnerId !== null && {
           partnerName: visit.partnerId === me.id ? me.displayName : nameOf(visit.partnerId),
@@ -30,6 +38,7 @@ async function exportedFrom(snapshot: Snapshot): Promise<ExportedRv[]> {
         id: record.rv.id,
         createdAt: record.rv.createdAt,
         ...rvFieldsOf(record),
+        ...otherVersionsOf('returnVisit', record.rv),
         nextVisitOwed: owedVisit(record) !== null,
         visits: visits.reverse(),
       });

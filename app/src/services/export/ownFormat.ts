@@ -5,7 +5,7 @@ import type {RvRecord} from '../../types';
 export const FORMAT = 'return-visit-tracker';
 export const VERSION = 1;
 
-type Kept = {id: string; createdAt: Instant};
+type Kept = {id: string; createdAt: Instant; otherVersions?: string};
 
 export type ExportedVisit = Kept &
   Omit<Fields['visit'], 'rvId' | 'claimantId'> & {publisherName?: string; partnerName?: string};
