@@ -27,6 +27,10 @@ export class BuiltServer {
     return `http://127.0.0.1:${this.port}`;
   }
 
+  get pid(): number | undefined {
+    return this.child?.pid;
+  }
+
   now(): Date {
     return new Date(Date.now() + this.shiftMs);
   }

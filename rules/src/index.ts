@@ -20,6 +20,7 @@ export * from './limits.ts';
 export * from './model.ts';
 export * from './namesakes.ts';
 export * from './month.ts';
+export * from './pages.ts';
 export * from './partners.ts';
 export * from './plan.ts';
 export * from './priority.ts';

@@ -93,7 +93,7 @@ export function createClient(platform: Platform): Client {
   async function signIn(serverUrl: string, data: {email: string; code: string}): Promise<void> {
     // A second tap on the button finds the first one's session.
     if (!current) {
-      const call = createCall(platform.http, serverUrl);
+      const call = createCall(platform, serverUrl);
       const reply = await call<SignIn>({method: 'POST', url: '/auth/verify', data, expect: 'refreshToken'});
       begin(await accounts.enter(serverUrl, reply), reply);
     }
@@ -121,7 +121,7 @@ export function createClient(platform: Platform): Client {
       const serverUrl = serverUrlFrom(typedUrl);
       // First, so that no code is sent by a server that this app could not work with.
       await config.refresh(serverUrl);
-      await createCall(platform.http, serverUrl)({method: 'POST', url: '/auth/code', data: {email, joinCode}});
+      await createCall(platform, serverUrl)({method: 'POST', url: '/auth/code', data: {email, joinCode}});
     },
     verifyCode: (typedUrl, email, code) => inTurn(() => signIn(serverUrlFrom(typedUrl), {email, code})),
     signOut: () =>

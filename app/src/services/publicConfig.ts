@@ -15,18 +15,18 @@ interface ConfigKeeper extends Observable<PublicConfig | null> {
   refresh: (serverUrl: string) => Promise<void>;
 }
 
-export function createPublicConfig(disk: Disk, {http, reportError}: Platform): ConfigKeeper {
+export function createPublicConfig(disk: Disk, platform: Platform): ConfigKeeper {
   const {subscribe, getState, set} = createCell<PublicConfig | null>(null);
   return {
     subscribe,
     getState,
     load: async () => set((await disk.get<PublicConfig>(CONFIG_KEY)) ?? null),
     async refresh(serverUrl) {
-      const call = createCall(http, serverUrl);
+      const call = createCall(platform, serverUrl);
       const latest = await call<PublicConfig>({method: 'GET', url: '/config', expect: 'sentryDsn'});
       if (!isEqual(latest, getState())) {
         set(latest);
-        await disk.write({[CONFIG_KEY]: latest}).catch(reportError);
+        await disk.write({[CONFIG_KEY]: latest}).catch(platform.reportError);
       }
     },
   };

@@ -10,6 +10,7 @@ import {keepSharesOfLeavers} from './keptShares';
 import {createPreferences} from './storage/preferences';
 import {createLocalActions} from './store/localActions';
 import {exchange} from './sync/exchange';
+import {Pace} from './sync/pace';
 import {startSyncer} from './sync/scheduler';
 
 export interface RunningSession {
@@ -26,11 +27,12 @@ export function startSession(
   onEnded: () => void,
 ): RunningSession {
   let stopped = false;
-  const call = authorize(createCall(platform.http, serverUrl), tokens, {
+  const call = authorize(createCall(platform, serverUrl), tokens, {
     save: async renewed => (stopped ? undefined : vault.write(renewed)),
     onRejected: () => stopped || onEnded(),
   });
-  const sync = startSyncer(() => exchange(store, call, platform), store, platform);
+  const pace = new Pace(platform.clock);
+  const sync = startSyncer(() => exchange(store, call, platform, pace), store, platform);
   const actions = createLocalActions(store, platform, sync.soon);
   const preferences = createPreferences(folder);
   preferences.load(folder.contents);

@@ -88,6 +88,10 @@ export interface SyncStatus {
   lastSyncedAt: Instant | null;
   /** False until the first pull, when an empty list would be a lie. */
   hasPulled: boolean;
+  /** Set while a pull is part-way: how many of the RVs in sight are up to date. */
+  receiving?: {done: number; total: number};
+  /** The last round failed because the phone could not store what it got. */
+  storageFull?: boolean;
 }
 
 /** The shape that `useSyncExternalStore` reads. Both members work unbound. */

@@ -1,5 +1,6 @@
+import type {AxiosRequestConfig} from 'axios';
 import {startTestServer} from '../../../server/test/support';
-import {noAnswer, signedInPhone, until} from './support/phone';
+import {answer, noAnswer, outage, signedInPhone, until} from './support/phone';
 
 let server, phone;
 beforeAll(async () => (server = await startTestServer({rateLimits: false})));
@@ -50,4 +51,37 @@ test('with no connection it still tries, says so, and reports nothing', async ()
   phone.routes = [];
   await phone.sync();
   expect([phone.routes, phone.status.phase, phone.reported]).toEqual([['GET /sync'], 'offline', []]);
+});
+
+test.each([
+  ['does not answer', noAnswer, [2, 4, 8, 10, 10]],
+  ['is out of order', outage, [2, 4, 8, 10, 10]],
+  ['asks for fewer requests', () => answer(429, {error: {code: 'rate_limited', message: 'Wait.'}}), [2, 4, 8, 16, 32]],
+])('with a change waiting and a server that %s, the backoff has its own cap', async (_, reply, expected) => {
+  phone.network = async () => reply();
+  await phone.addRv();
+  phone.timers.forEach(({action}) => action());
+  phone.timers.clear();
+  const waits = [];
+  while (waits.length < expected.length) {
+    await phone.sync();
+    waits.push(delays()[0] / 1000);
+  }
+  expect(waits).toEqual(expected);
+});
+
+test('a request is called off by 15 s of silence, and never while it moves', async () => {
+  const request = await new Promise<Required<AxiosRequestConfig>>(resolve => {
+    phone.network = (_route, _send, sent) =>
+      new Promise((_, reject) => (sent.signal.addEventListener('abort', reject), resolve(sent)));
+    void phone.sync();
+  });
+  const [first] = phone.timers;
+  request.onUploadProgress({loaded: 100_000});
+  expect(delays()).toEqual([25_000]);
+  request.onDownloadProgress({loaded: 1});
+  expect([first.delay, phone.timers.has(first), delays()]).toEqual([15_000, false, [15_000]]);
+  phone.timers.forEach(({action}) => action());
+  await until(phone.session.sync, ({phase}) => phase === 'failed');
+  expect(delays()).toEqual([2000]);
 });

@@ -1,7 +1,6 @@
-import {LIMITS, values, type Instant} from '@rvt/rules';
+import {LIMITS, values} from '@rvt/rules';
 import type {FastifyInstance} from 'fastify';
 import Joi from 'joi';
-import {notSignedIn} from '../auth/authenticate.ts';
 import {push, type Batch} from '../sync/push.ts';
 
 const batch = Joi.object({
@@ -17,18 +16,6 @@ const pushOptions = Joi.object({
 });
 
 export async function syncRoutes(app: FastifyInstance): Promise<void> {
-  app.get<{Querystring: {since?: Instant}}>(
-    '/sync',
-    {schema: {summary: 'What I may see, or what has changed of it', querystring: Joi.object({since: values.instant})}},
-    async ({asMember, query: {since}}, reply) => {
-      const [pull] = await asMember(query => query<{json: string | null}>('SELECT app.pull($1) AS json', [since]));
-      if (!pull?.json) {
-        throw notSignedIn();
-      }
-      return reply.type('application/json; charset=utf-8').send(pull.json);
-    },
-  );
-
   app.post<{Body: Batch; Querystring: {rows?: 'none'}}>(
     '/sync',
     {schema: {summary: 'Apply queued changes, in order', body: batch, querystring: pushOptions}},

@@ -1,6 +1,7 @@
 /** Every route, called by everyone who has no business with what it names. */
 import {randomUUID} from 'node:crypto';
 import {subscribe, unsubscribe} from 'node:diagnostics_channel';
+import {checksumOf, rangeOf, RANGES} from '@rvt/rules';
 import {engines, type Client, type Reply, type TestServer} from '../support/index.ts';
 import {create, day, granted, startInThePast, write} from './actions.ts';
 import {buildScene, SIGNED_IN, type Scene} from './scene.ts';
@@ -76,7 +77,7 @@ const NAMING_A_SUCCESSOR = {
 };
 
 /** It answers 200 with the ids that it took. */
-const NAMING_A_LIST = ['POST /visits/claim'];
+const NAMING_A_LIST = ['POST /sync/page', 'POST /sync/repair', 'POST /visits/claim'];
 
 const OPEN_TO_ALL = [
   'GET /health',
@@ -163,6 +164,21 @@ describe.each(engines)('on the %s database', engine => {
   test.each(Object.entries(NAMING_A_SUCCESSOR))('cannot tell hidden from missing by %s', async (_, call) => {
     const {admin, otherAdmin} = scene.people;
     expect(comparable(await call(admin, otherAdmin.id))).toEqual(comparable(await call(admin, randomUUID())));
+  });
+
+  test('cannot tell hidden from missing by a page, or learn of it by a repair', async () => {
+    for (const name of SIGNED_IN) {
+      const person = scene.people[name];
+      const pageOf = async (ids: string[]) => comparable(await person.post('/sync/page', {ids, room: 1}));
+      const hidden = await hiddenFrom(name, 'return_visits');
+      expect(await pageOf(hidden)).toEqual(await pageOf(hidden.map(() => randomUUID())));
+
+      const {returnVisits} = (await person.get('/sync')).body;
+      const checksums = Array.from({length: RANGES}, (_, range) =>
+        checksumOf(returnVisits.filter(({id}) => rangeOf(id) === range).map(({revision}) => revision)),
+      );
+      expect((await person.post('/sync/repair', {checksums})).body).toMatchObject({ranges: [], more: []});
+    }
   });
 
   test('cannot tell hidden from missing by POST /visits/claim', async () => {

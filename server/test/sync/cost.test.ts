@@ -42,7 +42,7 @@ onEachEngine(world => {
     const read = await world.server().database.asMember(ann.id)(async query => {
       const [before] = await query<{read: number}>(rowsRead('visits'));
       const results = await push(work => work(query), {sentAt: secondsAgo(0), changes}, true);
-      const [{pull}] = await query('SELECT app.pull($1)::json AS pull', [secondsAgo(30)]);
+      const [{pull}] = await query('SELECT app.pull($1, 100000)::json AS pull', [secondsAgo(30)]);
       expect([results[1].row.topic, pull.visits.length]).toEqual(['Psalm 37', 2]);
       const [after] = await query<{read: number}>(rowsRead('visits'));
       return after.read - before.read;

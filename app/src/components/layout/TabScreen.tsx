@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {InstallOffer} from '../install/InstallOffer';
+import {PullProgress} from '../sync/PullProgress';
 import {SyncBanner} from '../sync/SyncBanner';
 import {SyncIndicator} from '../sync/SyncIndicator';
 import {Screen, type ScreenProps} from './Screen';
@@ -16,6 +17,7 @@ export function TabScreen({steady, action, ...props}: Props): ReactElement {
   const banner = (
     <>
       <SyncBanner steady={steady} />
+      <PullProgress steady={steady} />
       <InstallOffer steady={steady} />
     </>
   );

@@ -11,7 +11,7 @@ import {Icon, type IconName} from '../display/Icon';
 import {Text, type Tone} from '../display/Text';
 
 function summarise(
-  {phase, behind, hasPulled}: SyncStatus,
+  {phase, behind, hasPulled, receiving}: SyncStatus,
   pending: number,
   notSaved: number,
 ): [IconName, string, Tone] {
@@ -27,7 +27,9 @@ function summarise(
   if (phase === 'offline' || phase === 'failed') {
     return ['cloud-off', t(`sync.${phase}`), 'secondary'];
   }
-  return hasPulled ? ['cloud-done', t('sync.synced'), 'secondary'] : ['cloud-download', t('sync.syncing'), 'secondary'];
+  return hasPulled && !receiving
+    ? ['cloud-done', t('sync.synced'), 'secondary']
+    : ['cloud-download', t('sync.syncing'), 'secondary'];
 }
 
 export function SyncIndicator(): ReactElement {

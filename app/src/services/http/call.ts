@@ -1,9 +1,8 @@
 import {PROTOCOL, PROTOCOL_HEADER, problem as problemNamed, type Problem} from '@rvt/rules';
-import {isAxiosError, type AxiosInstance, type AxiosRequestConfig} from 'axios';
+import type {AxiosRequestConfig} from 'axios';
+import type {Platform} from '../../types/platform';
 import {Failure} from '../failure';
-
-const FIRST_TIMEOUT_MS = 15_000;
-const LONGEST_TIMEOUT_MS = 120_000;
+import {untilSilent} from './silence';
 
 export interface Request extends Pick<AxiosRequestConfig, 'params' | 'data' | 'headers'> {
   method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
@@ -31,35 +30,19 @@ function refuseOtherProtocol(theirs: number): void {
   }
 }
 
-export function createCall(http: AxiosInstance, baseURL: string): Call {
-  // A large sync on a slow link needs longer, and would otherwise time out for ever.
-  const extendedTimeouts = new Map<string, number>();
-
+export function createCall({http, clock}: Pick<Platform, 'http' | 'clock'>, baseURL: string): Call {
   return async ({expect, ...request}) => {
-    const route = `${request.method} ${request.url}`;
-    const timeout = extendedTimeouts.get(route) ?? FIRST_TIMEOUT_MS;
     const named = {
       headers: {...request.headers, [PROTOCOL_HEADER]: PROTOCOL},
       // A 1.0.0 server ignores the header, but where it takes parameters an unknown one makes it apply nothing.
       params: request.params && {...request.params, protocol: PROTOCOL},
     };
-    const {status, data, headers} = await http
-      .request({
-        ...request,
-        ...named,
-        baseURL,
-        timeout,
-        validateStatus: null,
-        transitional: {clarifyTimeoutError: true},
-      })
-      .catch((error: unknown) => {
-        if (isAxiosError(error) && error.code === 'ETIMEDOUT') {
-          extendedTimeouts.set(route, Math.min(2 * timeout, LONGEST_TIMEOUT_MS));
-        }
-        // An axios error carries the request's body and token, so it goes no further.
-        throw new Failure('unreachable');
-      });
-    extendedTimeouts.delete(route);
+    const {status, data, headers} = await untilSilent(clock, watched =>
+      http.request({...request, ...named, ...watched, baseURL, validateStatus: null}),
+    ).catch(() => {
+      // An axios error carries the request's body and token, so it goes no further.
+      throw new Failure('unreachable');
+    });
 
     const worked = status < 300 && (expect ? data?.[expect] !== undefined : status === 204);
     const problem = status >= 400 ? problemIn(data) : undefined;

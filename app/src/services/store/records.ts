@@ -1,5 +1,13 @@
 /** Gathers the flat lists of a pull into one record for each RV. */
-import {withDefaults, type Entity, type Instant, type Pull, type ReturnVisit, type Rows, type Visit} from '@rvt/rules';
+import {
+  withDefaults,
+  type Entity,
+  type Instant,
+  type RecordLists,
+  type ReturnVisit,
+  type Rows,
+  type Visit,
+} from '@rvt/rules';
 import groupBy from 'lodash/groupBy';
 import type {Marked, RvRecord} from '../../types';
 
@@ -49,7 +57,7 @@ function underEach<Row extends Created & {rvId: string}>(
   return rvId => groups[rvId]?.sort(order) ?? [];
 }
 
-export function recordsIn(pull: Pull): Map<string, RvRecord> {
+export function recordsIn(pull: RecordLists): Map<string, RvRecord> {
   const visitsOf = underEach(pull.visits.map(synced), byLatestVisit);
   const transfersOf = underEach(pull.transfers);
   const requestsOf = underEach(pull.partnerRequests);
@@ -72,7 +80,5 @@ export function recordsIn(pull: Pull): Map<string, RvRecord> {
 }
 
 /** The transfers or partner requests of a pull that are about RVs out of the user's sight. */
-export const outOfSight = <Row extends Created & {rvId: string}>(
-  rows: Row[],
-  inSight: ReadonlyMap<string, RvRecord>,
-): Row[] => rows.filter(({rvId}) => !inSight.has(rvId)).sort(byNewest);
+export const outOfSight = <Row extends Created & {rvId: string}>(rows: Row[], inSight: ReadonlySet<string>): Row[] =>
+  rows.filter(({rvId}) => !inSight.has(rvId)).sort(byNewest);

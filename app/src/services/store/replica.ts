@@ -1,11 +1,13 @@
 /** The server's last word, in memory and on disk. Nothing that the user has yet to send is in here. */
-import {PROTOCOL, checksumOf, withDefaults, type Change, type Instant, type Pull, type User} from '@rvt/rules';
+import {PROTOCOL, RANGES, checksumOf, rangeOf, withDefaults} from '@rvt/rules';
+import type {Change, FirstPage, Instant, Page, User} from '@rvt/rules';
 import isEqual from 'lodash/isEqual';
-import type {Account, RvRecord} from '../../types';
+import type {Account, RvRecord, SyncStatus} from '../../types';
 import {ACCOUNT_KEY, valuesUnder, type Folder} from '../storage/folders';
 import {FORMAT} from '../storage/formats';
 import {applyToAccount, applyToRecord} from './applyChange';
-import {UNKNOWN_REVISION, outOfSight, recordsIn, withNewFields} from './records';
+import {Backlog} from './backlog';
+import {UNKNOWN_REVISION, outOfSight, withNewFields} from './records';
 
 const RECORD_PREFIX = 'rv/';
 const PROGRESS_KEY = 'progress';
@@ -21,6 +23,9 @@ export interface Progress {
   /** The latest stamp that the server gave one of this phone's changes. */
   lastStamp: Instant | null;
   lastSyncedAt: Instant | null;
+  /** The server's time at the latest pull, which outlasts the cursor. */
+  pulledAt?: Instant;
+  receiving?: SyncStatus['receiving'];
 }
 
 const NO_PROGRESS: Progress = {
@@ -42,6 +47,7 @@ export const accountOf = (me: User): Account => ({
 
 export class Replica {
   readonly records: Map<string, RvRecord>;
+  readonly backlog = new Backlog();
   account: Account;
   progress: Progress;
   /** What the disk has yet to learn. A failed save leaves these for the next one. */
@@ -72,7 +78,14 @@ export class Replica {
       availabilitySlots: availabilitySlots.map(slot => withDefaults('availabilitySlot', slot)),
     };
     this.records.forEach((record, id) => this.put(id, withNewFields(record)));
-    this.progress = {...this.progress, cursor: null};
+    this.startOver(this.progress.databaseId);
+  }
+
+  /** Every record stays, but is fetched again whatever its revision was. */
+  startOver(databaseId: string | null): void {
+    this.records.forEach((record, id) => this.put(id, {...record, rv: {...record.rv, revision: UNKNOWN_REVISION}}));
+    this.backlog.clear();
+    this.progress = {...this.progress, databaseId, cursor: null};
   }
 
   /** An equal record is left as it is, so that it keeps its identity and costs no write. */
@@ -117,24 +130,54 @@ export class Replica {
     }
   }
 
-  /** Whether the phone would hold exactly what the server lets it see, once it had taken this pull. */
-  agreesAfter(pull: Pull): boolean {
-    const revisions = new Map([...this.records].map(([id, {rv}]) => [id, rv.revision]));
-    pull.returnVisits.forEach(({id, revision}) => revisions.set(id, revision));
-    return checksumOf([pull.accountRevision ?? this.progress.accountRevision, ...revisions.values()]) === pull.checksum;
+  /** Each RV's revision as it will be once the backlog is in. */
+  private expected(): Map<string, number> {
+    const revisions = new Map<string, number>();
+    this.records.forEach(({rv}, id) => revisions.set(id, rv.revision));
+    this.backlog.revisions.forEach((revision, id) => revisions.set(id, revision));
+    return revisions;
   }
 
-  /** A `whole` pull holds all that the user may see, so whatever it lacks is dropped. */
-  take(pull: Pull, whole: boolean, now: Instant): void {
-    const pulled = recordsIn(pull);
-    for (const id of whole ? new Set([...this.records.keys(), ...pulled.keys()]) : pulled.keys()) {
-      this.put(id, pulled.get(id));
+  checksum(): number {
+    return checksumOf([this.progress.accountRevision, ...this.expected().values()]);
+  }
+
+  checksumsByRange(): number[] {
+    const ranges = Array.from({length: RANGES}, (): number[] => []);
+    this.expected().forEach((revision, id) => ranges[rangeOf(id)]!.push(revision));
+    return ranges.map(checksumOf);
+  }
+
+  private settle(id: string, record: RvRecord | undefined): void {
+    this.put(id, record);
+    this.backlog.revisions.delete(id);
+  }
+
+  /** A `whole` pull names all that the user may see, and a repair all in its ranges. Only then is the rest dropped. */
+  takeFirst(pull: FirstPage, whole: boolean): void {
+    const sent = new Set(pull.returnVisits.map(({id}) => id));
+    if (whole || pull.ranges) {
+      const named = new Set([...sent, ...pull.more.map(({id}) => id)]);
+      const ranges = new Set(pull.ranges);
+      for (const id of this.expected().keys()) {
+        if (!named.has(id) && (whole || ranges.has(rangeOf(id)))) {
+          this.settle(id, undefined);
+        }
+      }
+    }
+    this.backlog.recordsFrom(pull, false).forEach((record, id) => this.settle(id, record));
+    for (const {id, revision} of pull.more) {
+      if (this.records.get(id)?.rv.revision === revision) {
+        this.backlog.revisions.delete(id);
+      } else {
+        this.backlog.revisions.set(id, revision);
+      }
     }
     const lists = pull.accountRevision !== null && {
       members: pull.members,
       availabilitySlots: pull.availabilitySlots,
-      transfers: outOfSight(pull.transfers, pulled),
-      partnerRequests: outOfSight(pull.partnerRequests, pulled),
+      transfers: outOfSight(pull.transfers, sent),
+      partnerRequests: outOfSight(pull.partnerRequests, sent),
     };
     this.account = {...this.account, me: pull.me, group: pull.group, ...lists};
     this.progress = {
@@ -142,9 +185,33 @@ export class Replica {
       edition: EDITION,
       databaseId: pull.databaseId,
       cursor: pull.cursor,
+      pulledAt: pull.cursor,
       accountRevision: pull.accountRevision ?? this.progress.accountRevision,
-      lastSyncedAt: now,
     };
+    this.countBacklog();
+  }
+
+  takePage(page: Page, asked: string[]): void {
+    this.backlog.recordsFrom(page, true).forEach((record, id) => this.settle(id, record));
+    const sent = new Set(page.returnVisits.map(({id}) => id));
+    for (const id of asked.slice(0, page.done).filter(each => !sent.has(each))) {
+      this.settle(id, undefined);
+      // What was addressed to the user about it now belongs to the account's lists.
+      this.progress = {...this.progress, accountRevision: UNKNOWN_REVISION};
+    }
+    this.countBacklog();
+  }
+
+  private countBacklog(): void {
+    const left = this.backlog.revisions.size;
+    if (left > 0 || this.progress.receiving) {
+      const total = this.expected().size;
+      this.progress = {...this.progress, receiving: {done: total - left, total}};
+    }
+  }
+
+  finish(now: Instant): void {
+    this.progress = {...this.progress, receiving: undefined, lastSyncedAt: now};
   }
 
   /** The progress goes last: after a kill part-way, the next pull starts from the old cursor and brings the rest. */

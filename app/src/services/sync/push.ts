@@ -6,6 +6,7 @@ import {Failure} from '../failure';
 import type {Call} from '../http/call';
 import type {Entry} from '../store/outbox';
 import type {Store} from '../store/store';
+import type {Pace} from './pace';
 
 /** Under 1 MB, which is where proxies commonly draw the line. */
 const BYTES_PER_BATCH = 900_000;
@@ -21,10 +22,10 @@ function bytesIn({change}: Entry): number {
   return json.length + 2 * json.replace(/[ -~]+/g, '').length;
 }
 
-function firstBatch(entries: Entry[]): Entry[] {
+function firstBatch(entries: Entry[], room: number): Entry[] {
   const most = entries.slice(0, LIMITS.changesPerBatch);
   let bytes = 0;
-  const tooMany = most.findIndex((entry, index) => (bytes += bytesIn(entry)) > BYTES_PER_BATCH && index > 0);
+  const tooMany = most.findIndex((entry, index) => (bytes += bytesIn(entry)) > room && index > 0);
   return tooMany < 0 ? most : most.slice(0, tooMany);
 }
 
@@ -81,12 +82,13 @@ export async function refuse(verdicts: Verdict[], {outbox}: Store): Promise<void
 }
 
 /** Returns the changes whose record the server did not find, which are still queued. */
-export async function push(store: Store, call: Call, clock: Clock): Promise<Verdict[]> {
+export async function push(store: Store, call: Call, clock: Clock, pace: Pace): Promise<Verdict[]> {
   const notFound: Verdict[] = [];
   let waiting = store.outbox.queue().ready;
   while (waiting.length > 0) {
-    const batch = firstBatch(waiting);
-    const verdicts = await send(batch, store, call, clock);
+    const batch = firstBatch(waiting, Math.min(pace.room, BYTES_PER_BATCH));
+    const full = batch.length < waiting.length;
+    const verdicts = await pace.time(send(batch, store, call, clock), () => full);
     await accept(
       verdicts.filter(({result}) => result.status === 200),
       store,

@@ -4,6 +4,7 @@ import type {SyncStatus} from '../../types';
 import type {Platform} from '../../types/platform';
 import type {Sync} from '../../types/services';
 import {Failure} from '../failure';
+import {isRefusal} from '../http/call';
 import {createCell} from '../observable';
 import type {Store} from '../store/store';
 
@@ -12,6 +13,8 @@ const POLL_MS = 20_000;
 const AFTER_WRITE_MS = 300;
 const FIRST_RETRY_MS = 2_000;
 const LONGEST_RETRY_MS = 300_000;
+/** With the 15 s that a request may hang, waiting changes arrive within 30 s of the server's return. */
+const LONGEST_RETRY_WITH_CHANGES_MS = 10_000;
 
 export interface Syncer extends Sync {
   /** Syncs shortly, whatever the backoff. */
@@ -25,16 +28,19 @@ type Outcome = {error: unknown} | undefined;
 
 export function startSyncer(
   exchange: () => Promise<void>,
-  {replica, outbox}: Store,
+  {replica, outbox, snapshot}: Store,
   {clock, connected, foreground, reportError}: Platform,
 ): Syncer {
   let behind: SyncStatus['behind'];
+  let storageFull: true | undefined;
   const statusIn = (phase: SyncStatus['phase']): SyncStatus => {
-    const {lastSyncedAt} = replica.progress;
-    return {phase, behind: phase === 'failed' ? behind : undefined, lastSyncedAt, hasPulled: lastSyncedAt !== null};
+    const {lastSyncedAt, receiving} = replica.progress;
+    const hasPulled = lastSyncedAt !== null;
+    return {phase, behind: phase === 'failed' ? behind : undefined, lastSyncedAt, hasPulled, receiving, storageFull};
   };
   const status = createCell(statusIn(connected.getState() ? 'idle' : 'offline'));
   let failures = 0;
+  let askedToSlowDown = false;
   let reported = false;
   let stopped = false;
   let cancelTimer: (() => void) | undefined;
@@ -62,12 +68,28 @@ export function startSyncer(
     behind = error instanceof Failure ? error.behind : undefined;
     // Waiting for an update is no fault, and is polled for like any other news.
     failures = behind ? 0 : failures + 1;
+    storageFull = (error instanceof Failure && error.kind === 'storage') || undefined;
+    askedToSlowDown = isRefusal(error, 429);
     const offline = !connected.getState();
     show(offline ? 'offline' : 'failed');
     // One report for each run of failures.
     if (!offline && !behind && !reported && !stopped) {
       reported = true;
       reportError(error);
+    }
+  }
+
+  function backoff(): number {
+    const urgent = outbox.queue().ready.length > 0 && !askedToSlowDown;
+    return Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), urgent ? LONGEST_RETRY_WITH_CHANGES_MS : LONGEST_RETRY_MS);
+  }
+
+  /** A page that has arrived shows that the link works again. */
+  function showProgress(): void {
+    const {receiving} = replica.progress;
+    if (receiving && receiving.done !== status.getState().receiving?.done) {
+      failures = 0;
+      show('syncing');
     }
   }
 
@@ -87,7 +109,7 @@ export function startSyncer(
       await exchange();
       failures = 0;
       reported = false;
-      behind = undefined;
+      behind = storageFull = undefined;
       show('idle');
       return undefined;
     } catch (error) {
@@ -95,7 +117,7 @@ export function startSyncer(
       return {error};
     } finally {
       if (!cancelTimer && foreground.getState()) {
-        schedule(failures === 0 ? POLL_MS : Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS));
+        schedule(failures === 0 ? POLL_MS : backoff());
       }
     }
   }
@@ -115,6 +137,7 @@ export function startSyncer(
   }
 
   const unsubscribes = [
+    snapshot.subscribe(showProgress),
     connected.subscribe(() => {
       show(connected.getState() ? 'syncing' : 'offline');
       if (connected.getState()) {
