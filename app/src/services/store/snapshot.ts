@@ -1,9 +1,11 @@
 /** What the screens read: the replica with the waiting changes laid over it. */
+import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import type {Account, RvRecord, Snapshot} from '../../types';
-import {applyToAccount, applyToRecord} from './applyChange';
+import {applyToAccount} from './applyChange';
 import type {Entry, Outbox} from './outbox';
+import {overlaid} from './overlay';
 import type {Replica} from './replica';
 
 const keep = <Value>(before: Value | undefined, after: Value): Value =>
@@ -25,20 +27,19 @@ function overlayRecords(
   before: Snapshot['records'],
   only?: ReadonlySet<string | null>,
 ): Snapshot['records'] {
-  const overlaid = new Map<string, RvRecord | undefined>();
-  for (const {rvId, change} of waiting) {
-    if (rvId !== null && (!only || only.has(rvId))) {
-      const record = overlaid.has(rvId) ? overlaid.get(rvId) : replica.records.get(rvId);
-      overlaid.set(rvId, applyToRecord(record, change, replica.account.me, true));
-    }
-  }
+  const {me} = replica.account;
+  const underEach = groupBy(
+    waiting.filter(({rvId}) => rvId !== null && (!only || only.has(rvId))),
+    entry => entry.rvId!,
+  );
 
   let records: Map<string, RvRecord> | undefined;
-  for (const id of only ?? new Set([...before.keys(), ...replica.records.keys(), ...overlaid.keys()])) {
+  for (const id of only ?? new Set([...before.keys(), ...replica.records.keys(), ...Object.keys(underEach)])) {
     if (id === null) {
       continue;
     }
-    const record = overlaid.has(id) ? keep(before.get(id), overlaid.get(id)) : replica.records.get(id);
+    const stored = replica.records.get(id);
+    const record = underEach[id] ? overlaid({stored, waiting: underEach[id], me}, before.get(id)) : stored;
     if (record !== before.get(id)) {
       records ??= new Map(before);
       if (record) {
