@@ -13,15 +13,16 @@ import {Row} from '../layout/Row';
 
 export function IntroductionButton({
   transfer: {id, rvId},
+  inList,
   ...look
-}: {transfer: Transfer} & Pick<ButtonProps, 'kind' | 'grow' | 'label'>): ReactElement {
+}: {transfer: Transfer; inList?: boolean} & Pick<ButtonProps, 'kind' | 'grow' | 'label'>): ReactElement {
   const navigation = useNavigation();
   return (
     <Button
       {...look}
       testID="log-introduction"
       title={t('transfer.logIntroduction')}
-      onPress={() => navigation.navigate('LogVisit', {rvId, transferId: id})}
+      onPress={() => navigation.navigate('LogVisit', {rvId, transferId: id, inList})}
     />
   );
 }
@@ -47,7 +48,7 @@ export function TransferRow({transfer, toIntroduce}: {transfer: Transfer; toIntr
         (isIntroduced(transfer, record) ? (
           <Badge tone="success" text={t('transfer.introduced')} />
         ) : (
-          <IntroductionButton kind="outline" transfer={transfer} label={t('transfer.logIntroductionTo', {alias})} />
+          <IntroductionButton inList kind="outline" transfer={transfer} label={t('transfer.logIntroductionTo', {alias})} />
         ))}
     </Cluster>
   );

@@ -138,8 +138,10 @@ export const transfer = {
     withdrawMessage: '{{name}} is told that it is off.',
   },
   plan: {
-    introductions: 'Introductions to make',
-    introduce: 'With {{name}}',
+    introductions: 'Introductions',
+    introduce: 'Introduce {{name}} to',
+    handedOver_one: '{{count}} return visit handed over to {{name}}.',
+    handedOver_other: '{{count}} return visits handed over to {{name}}.',
     beIntroduced_one: '{{name}} is to introduce you to {{count}} householder.',
     beIntroduced_other: '{{name}} is to introduce you to {{count}} householders.',
     together: 'With a partner',
