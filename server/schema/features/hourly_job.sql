@@ -49,7 +49,13 @@ DECLARE
 BEGIN
   PERFORM pg_advisory_xact_lock(hashtext('hourly job'));
   SELECT array_agg(id), array_agg((SELECT private.circle_of(users) FROM users WHERE id = owner_id)) INTO due, circles
-  FROM (SELECT id, owner_id FROM return_visits WHERE review_at <= app.now() ORDER BY review_at LIMIT batch_size) rv;
+  FROM (
+    (SELECT id, owner_id FROM return_visits WHERE review_at <= app.now() ORDER BY review_at LIMIT batch_size)
+    UNION
+    -- An invitation sent under release 1.0.0 is in no timetable. By now its day has passed in every zone.
+    (SELECT rv.id, owner_id FROM partner_requests JOIN return_visits rv ON rv.id = rv_id
+    WHERE state = 'pending' AND proposed_at < left(app.instant(app.now() - interval '1 day'), 10) LIMIT batch_size)
+  ) rv;
 
   PERFORM private.lock_circles(circles);
   -- An RV that has changed circles meanwhile waits for the next batch.

@@ -162,6 +162,14 @@ onEachEngine(world => {
     expect(outcome(await ann.post('/partner-requests', {rvId: id, toId: bob.id}))).toBe('409 archived');
   });
 
+  test('an invitation that is in no timetable, as 1.0.0 left them, expires too', async () => {
+    const request = await invite(ann, await ann.addRv(), bob);
+    await world.sql(`UPDATE return_visits SET review_at = NULL WHERE id = $1`, [request.rvId]);
+    goToDay(4);
+    await world.runJob();
+    expect(await stored(request)).toBe('cancelled expired');
+  });
+
   test.each([
     ['the RV is archived', id => ann.editRv(id, {archived: true}), 'cancelled ended'],
     ['the RV is handed over', id => handOver(ann, id, admin), 'cancelled ended'],
