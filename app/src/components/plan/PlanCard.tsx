@@ -7,13 +7,15 @@ import {Text} from '../display/Text';
 interface Props<Item> {
   title: string;
   items: readonly Item[];
+  /** Beside the title, where a row stands for several. */
+  count?: number;
   /** Draws one row, with its key. */
   children: (item: Item) => ReactElement;
   testID: string;
 }
 
 /** One section of the Plan. With no rows it draws nothing. */
-export function PlanCard<Item>({title, items, children, testID}: Props<Item>): ReactElement | null {
+export function PlanCard<Item>({title, items, count = items.length, children, testID}: Props<Item>): ReactElement | null {
   const styles = useStyles();
   return items.length === 0 ? null : (
     <View testID={testID} style={styles.card}>
@@ -22,7 +24,7 @@ export function PlanCard<Item>({title, items, children, testID}: Props<Item>): R
           {title}
         </Text>
         <Text tone="secondary" style={styles.count}>
-          {items.length.toLocaleString()}
+          {count.toLocaleString()}
         </Text>
       </View>
       <ShowMore items={items}>{children}</ShowMore>

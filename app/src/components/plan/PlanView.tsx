@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {addDays, PLAN_SECTIONS, weekdayOf, type Day} from '@rvt/rules';
 import sumBy from 'lodash/sumBy';
-import {memo, useCallback, useEffect, useState, type ReactElement} from 'react';
+import {Fragment, memo, useCallback, useEffect, useMemo, useState, type ReactElement} from 'react';
 import {useToday} from '../../context/TodayContext';
 import {afterPaint} from '../../hooks/afterPaint';
 import {useNotHome} from '../../hooks/useNotHome';
@@ -12,6 +12,8 @@ import {EmptyState} from '../display/EmptyState';
 import {Notice} from '../display/Notice';
 import {DayDialog} from '../form/DayDialog';
 import {Cluster} from '../layout/Cluster';
+import {IntroductionsCards, InvitationsCard} from '../together/TogetherCards';
+import {useTogether} from '../together/useTogether';
 import {AreaPill} from './AreaPill';
 import {CallRow, type CallAction} from './CallRow';
 import {PlanCalendar} from './PlanCalendar';
@@ -33,7 +35,12 @@ export const PlanView = memo(function PlanView(): ReactElement {
   const [area, setArea] = useState<string | null>(null);
   const [here, toggleHere] = useHere();
   const [rebooking, setRebooking] = useState<string>();
-  const {plan, counts, areas, holdPlace} = usePlan(day, area, here.pin);
+  const {plan, counts: booked, areas, holdPlace} = usePlan(day, area, here.pin);
+  const together = useTogether(day, area);
+  const counts = useMemo(
+    () => together.otherDays.reduce((all, other) => all.set(other, (all.get(other) ?? 0) + 1), new Map(booked)),
+    [booked, together.otherDays],
+  );
   const notHome = useNotHome();
   const write = useWrite();
 
@@ -78,9 +85,10 @@ export const PlanView = memo(function PlanView(): ReactElement {
         <Notice tone="error" text={t(`plan.location.${here.state}`)} />
       )}
       {here.pin && rows.length > 0 && rows.every(({km}) => km === null) && <Notice text={t('plan.location.noPins')} />}
+      <InvitationsCard {...together} />
       {sections.map(section => (
+<Fragment key={`${day} ${section}`}>
         <PlanCard
-          key={`${day} ${section}`}
           testID={`plan-${section}`}
           title={
             section === 'usuallyHome'
@@ -99,8 +107,10 @@ export const PlanView = memo(function PlanView(): ReactElement {
             />
           )}
         </PlanCard>
+{section === 'overdue' && <IntroductionsCards {...together} />}
+</Fragment>
       ))}
-      {rows.length === 0 && (
+      {[rows, together.invitations, together.toMake, together.awaited].every(list => list.length === 0) && (
         <EmptyState
           icon="event-available"
           title={t('plan.empty.title')}

@@ -66,7 +66,7 @@ function VisitForm({gone, onSaved, ...context}: VisitContext & {gone: boolean; o
 }
 
 export function LogVisitScreen({navigation, route}: ScreenOf<'LogVisit'>): ReactElement {
-  const {rvId, outcome, visitId, transferId} = route.params;
+  const {rvId, outcome, visitId, transferId, inList} = route.params;
   const {record, gone} = useLastSeenRecord(rvId);
   // Read once, so a correction stays one even if another phone deletes the visit.
   const [visit] = useState(() => record?.visits.find(({id}) => id === visitId));
@@ -77,7 +77,7 @@ export function LogVisitScreen({navigation, route}: ScreenOf<'LogVisit'>): React
       visit={visit}
       transfer={record.transfers.find(({id}) => id === transferId)}
       gone={gone}
-      onSaved={transferId ? () => navigation.popTo('RvDetail', {rvId}) : navigation.goBack}
+      onSaved={transferId && !inList ? () => navigation.popTo('RvDetail', {rvId}) : navigation.goBack}
     />
   ) : (
     <RvGone />
