@@ -68,18 +68,3 @@ export const LIVE_STEPS: Partial<Record<TransferStep, LiveStep>> = {
   accepted: {mover: 'sender', actions: {sender: ['cancel'], recipient: ['decline']}},
   lent: {mover: null, actions: {sender: ['return'], recipient: ['return']}},
 };
-
-/** Equal for the transfers that were proposed together and stand at the same step. Those are answered as one. */
-export const proposalKey = (transfer: Transfer, today: Day): string =>
-  `${transfer.proposalId ?? transfer.id}:${stepOf(transfer, today)}`;
-
-export function proposalsIn(transfers: readonly Transfer[], today: Day): [Transfer, ...Transfer[]][] {
-  const proposals = new Map<string, [Transfer, ...Transfer[]]>();
-  for (const transfer of transfers) {
-    const key = proposalKey(transfer, today);
-    if (!proposals.get(key)?.push(transfer)) {
-      proposals.set(key, [transfer]);
-    }
-  }
-  return [...proposals.values()];
-}

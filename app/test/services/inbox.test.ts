@@ -103,3 +103,26 @@ test('only the admin is asked about someone who wants to join', () => {
   const others = [...members, {id: 'pat', membership: 'pending'}];
   expect([summary('dan', {}, {others}), summary('ana', {}, {others})]).toEqual(['yourMove!', '']);
 });
+
+test('transfers that were proposed together are one item while they stand at the same step', () => {
+  const one = (id, proposalId, state = 'proposed') => transfer({id, proposalId, state}).transfers[0];
+  const transfers = [
+    one('a', 'p'),
+    one('b', 'p'),
+    one('c', 'p', 'cancelled'),
+    one('d', 'q'),
+    one('e', null),
+    one('f', null),
+  ];
+  const idsIn = item => item.transfers.map(({id}) => id).join('');
+  expect(inboxOf('ben', {transfers}).map(idsIn).sort()).toEqual(['ab', 'c', 'd', 'e', 'f']);
+});
+
+test.each([
+  ['withdrawn', {state: 'cancelled', ending: 'withdrawn'}, ['news', 'news!']],
+  ['moved', {state: 'cancelled', ending: 'moved'}, ['', '']],
+  ['ended', {state: 'cancelled', ending: 'ended'}, ['news!', 'news!']],
+  ['past its day, though the server has not said so', {proposedAt: addDays(TODAY, -1)}, ['news!', 'news']],
+])('an invitation that is %s waits for nobody', (_, fields, expected) => {
+  expect(['ana', 'ben'].map(userId => summary(userId, request(fields)))).toEqual(expected);
+});

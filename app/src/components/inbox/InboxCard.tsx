@@ -13,25 +13,27 @@ import {Text} from '../display/Text';
 import {JoinRequest} from '../group/JoinRequest';
 import {Card} from '../layout/Card';
 import {Row} from '../layout/Row';
+import {InvitationStatus} from '../transfer/InvitationStatus';
 import {TransferStatus} from '../transfer/TransferStatus';
-import {PartnerRequestStatus} from './PartnerRequestStatus';
 
 function useContent(item: InboxItem): {icon: IconName; title: string; body: ReactNode} {
   const account = useAccount();
   const today = useToday();
   switch (item.kind) {
     case 'transfer': {
-      const {transfer} = item;
+      const [transfer] = item.transfers;
       const received = partyTo(transfer, account.me.id) === 'recipient';
-      const name = (received ? transfer.fromName : transfer.toName) ?? t('common.formerMember');
+      const name = received
+        ? nameOf(account, transfer.fromId, transfer.fromName)
+        : nameOf(account, transfer.toId, transfer.toName);
       return {
         icon: 'swap-horiz',
         title: t(`inbox.transfer.${received ? 'received' : transfer.ownerApprovedAt ? 'sent' : 'suggested'}`, {name}),
-        body: <TransferStatus transfers={[transfer]} forward="primary" />,
+        body: <TransferStatus transfers={item.transfers} forward="primary" />,
       };
     }
     case 'partner':
-      return {icon: 'people', title: t('inbox.partner.title'), body: <PartnerRequestStatus request={item.request} />};
+      return {icon: 'people', title: t('transfer.invitation.title'), body: <InvitationStatus request={item.request} />};
     case 'lapse': {
       const {rv} = item.record;
       const holderId = holderAt(rv, new Date().toISOString());

@@ -15,7 +15,13 @@ interface Props<Item> {
 }
 
 /** One section of the Plan. With no rows it draws nothing. */
-export function PlanCard<Item>({title, items, count = items.length, children, testID}: Props<Item>): ReactElement | null {
+export function PlanCard<Item>({
+  title,
+  items,
+  count = items.length,
+  children,
+  testID,
+}: Props<Item>): ReactElement | null {
   const styles = useStyles();
   return items.length === 0 ? null : (
     <View testID={testID} style={styles.card}>

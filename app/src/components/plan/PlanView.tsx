@@ -87,28 +87,28 @@ export const PlanView = memo(function PlanView(): ReactElement {
       {here.pin && rows.length > 0 && rows.every(({km}) => km === null) && <Notice text={t('plan.location.noPins')} />}
       <InvitationsCard {...together} />
       {sections.map(section => (
-<Fragment key={`${day} ${section}`}>
-        <PlanCard
-          testID={`plan-${section}`}
-          title={
-            section === 'usuallyHome'
-              ? t(`plan.usuallyHome.${WEEKDAY_KEYS[weekdayOf(day)] ?? 'sun'}`)
-              : t(`plan.section.${section}`)
-          }
-          items={plan[section]}>
-          {row => (
-            <CallRow
-              key={row.rvId}
-              {...row}
-              section={section}
-              day={day}
-              inOneArea={area !== null}
-              onAction={onAction}
-            />
-          )}
-        </PlanCard>
-{section === 'overdue' && <IntroductionsCards {...together} />}
-</Fragment>
+        <Fragment key={`${day} ${section}`}>
+          <PlanCard
+            testID={`plan-${section}`}
+            title={
+              section === 'usuallyHome'
+                ? t(`plan.usuallyHome.${WEEKDAY_KEYS[weekdayOf(day)] ?? 'sun'}`)
+                : t(`plan.section.${section}`)
+            }
+            items={plan[section]}>
+            {row => (
+              <CallRow
+                key={row.rvId}
+                {...row}
+                section={section}
+                day={day}
+                inOneArea={area !== null}
+                onAction={onAction}
+              />
+            )}
+          </PlanCard>
+          {section === 'overdue' && <IntroductionsCards {...together} />}
+        </Fragment>
       ))}
       {[rows, together.invitations, together.toMake, together.awaited].every(list => list.length === 0) && (
         <EmptyState

@@ -13,7 +13,8 @@ import {PlanCard} from '../plan/PlanCard';
 import {TransferRow} from '../transfer/TransferRow';
 import type {Together} from './useTogether';
 
-const byPerson = (transfers: Transfer[], side: 'fromId' | 'toId'): Transfer[][] => Object.values(groupBy(transfers, side));
+const byPerson = (transfers: Transfer[], side: 'fromId' | 'toId'): Transfer[][] =>
+  Object.values(groupBy(transfers, side));
 
 /** The partner's row names nothing of the RV, even where they could read it as an overseer. */
 function InvitationRow({request}: {request: PartnerRequest}): ReactElement {
@@ -72,7 +73,11 @@ export function IntroductionsCards({toMake, awaited, handedOver}: Together): Rea
           text={t('transfer.plan.handedOver', {count: transfers.length, name: recipient(transfers)})}
         />
       ))}
-      <PlanCard testID="plan-awaited" title={t('transfer.plan.introductions')} items={byPerson(awaited, 'fromId')} count={awaited.length}>
+      <PlanCard
+        testID="plan-awaited"
+        title={t('transfer.plan.introductions')}
+        items={byPerson(awaited, 'fromId')}
+        count={awaited.length}>
         {transfers => (
           <Row
             key={transfers[0]!.fromId}

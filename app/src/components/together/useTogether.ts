@@ -1,4 +1,13 @@
-import {dayOf, fold, invitationStep, isPlannedOn, stepOf, type Day, type PartnerRequest, type Transfer} from '@rvt/rules';
+import {
+  dayOf,
+  fold,
+  invitationStep,
+  isPlannedOn,
+  stepOf,
+  type Day,
+  type PartnerRequest,
+  type Transfer,
+} from '@rvt/rules';
 import {useEffect, useMemo, useState} from 'react';
 import {useSession} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';

@@ -13,16 +13,15 @@ import {Row} from '../layout/Row';
 
 export function IntroductionButton({
   transfer: {id, rvId},
-  inList,
   ...look
-}: {transfer: Transfer; inList?: boolean} & Pick<ButtonProps, 'kind' | 'grow' | 'label'>): ReactElement {
+}: {transfer: Transfer} & Pick<ButtonProps, 'kind' | 'grow' | 'label'>): ReactElement {
   const navigation = useNavigation();
   return (
     <Button
       {...look}
       testID="log-introduction"
       title={t('transfer.logIntroduction')}
-      onPress={() => navigation.navigate('LogVisit', {rvId, transferId: id, inList})}
+      onPress={() => navigation.navigate('LogVisit', {rvId, transferId: id})}
     />
   );
 }
@@ -48,7 +47,7 @@ export function TransferRow({transfer, toIntroduce}: {transfer: Transfer; toIntr
         (isIntroduced(transfer, record) ? (
           <Badge tone="success" text={t('transfer.introduced')} />
         ) : (
-          <IntroductionButton inList kind="outline" transfer={transfer} label={t('transfer.logIntroductionTo', {alias})} />
+          <IntroductionButton kind="outline" transfer={transfer} label={t('transfer.logIntroductionTo', {alias})} />
         ))}
     </Cluster>
   );

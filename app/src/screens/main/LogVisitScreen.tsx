@@ -1,3 +1,4 @@
+import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import {introductionLacks, type Transfer} from '@rvt/rules';
 import {useState, type ReactElement} from 'react';
 import {Notice} from '../../components/display/Notice';
@@ -66,10 +67,12 @@ function VisitForm({gone, onSaved, ...context}: VisitContext & {gone: boolean; o
 }
 
 export function LogVisitScreen({navigation, route}: ScreenOf<'LogVisit'>): ReactElement {
-  const {rvId, outcome, visitId, transferId, inList} = route.params;
+  const {rvId, outcome, visitId, transferId} = route.params;
   const {record, gone} = useLastSeenRecord(rvId);
   // Read once, so a correction stays one even if another phone deletes the visit.
   const [visit] = useState(() => record?.visits.find(({id}) => id === visitId));
+  // The record and the Plan each show how an introduction went. Its card in the Inbox would only vanish.
+  const fromInbox = (): boolean => getFocusedRouteNameFromRoute(navigation.getState().routes.at(-2) ?? {}) === 'Inbox';
   return record ? (
     <VisitForm
       record={record}
@@ -77,7 +80,7 @@ export function LogVisitScreen({navigation, route}: ScreenOf<'LogVisit'>): React
       visit={visit}
       transfer={record.transfers.find(({id}) => id === transferId)}
       gone={gone}
-      onSaved={transferId && !inList ? () => navigation.popTo('RvDetail', {rvId}) : navigation.goBack}
+      onSaved={transferId && fromInbox() ? () => navigation.popTo('RvDetail', {rvId}) : navigation.goBack}
     />
   ) : (
     <RvGone />

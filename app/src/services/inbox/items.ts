@@ -5,6 +5,7 @@ import {
   daysBetween,
   DORMANT_AFTER_DAYS,
   INACTIVE_AFTER_DAYS,
+  invitationStep,
   LIVE_STEPS,
   LOAN_WARNING_DAYS,
   partyTo,
@@ -20,6 +21,8 @@ import {
   type TransferParty,
   type TransferStep,
 } from '@rvt/rules';
+import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
 import type {Account, RvRecord, Snapshot} from '../../types';
 import {askingToJoin, isMine, isOverseer} from '../../utils/people';
 
@@ -32,7 +35,7 @@ const KEEP_DAYS = 14;
 export const INBOX_SECTIONS = ['yourMove', 'underWay', 'news'] as const;
 
 type Subject =
-  | {kind: 'transfer'; transfer: Transfer}
+  | {kind: 'transfer'; transfers: [Transfer, ...Transfer[]]}
   | {kind: 'partner'; request: PartnerRequest}
   | {kind: 'lapse'; status: 'dormant' | 'inactive'; record: RvRecord}
   | {kind: 'note'; note: InterventionNote}
@@ -94,8 +97,8 @@ function transferItems(transfer: Transfer, {me, members}: Account, today: Day, r
   return [
     {
       kind: 'transfer',
-      transfer,
-      key: `transfer:${transfer.id}:${due ? 'due' : step}`,
+      transfers: [transfer],
+      key: `transfer:${transfer.proposalId ?? transfer.id}:${due ? 'due' : step}`,
       section: !live ? 'news' : live.mover === party ? 'yourMove' : 'underWay',
       at: lastStepAt(transfer, today),
       unread: due || recipientLeft || TOLD[step].includes(party),
@@ -106,22 +109,23 @@ function transferItems(transfer: Transfer, {me, members}: Account, today: Day, r
 }
 
 function partnerItems(request: PartnerRequest, {me}: Account, today: Day, record?: RvRecord): InboxItem[] {
-  const {id, state, proposedAt, updatedAt} = request;
+  const {id, state, updatedAt} = request;
+  const step = invitationStep(request, today);
   const received = request.toId === me.id;
-  const toAnswer = received && state === 'pending';
-  const stands = state === 'pending' || state === 'accepted';
-  const ahead = stands && proposedAt !== null && dayOf(proposedAt) >= today;
-  if (!(received || request.fromId === me.id) || !(toAnswer || ahead || isRecent(updatedAt, today))) {
+  const stands = step === 'pending' || step === 'accepted';
+  // A moved one lives on as another.
+  if (!(received || request.fromId === me.id) || step === 'moved' || !(stands || isRecent(updatedAt, today))) {
     return [];
   }
+  const toldRecipient = step === 'pending' || step === 'withdrawn';
   return [
     {
       kind: 'partner',
       request,
-      key: `partner:${id}:${state}`,
-      section: toAnswer ? 'yourMove' : ahead || state === 'pending' ? 'underWay' : 'news',
+      key: `partner:${id}:${step === 'expired' ? 'cancelled' : state}`,
+      section: received && step === 'pending' ? 'yourMove' : stands ? 'underWay' : 'news',
       at: updatedAt,
-      unread: state === 'cancelled' || received === (state === 'pending'),
+      unread: step === 'ended' || received === toldRecipient,
       record,
     },
   ];
@@ -189,6 +193,22 @@ function recordItems(record: RvRecord, account: Account, today: Day): InboxItem[
   return items;
 }
 
+/** Transfers that were proposed together, and stand at the same step, share a key and become one item. */
+function joinProposals(items: InboxItem[]): InboxItem[] {
+  return Object.values(groupBy(items, item => item.key)).map(parts => {
+    const sorted = sortBy(parts, part => part.record?.rv.alias.toLowerCase());
+    const first = sorted[0]!;
+    if (first.kind !== 'transfer' || parts.length === 1) {
+      return first;
+    }
+    const others = sorted.slice(1).flatMap(part => (part.kind === 'transfer' ? part.transfers : []));
+    const at = parts.reduce((latest, part) => (part.at > latest ? part.at : latest), first.at);
+    // Each further introduction is news.
+    const key = first.transfers[0].state === 'completed' ? `${first.key}:${at}` : first.key;
+    return {...first, transfers: [...first.transfers, ...others], key, at, record: undefined};
+  });
+}
+
 /** Newest first. */
 export function inboxItems(
   {account, records}: Pick<Snapshot, 'account' | 'records'>,
@@ -196,11 +216,11 @@ export function inboxItems(
   today: Day,
 ): InboxItem[] {
   const seen = new Set(preferences[SEEN_KEYS] as string[] | undefined);
-  return [
+  return joinProposals([
     ...joinItems(account, today),
     ...addressedItems(account, account, today),
     ...[...records.values()].flatMap(record => recordItems(record, account, today)),
-  ]
+  ])
     .map(item => (item.unread && (seen.has(item.key) || item.alert?.readAt) ? {...item, unread: false} : item))
     .sort((a, b) => ((a.at === b.at ? a.key < b.key : a.at > b.at) ? -1 : 1));
 }
