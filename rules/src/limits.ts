@@ -15,6 +15,8 @@ export const TEXT_LIMITS = {
 export const LIMITS = {
   bodyBytes: 10 * 1024 * 1024,
   changesPerBatch: 2_000,
+  /** As server/schema/features/room.sql counts them. */
+  bytesPerUser: 100 * 1024 * 1024,
   returnVisitsPerUser: 10_000,
   visitsPerReturnVisit: 5_000,
   notesPerReturnVisit: 500,

@@ -56,6 +56,10 @@ export const PROBLEMS = {
   },
   conflict: 'Something else changed at the same moment. Try again.',
   unavailable: 'The server cannot reach its database. Try again shortly.',
+  no_room: {
+    disk: 'The server’s disk is full. Ask whoever runs it to make room.',
+    account: 'Your account has reached its limit of {{megabytes}} MB. Delete some old return visits.',
+  },
   server_error: 'Something went wrong on the server.',
 
   not_signed_in: 'Sign in to continue.',

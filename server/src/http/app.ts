@@ -7,6 +7,7 @@ import {sessionRoutes, signInRoutes} from '../auth/routes.ts';
 import {readSecret} from '../auth/secret.ts';
 import type {Database} from '../database/database.ts';
 import type {Log} from '../log.ts';
+import {guardAllowances, guardDisk} from '../room/guard.ts';
 import {memberRoutes} from '../routes/index.ts';
 import type {Settings} from '../settings.ts';
 import {errorHandler, HttpError} from './errors.ts';
@@ -56,6 +57,7 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   await protect(app, settings, rateLimits, log);
   // Before the body is read, since anyone can send one here.
   app.addHook('onRequest', async request => (request.is404 ? notFound() : undefined));
+  guardDisk(app, database, log);
   if (webDir) {
     await app.register(webRoutes, {root: webDir});
   }
@@ -83,6 +85,7 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
 
   await app.register(async signedIn => {
     requireSession(signedIn, database);
+    guardAllowances(signedIn, database);
     await signedIn.register(sessionRoutes, {database});
     await signedIn.register(memberRoutes);
   });

@@ -68,7 +68,8 @@ export function errorHandler(log: Log): (error: Error, request: FastifyRequest, 
         outageLoggedAt = performance.now();
         log(describeError(error));
       }
-      return new HttpError(503, 'unavailable');
+      const diskIsFull = (error.cause as Partial<pg.DatabaseError> | undefined)?.code === '53100';
+      return diskIsFull ? new HttpError(507, 'no_room.disk') : new HttpError(503, 'unavailable');
     }
     const known =
       'severity' in error ? fromSql(error as pg.DatabaseError) : fromFastify(error as FastifyError, request);

@@ -1,21 +1,16 @@
 import fs from 'node:fs';
-import path from 'node:path';
 import {jest} from '@jest/globals';
 import {lockFolder} from '../../src/database/folder-lock.ts';
 import {openDatabase} from '../../src/database/open.ts';
 import {saveRv, startTestServer} from '../support/index.ts';
-import {scratchPaths, times} from './helpers.ts';
+import {filesHolding, scratchPaths, times} from './helpers.ts';
 
 const scratch = scratchPaths();
 
 describe('the database on disk', () => {
   const dataDir = scratch();
   let server;
-  const filesHolding = text =>
-    fs
-      .readdirSync(dataDir, {recursive: true})
-      .filter(name => fs.statSync(path.join(dataDir, name)).isFile())
-      .filter(name => fs.readFileSync(path.join(dataDir, name)).includes(text));
+  const holding = text => filesHolding(dataDir, text);
 
   beforeAll(async () => (server = await startTestServer({database: await openDatabase({dataDir})})));
   afterAll(() => server.close());
@@ -41,16 +36,16 @@ describe('the database on disk', () => {
     const ids = await Promise.all(times(3, () => saveRv(ben, {alias: 'gone-marker', notes: 'gone-marker'})));
     await saveRv(leaver, {locationText: 'leaver-marker'});
     await server.runJob();
-    expect(filesHolding('gone-marker')).not.toEqual([]);
+    expect(holding('gone-marker')).not.toEqual([]);
 
     await Promise.all([...ids.map(id => ben.delete(`/rvs/${id}`)), leaver.delete('/me')]);
     await server.runJob();
-    expect([filesHolding('gone-marker'), filesHolding('leaver-marker')]).toEqual([[], []]);
-    expect(filesHolding('kept-marker')).not.toEqual([]);
+    expect([holding('gone-marker'), holding('leaver-marker')]).toEqual([[], []]);
+    expect(holding('kept-marker')).not.toEqual([]);
 
     await server.sql('DELETE FROM return_visits');
     await server.runJob();
-    expect(filesHolding('kept-marker')).toEqual([]);
+    expect(holding('kept-marker')).toEqual([]);
   });
 });
 

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {mkdtempSync, rmSync} from 'node:fs';
+import {mkdtempSync, readdirSync, readFileSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
@@ -11,6 +11,12 @@ export function scratchPaths(): (name?: string) => string {
   afterAll(() => rmSync(folder, {recursive: true, force: true}));
   return (name = randomUUID().slice(0, 8)) => path.join(folder, name);
 }
+
+export const filesHolding = (folder: string, text: string): string[] =>
+  readdirSync(folder, {recursive: true, withFileTypes: true})
+    .filter(entry => entry.isFile())
+    .map(entry => path.join(entry.parentPath, entry.name))
+    .filter(file => readFileSync(file).includes(text));
 
 export const statuses = (replies: {status: number}[]) => replies.map(reply => reply.status).sort();
 export const times = <T>(count: number, make: (index: number) => T): T[] =>

@@ -9,7 +9,7 @@ type Environment = Record<string, string>;
 
 const FROM_SOURCE = [process.execPath, '--import', 'tsx', 'server/src/cli.ts'];
 
-function launch(args: string[], env: Environment, [program, ...leading] = FROM_SOURCE) {
+export function launch(args: string[], env: Environment, [program, ...leading] = FROM_SOURCE) {
   const child = spawn(program, [...leading, ...args], {
     cwd: ROOT,
     env: {PATH: process.env.PATH, PORT: '0', ...(!env.DATA_DIR && {BACKUP_DIR: 'off'}), ...env},
