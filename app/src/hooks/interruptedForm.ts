@@ -2,6 +2,7 @@
 import {StackActions, useNavigation, useRoute} from '@react-navigation/native';
 import type {FormikProps} from 'formik';
 import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
 import {useEffect, useEffectEvent} from 'react';
 import {useClient} from '../context/ClientContext';
 import {useSession} from '../context/SessionContext';
@@ -14,7 +15,7 @@ interface Place {
 }
 
 /** Kept in memory only, and read by nobody but its user. */
-let interrupted: {place: Place; entered: object} | undefined;
+let interrupted: {place: Place; entered: object; began: object} | undefined;
 
 export function useOutliveSession<Values extends object>(form: FormikProps<Values>): void {
   const client = useClient();
@@ -22,10 +23,15 @@ export function useOutliveSession<Values extends object>(form: FormikProps<Value
   const keep = useEffectEvent((place: Place) => {
     const auth = client.getState();
     if (form.dirty && auth.phase === 'signedOut' && auth.ended) {
-      interrupted = {place, entered: changedFields(form.initialValues, form.values)};
+      const entered = changedFields(form.initialValues, form.values);
+      interrupted = {place, entered, began: pick(form.initialValues, Object.keys(entered))};
     }
   });
-  const {setValues} = form;
+  // The user typed over what the form began with, and has not seen what was pulled since.
+  const resume = useEffectEvent((entered: object, began: object) => {
+    form.resetForm({values: {...form.initialValues, ...began}});
+    void form.setValues({...form.initialValues, ...entered});
+  });
   useEffect(() => {
     const auth = client.getState();
     if (auth.phase !== 'signedIn') {
@@ -33,12 +39,11 @@ export function useOutliveSession<Values extends object>(form: FormikProps<Value
     }
     const place = {userId: auth.session.userId, name, params};
     if (interrupted && isEqual(interrupted.place, place)) {
-      const {entered} = interrupted;
+      resume(interrupted.entered, interrupted.began);
       interrupted = undefined;
-      void setValues(values => ({...values, ...entered}));
     }
     return client.subscribe(() => keep(place));
-  }, [client, name, params, setValues]);
+  }, [client, name, params]);
 }
 
 export function useReopenInterruptedForm(): void {

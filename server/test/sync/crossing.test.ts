@@ -33,7 +33,7 @@ onEachEngine(world => {
   test.each(TYPED)('%s.%s keeps the text that loses, in either order of arrival', async (entity, field) => {
     for (const order of ['early first', 'late first']) {
       const person = entity === 'user' ? await world.person() : admin;
-      const ids = {rvId: [await admin.addRv()], partnerId: [null]};
+      const ids = {rvId: [await admin.addRv()], partnerId: [null], claimantId: [null]};
       const {row} = await (entity === 'user'
         ? person.editMe({[field]: 'Start'})
         : person.write('create', entity, undefined, sampleFields(entity, 'create', 0, ids)));

@@ -9,10 +9,10 @@ import {enteredIn, nameChange} from '../../utils/describeChange';
 import {deletesToAskAbout, newsFor} from '../../utils/notSaved';
 import {Button} from '../controls/Button';
 import {ShowMore} from '../controls/ShowMore';
-import {Labelled} from '../display/Labelled';
 import {Text} from '../display/Text';
 import {Card} from '../layout/Card';
 import {Row} from '../layout/Row';
+import {Entered} from '../sync/Entered';
 
 function Question({refused: {change, rvId}}: {refused: RefusedChange}): ReactElement | null {
   const {store} = useSession();
@@ -38,9 +38,7 @@ function Question({refused: {change, rvId}}: {refused: RefusedChange}): ReactEle
       <ShowMore items={news}>
         {part => (
           <Row key={JSON.stringify(part)} label={nameChange(part)}>
-            {enteredIn(part, today).map(([label, text]) => (
-              <Labelled key={label} label={label} text={text} />
-            ))}
+            <Entered values={enteredIn(part, today)} />
           </Row>
         )}
       </ShowMore>

@@ -11,10 +11,10 @@ import {enteredIn, nameChange} from '../../utils/describeChange';
 import {asNewRecord, fitsNewRecord} from '../../utils/notSaved';
 import {Button} from '../controls/Button';
 import {CopyButton} from '../controls/CopyButton';
-import {Labelled} from '../display/Labelled';
 import {Text} from '../display/Text';
 import {Cluster} from '../layout/Cluster';
 import {Row} from '../layout/Row';
+import {Entered} from './Entered';
 
 /** The householder's name and what this user entered. The rest of the RV may no longer be theirs to see. */
 export function NotSavedRow({refused}: {refused: RefusedChange}): ReactElement {
@@ -57,9 +57,7 @@ export function NotSavedRow({refused}: {refused: RefusedChange}): ReactElement {
   return (
     <Row testID="not-saved-row" label={nameChange(change)} value={alias}>
       <Text tone="error">{wordProblem(problem)}</Text>
-      {entered.map(([label, text]) => (
-        <Labelled key={label} label={label} text={text} />
-      ))}
+      <Entered values={entered} />
       <Cluster>
         {about?.own && !record && fitsNewRecord(change) && (
           <Button

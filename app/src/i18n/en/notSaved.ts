@@ -1,6 +1,7 @@
 export const notSaved = {
   title: 'Not saved',
   hint: 'The server did not accept these. Your text stays here until you dismiss it.',
+  label: '{{label}}: ',
   line: '{{label}}: {{value}}',
   copy: 'Copy this text',
   asNew: 'Save as a new return visit',

@@ -9,6 +9,10 @@ export const sync = {
   notSavedCount: '{{count}} not saved',
   retrying: 'Sync failed, retrying',
   serverLacks: 'The server is missing some of your records. Tap to see.',
+  storageFull: {
+    banner: 'This phone’s storage is full. Free some space.',
+    state: 'This phone’s storage is full, so it cannot sync. Free some space. Nothing that you saved has been lost.',
+  },
   behind: {
     app: {
       header: 'Update the app',
@@ -41,13 +45,6 @@ export const sync = {
     user: 'Change to your details',
     availabilitySlot: 'Change to your availability',
     alert: 'Alert read',
-  },
-  notSaved: {
-    title: 'Not saved',
-    hint: 'The server did not accept these. Your text stays here until you dismiss it. Press and hold to copy it.',
-    dismiss: 'Dismiss',
-    dismissTitle: 'Dismiss this change?',
-    dismissMessage: 'What you typed in it is gone for good.',
   },
   missing: {
     title: 'Missing on the server',
