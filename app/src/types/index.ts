@@ -92,6 +92,8 @@ export interface SyncStatus {
   receiving?: {done: number; total: number};
   /** The last round failed because the phone could not store what it got. */
   storageFull?: boolean;
+  /** The last round left the queue waiting, because the server's disk or this account is full. */
+  noRoom?: 'disk' | 'account';
 }
 
 /** The shape that `useSyncExternalStore` reads. Both members work unbound. */

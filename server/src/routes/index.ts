@@ -1,4 +1,5 @@
 import type {FastifyInstance} from 'fastify';
+import {backupRoutes} from './backups.ts';
 import {groupRoutes} from './groups.ts';
 import {meRoutes} from './me.ts';
 import {partnerRoutes} from './partners.ts';
@@ -18,6 +19,7 @@ export async function memberRoutes(app: FastifyInstance): Promise<void> {
     transferRoutes,
     partnerRoutes,
     meRoutes,
+    backupRoutes,
     restoreRoutes,
   ]) {
     await app.register(routes);

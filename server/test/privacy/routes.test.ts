@@ -89,7 +89,7 @@ const OPEN_TO_ALL = [
 ];
 const NAMING_NOTHING = [
   ...['GET /sync', 'POST /auth/sign-out', 'POST /auth/sign-out-others'],
-  ...['GET /restores', 'POST /groups/confirm'],
+  ...['GET /backups', 'GET /restores', 'POST /groups/confirm'],
   ...['POST /groups', 'POST /groups/join', 'POST /groups/join-code', 'PUT /groups/areas', 'PATCH /groups/areas'],
 ];
 

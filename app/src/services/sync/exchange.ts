@@ -1,6 +1,7 @@
 import type {Platform} from '../../types/platform';
 import type {Call} from '../http/call';
 import type {Store} from '../store/store';
+import {deletionsThatMayOvertake, whatIsFull} from './noRoom';
 import type {Pace} from './pace';
 import {pull} from './pull';
 import {push, refuse, type Verdict} from './push';
@@ -23,6 +24,13 @@ export async function exchange(
     const ready = new Set(store.outbox.queue().ready);
     const gone = notFound.filter(({entry}) => ready.has(entry));
     await refuse(gone, store);
+  } catch (error) {
+    if (whatIsFull(error)) {
+      const deletions = deletionsThatMayOvertake(store.outbox.queue().ready);
+      await push(store, call, clock, pace, deletions).catch(refusal => whatIsFull(refusal) ?? Promise.reject(refusal));
+      await pull(store, call, {clock, newId, pace, mustGiveWay: () => false});
+    }
+    throw error;
   } finally {
     store.publish();
   }

@@ -7,6 +7,7 @@ import {Failure} from '../failure';
 import {isRefusal} from '../http/call';
 import {createCell} from '../observable';
 import type {Store} from '../store/store';
+import {whatIsFull} from './noRoom';
 
 const POLL_MS = 20_000;
 /** Long enough for a few quick taps to share a request. */
@@ -32,11 +33,12 @@ export function startSyncer(
   {clock, connected, foreground, reportError}: Platform,
 ): Syncer {
   let behind: SyncStatus['behind'];
+  let noRoom: SyncStatus['noRoom'];
   let storageFull: true | undefined;
   const statusIn = (phase: SyncStatus['phase']): SyncStatus => {
     const {lastSyncedAt, receiving} = replica.progress;
     const hasPulled = lastSyncedAt !== null;
-    return {phase, behind: phase === 'failed' ? behind : undefined, lastSyncedAt, hasPulled, receiving, storageFull};
+    return {phase, behind: phase === 'failed' ? behind : undefined, lastSyncedAt, hasPulled, receiving, storageFull, noRoom};
   };
   const status = createCell(statusIn(connected.getState() ? 'idle' : 'offline'));
   let failures = 0;
@@ -66,14 +68,15 @@ export function startSyncer(
 
   function fail(error: unknown): void {
     behind = error instanceof Failure ? error.behind : undefined;
-    // Waiting for an update is no fault, and is polled for like any other news.
-    failures = behind ? 0 : failures + 1;
+    noRoom = whatIsFull(error);
+    // Waiting for an update or for room is no fault, and is polled for like any other news.
+    failures = behind || noRoom ? 0 : failures + 1;
     storageFull = (error instanceof Failure && error.kind === 'storage') || undefined;
     askedToSlowDown = isRefusal(error, 429);
     const offline = !connected.getState();
     show(offline ? 'offline' : 'failed');
     // One report for each run of failures.
-    if (!offline && !behind && !reported && !stopped) {
+    if (!offline && !behind && !noRoom && !reported && !stopped) {
       reported = true;
       reportError(error);
     }
@@ -109,7 +112,7 @@ export function startSyncer(
       await exchange();
       failures = 0;
       reported = false;
-      behind = storageFull = undefined;
+      behind = noRoom = storageFull = undefined;
       show('idle');
       return undefined;
     } catch (error) {
