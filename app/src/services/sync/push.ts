@@ -82,7 +82,13 @@ export async function refuse(verdicts: Verdict[], {outbox}: Store): Promise<void
 }
 
 /** Returns the changes whose record the server did not find, which are still queued. */
-export async function push(store: Store, call: Call, clock: Clock, pace: Pace, entries = store.outbox.queue().ready): Promise<Verdict[]> {
+export async function push(
+  store: Store,
+  call: Call,
+  clock: Clock,
+  pace: Pace,
+  entries = store.outbox.queue().ready,
+): Promise<Verdict[]> {
   const notFound: Verdict[] = [];
   let waiting = entries;
   while (waiting.length > 0) {

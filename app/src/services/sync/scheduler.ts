@@ -38,7 +38,15 @@ export function startSyncer(
   const statusIn = (phase: SyncStatus['phase']): SyncStatus => {
     const {lastSyncedAt, receiving} = replica.progress;
     const hasPulled = lastSyncedAt !== null;
-    return {phase, behind: phase === 'failed' ? behind : undefined, lastSyncedAt, hasPulled, receiving, storageFull, noRoom};
+    return {
+      phase,
+      behind: phase === 'failed' ? behind : undefined,
+      lastSyncedAt,
+      hasPulled,
+      receiving,
+      storageFull,
+      noRoom,
+    };
   };
   const status = createCell(statusIn(connected.getState() ? 'idle' : 'offline'));
   let failures = 0;
