@@ -196,7 +196,7 @@ function recordItems(record: RvRecord, account: Account, today: Day): InboxItem[
 /** Transfers that were proposed together, and stand at the same step, share a key and become one item. */
 function joinProposals(items: InboxItem[]): InboxItem[] {
   return Object.values(groupBy(items, item => item.key)).map(parts => {
-    const sorted = sortBy(parts, part => part.record?.rv.alias.toLowerCase());
+    const sorted = sortBy(parts, part => part.record?.rv.alias);
     const first = sorted[0]!;
     if (first.kind !== 'transfer' || parts.length === 1) {
       return first;
