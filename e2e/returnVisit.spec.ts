@@ -154,7 +154,7 @@ test('text typed for a return visit that has gone is kept under Not saved', asyn
   await expect(shown(page, 'This return visit is no longer here')).toBeVisible();
   await button(page, 'Go to my list').click();
   await button(page, '1 not saved').click();
-  await expect(page.getByTestId('not-saved')).toContainText('What you talked about: Why we grow old');
+  await expect(page.getByTestId('not-saved')).toContainText(/Rosa.*What you talked about: Why we grow old/);
   await expectAccessible(page);
   await button(page, 'Dismiss').click();
   await page.getByTestId('confirm').click();

@@ -74,7 +74,12 @@ export interface Snapshot {
 export type Edit = {[E in Entity]: Pick<ChangeTo<E>, 'op' | 'entity' | 'id' | 'fields'>}[Entity] & {
   /** For creating a record that was first made elsewhere, and keeps its age. */
   createdAt?: Instant;
-  /** The values that the user's form began with. Without it, they saw the record as the store shows it now. */
+  /** The RV as its form last had it. It names the edit if the RV has left the phone meanwhile. */
+  lastSeen?: ReturnVisit;
+  /**
+   * What the user saw: the values that their form began with, or the row or `RvRecord` that they chose to delete.
+   * Without it, they saw what the store shows now.
+   */
   before?: object;
   /** Crossed texts of this record that the user has kept, merged or let go. */
   settles?: CrossedText[];

@@ -90,7 +90,7 @@ export function useRvForm(record: RvRecord | undefined, onSaved: (rvId: string) 
       const {id} = values;
       const fields = changedFields(fieldsOf(initial), fieldsOf(values), ['lat', 'lng']);
       await (record
-        ? store.write({op: 'update', entity: 'returnVisit', id, fields, before: initial})
+        ? store.write({op: 'update', entity: 'returnVisit', id, fields, before: initial, lastSeen: record.rv})
         : store.write(...creating(values)));
       onSaved(id);
       if (record && fields.nextVisitAt) {

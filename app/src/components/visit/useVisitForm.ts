@@ -20,13 +20,14 @@ export function useVisitForm(context: VisitContext, onSaved: () => void): Formik
   async function log(values: VisitValues, initial: VisitValues): Promise<void> {
     const isIntroduction = transfer !== undefined && introductionLacks(values, transfer) === null;
     const fields = {...visitFieldsOf(values, initial.topic), rvId: rv.id, isIntroduction};
-    const logged: Edit = {op: 'create', entity: 'visit', id: values.id, fields};
+    const logged: Edit = {op: 'create', entity: 'visit', id: values.id, fields, lastSeen: rv};
     const changed: Edit = {
       op: 'update',
       entity: 'returnVisit',
       id: rv.id,
       fields: rvChangesOf(record, values, initial),
       before: {nextTopic: initial.topic},
+      lastSeen: rv,
     };
     // A plan follows the visit at which it was made. But once an introduction lands, the RV may be another's to change.
     await (isIntroduction ? store.write(changed, logged) : store.write(logged, changed));
@@ -34,7 +35,7 @@ export function useVisitForm(context: VisitContext, onSaved: () => void): Formik
 
   function correct(values: VisitValues, initial: VisitValues): Promise<void> {
     const fields = changedFields(visitFieldsOf(initial), visitFieldsOf(values));
-    return store.write({op: 'update', entity: 'visit', id: values.id, fields, before: initial});
+    return store.write({op: 'update', entity: 'visit', id: values.id, fields, before: initial, lastSeen: rv});
   }
 
   /** Nobody should be nudged back to a door whose last word was no. */

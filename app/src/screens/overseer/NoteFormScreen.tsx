@@ -20,7 +20,13 @@ export function NoteFormScreen({navigation, route}: ScreenOf<'NoteForm'>): React
     initialValues: {text: ''},
     schema: noteFields,
     onSubmit: async ({text}) => {
-      await store.write({op: 'create', entity: 'interventionNote', id, fields: {rvId, text: text.trim()}});
+      await store.write({
+        op: 'create',
+        entity: 'interventionNote',
+        id,
+        fields: {rvId, text: text.trim()},
+        lastSeen: record?.rv,
+      });
       navigation.goBack();
     },
   });

@@ -61,9 +61,10 @@ export function seenBy(edit: Edit, row: Row | undefined, record?: RvRecord): str
 }
 
 /** All that stays of an RV beside a change to it, should the RV leave the phone. */
-export function aboutOf({entity, fields}: Edit, {me}: Account, record?: RvRecord): About | undefined {
-  if (record) {
-    return {alias: record.rv.alias, own: record.rv.ownerId === me.id};
+export function aboutOf({entity, fields, lastSeen}: Edit, {me}: Account, record?: RvRecord): About | undefined {
+  const rv = record?.rv ?? lastSeen;
+  if (rv) {
+    return {alias: rv.alias, own: rv.ownerId === me.id};
   }
   return entity === 'returnVisit' && fields.alias ? {alias: fields.alias, own: true} : undefined;
 }
