@@ -17,6 +17,7 @@ import type {
   User,
   Visit,
 } from '@rvt/rules';
+import type {RestoreNews, Trail} from './restore';
 
 /** `pending` is true while a change to the record waits to sync. */
 export type Marked<Row> = Row & {pending: boolean};
@@ -34,6 +35,7 @@ export interface RvRecord {
   interventionNotes: Marked<InterventionNote>[];
   /** A change to the RV, or to a visit or note under it, waits to sync. */
   pending: boolean;
+  trail?: Trail;
 }
 
 export interface Account {
@@ -66,8 +68,7 @@ export interface Snapshot {
   records: ReadonlyMap<string, RvRecord>;
   queue: readonly Change[];
   notSaved: readonly RefusedChange[];
-  /** How many of this user's own RVs and visits a restored server lacks. */
-  missingOnServer: number;
+  restore: RestoreNews;
 }
 
 /** A change as a screen asks for it. The store gives it its id and its stamps. */

@@ -25,9 +25,9 @@ export interface LocalStore extends Observable<Snapshot> {
   /** As `write`, but the server is not told until `release`, or the app's next start. Till then it can be taken back. */
   writeUnsent: (edit: Edit) => Promise<{takeBack: () => Promise<void>; release: () => void}>;
   dismissRefused: (changeId: string) => Promise<void>;
-  /** Queues again, or forgets, what `missingOnServer` counts. */
-  resendMissing: () => Promise<void>;
-  discardMissing: () => Promise<void>;
+  dismissRestore: () => Promise<void>;
+  /** Stops listing what a restore has brought back. */
+  keepUndeleted: () => Promise<void>;
 }
 
 export interface Sync extends Observable<SyncStatus> {
@@ -40,6 +40,7 @@ export interface OnlineActions {
   createGroup: (name: string) => Promise<Group>;
   joinGroup: (joinCode: string) => Promise<void>;
   leaveGroup: (successorId?: string) => Promise<void>;
+  confirmMembers: () => Promise<void>;
   renewJoinCode: () => Promise<Group>;
   changeAreas: (change: AreasChange) => Promise<Group>;
   actOnMember: (userId: string, action: MemberAction) => Promise<void>;

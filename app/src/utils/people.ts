@@ -26,7 +26,9 @@ export function nameOf(account: Account, userId: string | null, knownAs?: string
   if (userId === account.me.id && !knownAs) {
     return t('common.you');
   }
-  return member ? memberName(account, member) : (knownAs ?? t('common.formerMember'));
+  return member
+    ? memberName(account, member)
+    : (knownAs ?? t(userId && account.group?.paused ? 'restore.member' : 'common.formerMember'));
 }
 
 /** The group's active members other than the user, by name. */

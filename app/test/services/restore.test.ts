@@ -1,145 +1,324 @@
-/** One real backup and restore, met by phones in several states. */
+/** One real backup and restore on each database, met by phones in several states. */
 import {createWriteStream, mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
+import {addDays} from '@rvt/rules';
 import {dump} from '../../../server/src/backup/backup';
-import {restore} from '../../../server/src/backup/restore';
-import {openDatabase} from '../../../server/src/database/open';
-import {startServer} from '../../../server/src/server';
-import {readSettings} from '../../../server/src/settings';
-import {MINUTE, clock, startTestServer} from '../../../server/test/support';
-import {signedInPhone, until} from './support/phone';
+import {verifyBackup} from '../../../server/src/backup/read';
+import {restoreInto} from '../../../server/src/backup/restore';
+import {DAY, MINUTE, clock, engines, openTestDatabase, startTestServer} from '../../../server/test/support';
+import {differencesFrom} from '../../src/services/restore/differences';
+import {newEmail, signedInPhone, until} from './support/phone';
 
-const folder = mkdtempSync(path.join(tmpdir(), 'rvt-restore-'));
-const users = {};
-let stopRestored;
+const later = () => clock.advance(10 * MINUTE);
+const emailOf = phone => (phone.email ??= phone.snapshot.account.me.email);
+const visitsOn = (phone, rvId) => phone.snapshot.records.get(rvId).visits;
+const visitOn = (phone, rvId, topic) => visitsOn(phone, rvId).find(visit => visit.topic === topic);
 
-/** One RV from before the backup, changed after it, and one with a visit that only the phone still has. */
-async function workAfterBackup(user) {
-  const {phone, old} = user;
-  if (old) {
-    await phone.editRv(old, {notes: 'Typed after the backup'});
-    await phone.logVisit(old, {topic: 'Logged after the backup'});
+async function sync(...phones) {
+  for (const phone of phones) {
+    later();
+    await phone.sync();
   }
-  user.recent = await phone.addRv({alias: 'Added after the backup', interest: 75, lat: 1.5, lng: 2.5});
-  await phone.logVisit(user.recent, {visitedAt: '2026-02-01', outcome: 'not_home'});
-  await phone.sync();
 }
 
-beforeAll(async () => {
-  const original = await startTestServer({rateLimits: false});
-  const newUser = async name => (users[name] = {phone: await signedInPhone(original, `${name}@example.org`)});
-  for (const name of ['resender', 'discarder', 'killed', 'twin']) {
-    const user = await newUser(name);
-    user.old = await user.phone.addRv({alias: 'In the backup'});
-    await user.phone.sync();
+async function signedOut(phone) {
+  emailOf(phone);
+  await phone.sync();
+  await until(phone.client, ({phase}) => phase === 'signedOut');
+  return phone;
+}
+
+async function comeBack(...phones) {
+  for (const phone of phones) {
+    await (await signedOut(phone)).signIn(emailOf(phone));
+    await sync(phone);
   }
-  users.twin.second = await signedInPhone(original, 'twin@example.org');
-  const file = path.join(folder, 'backup');
-  await dump(original.database, createWriteStream(file));
-  clock.advance(10 * MINUTE);
-  await newUser('newcomer');
-  for (const user of Object.values(users)) {
-    await workAfterBackup(user);
-  }
-  await users.twin.second.sync();
-  await original.close();
+}
 
-  const storage = {dataDir: path.join(folder, 'data')};
-  const settings = readSettings({PORT: new URL(original.url).port});
-  await restore(storage, file);
-  const database = await openDatabase(storage);
-  const sendCode = async (email, code) => void original.outbox.push({email, code});
-  const {stop} = await startServer({settings, database, sendCode, log: () => {}, rateLimits: false});
-  stopRestored = () => stop().then(database.close);
-  clock.advance(10 * MINUTE);
-});
+async function admit(admin, member) {
+  await member.session.online.joinGroup(admin.snapshot.account.group.joinCode);
+  await admin.session.online.actOnMember(member.session.userId, 'approve');
+  await member.sync();
+}
 
-afterAll(async () => {
-  clock.reset();
-  await stopRestored?.();
-  rmSync(folder, {recursive: true});
-});
+async function lend(owner, rvId, holder) {
+  const toId = holder.session.userId;
+  const endsAt = addDays(new Date().toISOString(), 30);
+  const {id} = await owner.session.online.proposeTransfer({rvId, toId, kind: 'temporary', endsAt});
+  await holder.session.online.actOnTransfer(id, 'accept');
+  await owner.logVisit(rvId, {partnerId: toId, isIntroduction: true});
+  await sync(owner, holder);
+}
 
-const contentOf = ({snapshot}) =>
-  Object.fromEntries(
-    [...snapshot.records].map(([id, {rv, visits}]) => [
+const contentOf = ({snapshot: {records, account}}) => ({
+  profile: [account.me.displayName, account.availabilitySlots.map(({id}) => id)],
+  ...Object.fromEntries(
+    [...records].map(([id, {rv, visits}]) => [
       id,
       [
         rv.alias,
         rv.notes,
         rv.interest,
         rv.lat,
+        rv.status,
         rv.createdOn,
-        rv.lastVisitAt,
+        rv.crossed?.map(({text}) => text),
         visits.map(visit => [visit.id, visit.topic]),
       ],
     ]),
+  ),
+});
+
+describe.each(engines)('on the %s database', engine => {
+  const folder = mkdtempSync(path.join(tmpdir(), 'rvt-restore-'));
+  /** Each runs up to its first `yield` before the backup, and up to its second before the restore. */
+  const stories: {story: () => AsyncGenerator; running?: AsyncGenerator}[] = [];
+  const served = {url: '', codeFor: email => server.codeFor(email)};
+  let server;
+
+  function story(title: string, steps: () => AsyncGenerator) {
+    const told: (typeof stories)[number] = {story: steps};
+    stories.push(told);
+    test(title, async () => void (await told.running!.next()));
+  }
+
+  async function person(displayName: string, email = newEmail()) {
+    const phone = await signedInPhone(served, email);
+    await phone.write('update', 'user', phone.session.userId, {displayName});
+    await phone.sync();
+    return phone;
+  }
+
+  async function group(...names: string[]) {
+    const [admin, ...members] = await Promise.all(names.map(name => person(name)));
+    await admin.session.online.createGroup('Riverside');
+    for (const member of members) {
+      await admit(admin, member);
+    }
+    return [admin, ...members];
+  }
+
+  async function expectServerHolds(phone, content) {
+    expect(phone.snapshot).toMatchObject({queue: [], notSaved: [], restore: {unsettled: false}});
+    expect(contentOf(await signedInPhone(served, emailOf(phone)))).toEqual(content);
+  }
+
+  beforeAll(async () => {
+    server = await startTestServer({engine, rateLimits: false});
+    served.url = server.url;
+    for (const told of stories) {
+      await (told.running = told.story()).next();
+    }
+    later();
+    const file = path.join(folder, 'backup');
+    await dump(server.database, createWriteStream(file));
+    later();
+    for (const {running} of stories) {
+      await running!.next();
+    }
+    await server.close();
+    later();
+    const database = await openTestDatabase(engine);
+    await restoreInto(database, file, await verifyBackup(file));
+    server = await startTestServer({database, rateLimits: false, env: {PORT: new URL(served.url).port}});
+    later();
+  }, 180_000);
+
+  afterAll(async () => {
+    clock.reset();
+    await server.close();
+    rmSync(folder, {recursive: true});
+  });
+
+  story(
+    'a phone sends what the server lacks, whatever its clock, and a kill at any write loses nothing',
+    async function* () {
+      const phone = await person('Ann');
+      const old = await phone.addRv({alias: 'In the backup', notes: 'First'});
+      const corrected = await phone.logVisit(old, {topic: 'Mistyped'});
+      await sync(phone);
+      yield;
+      phone.clockError = -DAY;
+      await phone.editRv(old, {notes: 'Typed after the backup', archived: true});
+      await phone.write('update', 'visit', corrected, {topic: 'Corrected'});
+      const recent = await phone.addRv({alias: 'Added after the backup', lat: 1.5, lng: 2.5});
+      await phone.logVisit(recent, {outcome: 'not_home'});
+      await sync(phone);
+      await phone.editRv(recent, {notes: 'Waiting during the restore'});
+      const content = contentOf(phone);
+      yield;
+      await (await signedOut(phone)).signIn(emailOf(phone));
+      expect(phone.snapshot.restore.unsettled).toBe(true);
+      for (let nth = 1, isDone = false; !isDone; nth++) {
+        phone.dieAtWrite(nth);
+        isDone = await Promise.race([phone.sync().then(() => true), phone.killed.then(() => false)]);
+        phone.mendDisk();
+        await phone.launch();
+      }
+      await expectServerHolds(phone, content);
+      expect(phone.snapshot.restore).toMatchObject({unread: true, sentAgain: expect.arrayContaining([old, recent])});
+      await phone.session.store.dismissRestore();
+      expect((await phone.launch()).snapshot.restore.unread).toBe(false);
+    },
   );
 
-async function expectServerHolds(phone, content) {
-  await phone.sync();
-  expect(phone.snapshot).toMatchObject({queue: [], notSaved: [], missingOnServer: 0});
-  expect(contentOf(await signedInPhone(phone.server, phone.snapshot.account.me.email))).toEqual(content);
-}
+  story('newer notes survive another phone’s edit to another field, and overwrite nothing newer', async function* () {
+    const phone = await person('Ann');
+    const [first, second] = [await phone.addRv({notes: 'Old'}), await phone.addRv({notes: 'Old'})];
+    const gone = await phone.addRv();
+    await sync(phone);
+    const stale = await signedInPhone(served, emailOf(phone));
+    await phone.editRv(first, {alias: 'Renamed before the backup'});
+    await phone.write('delete', 'returnVisit', gone);
+    await sync(phone);
+    yield;
+    await phone.editRv(first, {notes: 'Newer', interest: 25});
+    await phone.editRv(second, {notes: 'Lost by the restore'});
+    await sync(phone);
+    yield;
+    await comeBack(stale);
+    expect(stale.snapshot).toMatchObject({notSaved: [], restore: {unread: true, sentAgain: []}});
+    await stale.editRv(first, {interest: 100});
+    await stale.editRv(second, {notes: 'Typed since'});
+    await sync(stale);
+    await comeBack(phone);
+    expect(phone.rv(first)).toMatchObject({
+      alias: 'Renamed before the backup',
+      notes: 'Newer',
+      interest: 100,
+      crossed: null,
+    });
+    expect(phone.rv(second)).toMatchObject({notes: 'Typed since', crossed: [{text: 'Lost by the restore'}]});
+    expect(phone.snapshot.records.size).toBe(2);
+  });
 
-test('a phone keeps what the server lacks, edits that were waiting included, and sends it when asked', async () => {
-  const {phone, old, recent} = users.resender;
-  await phone.editRv(old, {interest: 100});
-  await phone.editRv(recent, {notes: 'Waiting during the restore'});
-  const content = contentOf(phone);
-  await phone.sync();
-  await (await phone.launch()).sync();
-  expect(contentOf(phone)).toEqual(content);
-  expect(phone.snapshot).toMatchObject({missingOnServer: 4, queue: [{id: recent}], notSaved: []});
+  story('a holder’s work waits out the pause, and every visit ends under its true author', async function* () {
+    const [admin, owner, holder] = await group('Admin', 'Ann', 'Bob');
+    const lent = await owner.addRv({locationText: 'SECRET street'});
+    await lend(owner, lent, holder);
+    yield;
+    const lentSince = await owner.addRv({alias: 'Lent since'});
+    await lend(owner, lentSince, holder);
+    await holder.logVisit(lent, {topic: 'On both phones', partnerId: owner.session.userId});
+    await holder.logVisit(lentSince, {topic: 'Under a lost loan'});
+    await sync(holder, owner);
+    await holder.logVisit(lent, {topic: 'Only on his'});
+    await holder.logVisit(lentSince, {topic: 'Only on his, under a lost loan'});
+    await holder.editRv(lent, {notes: 'From the holder'});
+    await sync(holder);
+    yield;
+    await holder.logVisit(lent, {topic: 'Waiting'});
+    await comeBack(holder, owner, admin);
+    expect(holder.everythingStored).not.toContain('SECRET');
+    expect(holder.snapshot).toMatchObject({
+      records: new Map(),
+      queue: [{op: 'create'}],
+      notSaved: [],
+      restore: {unsettled: true},
+    });
+    expect(visitOn(owner, lent, 'On both phones')).toMatchObject({
+      publisherId: null,
+      claimantId: holder.session.userId,
+    });
 
-  await phone.session.store.resendMissing();
-  await expectServerHolds(phone, content);
-});
+    await admin.session.online.confirmMembers();
+    await sync(holder, owner);
+    const authors = [...visitsOn(owner, lent), ...visitsOn(owner, lentSince)].filter(({topic}) => topic);
+    expect(
+      Object.fromEntries(authors.map(({topic, publisherId}) => [topic, publisherId === holder.session.userId])),
+    ).toEqual({
+      'On both phones': true,
+      'Only on his': true,
+      Waiting: true,
+      'Under a lost loan': true,
+    });
+    expect(visitOn(owner, lent, 'On both phones').partnerId).toBe(owner.session.userId);
+    expect(owner.rv(lent)).toMatchObject({notes: 'From the holder', crossed: null});
+    expect(holder.snapshot.notSaved).toMatchObject([
+      {about: {alias: 'Lent since'}, change: {fields: {topic: 'Only on his, under a lost loan'}}},
+    ]);
 
-test('the user can let it go instead', async () => {
-  const {phone, old} = users.discarder;
-  await phone.sync();
-  await phone.session.store.discardMissing();
-  expect([...phone.snapshot.records.values()]).toMatchObject([{rv: {id: old, notes: ''}, visits: [], pending: false}]);
-  expect(phone.everythingStored).not.toContain('after the backup');
-});
+    await lend(owner, lentSince, holder);
+    expect(holder.snapshot).toMatchObject({queue: [], notSaved: []});
+    expect(visitOn(holder, lentSince, 'Only on his, under a lost loan').publisherId).toBe(holder.session.userId);
+  });
 
-test('a kill at any write of that sync loses nothing and doubles nothing', async () => {
-  const {phone} = users.killed;
-  const [content, stored] = [contentOf(phone), phone.stored];
-  for (const nth of [1, 2, 3]) {
-    phone.stored = new Map(stored);
-    await phone.launch();
-    phone.dieAtWrite(nth);
-    void phone.sync();
-    await phone.killed;
-    await (await phone.launch()).sync();
-    expect([contentOf(phone), phone.snapshot.missingOnServer]).toEqual([content, 4]);
-  }
-});
+  story('a removed overseer sees nothing again, and the admin’s phone knows who differs', async function* () {
+    const [admin, owner, removed, promoted] = await group('Admin', 'Ann', 'Olga', 'Paul');
+    await admin.session.online.actOnMember(removed.session.userId, 'promote');
+    const rvId = await owner.addRv({alias: 'SECRET name'});
+    await sync(owner, removed);
+    yield;
+    await admin.session.online.actOnMember(removed.session.userId, 'remove');
+    await admin.session.online.actOnMember(promoted.session.userId, 'promote');
+    await admit(admin, await person('Nia'));
+    await admin.write('create', 'interventionNote', admin.newId(), {rvId, text: 'Shall I come along?'});
+    await sync(admin);
+    yield;
+    await comeBack(removed, admin);
+    expect(removed.everythingStored + admin.everythingStored).not.toContain('SECRET');
+    const {account, restore} = (await admin.launch()).snapshot;
+    const differences = differencesFrom(restore.knew, account.members, account.me.id);
+    expect(differences.map(({kind, member}) => `${member.displayName} ${kind}`)).toEqual([
+      'Olga wasOut',
+      'Paul wasOverseer',
+      'Nia wasIn',
+    ]);
 
-test('two phones of one user put each record back once', async () => {
-  const {phone, second} = users.twin;
-  const content = contentOf(phone);
-  await Promise.all([phone.sync(), second.sync()]);
-  await phone.session.store.resendMissing();
-  await phone.sync();
-  await expectServerHolds(second, content);
-});
+    await admin.session.online.actOnMember(removed.session.userId, 'remove');
+    await admin.session.online.confirmMembers();
+    await sync(removed);
+    expect(removed.everythingStored).not.toContain('SECRET');
+    expect(admin.snapshot.records.get(rvId).interventionNotes).toMatchObject([
+      {text: 'Shall I come along?', pending: false},
+    ]);
+  });
 
-test('someone who joined after the backup signs in again, under a new id, and still has everything', async () => {
-  const {phone, recent} = users.newcomer;
-  const formerId = phone.session.userId;
-  await phone.write('update', 'user', formerId, {displayName: 'Nia'});
-  const content = contentOf(phone);
-  await phone.sync();
-  await until(phone.client, ({phase}) => phase === 'signedOut');
+  story('what the user had deleted is listed, with no text kept for it, and can be deleted again', async function* () {
+    const phone = await person('Ann');
+    const [kept, deleted] = [await phone.addRv(), await phone.addRv({alias: 'SECRET name'})];
+    const visit = await phone.logVisit(kept, {topic: 'SECRET topic'});
+    await sync(phone);
+    yield;
+    await phone.write('delete', 'returnVisit', deleted);
+    await phone.write('delete', 'visit', visit);
+    await sync(phone);
+    const [content, stored] = [contentOf(phone), phone.everythingStored];
+    yield;
+    expect(stored).not.toContain('SECRET');
+    await comeBack(phone);
+    const {back} = phone.snapshot.restore;
+    expect(back.map(({id}) => id)).toEqual([deleted, visit]);
+    await phone.session.store.write(...back.map(({entity, id}) => ({op: 'delete', entity, id, fields: {}})));
+    expect(phone.snapshot.restore.back).toEqual([]);
+    await sync(phone);
+    await expectServerHolds(phone, content);
+  });
 
-  await (await phone.signIn('newcomer@example.org')).sync();
-  expect(phone.session.userId).not.toBe(formerId);
-  expect(phone.rv(recent).ownerId).toBe(phone.session.userId);
-  expect(phone.snapshot).toMatchObject({missingOnServer: 2, account: {me: {displayName: 'Nia'}}});
-  await phone.session.store.resendMissing();
-  await expectServerHolds(phone, content);
+  story('someone whom the backup did not know comes back under a new id, with everything', async function* () {
+    const [admin] = await group('Admin');
+    const lent = await admin.addRv();
+    await sync(admin);
+    yield;
+    const phone = await person('Nia');
+    const formerId = phone.session.userId;
+    await admit(admin, phone);
+    await phone.logVisit(await phone.addRv(), {topic: 'Hers', partnerId: admin.session.userId});
+    await phone.write('create', 'availabilitySlot', phone.newId(), {weekday: 6, startMin: 540, endMin: 720});
+    await sync(phone);
+    const content = contentOf(phone);
+    await lend(admin, lent, phone);
+    await phone.logVisit(lent, {topic: 'As a holder'});
+    await sync(phone, admin);
+    yield;
+    await comeBack(phone, admin);
+    expect(phone.session.userId).not.toBe(formerId);
+    expect(phone.snapshot.restore.knew).toMatchObject({members: [{displayName: 'Admin'}]});
+    await admit(admin, phone);
+    await admin.session.online.confirmMembers();
+    await sync(phone, admin);
+    await expectServerHolds(phone, content);
+    expect(visitOn(admin, lent, 'As a holder').publisherId).toBe(phone.session.userId);
+  });
 });

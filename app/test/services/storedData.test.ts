@@ -47,9 +47,13 @@ test('a phone of release 1.0.0 opens whole, with no network', async () => {
       members: [{}, {}],
       availabilitySlots: [{weekday: 6, startMin: 540, endMin: 720}],
     },
-    queue: [{fields: {interest: 100}}, {fields: {alias: 'Piet'}}, {fields: {topic: 'Family'}}],
+    queue: [
+      {fields: {alias: 'Thanh'}},
+      {fields: {interest: 100}},
+      {fields: {alias: 'Piet'}},
+      {fields: {topic: 'Family'}},
+    ],
     notSaved: [{change: {fields: {notes: 'Not mine to write'}}, problem: {code: 'forbidden'}}],
-    missingOnServer: 1,
   });
   expect(phone.snapshot.records.size).toBe(4);
   expect(byAlias(phone)).toMatchObject({
@@ -73,10 +77,9 @@ test('today’s server takes its user’s records and its queue', async () => {
   await phone.sync();
   await until(phone.client, ({phase}) => phase === 'signedOut');
   await (await phone.signIn('dan@example.org')).sync();
-  await phone.session.store.resendMissing();
-  await phone.sync();
 
-  expect(phone.snapshot).toMatchObject({queue: [], notSaved: [{}], missingOnServer: 0});
+  // This server has never heard of the RV on which he had written a note.
+  expect(phone.snapshot).toMatchObject({queue: [], notSaved: [{change: {entity: 'interventionNote'}}, {}]});
   expect(byAlias(phone)).toMatchObject({
     'Rosa Muñoz': {rv: rosa, visits: [{topic: 'Hope'}], pending: false},
     Piet: {visits: [{topic: 'Family'}], pending: false},
@@ -87,9 +90,13 @@ test('today’s server takes its user’s records and its queue', async () => {
 test('a browser of release 1.0.0 opens whole, with defaults for newer fields and no address in a key', async () => {
   const phone = await phoneWith(JSON.parse(fixtureText('browser'))).launch();
   expect(phone.snapshot).toMatchObject({
-    queue: [{fields: {interest: 100}}, {fields: {alias: 'Piet'}}, {fields: {topic: 'Family'}}],
+    queue: [
+      {fields: {alias: 'Thanh'}},
+      {fields: {interest: 100}},
+      {fields: {alias: 'Piet'}},
+      {fields: {topic: 'Family'}},
+    ],
     notSaved: [{change: {fields: {topic: 'Too late to log'}}}],
-    missingOnServer: 1,
   });
   expect(byAlias(phone)).toMatchObject({
     'Rosa Muñoz': {rv: {interest: 100, nextTopic: null}, visits: [{topic: 'Hope', isStudy: false}]},

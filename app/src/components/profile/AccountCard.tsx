@@ -20,7 +20,7 @@ export function AccountCard(): ReactElement {
 
   const signOut = async (): Promise<void> => {
     const snapshot = store.getState();
-    const count = changesMade(snapshot).length + snapshot.notSaved.length + snapshot.missingOnServer;
+    const count = changesMade(snapshot).length + snapshot.notSaved.length + Number(snapshot.restore.unsettled);
     const sure = await confirm({
       title: t('account.signOut.title'),
       message: count > 0 ? t('account.signOut.unsynced', {count}) : t('account.signOut.message'),

@@ -4,10 +4,20 @@ import {Pressable} from 'react-native';
 import {useSnapshot, useSyncStatus} from '../../context/SessionContext';
 import {useFrozen} from '../../hooks/useFrozen';
 import {t} from '../../i18n';
+import {isPaused} from '../../services/restore/pause';
 import {GAP, PRESSED, TARGET, themedStyles} from '../../theme';
 import {deletesToAskAbout} from '../../utils/notSaved';
+import type {Snapshot} from '../../types';
+import {isAdmin} from '../../utils/people';
 import {Icon} from '../display/Icon';
 import {Text} from '../display/Text';
+
+function restoreBanner({account, restore}: Snapshot): 'restore.banner.news' | 'restore.banner.confirm' | null {
+  if (isPaused(account) && isAdmin(account)) {
+    return 'restore.banner.confirm';
+  }
+  return restore.unread || restore.back.length > 0 ? 'restore.banner.news' : null;
+}
 
 /** While `steady` it neither comes nor goes, since that would move what lies under a finger. */
 export function SyncBanner({steady = false}: {steady?: boolean}): ReactElement | null {
@@ -15,11 +25,11 @@ export function SyncBanner({steady = false}: {steady?: boolean}): ReactElement |
   const navigation = useNavigation();
   const {phase, behind} = useSyncStatus();
   const failure = behind ? (`sync.behind.${behind}.banner` as const) : 'sync.retrying';
-  const serverLacks = useSnapshot(snapshot => snapshot.missingOnServer > 0);
   const question = useSnapshot(snapshot =>
     deletesToAskAbout(snapshot).length > 0 ? 'crossing.staleDelete.banner' : null,
   );
-  const warning = useFrozen(phase === 'failed' ? failure : serverLacks ? 'sync.serverLacks' : question, steady);
+  const restored = useSnapshot(restoreBanner);
+  const warning = useFrozen(phase === 'failed' ? failure : (question ?? restored), steady);
   if (!warning) {
     return null;
   }

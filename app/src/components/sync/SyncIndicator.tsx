@@ -4,8 +4,9 @@ import {Pressable, StyleSheet} from 'react-native';
 import {useSyncStatus} from '../../context/SessionContext';
 import {useDeferredSnapshot} from '../../hooks/useDeferredSnapshot';
 import {t} from '../../i18n';
+import {isPaused} from '../../services/restore/pause';
 import {PRESSED, TARGET, useHasLargeText} from '../../theme';
-import type {SyncStatus} from '../../types';
+import type {Snapshot, SyncStatus} from '../../types';
 import {changesMade} from '../../utils/describeChange';
 import {Icon, type IconName} from '../display/Icon';
 import {Text, type Tone} from '../display/Text';
@@ -14,6 +15,7 @@ function summarise(
   {phase, behind, hasPulled, receiving}: SyncStatus,
   pending: number,
   notSaved: number,
+  {account, restore}: Snapshot,
 ): [IconName, string, Tone] {
   if (behind) {
     return ['sync-problem', t(`sync.behind.${behind}.header`), 'warning'];
@@ -27,7 +29,10 @@ function summarise(
   if (phase === 'offline' || phase === 'failed') {
     return ['cloud-off', t(`sync.${phase}`), 'secondary'];
   }
-  return hasPulled && !receiving
+  if (isPaused(account)) {
+    return ['restore', t('restore.header'), 'warning'];
+  }
+  return hasPulled && !receiving && !restore.unsettled
     ? ['cloud-done', t('sync.synced'), 'secondary']
     : ['cloud-download', t('sync.syncing'), 'secondary'];
 }
@@ -38,7 +43,7 @@ export function SyncIndicator(): ReactElement {
   const snapshot = useDeferredSnapshot();
   const pending = changesMade(snapshot).length;
   const notSaved = snapshot.notSaved.length;
-  const [icon, words, tone] = summarise(useSyncStatus(), pending, notSaved);
+  const [icon, words, tone] = summarise(useSyncStatus(), pending, notSaved, snapshot);
   // Beside a large title the words would wrap it, and the list would jump as they change.
   const hasRoom = !useHasLargeText();
   const count = notSaved || pending;

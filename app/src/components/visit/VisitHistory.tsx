@@ -21,7 +21,10 @@ import {BestTimeOffer} from './BestTimeOffer';
 const headline = ({outcome, topic}: Visit): string => [t(`rv.outcome.${outcome}`), topic].filter(Boolean).join(' · ');
 
 /** Who called, unless that was the user alone. */
-function callers({publisherId, partnerId}: Visit, account: Account): string | null {
+function callers({publisherId, claimantId, partnerId}: Visit, account: Account): string | null {
+  if (publisherId === null && claimantId !== null) {
+    return t('restore.nobody');
+  }
   const names = {name: nameOf(account, publisherId), partner: nameOf(account, partnerId)};
   if (publisherId === account.me.id) {
     return partnerId === null ? null : t('rv.history.with', names);

@@ -14,6 +14,7 @@ import {notSaved} from './notSaved';
 import {overseer} from './overseer';
 import {plan} from './plan';
 import {besideField, problem} from './problem';
+import {restore} from './restore';
 import {rv} from './rv';
 import {sheet} from './sheet';
 import {sync} from './sync';
@@ -38,6 +39,7 @@ export const en = {
   overseer,
   plan,
   problem,
+  restore,
   rv,
   sheet,
   sync,

@@ -8,7 +8,6 @@ export const sync = {
   pendingCount: '{{count}} pending',
   notSavedCount: '{{count}} not saved',
   retrying: 'Sync failed, retrying',
-  serverLacks: 'The server is missing some of your records. Tap to see.',
   storageFull: {
     banner: 'This phone’s storage is full. Free some space.',
     state: 'This phone’s storage is full, so it cannot sync. Free some space. Nothing that you saved has been lost.',
@@ -45,16 +44,6 @@ export const sync = {
     user: 'Change to your details',
     availabilitySlot: 'Change to your availability',
     alert: 'Alert read',
-  },
-  missing: {
-    title: 'Missing on the server',
-    message_one: 'The server was restored from a backup, and lacks 1 of your records. This phone still has it.',
-    message_other:
-      'The server was restored from a backup, and lacks {{count}} of your records. This phone still has them.',
-    resend: 'Send them again',
-    discard: 'Discard them',
-    discardTitle: 'Discard these records?',
-    discardMessage: 'This phone may hold the only copy. This cannot be undone.',
   },
   otherTab: {
     title: 'The app is already open in another tab',

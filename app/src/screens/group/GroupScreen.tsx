@@ -11,15 +11,18 @@ import {MemberList} from '../../components/group/MemberList';
 import {Card} from '../../components/layout/Card';
 import {Screen} from '../../components/layout/Screen';
 import {TransferSeveralButton} from '../../components/transfer/TransferSeveralButton';
+import {ConfirmMembersCard} from '../../components/restore/ConfirmMembersCard';
+import {PauseNotice} from '../../components/restore/PauseNotice';
 import {useAccount, useSession} from '../../context/SessionContext';
 import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';
-import {askingToJoin} from '../../utils/people';
+import {isAdmin, askingToJoin} from '../../utils/people';
 
 function ActiveGroup({group}: {group: Group}): ReactElement {
   const account = useAccount();
   return (
     <>
+      {group.paused && (isAdmin(account) ? <ConfirmMembersCard /> : <PauseNotice />)}
       <Card icon="groups" title={group.name}>
         <Text tone="secondary">{t(`group.sight.${account.me.role}`)}</Text>
         <TransferSeveralButton ownerId={account.me.id} />
@@ -34,7 +37,7 @@ function ActiveGroup({group}: {group: Group}): ReactElement {
         </Card>
       ))}
       {group.joinCode !== null && <JoinCodeCard code={group.joinCode} />}
-      <MemberList />
+      {(!group.paused || isAdmin(account)) && <MemberList />}
       <LeaveGroupButton />
     </>
   );

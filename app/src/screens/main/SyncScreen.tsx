@@ -8,26 +8,33 @@ import {Notice} from '../../components/display/Notice';
 import {Card} from '../../components/layout/Card';
 import {Row} from '../../components/layout/Row';
 import {Screen} from '../../components/layout/Screen';
-import {MissingCard} from '../../components/sync/MissingCard';
+import {DeletedButBackCard} from '../../components/restore/DeletedButBackCard';
+import {RestoreCard} from '../../components/restore/RestoreCard';
 import {NotSavedCard} from '../../components/sync/NotSavedCard';
 import {useSession, useSnapshot, useSyncStatus} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
+import {isPaused} from '../../services/restore/pause';
 import type {Snapshot, SyncStatus} from '../../types';
 import {formatWhen} from '../../utils/dates';
 import {aliasIn, changesMade, nameChange} from '../../utils/describeChange';
 
 function summarise(
-  {phase, behind, hasPulled}: SyncStatus,
-  {queue, notSaved, missingOnServer}: Snapshot,
+  {phase, behind, hasPulled, receiving}: SyncStatus,
+  {queue, notSaved, account, restore}: Snapshot,
 ): [string, SoftTone] {
   if (phase === 'offline' || phase === 'failed') {
     return [t(behind ? `sync.behind.${behind}.state` : `sync.state.${phase}`), 'warning'];
   }
-  if (notSaved.length > 0 || missingOnServer > 0) {
+  if (notSaved.length > 0) {
     return [t('sync.state.incomplete'), 'warning'];
   }
-  return queue.length > 0 || !hasPulled ? [t('sync.state.syncing'), 'accent'] : [t('sync.state.synced'), 'success'];
+  if (isPaused(account)) {
+    return [t('restore.state'), 'warning'];
+  }
+  return queue.length > 0 || !hasPulled || receiving || restore.unsettled
+    ? [t('sync.state.syncing'), 'accent']
+    : [t('sync.state.synced'), 'success'];
 }
 
 export function SyncScreen(): ReactElement {
@@ -39,6 +46,8 @@ export function SyncScreen(): ReactElement {
   const waiting = changesMade(snapshot);
   return (
     <Screen title={t('sync.title')}>
+      <RestoreCard />
+      <DeletedButBackCard />
       <Card>
         <Notice tone={tone} text={words} />
         <Row
@@ -47,13 +56,12 @@ export function SyncScreen(): ReactElement {
         />
         <OnlineButton
           testID="sync-now"
-          kind={snapshot.missingOnServer > 0 ? 'outline' : 'primary'}
+          kind={isPaused(snapshot.account) ? 'outline' : 'primary'}
           icon="sync"
           title={t('sync.now')}
           onPress={() => sync.now()}
         />
       </Card>
-      <MissingCard />
       <StaleDeletes />
       <NotSavedCard />
       {waiting.length > 0 && (

@@ -32,6 +32,7 @@ export function createOnlineActions(call: Call, sync: Syncer): OnlineActions {
       await post('/groups/join', {joinCode}, 'id');
     },
     leaveGroup: successorId => post('/groups/leave', {successorId}),
+    confirmMembers: () => post('/groups/confirm', {}),
     renewJoinCode: () => post('/groups/join-code', {}, 'id'),
     changeAreas: change => act({method: 'PATCH', url: '/groups/areas', data: change, expect: 'id'}),
     actOnMember: (userId, action) => post(`/groups/members/${userId}/${action}`, {}),

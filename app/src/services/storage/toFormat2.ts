@@ -7,7 +7,7 @@ import type {StepTools} from './formats';
 const MOST_KEYS_AT_ONCE = 500;
 
 const renameState = (value: {state?: string}): object =>
-  value.state === 'held' ? {...value, state: 'missing'} : value;
+  value.state === 'held' ? {...value, state: 'queued', resent: 'seen'} : value;
 
 /** Each batch is copied and then removed. Batches shrink to fit, so room for one more record is enough. */
 async function move(disk: Disk, keys: string[], renamed: (key: string) => string): Promise<void> {

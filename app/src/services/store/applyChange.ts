@@ -91,7 +91,11 @@ export function applyToRecord(
   const createdAt = change.updatedAt;
   switch (change.entity) {
     case 'visit': {
-      const blank = {publisherId: me.id, createdAt: visitStamp(record, createdAt), updatedAt: createdAt};
+      const blank = {
+        publisherId: change.fields.claimantId ? null : me.id,
+        createdAt: visitStamp(record, createdAt),
+        updatedAt: createdAt,
+      };
       const visits = changeList(record.visits, change, blank, {pending}).sort(byLatestVisit);
       const dated = {...record.rv, ...lastDatesOf(visits)};
       return {...record, rv: {...dated, status: statusOn(dated, dayMade(change))}, visits, pending};

@@ -50,7 +50,7 @@ export interface LocalActions extends LocalStore {
 }
 
 export function createLocalActions(
-  {replica, outbox, snapshot, publish}: Store,
+  {replica, outbox, keepsake, snapshot, publish}: Store,
   {clock, newId}: Pick<Platform, 'clock' | 'newId'>,
   onQueued: () => void,
 ): LocalActions {
@@ -150,15 +150,13 @@ export function createLocalActions(
     },
     dismissRefused: changeId =>
       publishing(outbox.remove(outbox.inState('refused').filter(({change}) => change.changeId === changeId))),
-    resendMissing() {
-      // The server may remember refusing a waiting change while its record was missing, so each gets a new id.
-      const released = [...outbox.queue().behindMissing, ...outbox.inState('missing')];
-      return publishing(
-        outbox.replace(
-          released.map(entry => ({...entry, state: 'queued', change: {...entry.change, changeId: newId()}})),
-        ),
-      );
+    dismissRestore() {
+      const {news} = keepsake.state;
+      return publishing(keepsake.update({news: news && {...news, unread: false}}));
     },
-    discardMissing: () => publishing(outbox.remove(outbox.inState('missing'))),
+    keepUndeleted() {
+      const back = new Set(snapshot.getState().restore.back.map(({id}) => id));
+      return publishing(keepsake.forgetDeleted(({id}) => back.has(id)));
+    },
   };
 }

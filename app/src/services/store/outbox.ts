@@ -10,8 +10,9 @@ export interface Entry {
   /** The RV that the change is to, or under. Null for the account's own records. */
   rvId: string | null;
   change: Change;
-  /** A `missing` change would give a restored server what it lacks, and waits for the user to say so. */
-  state: 'queued' | 'missing' | 'refused';
+  state: 'queued' | 'refused';
+  /** It gives a restored server what it lost. `unseen`: that server did not show the RV when this was queued. */
+  resent?: 'seen' | 'unseen';
   problem?: Problem;
   about?: About;
 }
@@ -28,7 +29,10 @@ export class Outbox {
   readonly undoable = new Set<string>();
   private nextPosition: number;
 
-  constructor(private readonly folder: Folder) {
+  constructor(
+    private readonly folder: Folder,
+    private readonly mustWait: (rvId: string | null, isNew: boolean) => boolean,
+  ) {
     this.entries = valuesUnder<Entry>(folder, ENTRY_PREFIX).sort(byPosition);
     this.nextPosition = (this.entries.at(-1)?.position ?? 0) + 1;
   }
@@ -86,13 +90,13 @@ export class Outbox {
     return this.entries.filter(entry => entry.state === state);
   }
 
-  /** The queue, parted into what may go now and what waits behind a missing change to the same record or its RV. */
-  queue(): {ready: Entry[]; behindMissing: Entry[]} {
-    const missingIds = new Set<string | null>(this.inState('missing').map(entry => entry.change.id));
-    const waits = (entry: Entry): boolean => missingIds.has(entry.change.id) || missingIds.has(entry.rvId);
+  /** The queue, parted into what may go now and what waits after a restore. */
+  queue(): {ready: Entry[]; waiting: Entry[]} {
+    const created = new Set(this.entries.filter(({change}) => change.op === 'create').map(({change}) => change.id));
+    const waits = ({rvId}: Entry): boolean => this.mustWait(rvId, rvId !== null && created.has(rvId));
     const queued = this.inState('queued').filter(
       entry => !this.unsaved.has(entry) && !this.undoable.has(entry.change.changeId),
     );
-    return {ready: queued.filter(entry => !waits(entry)), behindMissing: queued.filter(waits)};
+    return {ready: queued.filter(entry => !waits(entry)), waiting: queued.filter(waits)};
   }
 }

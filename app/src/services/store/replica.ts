@@ -3,6 +3,7 @@ import {PROTOCOL, RANGES, checksumOf, rangeOf, withDefaults} from '@rvt/rules';
 import type {Change, FirstPage, Instant, Page, User} from '@rvt/rules';
 import isEqual from 'lodash/isEqual';
 import type {Account, RvRecord, SyncStatus} from '../../types';
+import {followingOn, leavingTrail} from '../restore/trail';
 import {ACCOUNT_KEY, valuesUnder, type Folder} from '../storage/folders';
 import {FORMAT} from '../storage/formats';
 import {applyToAccount, applyToRecord} from './applyChange';
@@ -119,7 +120,7 @@ export class Replica {
       this.put(
         rvId,
         record && {
-          ...record,
+          ...leavingTrail(record, change, stamp),
           rv: {...stamped(record.rv), revision: UNKNOWN_REVISION},
           visits: record.visits.map(stamped),
         },
@@ -149,7 +150,7 @@ export class Replica {
   }
 
   private settle(id: string, record: RvRecord | undefined): void {
-    this.put(id, record);
+    this.put(id, record && followingOn(this.records.get(id), record));
     this.backlog.revisions.delete(id);
   }
 

@@ -3,10 +3,12 @@ import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import type {Account, RvRecord, Snapshot} from '../../types';
+import {newsOf} from '../restore/news';
 import {applyToAccount} from './applyChange';
-import type {Entry, Outbox} from './outbox';
+import type {Entry} from './outbox';
 import {overlaid} from './overlay';
 import type {Replica} from './replica';
+import type {Store} from './store';
 
 const keep = <Value>(before: Value | undefined, after: Value): Value =>
   isEqual(before, after) ? (before as Value) : after;
@@ -54,21 +56,23 @@ function overlayRecords(
 
 /** Whatever is unchanged since `before` keeps its identity. `only` names the RVs that can have changed. */
 export function snapshotOf(
-  replica: Replica,
-  outbox: Outbox,
+  {replica, outbox, keepsake}: Pick<Store, 'replica' | 'outbox' | 'keepsake'>,
   before?: Snapshot,
   only?: ReadonlySet<string | null>,
 ): Snapshot {
-  const waiting = outbox.entries.filter(entry => entry.state !== 'refused');
-  const queue = outbox.inState('queued').map(entry => entry.change);
+  const waiting = outbox.inState('queued');
+  const queue = waiting.map(entry => entry.change);
   const notSaved = outbox.entries.flatMap(({change, problem, rvId, about}) =>
     problem ? [{change, problem, rvId, about}] : [],
   );
+  const records = overlayRecords(replica, waiting, before?.records ?? new Map(), only);
+  // An edit changes the news of a restore only by deleting what came back.
+  const isSameNews = before && only && before.restore.back.length === 0;
   return unlessSame(before, {
     account: overlayAccount(replica.account, waiting, before?.account),
-    records: overlayRecords(replica, waiting, before?.records ?? new Map(), only),
+    records,
     queue: keep(before?.queue, queue),
     notSaved: keep(before?.notSaved, notSaved),
-    missingOnServer: waiting.length - queue.length,
+    restore: isSameNews ? before.restore : keep(before?.restore, newsOf(keepsake, records, replica.account.me.id)),
   });
 }

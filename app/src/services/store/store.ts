@@ -1,6 +1,8 @@
 import type {User} from '@rvt/rules';
 import type {Observable, Snapshot} from '../../types';
 import {createCell} from '../observable';
+import {Keepsake} from '../restore/keepsake';
+import {mustWait} from '../restore/pause';
 import type {Folder} from '../storage/folders';
 import {Outbox} from './outbox';
 import {Replica} from './replica';
@@ -11,6 +13,7 @@ import {snapshotOf} from './snapshot';
 export interface Store {
   replica: Replica;
   outbox: Outbox;
+  keepsake: Keepsake;
   snapshot: Observable<Snapshot>;
   /** Naming the RVs that changed saves a look at all the others. */
   publish: (rvIds?: ReadonlySet<string | null>) => void;
@@ -18,13 +21,14 @@ export interface Store {
 
 export function openStore(folder: Folder, me: User): Store {
   const replica = new Replica(folder, me);
-  const outbox = new Outbox(folder);
+  const keepsake = new Keepsake(folder);
+  const outbox = new Outbox(folder, mustWait(replica, keepsake));
   outbox.entries = withWhatWasSeen(outbox.entries, replica);
-  const snapshot = createCell(snapshotOf(replica, outbox));
+  const parts = {replica, outbox, keepsake};
+  const snapshot = createCell(snapshotOf(parts));
   return {
-    replica,
-    outbox,
+    ...parts,
     snapshot,
-    publish: rvIds => snapshot.set(snapshotOf(replica, outbox, snapshot.getState(), rvIds)),
+    publish: rvIds => snapshot.set(snapshotOf(parts, snapshot.getState(), rvIds)),
   };
 }

@@ -1,36 +1,11 @@
-import type {FirstPage, Page, Pull, RecordLists} from '@rvt/rules';
-import isEqual from 'lodash/isEqual';
-import pick from 'lodash/pick';
+import type {FirstPage, Page} from '@rvt/rules';
 import type {Platform} from '../../types/platform';
 import type {Call, Request} from '../http/call';
-import type {Draft} from '../store/outbox';
+import {setAsideForRestore} from '../restore/setAside';
 import type {Store} from '../store/store';
-import {missingFrom} from './missing';
 import type {Pace} from './pace';
 
-const aimOf = ({change}: Draft): string => `${change.op} ${change.id}`;
-
-/** Runs before the pull replaces the phone's copy. A kill can make it run twice, so nothing is kept twice. */
-async function keepMissing(reply: Pull, {replica, outbox}: Store, newId: () => string): Promise<void> {
-  const missing = new Set(outbox.inState('missing').map(aimOf));
-  await outbox.prepend(missingFrom(reply, replica, newId).filter(draft => !missing.has(aimOf(draft))));
-}
-
-/** Another of the user's phones may have put the same things back first. */
-async function releaseFound(reply: RecordLists, {outbox}: Store): Promise<void> {
-  const missing = outbox.inState('missing');
-  if (missing.length > 0) {
-    const rows = new Map([...reply.returnVisits, ...reply.visits].map(row => [row.id, row]));
-    await outbox.remove(
-      missing.filter(
-        ({change: {op, id, fields}}) =>
-          rows.has(id) && (op === 'create' || isEqual(pick(rows.get(id), Object.keys(fields)), fields)),
-      ),
-    );
-  }
-}
-
-interface Options extends Pick<Platform, 'clock' | 'newId'> {
+interface Options extends Pick<Platform, 'clock'> {
   pace: Pace;
   /** Asked after each page. */
   mustGiveWay: () => boolean;
@@ -39,7 +14,7 @@ interface Options extends Pick<Platform, 'clock' | 'newId'> {
 const isFull = (reply: FirstPage | Page): boolean => 'done' in reply || reply.more.length > 0;
 
 /** Resolves with true once the phone holds all that it may see, and with false when it should be called again. */
-export async function pull(store: Store, call: Call, {clock, newId, pace, mustGiveWay}: Options): Promise<boolean> {
+export async function pull(store: Store, call: Call, {clock, pace, mustGiveWay}: Options): Promise<boolean> {
   const {replica} = store;
   const {backlog} = replica;
 
@@ -51,7 +26,7 @@ export async function pull(store: Store, call: Call, {clock, newId, pace, mustGi
     const reply = await pace.time(call<Reply>({...request, expect: 'databaseId'}), isFull);
     const {databaseId} = replica.progress;
     if (databaseId !== null && reply.databaseId !== databaseId) {
-      await keepMissing(await call({method: 'GET', url: '/sync', expect: 'checksum'}), store, newId);
+      await setAsideForRestore(reply.databaseId, store, call);
       replica.startOver(reply.databaseId);
       return undefined;
     }
@@ -61,7 +36,6 @@ export async function pull(store: Store, call: Call, {clock, newId, pace, mustGi
     }
     store.publish();
     await replica.save();
-    await releaseFound(reply, store);
     return agrees;
   }
 

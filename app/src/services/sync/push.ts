@@ -4,6 +4,7 @@ import partition from 'lodash/partition';
 import type {Clock} from '../../types/platform';
 import {Failure} from '../failure';
 import type {Call} from '../http/call';
+import {noteDeletions} from '../restore/deletions';
 import type {Entry} from '../store/outbox';
 import type {Store} from '../store/store';
 import type {Pace} from './pace';
@@ -35,6 +36,9 @@ const after = (lastStamp: Instant | null, change: Change): Change =>
     ? {...change, notBefore: lastStamp}
     : change;
 
+/** Its `notBefore` is on the server's clock already, and must not be corrected for the phone's. */
+const asFirstStamped = (change: Change): Change => ({...change, updatedAt: '1970-01-01T00:00:00.000Z'});
+
 /** Refusals that hold nothing of the user's, and that they could do nothing about. */
 const isHousekeeping = ({entity, op, fields}: Change): boolean =>
   entity === 'alert' || (entity === 'availabilitySlot' && op === 'delete') || Object.keys(fields).join() === 'timeZone';
@@ -48,7 +52,9 @@ async function send(batch: Entry[], {replica}: Store, call: Call, clock: Clock):
     get sentAt() {
       return clock.now().toISOString();
     },
-    changes: batch.map(({change}) => after(replica.progress.lastStamp, change)),
+    changes: batch.map(({change, resent}) =>
+      resent ? asFirstStamped(change) : after(replica.progress.lastStamp, change),
+    ),
   };
   const {results} = await call<{results: ChangeResult[]}>({
     method: 'POST',
@@ -67,12 +73,14 @@ async function send(batch: Entry[], {replica}: Store, call: Call, clock: Clock):
 }
 
 /** The replica is saved before the queue lets go, so a kill in between costs only a resend. */
-async function accept(verdicts: Verdict[], {replica, outbox}: Store): Promise<void> {
+async function accept(verdicts: Verdict[], {replica, outbox, keepsake}: Store): Promise<void> {
   for (const {entry, result} of verdicts) {
     replica.fold(entry.rvId, entry.change, result.stamp!);
   }
   await replica.save();
-  await outbox.remove(verdicts.map(({entry}) => entry));
+  const entries = verdicts.map(({entry}) => entry);
+  await noteDeletions(entries, replica.progress.lastStamp!, keepsake);
+  await outbox.remove(entries);
 }
 
 export async function refuse(verdicts: Verdict[], {outbox}: Store): Promise<void> {

@@ -171,7 +171,7 @@ export function startSyncer(
     soon: () => restartIn(AFTER_WRITE_MS),
     async sendQueue() {
       await outbox.saved();
-      const outcome = behind || outbox.queue().ready.length > 0 ? await nextRound() : undefined;
+      const outcome = behind || outbox.inState('queued').length > 0 ? await nextRound() : undefined;
       if (outcome) {
         throw outcome.error;
       }

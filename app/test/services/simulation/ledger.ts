@@ -19,7 +19,9 @@ export class Ledger {
   moment = 0;
   /** From here on a slow request or a clock jump may have moved a stamp, up to the moment its change arrived. */
   blurredFrom = Infinity;
-  private readonly edits = new Map();
+  readonly edits = new Map();
+  /** Set by a restore. From then on phones send changes of their own making, and a resend is judged afresh. */
+  beyondSaving?: string[];
   private readonly endedLoans: {rvId: string; toId: string; moment: number}[] = [];
 
   /** `shown` is the record as its user saw it. `outcome` stays `unknown` if the app died during the save. */
@@ -48,6 +50,10 @@ export class Ledger {
   overhear(phone, results) {
     for (const {changeId, status, error} of results) {
       const edit = this.edits.get(changeId);
+      if (this.beyondSaving) {
+        Object.assign(edit ?? {}, status === 200 && {status});
+        continue;
+      }
       assert.equal(edit?.phone, phone, 'A phone sent a change that its user never made');
       assert.notEqual(edit.outcome, 'failed', 'A change was sent after its save had been reported as failed');
       assert.equal(status, edit.status ?? status, 'A resend got another verdict');
@@ -78,7 +84,7 @@ export class Ledger {
           rvId === fields.rvId && toId === phone.person.id && madeAt <= moment && moment < arrivedAt,
       );
     return {
-      ...checkTexts(edits, pulls, phones),
+      ...checkTexts(edits, pulls, phones, this.beyondSaving ?? []),
       'late visit': edits.filter(isLate).length,
       'stale delete': edits.filter(({refusal}) => refusal === 'stale_delete').length,
     };

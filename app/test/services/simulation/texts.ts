@@ -7,7 +7,7 @@ import assert from 'node:assert/strict';
 /** Each typed text holds a mark of its own, which outlives being merged with another. */
 const MARK = /typed [\da-f-]{13}/g;
 
-const marksIn = (value): string[] => JSON.stringify(value ?? null).match(MARK) ?? [];
+export const marksIn = (value): string[] => JSON.stringify(value ?? null).match(MARK) ?? [];
 
 /** What an edit's author had before them and chose to remove. */
 const removedBy = ({op, fields, shown, settles}): string[] =>
@@ -16,7 +16,7 @@ const removedBy = ({op, fields, shown, settles}): string[] =>
   );
 
 /** `edits` are the ledger's, and `pulls` hold all that is on the server. Returns how many texts ended each way. */
-export function checkTexts(edits, pulls, phones) {
+export function checkTexts(edits, pulls, phones, beyondSaving: string[]) {
   const rows = pulls.flatMap(pull => [pull.me, ...pull.returnVisits, ...pull.visits, ...pull.interventionNotes]);
   const places = {
     'text in its field': new Set(marksIn(rows.map(({crossed: _, ...row}) => row))),
@@ -25,6 +25,7 @@ export function checkTexts(edits, pulls, phones) {
       marksIn(phones.map(phone => phone.snapshot.notSaved.map(({change}) => change.fields))),
     ),
     'text removed knowingly': new Set(edits.filter(({status}) => status === 200).flatMap(removedBy)),
+    'text that only the lost server had': new Set(beyondSaving),
   };
   const tally = {};
   for (const edit of edits.filter(({outcome}) => outcome === 'saved')) {

@@ -6,7 +6,7 @@ const byId = rows => Object.fromEntries(rows.map(({pending, ...row}) => [row.id,
 
 /** The phone shows, and stores, exactly what a whole pull gives its user. */
 export function assertAgrees(phone, pull) {
-  const {account, records, queue, missingOnServer} = phone.snapshot;
+  const {account, records, queue, restore} = phone.snapshot;
   const onPhone = [...records.values()];
   const shown = {
     me: account.me,
@@ -22,7 +22,7 @@ export function assertAgrees(phone, pull) {
   // Through JSON, because Jest gives each module's objects a prototype of their own.
   const plain = value => JSON.parse(JSON.stringify(value));
   assert.deepEqual(plain(shown), plain(Object.fromEntries(expected)));
-  assert.equal(queue.length + missingOnServer, 0);
+  assert.deepEqual([queue.length, restore.unsettled], [0, false]);
   assert.equal(
     [...account.transfers, ...account.partnerRequests].filter(({rvId}) => records.has(rvId)).length,
     0,
