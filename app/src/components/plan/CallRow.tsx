@@ -1,11 +1,13 @@
-import {doorState, type Day, type PlanRow, type PlanSection} from '@rvt/rules';
+import {doorState, lastVisitOn, type Day, type PlanRow, type PlanSection} from '@rvt/rules';
 import {memo, type ReactElement} from 'react';
 import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useRecord} from '../../context/SessionContext';
+import {useSnapshot} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
+import {useDeferredSnapshot} from '../../hooks/useDeferredSnapshot';
 import {t} from '../../i18n';
 import {GAP, PRESSED, TARGET, useTextScale} from '../../theme';
 import {formatWhen} from '../../utils/dates';
+import type {RvRecord} from '../../types';
 import {describeNextVisit} from '../../utils/nextVisit';
 import {Button} from '../controls/Button';
 import {DottedLine} from '../display/DottedLine';
@@ -27,14 +29,31 @@ interface Props extends PlanRow {
 /** The badge, a name and both buttons need this much, at the usual text size. */
 const WIDTH_FOR_ONE_LINE = 340;
 
-/** One person in the Plan. It follows the store itself, so a tap shows before the plan is worked out again. */
-export const CallRow = memo(function CallRow({section, day, inOneArea, onAction, ...row}: Props): ReactElement | null {
-  const record = useRecord(row.rvId);
+/** Follows the store itself, so that a tap renders this button and not the row around it. */
+function NotHomeButton({record, day, onPress}: {record: RvRecord; day: Day; onPress: () => void}): ReactElement {
+  const {id, alias} = record.rv;
+  const done = useSnapshot(({records}) => lastVisitOn((records.get(id) ?? record).visits, day)?.outcome === 'not_home');
+  return (
+    <DoorButton
+      testID="not-home"
+      icon="door-front"
+      title={t('plan.outcome.not_home')}
+      label={t('plan.notHomeAt', {name: alias})}
+      done={done}
+      onPress={onPress}
+    />
+  );
+}
+
+/** One person in the Plan. Only the tick on Not home is drawn within the tap's own frame. */
+export function CallRow(props: Props): ReactElement | null {
+  const record = useDeferredSnapshot().records.get(props.rvId);
+  return record ? <Call {...props} record={record} /> : null;
+}
+
+const Call = memo(function Call({record, section, day, inOneArea, onAction, ...row}: Props & {record: RvRecord}): ReactElement {
   const today = useToday();
   const stacked = useWindowDimensions().width < WIDTH_FOR_ONE_LINE * useTextScale();
-  if (!record) {
-    return null;
-  }
   const {rv} = record;
   const name = rv.alias;
   const act = (action: CallAction) => () => onAction(action, rv.id);
@@ -66,14 +85,7 @@ export const CallRow = memo(function CallRow({section, day, inOneArea, onAction,
           </View>
         ) : (
           <View style={styles.buttons}>
-            <DoorButton
-              testID="not-home"
-              icon="door-front"
-              title={t('plan.outcome.not_home')}
-              label={t('plan.notHomeAt', {name})}
-              done={knockedAt?.startsWith(day)}
-              onPress={act('notHome')}
-            />
+            <NotHomeButton record={record} day={day} onPress={act('notHome')} />
             <DoorButton
               testID="met"
               icon="forum"

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import {TARGET, textSize, themedStyles} from '../../theme';
 import {QuickButton} from '../controls/QuickButton';
 import {Icon, type IconName} from '../display/Icon';
@@ -21,7 +22,9 @@ export function DoorButton({icon, title, label, done = false, onPress, testID}: 
   const tone = done ? 'success' : 'accent';
   return (
     <QuickButton testID={testID} aria-label={label} onPress={onPress} style={[styles.button, done && styles.done]}>
-      <Icon name={done ? 'check' : icon} size={20} tone={tone} />
+      <View testID={done ? 'tick' : undefined}>
+        <Icon name={done ? 'check' : icon} size={20} tone={tone} />
+      </View>
       <Text variant="strong" tone={tone} style={styles.title}>
         {title}
       </Text>
