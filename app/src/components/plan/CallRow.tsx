@@ -51,7 +51,14 @@ export function CallRow(props: Props): ReactElement | null {
   return record ? <Call {...props} record={record} /> : null;
 }
 
-const Call = memo(function Call({record, section, day, inOneArea, onAction, ...row}: Props & {record: RvRecord}): ReactElement {
+const Call = memo(function Call({
+  record,
+  section,
+  day,
+  inOneArea,
+  onAction,
+  ...row
+}: Props & {record: RvRecord}): ReactElement {
   const today = useToday();
   const stacked = useWindowDimensions().width < WIDTH_FOR_ONE_LINE * useTextScale();
   const {rv} = record;

@@ -138,6 +138,7 @@ test('an import that is killed at any write can be run again, and then undone as
     expect(phone.session.importLog.getState().last).toMatchObject({finished: true, people: 60, visits: 600});
     await undoImport(phone.session);
     expect(phone.snapshot.records.size).toBe(0);
+    expect(phone.session.preferences.getState().keptShares).toEqual({});
   }
 });
 
