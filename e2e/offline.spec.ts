@@ -111,4 +111,14 @@ test('when the browser’s storage is full, the form keeps its text and says why
   await save(page);
   await goBack(page);
   await expect(cardOf(page, 'Rosa')).toHaveCount(1);
+
+  await button(page, 'Synced').waitFor();
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  await syncNow(page);
+  await shown(page, 'storage is full. Free some space.').click();
+  await expect(shown(page, 'storage is full, so it cannot sync')).toBeVisible();
 });

@@ -6,5 +6,8 @@ Object.defineProperty(Array.prototype, 'at', {
     return nth(this, index);
   },
 });
-// Joi names the last two as it loads, and uses them only for addresses.
-Object.assign(globalThis, {self: globalThis, TextEncoder: class {}, URL: class {}});
+class TextEncoder {
+  encode = text => Uint8Array.from(unescape(encodeURIComponent(text)).split(''), byte => byte.charCodeAt(0));
+}
+// Joi names URL as it loads, and uses it only for addresses.
+Object.assign(globalThis, {self: globalThis, TextEncoder, URL: class {}});

@@ -1,5 +1,5 @@
 /** The real client opens what release 1.0.0 stored, takes edits with no network, and finds them after a restart. */
-import {searchRecords} from '@rvt/rules';
+import {fingerprintOf, searchRecords} from '@rvt/rules';
 import {createClient} from '../../src/services/client';
 import {createCell} from '../../src/services/observable';
 import fixture from '../services/fixtures/phone-1.0.0.json';
@@ -50,6 +50,8 @@ export async function checkStore() {
   await setInterest(75);
   const refusal = await setInterest(60).catch(error => error);
   same('A fifth level', refusal?.problem?.field, 'interest');
+
+  same('A fingerprint', fingerprintOf('a', 'locationText', '北门 🚪'), '06f18fafc68425ba');
 
   const restarted = await launch();
   const [{rv, pending}] = find(restarted, 'zoe');

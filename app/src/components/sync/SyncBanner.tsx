@@ -23,8 +23,12 @@ function restoreBanner({account, restore}: Snapshot): 'restore.banner.news' | 'r
 export function SyncBanner({steady = false}: {steady?: boolean}): ReactElement | null {
   const styles = useStyles();
   const navigation = useNavigation();
-  const {phase, behind} = useSyncStatus();
-  const failure = behind ? (`sync.behind.${behind}.banner` as const) : 'sync.retrying';
+  const {phase, behind, storageFull} = useSyncStatus();
+  const failure = behind
+    ? (`sync.behind.${behind}.banner` as const)
+    : storageFull
+      ? 'sync.storageFull.banner'
+      : 'sync.retrying';
   const question = useSnapshot(snapshot =>
     deletesToAskAbout(snapshot).length > 0 ? 'crossing.staleDelete.banner' : null,
   );

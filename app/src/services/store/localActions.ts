@@ -70,7 +70,7 @@ export function createLocalActions(
     for (const asked of edits) {
       const edit = checked(asked);
       const {op, entity, id, fields} = edit;
-      const rvId = rvIdOf(edit, shown, drafts);
+      const rvId = edit.lastSeen?.id ?? rvIdOf(edit, shown, drafts);
       const earlier = draftsTo.get(rvId) ?? [];
       // An edit has seen what those before it wrote. A create replaces nothing, and may be one of thousands.
       const record = (op === 'create' ? [] : earlier).reduce(
