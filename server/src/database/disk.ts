@@ -18,7 +18,7 @@ export interface Disk {
   hasRoomFor(bytes: number): boolean;
   /** Whether this much can be written at all. Gives up the spare file if that is what it takes. */
   canSpare(bytes: number): boolean;
-  /** Makes the spare file, once there is plenty of room. */
+  /** Makes the spare file, once there is room. */
   holdBack(): Promise<void>;
 }
 
@@ -55,7 +55,7 @@ export function diskOf(dataDir: string): Disk {
     canSpare,
     hasRoomFor: bytes => freeBytes(dataDir) + spare() >= LOW + bytes,
     async holdBack() {
-      if (spare() < SPARE && freeBytes(dataDir) >= LOW + SPARE) {
+      if (spare() < SPARE && freeBytes(dataDir) >= LOW + LEAST_FREE) {
         // Random, so that a file system which compresses still sets the room aside.
         await fs.promises.writeFile(spareFile, Array(SPARE / MEGABYTE).fill(randomBytes(MEGABYTE)), {mode: 0o600});
       }

@@ -9,6 +9,7 @@ import {databaseOn, type Database} from './database.ts';
 import {flush, type Disk} from './disk.ts';
 import {removeLeftovers} from './leftovers.ts';
 import {vacuum} from './vacuum.ts';
+import {checkpoint} from './wal.ts';
 
 interface NodeFileSystem {
   stream_ops: {fsync?: (stream: {nfd?: number; node: unknown}) => number};
@@ -106,5 +107,11 @@ export async function openOnDisk(folder: string, disk: Disk): Promise<Database> 
     await database.close();
     throw error;
   });
-  return {...database, disk, tidy: () => vacuum(database.lookUp, disk).then(disk.holdBack)};
+  return {
+    ...database,
+    disk,
+    tidy: () => vacuum(database.lookUp, disk).finally(disk.holdBack),
+    // The next start may find the disk full.
+    close: () => checkpoint(database.lookUp).finally(database.close),
+  };
 }

@@ -6,6 +6,7 @@ import {setImmediate} from 'node:timers/promises';
 import {OperatorError} from '../operator-error.ts';
 import {LEAST_FREE, MEGABYTE, type Disk} from './disk.ts';
 import type {Query} from './transactions.ts';
+import {checkpoint} from './wal.ts';
 
 /** The counters run from the last rewrite. A restart clears them and `last_analyze`, so every table is then due. */
 const DUE = `
@@ -53,7 +54,7 @@ export async function vacuum(query: Query, disk: Disk): Promise<void> {
     await query('VACUUM FULL pg_statistic');
     await query('VACUUM pg_class, pg_attribute, pg_depend, pg_type, pg_index');
     await query('SELECT pg_switch_wal()');
-    await query('CHECKPOINT');
+    await (lacking === undefined ? query('CHECKPOINT') : checkpoint(query));
   }
   if (lacking !== undefined) {
     const megabytes = Math.ceil((lacking + LEAST_FREE) / MEGABYTE);

@@ -6,7 +6,7 @@ import {LIMITS, type Change} from '@rvt/rules';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import type {Database} from '../database/database.ts';
 import {MEGABYTE} from '../database/disk.ts';
-import type {Query} from '../database/transactions.ts';
+import {roomInLog, trimLog} from '../database/wal.ts';
 import {HttpError} from '../http/errors.ts';
 import type {Log} from '../log.ts';
 import {createAllowances, storedBytes, type Growth} from './allowance.ts';
@@ -19,7 +19,6 @@ const READING = /^(GET|HEAD|OPTIONS) |^POST \/sync\/(page|repair)$/;
 const BYTES_PER_RECORD = 1200;
 /** A record is written to its table, its indexes and the log. */
 const COPIES_ON_DISK = 3;
-const BETWEEN_TRIMS_MS = 1000;
 const BETWEEN_WARNINGS_MS = 3_600_000;
 
 const routeOf = ({method, routeOptions}: FastifyRequest): string => `${method} ${routeOptions.url}`;
@@ -41,27 +40,18 @@ function growthOf({body, headers}: FastifyRequest): Growth {
 const onlyDeletes = ({body}: FastifyRequest): boolean =>
   (Object(body) as Body).changes?.every(change => change?.op === 'delete') ?? false;
 
-/** The log's current file already has its full size, so what is left of it needs no free space. */
-async function roomInLog(query: Query): Promise<number> {
-  const [log] = await query<{bytes: number}>(
-    `SELECT (pg_size_bytes(current_setting('wal_segment_size')) - file_offset)::int AS bytes
-     FROM pg_walfile_name_offset(pg_current_wal_insert_lsn())`,
-  );
-  return log!.bytes;
-}
-
 /** For every route. A PostgreSQL server's disk cannot be seen from here: its own refusal gets the same answer. */
 export function guardDisk(app: FastifyInstance, {disk, lookUp}: Database, log: Log): void {
   if (!disk) {
     return;
   }
-  let [trimmedAt, loggedAt] = [-Infinity, -Infinity];
+  let loggedAt = -Infinity;
 
   const fits = async (request: FastifyRequest): Promise<boolean> => {
     const route = routeOf(request);
     if (ADDING.test(route) && !onlyDeletes(request)) {
       const {bytes, most} = growthOf(request);
-      return disk.hasRoomFor(COPIES_ON_DISK * bytes + most) && disk.canSpare(COPIES_ON_DISK * bytes + most);
+      return disk.hasRoomFor(COPIES_ON_DISK * bytes + most);
     }
     // Every page that a deletion touches goes into the log whole.
     const bytes = route === 'DELETE /me' ? await storedBytes(lookUp, request.userId) : 0;
@@ -69,16 +59,15 @@ export function guardDisk(app: FastifyInstance, {disk, lookUp}: Database, log: L
   };
 
   app.addHook('preHandler', async request => {
-    if (READING.test(routeOf(request)) || (await fits(request))) {
-      return;
-    }
-    if (performance.now() - trimmedAt > BETWEEN_TRIMS_MS && disk.canSpare(0)) {
-      trimmedAt = performance.now();
-      // Frees the log's older files, which otherwise wait for the hourly job.
-      await lookUp('CHECKPOINT');
-      if (await fits(request)) {
-        return;
+    if (!disk.hasRoomFor(0)) {
+      // Even a read may write to the log. If it was the log that took the room, the spare file comes back.
+      disk.canSpare(0);
+      if (await trimLog(lookUp)) {
+        await disk.holdBack();
       }
+    }
+    if (READING.test(routeOf(request)) || (await fits(request)) || ((await trimLog(lookUp)) && (await fits(request)))) {
+      return;
     }
     if (performance.now() - loggedAt > BETWEEN_WARNINGS_MS) {
       loggedAt = performance.now();
