@@ -55,7 +55,7 @@ export function diskOf(dataDir: string): Disk {
     canSpare,
     hasRoomFor: bytes => freeBytes(dataDir) + spare() >= LOW + bytes,
     async holdBack() {
-      if (spare() < SPARE && freeBytes(dataDir) >= LOW + LEAST_FREE) {
+      if (spare() < SPARE && freeBytes(dataDir) >= LOW) {
         // Random, so that a file system which compresses still sets the room aside.
         await fs.promises.writeFile(spareFile, Array(SPARE / MEGABYTE).fill(randomBytes(MEGABYTE)), {mode: 0o600});
       }

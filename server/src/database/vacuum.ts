@@ -10,7 +10,9 @@ import {checkpoint} from './wal.ts';
 
 /** The counters run from the last rewrite. A restart clears them and `last_analyze`, so every table is then due. */
 const DUE = `
-  SELECT relid::regclass::text AS name, pg_total_relation_size(relid)::float8 AS bytes FROM pg_stat_user_tables
+  SELECT relid::regclass::text AS name, pg_total_relation_size(relid)::float8 AS bytes,
+    (pg_table_size(relid) - pg_relation_size(relid))::float8 AS apart
+  FROM pg_stat_user_tables
   WHERE pg_relation_size(relid) > 0 AND schemaname !~ '^pg_temp'
     AND (last_analyze IS NULL OR n_tup_upd + n_tup_del + n_dead_tup > 0 OR n_tup_ins > n_live_tup / 10)
   ORDER BY bytes`;
@@ -18,17 +20,19 @@ const DUE = `
 interface Table {
   name: string;
   bytes: number;
+  /** Long texts are stored apart. Their new copy also passes through the log. */
+  apart: number;
 }
 
 /** Only living rows are copied, so deleting some is a way out of a full disk. Counting them takes a scan. */
-async function roomToRewrite(query: Query, disk: Disk, {name, bytes}: Table): Promise<number> {
-  if (disk.hasRoomFor(bytes)) {
-    return bytes;
+async function roomToRewrite(query: Query, disk: Disk, {name, bytes, apart}: Table): Promise<number> {
+  if (disk.hasRoomFor(bytes + apart)) {
+    return bytes + apart;
   }
   const [living] = await query<{bytes: number}>(
     `SELECT coalesce(sum(pg_column_size(t.*) * 1.25 + 200), 0)::float8 AS bytes FROM ${name} t`,
   );
-  return Math.min(bytes, living!.bytes);
+  return Math.min(bytes, living!.bytes) * (1 + apart / bytes);
 }
 
 /** A table with no room for its copy stays due. The others are done before this says so. */
@@ -53,8 +57,10 @@ export async function vacuum(query: Query, disk: Disk): Promise<void> {
   if (tables.length > 0 && disk.canSpare(0)) {
     await query('VACUUM FULL pg_statistic');
     await query('VACUUM pg_class, pg_attribute, pg_depend, pg_type, pg_index');
+    await checkpoint(query);
+    // No file that was written before this is kept.
     await query('SELECT pg_switch_wal()');
-    await (lacking === undefined ? query('CHECKPOINT') : checkpoint(query));
+    await query('CHECKPOINT');
   }
   if (lacking !== undefined) {
     const megabytes = Math.ceil((lacking + LEAST_FREE) / MEGABYTE);

@@ -6,8 +6,13 @@ import type {Query} from './transactions.ts';
  * Read beforehand, the rows cost nothing, and later reads and backups need no room.
  */
 export async function checkpoint(query: Query): Promise<void> {
-  const tables = await query<{name: string}>('SELECT relid::regclass::text AS name FROM pg_stat_user_tables');
-  await query(`${tables.map(({name}) => `SELECT count(ctid) FROM ${name};`).join('')} SELECT`);
+  const tables = await query<{name: string}>(
+    `SELECT oid::regclass::text AS name FROM pg_class
+     WHERE relkind IN ('r', 't') AND relpersistence = 'p' AND pg_relation_size(oid) > 100000`,
+  );
+  for (const {name} of tables) {
+    await query(`SELECT count(ctid) FROM ${name}`);
+  }
   await query('CHECKPOINT');
 }
 
