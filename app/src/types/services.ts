@@ -52,6 +52,8 @@ export interface OnlineActions {
   invitePartner: (invitation: PartnerInvitation) => Promise<PartnerRequest>;
   answerPartnerRequest: (id: string, answer: 'accept' | 'decline' | 'cancel') => Promise<PartnerRequest>;
   moveInvitation: (id: string, move: InvitationMove) => Promise<PartnerRequest>;
+  /** Only a group's admin is ever told that they are. */
+  areBackupsFailing: () => Promise<boolean>;
   signOutOtherDevices: () => Promise<void>;
 }
 

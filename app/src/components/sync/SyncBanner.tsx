@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import type {ParseKeys} from 'i18next';
 import type {ReactElement} from 'react';
 import {Pressable} from 'react-native';
 import {useSnapshot, useSyncStatus} from '../../context/SessionContext';
@@ -7,7 +8,7 @@ import {t} from '../../i18n';
 import {isPaused} from '../../services/restore/pause';
 import {GAP, PRESSED, TARGET, themedStyles} from '../../theme';
 import {deletesToAskAbout} from '../../utils/notSaved';
-import type {Snapshot} from '../../types';
+import type {Snapshot, SyncStatus} from '../../types';
 import {isAdmin} from '../../utils/people';
 import {Icon} from '../display/Icon';
 import {Text} from '../display/Text';
@@ -19,21 +20,26 @@ function restoreBanner({account, restore}: Snapshot): 'restore.banner.news' | 'r
   return restore.unread || restore.back.length > 0 ? 'restore.banner.news' : null;
 }
 
+function failureBanner({behind, noRoom, storageFull}: SyncStatus): ParseKeys {
+  if (behind) {
+    return `sync.behind.${behind}.banner`;
+  }
+  if (noRoom) {
+    return `room.${noRoom}.banner`;
+  }
+  return storageFull ? 'sync.storageFull.banner' : 'sync.retrying';
+}
+
 /** While `steady` it neither comes nor goes, since that would move what lies under a finger. */
 export function SyncBanner({steady = false}: {steady?: boolean}): ReactElement | null {
   const styles = useStyles();
   const navigation = useNavigation();
-  const {phase, behind, storageFull} = useSyncStatus();
-  const failure = behind
-    ? (`sync.behind.${behind}.banner` as const)
-    : storageFull
-      ? 'sync.storageFull.banner'
-      : 'sync.retrying';
+  const status = useSyncStatus();
   const question = useSnapshot(snapshot =>
     deletesToAskAbout(snapshot).length > 0 ? 'crossing.staleDelete.banner' : null,
   );
   const restored = useSnapshot(restoreBanner);
-  const warning = useFrozen(phase === 'failed' ? failure : (question ?? restored), steady);
+  const warning = useFrozen(status.phase === 'failed' ? failureBanner(status) : (question ?? restored), steady);
   if (!warning) {
     return null;
   }

@@ -15,6 +15,7 @@ import {overseer} from './overseer';
 import {plan} from './plan';
 import {besideField, problem} from './problem';
 import {restore} from './restore';
+import {room} from './room';
 import {rv} from './rv';
 import {sheet} from './sheet';
 import {sync} from './sync';
@@ -40,6 +41,7 @@ export const en = {
   plan,
   problem,
   restore,
+  room,
   rv,
   sheet,
   sync,

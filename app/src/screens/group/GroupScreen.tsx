@@ -4,6 +4,7 @@ import {Button} from '../../components/controls/Button';
 import {OnlineButton} from '../../components/controls/OnlineButton';
 import {EmptyState} from '../../components/display/EmptyState';
 import {Text} from '../../components/display/Text';
+import {BackupWarning} from '../../components/group/BackupWarning';
 import {JoinCodeCard} from '../../components/group/JoinCodeCard';
 import {JoinRequest} from '../../components/group/JoinRequest';
 import {LeaveGroupButton} from '../../components/group/LeaveGroupButton';
@@ -23,6 +24,7 @@ function ActiveGroup({group}: {group: Group}): ReactElement {
   return (
     <>
       {group.paused && (isAdmin(account) ? <ConfirmMembersCard /> : <PauseNotice />)}
+      <BackupWarning />
       <Card icon="groups" title={group.name}>
         <Text tone="secondary">{t(`group.sight.${account.me.role}`)}</Text>
         <TransferSeveralButton ownerId={account.me.id} />

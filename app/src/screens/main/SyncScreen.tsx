@@ -20,11 +20,14 @@ import {formatWhen} from '../../utils/dates';
 import {aliasIn, changesMade, nameChange} from '../../utils/describeChange';
 
 function summarise(
-  {phase, behind, hasPulled, receiving, storageFull}: SyncStatus,
+  {phase, behind, hasPulled, receiving, storageFull, noRoom}: SyncStatus,
   {queue, notSaved, account, restore}: Snapshot,
 ): [string, SoftTone] {
   if (storageFull) {
     return [t('sync.storageFull.state'), 'warning'];
+  }
+  if (phase === 'failed' && noRoom) {
+    return [t(`room.${noRoom}.state`), 'warning'];
   }
   if (phase === 'offline' || phase === 'failed') {
     return [t(behind ? `sync.behind.${behind}.state` : `sync.state.${phase}`), 'warning'];

@@ -1,12 +1,20 @@
 import type {Partner} from '@rvt/rules';
 import type {OnlineActions} from '../../types/services';
+import {whatIsFull} from '../sync/noRoom';
 import type {Syncer} from '../sync/scheduler';
 import {isRefusal, type Call, type Request} from './call';
+
+/** A full server must not keep the admin from removing someone. */
+const NEEDS_NO_QUEUE = /^\/groups\/(members|join-code|confirm)/;
 
 export function createOnlineActions(call: Call, sync: Syncer): OnlineActions {
   /** The server must have the queue first, or it would not know an RV that was made a moment ago. */
   async function ask<Reply>(request: Request): Promise<Reply> {
-    await sync.sendQueue();
+    await sync.sendQueue().catch((error: unknown) => {
+      if (!(whatIsFull(error) && NEEDS_NO_QUEUE.test(request.url))) {
+        throw error;
+      }
+    });
     return call(request);
   }
 
@@ -45,6 +53,8 @@ export function createOnlineActions(call: Call, sync: Syncer): OnlineActions {
     invitePartner: invitation => post('/partner-requests', invitation, 'id'),
     answerPartnerRequest: (id, answer) => post(`/partner-requests/${id}/${answer}`, {}, 'id'),
     moveInvitation: (id, move) => post(`/partner-requests/${id}/move`, move, 'id'),
+    areBackupsFailing: async () =>
+      (await call<{failing: boolean}>({method: 'GET', url: '/backups', expect: 'failing'})).failing,
     signOutOtherDevices: () => call({method: 'POST', url: '/auth/sign-out-others', data: {}}),
   };
 }
