@@ -3,9 +3,10 @@ import {createWriteStream, mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {addDays} from '@rvt/rules';
+import {replaceAdmin} from '../../../server/src/backup/accounts';
 import {dump} from '../../../server/src/backup/backup';
 import {verifyBackup} from '../../../server/src/backup/read';
-import {restoreInto} from '../../../server/src/backup/restore';
+import {followRestore, restoreInto} from '../../../server/src/backup/restore';
 import {DAY, MINUTE, clock, engines, openTestDatabase, startTestServer} from '../../../server/test/support';
 import {differencesFrom} from '../../src/services/restore/differences';
 import {newEmail, signedInPhone, until} from './support/phone';
@@ -320,5 +321,24 @@ describe.each(engines)('on the %s database', engine => {
     await sync(phone, admin);
     await expectServerHolds(phone, content);
     expect(visitOn(admin, lent, 'As a holder').publisherId).toBe(phone.session.userId);
+  });
+
+  test('a move is not announced, and a pause that ends no session loses no waiting edit', async () => {
+    const [admin, owner, holder] = await group('Admin', 'Ann', 'Bob');
+    const lent = await owner.addRv();
+    await lend(owner, lent, holder);
+    later();
+    await server.sql('UPDATE private.instance SET id = gen_random_uuid()');
+    await server.database.unrestricted(query => followRestore(query, new Date().toISOString(), true));
+    await sync(owner, holder);
+    expect(owner.snapshot).toMatchObject({queue: [], restore: {unread: false, unsettled: false}});
+
+    await server.database.unrestricted(query => replaceAdmin(query, emailOf(admin), emailOf(owner)));
+    await holder.editRv(lent, {notes: 'Typed during the pause'});
+    await sync(holder);
+    expect(holder.snapshot).toMatchObject({queue: [{id: lent}], notSaved: []});
+    await owner.session.online.confirmMembers();
+    await sync(holder, owner);
+    expect(owner.rv(lent).notes).toBe('Typed during the pause');
   });
 });
