@@ -1,8 +1,7 @@
 /** `restore`, and the commands for what it cannot know. */
 import {migrate} from '../database/migrate.ts';
-import {hasEmbeddedDatabase, openDatabase} from '../database/open.ts';
+import {openDatabase, requireDatabase} from '../database/open.ts';
 import type {Query} from '../database/transactions.ts';
-import {OperatorError} from '../operator-error.ts';
 import {readStorage} from '../settings.ts';
 import {deleteAccount, describeGroups, replaceAdmin} from './accounts.ts';
 import {readSecretKeys} from './encryption.ts';
@@ -18,11 +17,7 @@ Before you start the server, put right what has changed since the backup:
 
 async function inDatabase<T>(work: (query: Query) => Promise<T>): Promise<T> {
   const storage = readStorage(process.env);
-  if (!storage.databaseUrl && !hasEmbeddedDatabase(storage.dataDir)) {
-    throw new OperatorError(
-      `There is no database in ${storage.dataDir}. Set DATA_DIR or DATABASE_URL as the server has it.`,
-    );
-  }
+  requireDatabase(storage);
   const database = await openDatabase(storage);
   try {
     await migrate(database);

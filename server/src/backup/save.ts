@@ -9,7 +9,7 @@ import {pipeline} from 'node:stream/promises';
 import type {Database} from '../database/database.ts';
 import {flush, freeBytes} from '../database/disk.ts';
 import {reachHolder} from '../database/folder-lock.ts';
-import {hasEmbeddedDatabase, openDatabase} from '../database/open.ts';
+import {openDatabase, requireDatabase} from '../database/open.ts';
 import {describeError, type Log} from '../log.ts';
 import {OperatorError} from '../operator-error.ts';
 import type {Storage} from '../settings.ts';
@@ -33,11 +33,7 @@ export function backupListener(database: Database, log: Log): http.RequestListen
 
 async function dumpFrom(storage: Storage, destination: Writable): Promise<void> {
   if (!storage.databaseUrl) {
-    if (!hasEmbeddedDatabase(storage.dataDir)) {
-      throw new OperatorError(
-        `There is no database in ${storage.dataDir}. Set DATA_DIR or DATABASE_URL as the server has it.`,
-      );
-    }
+    requireDatabase(storage);
     const socket = await reachHolder(storage.dataDir);
     if (socket) {
       const [response] = await once(http.get({createConnection: () => socket}), 'response');

@@ -25,6 +25,13 @@ function requireRoomToOpen(dataDir: string): void {
   }
 }
 
+/** For commands that must not make an empty database out of a mistyped DATA_DIR. */
+export function requireDatabase({databaseUrl, dataDir}: Storage): void {
+  if (!databaseUrl && !hasEmbeddedDatabase(dataDir)) {
+    throw new OperatorError(`There is no database in ${dataDir}. Set DATA_DIR or DATABASE_URL as the server has it.`);
+  }
+}
+
 export async function openDatabase({databaseUrl, dataDir}: Storage): Promise<OpenDatabase> {
   if (databaseUrl) {
     return openPostgres(databaseUrl);
