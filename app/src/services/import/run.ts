@@ -15,7 +15,7 @@ import {personPrint, visitPrint} from './prints';
 type Target = Pick<Session, 'store' | 'importLog' | 'preferences' | 'userId'>;
 
 /** Few enough to be one transaction on the disk, so that a kill leaves no person half written. */
-const EDITS_PER_WRITE = 500;
+const EDITS_PER_WRITE = 880;
 
 /** One at a time, so a second tap does nothing. */
 async function showing<Result>(
@@ -34,14 +34,18 @@ async function showing<Result>(
   }
 }
 
+/** Like `Promise.all`, but a failure waits for the rest, so that the store has taken back what it could not save. */
+const allDone = (work: Promise<void>[]): Promise<unknown> => Promise.allSettled(work).then(() => Promise.all(work));
+
 function inWrites(additions: Addition[]): Addition[][] {
   const writes: Addition[][] = [];
   let room = 0;
   for (const addition of additions) {
-    room -= addition.visits.length + 1;
+    const edits = addition.visits.length + (addition.person.stillOwed ? 2 : 1);
+    room -= edits;
     if (room < 0) {
       writes.push([]);
-      room = EDITS_PER_WRITE - addition.visits.length - 1;
+      room = EDITS_PER_WRITE - edits;
     }
     writes.at(-1)!.push(addition);
   }
@@ -107,14 +111,17 @@ export const runImport = (target: Target, people: FittedPerson[], now: Instant, 
     );
 
     let done = 0;
+    let saving: Promise<unknown> | undefined;
     for (const some of inWrites(additions)) {
       report(done, additions.length);
       await nextTurn();
       const batch: ImportBatch = {key: newId(), runId: run.id, people: [], visits: []};
       const edits = some.flatMap(addition => editsFor(addition, batch, newId));
-      // The log goes first, so that whatever is written can be undone.
-      await importLog.save(run, batch);
-      await store.write(...edits);
+      // The disk works on one write while the next is made ready. Its log goes first, so that it can be undone.
+      const earlier = saving;
+      saving = allDone([importLog.save(run, batch), store.write(...edits)]);
+      saving.catch(() => undefined);
+      await earlier;
       run = {
         ...run,
         people: run.people + batch.people.length,
@@ -122,6 +129,7 @@ export const runImport = (target: Target, people: FittedPerson[], now: Instant, 
       };
       done += some.length;
     }
+    await saving;
     await importLog.save({...run, finished: true});
   });
 

@@ -110,6 +110,27 @@ test('undo spares what has been written to since, and the file can then be impor
   expect(await synced(phone)).toEqual(['Ada 2', 'Bo 1', 'Cy 1']);
 });
 
+test('an import that is undone and made again before any sync ends as one', async () => {
+  await importOn(phone, SHEET);
+  await undoImport(phone.session);
+  await importOn(phone, SHEET);
+  expect(await synced(phone)).toEqual(ALL);
+});
+
+test('text that lost to another edit is exported, and comes back in the notes', async () => {
+  const id = await phone.addRv({alias: 'Ada'});
+  await phone.sync();
+  const second = await signedInPhone(server, phone.snapshot.account.me.email);
+  await second.editRv(id, {notes: 'Has a dog'});
+  await phone.editRv(id, {notes: 'Works nights'});
+  await second.sync();
+  await phone.sync();
+  for (const kind of ['json', 'csv']) {
+    const [{fields}] = (await preview(await exportOf(phone, kind))).people;
+    expect([fields.notes.includes('Has a dog'), fields.notes.includes('Works nights')]).toEqual([true, true]);
+  }
+});
+
 test('someone who is here gains only the visits that they lack, and undo takes only those', async () => {
   const id = await phone.addRv({alias: 'ADA', locationText: 'Mill lane', notes: 'Mine'});
   await phone.logVisit(id, {visitedAt: addDays(today, -200)});
@@ -121,7 +142,7 @@ test('someone who is here gains only the visits that they lack, and undo takes o
 });
 
 test('an import that is killed at any write can be run again, and then undone as one', async () => {
-  const rows = Array.from({length: 600}, (_, at) => `P${at % 60},Road,${addDays(today, -at)}`);
+  const rows = Array.from({length: 900}, (_, at) => `P${at % 90},Road,${addDays(today, -at)}`);
   const file = ['Name,Address,Date', ...rows].join('\n');
   phone.connected.set(false);
   for (const nth of [1, 2, 3, 4, 5]) {
@@ -134,12 +155,21 @@ test('an import that is killed at any write can be run again, and then undone as
     const {people, counts} = await previewOn(phone, file);
     expect(counts.visits).toBe(10 * counts.new);
     await runImport(phone.session, people, now(), randomUUID);
-    expect([...phone.snapshot.records.values()].map(({visits}) => visits.length)).toEqual(Array(60).fill(10));
-    expect(phone.session.importLog.getState().last).toMatchObject({finished: true, people: 60, visits: 600});
+    expect([...phone.snapshot.records.values()].map(({visits}) => visits.length)).toEqual(Array(90).fill(10));
+    expect(phone.session.importLog.getState().last).toMatchObject({finished: true, people: 90, visits: 900});
     await undoImport(phone.session);
     expect(phone.snapshot.records.size).toBe(0);
     expect(phone.session.preferences.getState().keptShares).toEqual({});
   }
+});
+
+test('an import onto a full disk fails, shows nobody who was not saved, and can be run again', async () => {
+  phone.disk = (kind, perform) => (kind === 'write' ? Promise.reject(new Error('No space')) : perform());
+  await expect(importOn(phone, SHEET)).rejects.toMatchObject({kind: 'storage'});
+  phone.mendDisk();
+  expect(phone.snapshot.records.size).toBe(0);
+  await importOn(phone, SHEET);
+  expect(await synced(phone)).toEqual(ALL);
 });
 
 test('an export holds nothing that is borrowed, or seen as an overseer', async () => {
