@@ -33,6 +33,7 @@ describe.each(engines)('on the %s database', engine => {
     await granted(write(scene.people.loner, 'delete', 'returnVisit', id));
     await server.signIn('loner@example.org');
     await server.sql('INSERT INTO private.restores VALUES ($1, $1, true)', ['2000-01-01']);
+    await server.sql('UPDATE private.backups SET failing_from = $1', ['2000-01-01']);
     // Three receipts say as much as all of them.
     await server.sql('DELETE FROM change_receipts WHERE ctid NOT IN (SELECT ctid FROM change_receipts LIMIT 3)');
   });
@@ -264,6 +265,7 @@ describe.each(engines)('on the %s database', engine => {
       "create_group('New')": GROUPLESS,
       'join_group({joinCode})': [...GROUPLESS, 'pending'],
       'renew_join_code()': ADMINS,
+      'backups_failing() failing WHERE failing': ADMINS,
       'restores()': SIGNED_IN,
       'confirm_members()': ADMINS,
       'claim_visits(ARRAY(SELECT id FROM visits))': [],
