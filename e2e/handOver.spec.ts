@@ -1,4 +1,4 @@
-import {goBack} from './support/forms.ts';
+import {goBack, openRv} from './support/forms.ts';
 import {openInboxAt} from './support/inbox.ts';
 import {button, everythingStored, expect, expectAccessible, shown, syncNow, test} from './support/index.ts';
 
@@ -80,6 +80,29 @@ test('an accepted invitation is in both plans, is asked again when moved, and ca
   await expect(anas.getByTestId('invitation')).toHaveCount(0);
   await syncNow(bens);
   await expect(shown(bens, 'Ana withdrew the invitation')).toBeVisible();
+});
+
+test('an open record says that it was handed over, and who has it back after a loan ends offline', async ({world}) => {
+  const [dan, ana] = await world.group('Dan', 'Ana');
+  const accepted = async (alias, terms) => {
+    const rvId = await ana.addRv({alias});
+    const {id} = await ana.call('POST', '/transfers', {rvId, toId: dan.id, ...terms});
+    await dan.call('POST', `/transfers/${id}/accept`);
+    return () => ana.logVisit(rvId, 0, {isIntroduction: true, partnerId: dan.id});
+  };
+  const give = await accepted('Rosamund', {kind: 'permanent'});
+  const lend = await accepted('Piet', {kind: 'temporary', endsAt: world.server.day(1)});
+  await lend();
+  const [anas, dans] = await Promise.all([world.phoneOf(ana), world.phoneOf(dan)]);
+  await Promise.all([openRv(anas, 'Rosamund'), openRv(dans, 'Piet')]);
+  await give();
+  await syncNow(anas);
+  await expect(shown(anas, 'Handed over to Dan')).toBeVisible();
+
+  await dans.context().setOffline(true);
+  await dans.clock.setSystemTime(new Date(`${world.server.day(3)}T12:00Z`));
+  await dans.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(shown(dans, 'Ana looks after it')).toBeVisible();
 });
 
 test('an admin’s stale screens, areas and last steps say what is true', async ({world}) => {

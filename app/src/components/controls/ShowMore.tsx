@@ -8,12 +8,14 @@ const EACH_TIME = 50;
 /** A list inside a card, of which only the start is drawn until the user asks. */
 export function ShowMore<Item>({
   items,
+  atFirst = AT_FIRST,
   children,
 }: {
   items: readonly Item[];
+  atFirst?: number;
   children: (item: Item) => ReactElement;
 }): ReactElement {
-  const [shown, setShown] = useState(AT_FIRST);
+  const [shown, setShown] = useState(atFirst);
   return (
     <>
       {items.slice(0, shown).map(children)}

@@ -56,6 +56,14 @@ export function IntroductionsCards({toMake, awaited, handedOver}: Together): Rea
   const recipient = ([first]: Transfer[]): string => nameOf(account, first!.toId, first!.toName);
   return (
     <>
+      {byPerson(handedOver, 'toId').map(transfers => (
+        <Notice
+          key={transfers[0]!.toId}
+          live
+          tone="success"
+          text={t('transfer.plan.handedOver', {count: transfers.length, name: recipient(transfers)})}
+        />
+      ))}
       {byPerson(toMake, 'toId').map(transfers => (
         <PlanCard
           key={transfers[0]!.toId}
@@ -64,14 +72,6 @@ export function IntroductionsCards({toMake, awaited, handedOver}: Together): Rea
           items={transfers}>
           {transfer => <TransferRow key={transfer.id} transfer={transfer} toIntroduce />}
         </PlanCard>
-      ))}
-      {byPerson(handedOver, 'toId').map(transfers => (
-        <Notice
-          key={transfers[0]!.toId}
-          live
-          tone="success"
-          text={t('transfer.plan.handedOver', {count: transfers.length, name: recipient(transfers)})}
-        />
       ))}
       <PlanCard
         testID="plan-awaited"

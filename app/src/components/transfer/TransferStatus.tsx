@@ -16,6 +16,9 @@ import {Text} from '../display/Text';
 import {Cluster} from '../layout/Cluster';
 import {IntroductionButton, TransferRow} from './TransferRow';
 
+/** More would push the answer, and the next card, off the screen. */
+const ROWS_AT_FIRST = 3;
+
 interface Props {
   /** One transfer, or those of one proposal that stand at the same step. */
   transfers: readonly Transfer[];
@@ -101,7 +104,7 @@ export function TransferStatus({transfers, forward}: Props): ReactElement {
       {live && transfer.reason ? <Text tone="secondary">{t('transfer.reason', {reason: transfer.reason})}</Text> : null}
       {endsSight && <Text tone="secondary">{t('transfer.endsYourSight', {count})}</Text>}
       {count > 1 && live && record && (
-        <ShowMore items={transfers}>
+        <ShowMore items={transfers} atFirst={ROWS_AT_FIRST}>
           {one => <TransferRow key={one.id} transfer={one} toIntroduce={toIntroduce} />}
         </ShowMore>
       )}

@@ -12,7 +12,7 @@ export const group = {
   },
   turnedDown: {
     title: 'Your request was not accepted',
-    message: 'Nobody in that group has seen your return visits. You can ask again, or carry on by yourself.',
+    message: 'You can ask again, or carry on by yourself.',
   },
   pending: {
     title: 'Waiting for approval',
@@ -48,6 +48,7 @@ export const group = {
   you: '{{name}} (you)',
   namesake: {
     name: '{{name}} ({{number}})',
+    hint: 'Members who share a name are numbered, the newest last.',
     yours: 'Another member has your name, so the group sees you as {{name}}. You can change your name in Profile.',
   },
   chooseMember: 'Choose someone',

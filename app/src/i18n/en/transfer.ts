@@ -139,7 +139,7 @@ export const transfer = {
   },
   plan: {
     introductions: 'Introductions',
-    introduce: 'Introduce {{name}} to',
+    introduce: 'Introductions with {{name}}',
     handedOver_one: '{{count}} return visit handed over to {{name}}.',
     handedOver_other: '{{count}} return visits handed over to {{name}}.',
     beIntroduced_one: '{{name}} is to introduce you to {{count}} householder.',

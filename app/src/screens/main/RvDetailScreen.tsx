@@ -1,4 +1,4 @@
-import {holderAt} from '@rvt/rules';
+import {holderAt, isOpen} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {IconButton} from '../../components/controls/IconButton';
 import {CrossedCard} from '../../components/crossing/CrossedCard';
@@ -16,6 +16,7 @@ import {RvGone} from '../../components/rv/RvGone';
 import {RvNotes} from '../../components/rv/RvNotes';
 import {Viewers} from '../../components/rv/Viewers';
 import {PendingMark} from '../../components/sync/PendingMark';
+import {InvitationCards} from '../../components/transfer/InvitationCards';
 import {TransferCard} from '../../components/transfer/TransferCard';
 import {VisitHistory} from '../../components/visit/VisitHistory';
 import {useAccount} from '../../context/SessionContext';
@@ -24,20 +25,17 @@ import {useLastSeenRecord} from '../../hooks/useLastSeenRecord';
 import {useStanding} from '../../hooks/useStanding';
 import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';
-import type {RvRecord} from '../../types';
+import type {Account, RvRecord} from '../../types';
 import {crossingsIn} from '../../utils/crossings';
 import {nameOf} from '../../utils/people';
 
-/** Whom the user introduced, where that is why the RV has left their phone. */
-const handedTo = ({transfers, visits}: RvRecord): string | null | undefined =>
-  transfers.find(
-    ({state, kind, toId, createdAt: proposedAt}) =>
-      state === 'accepted' &&
-      kind === 'permanent' &&
-      visits.some(
-        ({isIntroduction, partnerId, createdAt}) => isIntroduction && partnerId === toId && createdAt >= proposedAt,
-      ),
-  )?.toName;
+/** An RV cannot be deleted during a transfer, so one that has left its sender's phone has been handed over. */
+function handedTo({transfers}: RvRecord, account: Account): string | undefined {
+  const last = transfers.find(
+    transfer => isOpen(transfer) && transfer.kind === 'permanent' && transfer.fromId === account.me.id,
+  );
+  return last && nameOf(account, last.toId, last.toName);
+}
 
 export function RvDetailScreen({navigation, route}: ScreenOf<'RvDetail'>): ReactElement {
   const account = useAccount();
@@ -45,7 +43,7 @@ export function RvDetailScreen({navigation, route}: ScreenOf<'RvDetail'>): React
   const standing = useStanding(record?.rv);
   const fitsHeader = useFitsHeader(record?.rv.alias ?? '');
   if (!record || gone || !standing) {
-    return <RvGone handedTo={record && handedTo(record)} />;
+    return <RvGone handedTo={record && handedTo(record, account)} />;
   }
   const {rv} = record;
   const editable = standing !== 'overseer';
@@ -76,6 +74,7 @@ export function RvDetailScreen({navigation, route}: ScreenOf<'RvDetail'>): React
       <InterestCard record={record} />
       {/* Below the levels, so that a mark which comes and goes moves nothing under a finger. */}
       {record.pending && <PendingMark />}
+      <InvitationCards record={record} />
       <RvLongFacts record={record} />
       <RvNotes record={record} />
       <VisitHistory record={record} editable={editable} />

@@ -5,13 +5,14 @@ import {EmptyState} from '../../components/display/EmptyState';
 import {Text} from '../../components/display/Text';
 import {Screen} from '../../components/layout/Screen';
 import {RvCard} from '../../components/list/RvCard';
+import {TransferSeveralButton} from '../../components/transfer/TransferSeveralButton';
 import {useAccount, useSnapshot} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';
 import {GAP} from '../../theme';
 import type {Account} from '../../types';
-import {nameOf} from '../../utils/people';
+import {isMine, nameOf} from '../../utils/people';
 
 const titleOf = ({levels = [], statuses = [], memberId}: GroupFilter, account: Account): string =>
   [
@@ -38,9 +39,12 @@ export function GroupRvsScreen({route: {params: filter}}: ScreenOf<'GroupRvs'>):
         keyExtractor={({rv}) => rv.id}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
-          <Text tone="secondary" style={styles.count}>
-            {t('overseer.list.count', {count: listed.length})}
-          </Text>
+          <View style={styles.head}>
+            <Text tone="secondary" style={styles.count}>
+              {t('overseer.list.count', {count: listed.length})}
+            </Text>
+            {filter?.memberId && <TransferSeveralButton ownerId={filter.memberId} />}
+          </View>
         }
         ListEmptyComponent={
           <EmptyState icon="search-off" title={t('overseer.list.empty')} message={t('overseer.list.emptyMessage')} />
@@ -49,7 +53,7 @@ export function GroupRvsScreen({route: {params: filter}}: ScreenOf<'GroupRvs'>):
           <View testID="group-rv" style={styles.card}>
             <RvCard
               record={item}
-              ownerName={nameOf(account, item.rv.holderId === account.me.id ? account.me.id : item.rv.ownerId)}
+              ownerName={nameOf(account, isMine(item.rv, account.me.id) ? account.me.id : item.rv.ownerId)}
             />
           </View>
         )}
@@ -60,6 +64,7 @@ export function GroupRvsScreen({route: {params: filter}}: ScreenOf<'GroupRvs'>):
 
 const styles = StyleSheet.create({
   list: {padding: GAP},
-  count: {paddingHorizontal: 4, paddingBottom: GAP},
+  head: {gap: GAP, paddingBottom: GAP},
+  count: {paddingHorizontal: 4},
   card: {paddingBottom: GAP},
 });
