@@ -64,6 +64,9 @@ describe.each(releases())('what %s wrote', version => {
     await expectRows(database, tables);
     expect(await catalogueOf(database.lookUp)).toEqual(newCatalogue);
     expect(await database.lookUp('SELECT FROM private.later')).toHaveLength(tables['public.users'].length);
+    const holdersWithNoTenure = `SELECT id, holder_id FROM return_visits WHERE holder_id <> owner_id
+      EXCEPT SELECT rv_id, user_id FROM private.tenures WHERE ended_at IS NULL`;
+    expect(await database.lookUp(holdersWithNoTenure)).toEqual([]);
     // A ledger that goes on past its own is what makes the older server refuse to start.
     const ledger = await appliedMigrations(database.lookUp);
     expect([ledger.slice(0, header.migrations.length), ledger.at(-1)]).toEqual([header.migrations, '10000_later']);
