@@ -1,7 +1,9 @@
 /** The accounts that this phone stores. Each step that a kill cuts short is finished by the next `load`. */
-import type {SignIn, Tokens, User} from '@rvt/rules';
+import {withDefaults, type SignIn, type Tokens, type User} from '@rvt/rules';
 import type {Account} from '../types';
 import type {Platform} from '../types/platform';
+import {isAlone} from './alone/fold';
+import {copyRecords, takeBackCopies} from './alone/join';
 import {guardKeychain, type Disk} from './storage/disk';
 import {ACCOUNT_KEY, folderFor, openFolder, sweepFolders, type Folder} from './storage/folders';
 import {DEVICE_KEY, FORMAT, upgrade, type Device} from './storage/formats';
@@ -11,6 +13,8 @@ import {openStore, type Store} from './store/store';
 
 /** Names the folder of whoever last signed in and has not signed out. */
 const USER_KEY = 'user';
+/** Names the folder with no account whose records are being joined to the user's. */
+const JOINING_KEY = 'joining';
 
 export interface OpenAccount {
   name: string;
@@ -21,9 +25,11 @@ export interface OpenAccount {
 }
 
 export interface Accounts {
-  /** An account with no tokens is one whose session the server ended. */
+  /** With no tokens, the server ended the session, or the user has no account. */
   load: () => Promise<{serverUrl: string; account?: OpenAccount; tokens?: Tokens | null}>;
-  enter: (serverUrl: string, signIn: SignIn) => Promise<OpenAccount>;
+  /** `joining` names a folder with no account, whose records this account takes over. */
+  enter: (serverUrl: string, signIn: SignIn, joining?: string) => Promise<OpenAccount>;
+  enterAlone: (serverUrl: string) => Promise<OpenAccount>;
   /** Keeps, hidden, what waits for the same user's next sign-in. */
   hide: (account: OpenAccount) => Promise<void>;
   wipe: (account: OpenAccount) => Promise<void>;
@@ -40,6 +46,20 @@ export function createAccounts(disk: Disk, platform: Platform): Accounts {
     return {name, serverUrl, folder, store: openStore(folder, me), vault: createTokenVault(keychain, name)};
   }
 
+  /** No session runs until this is done, so nothing is sent twice. If it fails, the user is alone as before. */
+  async function finishJoining(serverUrl: string, name: string, joining: string): Promise<void> {
+    const [alone, account] = [await open(serverUrl, joining), await open(serverUrl, name)];
+    try {
+      await copyRecords(alone, account, platform);
+    } catch (error) {
+      await takeBackCopies(alone, account);
+      await disk.write({[USER_KEY]: joining, [JOINING_KEY]: ''});
+      throw error;
+    }
+    await disk.remove([JOINING_KEY, joining + ACCOUNT_KEY]);
+    await sweepFolders(disk);
+  }
+
   return {
     async load() {
       const device = (await disk.get<Device>(DEVICE_KEY)) ?? {format: 1};
@@ -51,19 +71,45 @@ export function createAccounts(disk: Disk, platform: Platform): Accounts {
         await clearLeftovers();
         return {serverUrl};
       }
+      const joining = await disk.get<string>(JOINING_KEY);
+      if (joining) {
+        await finishJoining(serverUrl, name, joining);
+      }
       const account = await open(serverUrl, name);
+      if (isAlone(account.store.replica.account.me)) {
+        await clearLeftovers();
+        return {serverUrl, account};
+      }
       const tokens = await account.vault.read();
       if (!tokens) {
         await keepOnlyOwn(account.store);
       }
       return {serverUrl, account, tokens};
     },
-    async enter(serverUrl, {user, ...tokens}) {
+    async enter(serverUrl, {user, ...tokens}, joining) {
       await sweepFolders(disk);
       const account = await open(serverUrl, await folderFor(disk, {serverUrl, email: user.email}, newId), user);
       await handTo(account.store, user);
-      await disk.write({[DEVICE_KEY]: {format: FORMAT, serverUrl} satisfies Device, [USER_KEY]: account.name});
       await account.vault.write(tokens);
+      await disk.write({
+        [DEVICE_KEY]: {format: FORMAT, serverUrl} satisfies Device,
+        [USER_KEY]: account.name,
+        ...(joining && {[JOINING_KEY]: joining}),
+      });
+      if (!joining) {
+        return account;
+      }
+      await finishJoining(serverUrl, account.name, joining);
+      return open(serverUrl, account.name);
+    },
+    async enterAlone(serverUrl) {
+      await sweepFolders(disk);
+      const name = await folderFor(disk, {serverUrl: '', email: ''}, newId);
+      const now = platform.clock.now().toISOString();
+      const nobody: User = withDefaults('user', {id: newId(), email: '', createdAt: now, updatedAt: now});
+      const account = await open(serverUrl, name, nobody);
+      await account.store.replica.save();
+      await disk.write({[USER_KEY]: name});
       return account;
     },
     async hide({serverUrl, name}) {

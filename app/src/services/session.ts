@@ -2,11 +2,15 @@ import type {Tokens} from '@rvt/rules';
 import type {Platform} from '../types/platform';
 import type {Session} from '../types/services';
 import type {OpenAccount} from './accounts';
+import {foldQueue} from './alone/fold';
+import {Failure} from './failure';
 import {authorize} from './http/authorize';
 import {createCall, type Call} from './http/call';
 import {createOnlineActions} from './http/onlineActions';
+import {openFormDrafts} from './storage/formDrafts';
 import {openImportLog} from './storage/importLog';
 import {keepSharesOfLeavers} from './keptShares';
+import {createCell} from './observable';
 import {createPreferences} from './storage/preferences';
 import {createLocalActions} from './store/localActions';
 import {exchange} from './sync/exchange';
@@ -20,19 +24,29 @@ export interface RunningSession {
   stop: () => Promise<void>;
 }
 
+const noServer: Call = () => Promise.reject(new Failure('unreachable'));
+
+/** Without tokens, it is the session of someone who has no account. */
 export function startSession(
   platform: Platform,
   {serverUrl, folder, store, vault}: OpenAccount,
-  tokens: Tokens,
+  tokens: Tokens | null,
   onEnded: () => void,
 ): RunningSession {
   let stopped = false;
-  const call = authorize(createCall(platform, serverUrl), tokens, {
-    save: async renewed => (stopped ? undefined : vault.write(renewed)),
-    onRejected: () => stopped || onEnded(),
-  });
+  const call = !tokens
+    ? noServer
+    : authorize(createCall(platform, serverUrl), tokens, {
+        save: async renewed => (stopped ? undefined : vault.write(renewed)),
+        onRejected: () => stopped || onEnded(),
+      });
   const pace = new Pace(platform.clock);
-  const sync = startSyncer(() => exchange(store, call, platform, pace), store, platform);
+  if (!tokens) {
+    store.replica.standAlone(platform.clock.now().toISOString());
+  }
+  const sync = tokens
+    ? startSyncer(() => exchange(store, call, platform, pace), store, platform)
+    : startSyncer(() => foldQueue(store), store, {...platform, connected: createCell(true)});
   const actions = createLocalActions(store, platform, sync.soon);
   const preferences = createPreferences(folder);
   preferences.load(folder.contents);
@@ -43,11 +57,13 @@ export function startSession(
   return {
     session: {
       userId: store.replica.account.me.id,
+      alone: !tokens,
       store: actions,
       sync,
       online: createOnlineActions(call, sync),
       preferences,
       importLog: openImportLog(folder),
+      drafts: openFormDrafts(folder),
     },
     call,
     stop() {

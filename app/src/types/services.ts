@@ -13,6 +13,7 @@ import type {
   TransferProposal,
   TransfersProposal,
 } from '@rvt/rules';
+import type {FormDrafts} from './drafts';
 import type {ImportLog} from './imports';
 import type {Edit, Observable, Snapshot, SyncStatus} from './index';
 
@@ -62,15 +63,27 @@ export interface Preferences extends Observable<Readonly<Record<string, unknown>
   set: (name: string, value: unknown) => Promise<void>;
 }
 
-/** One signed-in user on one server. */
+/** One signed-in user on one server, or someone who has started without an account. */
 export interface Session {
   userId: string;
+  /** There is no account and no server, so nothing under `online` works. */
+  alone: boolean;
   store: LocalStore;
   sync: Sync;
   online: OnlineActions;
   /** Wiped with the account's records. */
   preferences: Preferences;
   importLog: ImportLog;
+  drafts: FormDrafts;
+}
+
+/** What a user is told before the records on this phone are joined to an account. */
+export interface Joining {
+  email: string;
+  /** The names of the others who would then see them. */
+  overseers: string[];
+  /** The account has asked to join a group, whose overseers it cannot know yet. */
+  pending: boolean;
 }
 
 export type AuthState =
@@ -89,7 +102,14 @@ export interface Client extends Observable<AuthState> {
   /** The server's last known `GET /config`; null until it has answered once. */
   config: Observable<PublicConfig | null>;
   requestCode: (serverUrl: string, email: string, joinCode?: string) => Promise<void>;
-  verifyCode: (serverUrl: string, email: string, code: string) => Promise<void>;
+  /** Records made without an account are joined to this one, unless `mayJoin` calls the sign-in off. */
+  verifyCode: (
+    serverUrl: string,
+    email: string,
+    code: string,
+    mayJoin?: (joining: Joining) => Promise<boolean>,
+  ) => Promise<void>;
+  startAlone: () => Promise<void>;
   /** Wipes the account from the phone, with or without a network. */
   signOut: () => Promise<void>;
   deleteAccount: (choices: {cancelTransfers?: boolean; successorId?: string}) => Promise<void>;

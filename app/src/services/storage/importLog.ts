@@ -6,6 +6,8 @@ const LAST_KEY = 'lastImport';
 /** A key for each, since Android cannot read back a value of more than 2 MB. */
 const BATCH_PREFIX = 'import/';
 
+export const isImportKey = (key: string): boolean => key === LAST_KEY || key.startsWith(BATCH_PREFIX);
+
 export function openImportLog(folder: Folder): ImportLog {
   const history = createCell<ImportHistory>({
     batches: valuesUnder<ImportBatch>(folder, BATCH_PREFIX),

@@ -13,6 +13,8 @@ export interface Entry {
   state: 'queued' | 'refused';
   /** It gives a restored server what it lost. `unseen`: that server did not show the RV when this was queued. */
   resent?: 'seen' | 'unseen';
+  /** It tells of something done before there was an account, and its stamp must stay that early. */
+  dated?: true;
   problem?: Problem;
   about?: About;
 }

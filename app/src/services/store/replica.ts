@@ -215,6 +215,11 @@ export class Replica {
     this.progress = {...this.progress, receiving: undefined, lastSyncedAt: now};
   }
 
+  /** With no account the phone is its own database, and has nothing to wait for. */
+  standAlone(now: Instant): void {
+    this.progress = {...this.progress, edition: EDITION, databaseId: this.account.me.id, lastSyncedAt: now};
+  }
+
   /** The progress goes last: after a kill part-way, the next pull starts from the old cursor and brings the rest. */
   async save(): Promise<void> {
     const {account, progress} = this;

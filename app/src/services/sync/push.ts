@@ -52,8 +52,8 @@ async function send(batch: Entry[], {replica}: Store, call: Call, clock: Clock):
     get sentAt() {
       return clock.now().toISOString();
     },
-    changes: batch.map(({change, resent}) =>
-      resent ? asFirstStamped(change) : after(replica.progress.lastStamp, change),
+    changes: batch.map(({change, resent, dated}) =>
+      resent ? asFirstStamped(change) : after(dated ? null : replica.progress.lastStamp, change),
     ),
   };
   const {results} = await call<{results: ChangeResult[]}>({
