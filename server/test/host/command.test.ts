@@ -57,7 +57,7 @@ describe('a server on the embedded database', () => {
     expect(await runCommand(['restore', '--identity', keyFile, file], env)).toEqual(
       oneLine('Another server is already using'),
     );
-    expect(await runCommand(['restore', file, '--identity', keyFile], elsewhere)).toMatchObject({
+    expect(await runCommand(['restore', '--move', file, '--identity', keyFile], elsewhere)).toMatchObject({
       status: 0,
       stderr: '',
     });
