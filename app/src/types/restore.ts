@@ -7,6 +7,8 @@ export interface Trail {
   written: Record<string, Instant>;
   /** The fingerprints of the texts that this phone has seen replaced, latest last. */
   replaced: string[];
+  /** The fingerprints of the texts that this phone typed into the RV's fields. */
+  typed?: string[];
 }
 
 export interface Deletion {

@@ -48,9 +48,7 @@ export function remnantOf(record: RvRecord, {account: {me}, progress}: Replica):
   const visits = record.visits.filter(({publisherId}) => owned || publisherId === me.id);
   const notes = record.interventionNotes.filter(({overseerId}) => overseerId === me.id);
   const written = Object.keys(trail.written);
-  const crossed = rv.crossed?.filter(
-    ({field, text}) => rv.holderId === me.id && trail.replaced.includes(fingerprintOf(rv.id, field, text)),
-  );
+  const crossed = rv.crossed?.filter(({field, text}) => trail.typed?.includes(fingerprintOf(rv.id, field, text)));
   if (!owned && visits.length + notes.length + written.length + (crossed?.length ?? 0) === 0) {
     return null;
   }

@@ -15,6 +15,8 @@ export type Repair = Omit<Change, 'changeId'>;
 
 /** The server takes it for someone whom it does not know. */
 const NOBODY = '00000000-0000-0000-0000-000000000000';
+/** How long a change may have waited on the phone, and so have missed a backup that is later than its stamp. */
+const WAITED_MS = 14 * 24 * 60 * 60_000;
 const PINS = [
   ['lat', 'lng'],
   ['homeLat', 'homeLng'],
@@ -75,8 +77,9 @@ const earlier = (stamp: Instant, limit: Instant | null): Instant => (limit && li
 export function repairsOf(remnant: Remnant, restored: RvRecord | undefined, {me, group, members}: Account): Repair[] {
   const {owned, rv, trail, pulledAt, gap} = remnant;
   const {replaced} = trail;
-  // Where the server cannot be asked, what is older than the backup is taken to be in it.
-  const isNews = (stamp: Instant): boolean => owned || !!restored || stamp > (gap!.backupAt ?? '');
+  // Where the server cannot be asked, what is well older than the backup is taken to be in it.
+  const isNews = (stamp: Instant): boolean =>
+    owned || !!restored || !gap!.backupAt || Date.parse(stamp) > Date.parse(gap!.backupAt) - WAITED_MS;
 
   const rvRow: Comparison = {
     entity: 'returnVisit',

@@ -56,15 +56,23 @@ export function followingOn(before: RvRecord | undefined, pulled: RvRecord): RvR
   }
   const [was, is] = [rvRowOf(before), rvRowOf(pulled)];
   const standing = pickBy(written, (_, name) => isEqual(was[name], is[name]));
-  return {...pulled, trail: {written: standing, replaced: withMore(replaced, gone)}};
+  return {...pulled, trail: {...before.trail, written: standing, replaced: withMore(replaced, gone)}};
 }
 
 /** A record that has taken in an acknowledged change. */
-export function leavingTrail(record: RvRecord, {op, entity, fields, saw = []}: Change, stamp: Instant): RvRecord {
+export function leavingTrail(record: RvRecord, {op, entity, id, fields, saw = []}: Change, stamp: Instant): RvRecord {
   if (op !== 'update') {
     return record;
   }
-  const {written, replaced} = record.trail ?? NO_TRAIL;
-  const stamps = entity === 'returnVisit' ? mapValues(fields as object, () => stamp) : {};
-  return {...record, trail: {written: {...written, ...stamps}, replaced: withMore(replaced, saw)}};
+  const {written, replaced, typed = []} = record.trail ?? NO_TRAIL;
+  const own = entity === 'returnVisit' ? fields : {};
+  const stamps = mapValues(own as object, () => stamp);
+  return {
+    ...record,
+    trail: {
+      written: {...written, ...stamps},
+      replaced: withMore(replaced, saw),
+      typed: withMore(typed, replacedIn(entity, id, own, own)),
+    },
+  };
 }

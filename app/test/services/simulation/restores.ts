@@ -49,8 +49,13 @@ export async function restore(server, {takenAt, rows}, phones, edits): Promise<s
   const backedUp = JSON.stringify(rows);
   const safe = new Set(marksIn([backedUp, phones.map(phone => answeredFor(phone, backedUp))]));
   for (const phone of phones) {
-    const stored = new Set(marksIn([...phone.stored.values()]));
-    const typed = marksIn(edits.filter(edit => edit.phone === phone && !edit.settles).map(({fields}) => fields));
+    const kept = storedUnder(phone, / (rv\/|remnant\/|change\/|account|restore)/);
+    const stored = new Set(marksIn(kept.map(({about: _, ...value}) => value)));
+    // What an RV began with is for its owner to answer for, whoever that is by now.
+    const own = edits.filter(
+      ({phone: its, op, entity, settles}) => its === phone && !settles && `${op} ${entity}` !== 'create returnVisit',
+    );
+    const typed = marksIn(own.map(({fields}) => fields));
     typed.filter(mark => stored.has(mark)).forEach(mark => safe.add(mark));
   }
   return server.database.unrestricted(async query => {
