@@ -8,6 +8,7 @@ export * from './crossing.ts';
 export * from './dashboard.ts';
 export * from './days.ts';
 export * from './demo.ts';
+export * from './devices.ts';
 export * from './distance.ts';
 export * from './dormancy.ts';
 export * from './due.ts';

@@ -1,8 +1,8 @@
 import {isIPv6, type AddressInfo} from 'node:net';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {Cron} from 'croner';
+import {forgetErasedDevices} from './auth/devices.ts';
 import {forgetOldSignIns} from './auth/limits.ts';
-import {forgetIdleSessions} from './auth/sessions.ts';
 import {keepBackups, type BackupPlan} from './backup/daily.ts';
 import type {Database} from './database/database.ts';
 import {assertPoliciesBind} from './database/policy-check.ts';
@@ -27,7 +27,7 @@ export async function runUpkeep(database: Database, {serving = true} = {}): Prom
   }
   await runHourlyJob(database.unrestricted, {serving});
   await forgetOldSignIns(database.lookUp);
-  await forgetIdleSessions(database.lookUp);
+  await forgetErasedDevices(database.lookUp);
   await database.tidy();
 }
 

@@ -4,6 +4,7 @@ import type {Account} from '../types';
 import type {Platform} from '../types/platform';
 import {isAlone} from './alone/fold';
 import {copyRecords, takeBackCopies} from './alone/join';
+import {DEVICE_KEY_KEY} from './devices';
 import {guardKeychain, type Disk} from './storage/disk';
 import {ACCOUNT_KEY, folderFor, openFolder, sweepFolders, type Folder} from './storage/folders';
 import {DEVICE_KEY, FORMAT, upgrade, type Device} from './storage/formats';
@@ -22,17 +23,20 @@ export interface OpenAccount {
   folder: Folder;
   store: Store;
   vault: TokenVault;
+  /** Opened by a sign-in, not by a start of the app. */
+  signedInNow: boolean;
 }
 
 export interface Accounts {
   /** With no tokens, the server ended the session, or the user has no account. */
   load: () => Promise<{serverUrl: string; account?: OpenAccount; tokens?: Tokens | null}>;
   /** `joining` names a folder with no account, whose records this account takes over. */
-  enter: (serverUrl: string, signIn: SignIn, joining?: string) => Promise<OpenAccount>;
+  enter: (serverUrl: string, signIn: SignIn, deviceKey: string, joining?: string) => Promise<OpenAccount>;
   enterAlone: (serverUrl: string) => Promise<OpenAccount>;
   /** Keeps, hidden, what waits for the same user's next sign-in. */
   hide: (account: OpenAccount) => Promise<void>;
-  wipe: (account: OpenAccount) => Promise<void>;
+  /** Resolves to whether it was the last to be signed in. */
+  wipe: (account: {name: string}) => Promise<boolean>;
 }
 
 export function createAccounts(disk: Disk, platform: Platform): Accounts {
@@ -43,7 +47,8 @@ export function createAccounts(disk: Disk, platform: Platform): Accounts {
   async function open(serverUrl: string, name: string, signingIn?: User): Promise<OpenAccount> {
     const folder = await openFolder(disk, name);
     const me = signingIn ?? (folder.contents.get(ACCOUNT_KEY) as Account).me;
-    return {name, serverUrl, folder, store: openStore(folder, me), vault: createTokenVault(keychain, name)};
+    const vault = createTokenVault(keychain, name);
+    return {name, serverUrl, folder, store: openStore(folder, me), vault, signedInNow: signingIn !== undefined};
   }
 
   /** No session runs until this is done, so nothing is sent twice. If it fails, the user is alone as before. */
@@ -86,9 +91,11 @@ export function createAccounts(disk: Disk, platform: Platform): Accounts {
       }
       return {serverUrl, account, tokens};
     },
-    async enter(serverUrl, {user, ...tokens}, joining) {
+    async enter(serverUrl, {user, ...tokens}, deviceKey, joining) {
       await sweepFolders(disk);
-      const account = await open(serverUrl, await folderFor(disk, {serverUrl, email: user.email}, newId), user);
+      const name = await folderFor(disk, {serverUrl, email: user.email}, newId);
+      await disk.write({[name + DEVICE_KEY_KEY]: deviceKey});
+      const account = await open(serverUrl, name, user);
       await handTo(account.store, user);
       await account.vault.write(tokens);
       await disk.write({
@@ -100,7 +107,7 @@ export function createAccounts(disk: Disk, platform: Platform): Accounts {
         return account;
       }
       await finishJoining(serverUrl, account.name, joining);
-      return open(serverUrl, account.name);
+      return open(serverUrl, account.name, user);
     },
     async enterAlone(serverUrl) {
       await sweepFolders(disk);
@@ -117,8 +124,10 @@ export function createAccounts(disk: Disk, platform: Platform): Accounts {
       await keepOnlyOwn((await open(serverUrl, name)).store);
     },
     async wipe({name}) {
-      await disk.remove([USER_KEY, name + ACCOUNT_KEY]);
-      await clearLeftovers();
+      const wasLast = (await disk.get(USER_KEY)) === name;
+      await disk.remove([...(wasLast ? [USER_KEY] : []), name + ACCOUNT_KEY]);
+      await (wasLast ? clearLeftovers() : sweepFolders(disk));
+      return wasLast;
     },
   };
 }

@@ -1,12 +1,13 @@
 /** Who is signed in on this phone, and the ways in and out. */
-import type {SignIn, Tokens} from '@rvt/rules';
+import {tidyEmail, type SignIn, type Tokens} from '@rvt/rules';
 import pLimit from 'p-limit';
 import type {Platform} from '../types/platform';
-import type {AuthState, Client, Joining, Session} from '../types/services';
+import type {AuthState, Client, Joining} from '../types/services';
 import {createAccounts, type OpenAccount} from './accounts';
 import {isAlone} from './alone/fold';
 import {whoWouldSee} from './alone/join';
-import {Failure} from './failure';
+import {createDevices, deviceHeaders} from './devices';
+import {isToErase, keyedAccounts, listenForErasures, tellOfErasure, type KeyedAccount} from './erasure';
 import {authorize} from './http/authorize';
 import {createCall, type Call} from './http/call';
 import {serverUrlFrom} from './http/serverUrl';
@@ -18,19 +19,26 @@ import {PREFERENCES_KEY, createPreferences} from './storage/preferences';
 
 interface SignedIn extends RunningSession {
   account: OpenAccount;
-  /** The `lastActivity` before a deletion that got no answer. */
-  mayBeDeletedAfter?: string;
 }
 
-/** Changes with a sync, which shows that the account lives, and with a write, which shows that it is still wanted. */
-const lastActivity = ({sync, store}: Session): string =>
-  `${sync.getState().lastSyncedAt} ${store.getState().queue.at(-1)?.changeId}`;
+interface Verified {
+  reply: SignIn;
+  key: string;
+  /** The account has hidden records on this phone. */
+  resumed: boolean;
+}
 
 type MayJoin = (joining: Joining) => Promise<boolean>;
 
 /** The phone no longer has the tokens, so telling the server is a courtesy that need not be waited for. */
 const tellOfSignOut = (call: Call | undefined): void =>
   void call?.({method: 'POST', url: '/auth/sign-out', data: {}}).catch(() => undefined);
+
+/** Ends the session, and leaves this device on the list. */
+async function stayListed(call: Call): Promise<void> {
+  const devices = createDevices(call);
+  await devices.signOut((await devices.list()).find(device => device.current)!.id);
+}
 
 export function createClient(platform: Platform): Client {
   const disk = createDisk(platform.storage);
@@ -41,6 +49,11 @@ export function createClient(platform: Platform): Client {
   /** Opening, signing in and signing out each finish before the next begins. */
   const inTurn = pLimit(1);
   let current: SignedIn | undefined;
+  const heedErasures = listenForErasures(
+    platform,
+    async () => (await keyedAccounts(disk)).filter(({name}) => name !== current?.account.name),
+    account => inTurn(erase, account),
+  );
 
   function begin(account: OpenAccount, tokens: Tokens | null): void {
     const running = startSession(platform, account, tokens, () => void inTurn(() => endByServer(running)));
@@ -52,14 +65,12 @@ export function createClient(platform: Platform): Client {
     if (current?.session !== session) {
       return;
     }
-    if (current.mayBeDeletedAfter === lastActivity(session)) {
-      return wipe().catch(platform.reportError);
-    }
     const {stop, account} = current;
     current = undefined;
     await stop();
     await accounts.hide(account).catch(platform.reportError);
     auth.set({phase: 'signedOut', ended: true, serverUrl: account.serverUrl});
+    void heedErasures();
   }
 
   async function wipe(): Promise<void> {
@@ -78,6 +89,27 @@ export function createClient(platform: Platform): Client {
     auth.set({phase: 'signedOut', ended: false, serverUrl: account.serverUrl});
   }
 
+  async function erase(account: KeyedAccount): Promise<void> {
+    if (current?.account.name === account.name) {
+      await wipe();
+    } else if (await accounts.wipe(account)) {
+      auth.set({phase: 'signedOut', ended: false, serverUrl: account.serverUrl});
+    }
+    tellOfErasure(platform, account);
+  }
+
+  /** The key of the account that waits here for this user. Signing in is no way round an order to erase it. */
+  async function keyToResume(serverUrl: string, email: string): Promise<string | undefined> {
+    const waiting = (await keyedAccounts(disk)).find(
+      account => account.serverUrl === serverUrl && tidyEmail(account.email) === tidyEmail(email),
+    );
+    if (waiting && (await isToErase(platform, waiting))) {
+      await erase(waiting);
+      return undefined;
+    }
+    return waiting?.deviceKey;
+  }
+
   async function load(): Promise<void> {
     try {
       const {serverUrl, account, tokens} = await accounts.load();
@@ -88,6 +120,7 @@ export function createClient(platform: Platform): Client {
       } else {
         auth.set({phase: 'signedOut', ended: account !== undefined, serverUrl});
       }
+      void heedErasures();
       if (serverUrl && !alone) {
         config.refresh(serverUrl).catch(() => undefined);
       }
@@ -97,7 +130,7 @@ export function createClient(platform: Platform): Client {
     }
   }
 
-  async function join(serverUrl: string, reply: SignIn): Promise<void> {
+  async function join(serverUrl: string, {reply, key}: Verified): Promise<void> {
     if (!current?.session.alone) {
       return;
     }
@@ -105,7 +138,7 @@ export function createClient(platform: Platform): Client {
     current = undefined;
     await stop();
     try {
-      begin(await accounts.enter(serverUrl, reply, account.name), reply);
+      begin(await accounts.enter(serverUrl, reply, key, account.name), reply);
     } catch (error) {
       // Storage says on which side of the join the phone has come to rest.
       await load();
@@ -114,27 +147,35 @@ export function createClient(platform: Platform): Client {
   }
 
   /** On a phone with no account it only returns the reply, since the user has yet to agree. */
-  async function signIn(serverUrl: string, data: {email: string; code: string}): Promise<SignIn | void> {
+  async function signIn(serverUrl: string, data: {email: string; code: string}): Promise<Verified | void> {
     // A second tap on the button finds the first one's session.
     if (!current || current.session.alone) {
       const call = createCall(platform, serverUrl);
-      const reply = await call<SignIn>({method: 'POST', url: '/auth/verify', data, expect: 'refreshToken'});
-      return current ? reply : begin(await accounts.enter(serverUrl, reply), reply);
+      const resumed = await keyToResume(serverUrl, data.email);
+      const key = resumed ?? platform.newId();
+      const headers = deviceHeaders(platform, key);
+      const reply = await call<SignIn>({method: 'POST', url: '/auth/verify', data, headers, expect: 'refreshToken'});
+      return current
+        ? {reply, key, resumed: key === resumed}
+        : begin(await accounts.enter(serverUrl, reply, key), reply);
     }
   }
 
-  async function askToJoin(serverUrl: string, reply: SignIn, mayJoin: MayJoin): Promise<void> {
+  async function askToJoin(serverUrl: string, verified: Verified, mayJoin: MayJoin): Promise<void> {
+    const {reply, resumed} = verified;
     const call = authorize(createCall(platform, serverUrl), reply, {save: async () => {}, onRejected: () => {}});
     let agreed = false;
     try {
       agreed = current?.session.store.getState().records.size === 0 || (await mayJoin(await whoWouldSee(call, reply)));
     } finally {
-      if (!agreed) {
+      if (!agreed && resumed) {
+        stayListed(call).catch(() => undefined);
+      } else if (!agreed) {
         tellOfSignOut(call);
       }
     }
     if (agreed) {
-      await inTurn(() => join(serverUrl, reply));
+      await inTurn(() => join(serverUrl, verified));
     }
   }
 
@@ -145,16 +186,11 @@ export function createClient(platform: Platform): Client {
     }
   }
 
+  /** The caller is among the devices that a deletion erases, so one whose reply is lost still hears of it. */
   async function deleteAccount(params: object): Promise<void> {
-    try {
-      await current?.call({method: 'DELETE', url: '/me', params});
-    } catch (error) {
-      if (current && error instanceof Failure && error.kind === 'unreachable') {
-        current.mayBeDeletedAfter = lastActivity(current.session);
-      }
-      throw error;
-    }
-    await wipe();
+    const own = (await keyedAccounts(disk)).find(({name}) => name === current?.account.name);
+    await current?.call({method: 'DELETE', url: '/me', params});
+    await (own ? erase(own) : wipe());
   }
 
   return {
@@ -183,6 +219,7 @@ export function createClient(platform: Platform): Client {
         await wipe();
         tellOfSignOut(call);
       }),
+    heedErasures,
     deleteAccount: choices => inTurn(() => deleteAccount(choices)),
   };
 }

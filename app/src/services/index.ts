@@ -4,7 +4,9 @@ import axios from 'axios';
 import type {Client} from '../types/services';
 import {createClient} from './client';
 import {reportError} from './device/crashReports';
+import {biometrics} from './platform/biometrics';
 import {clock} from './platform/clock';
+import {deviceName} from './platform/deviceName';
 import {foreground} from './platform/foreground';
 import {keychain} from './platform/keychain';
 import {connected, fixedServerUrl} from './platform/network';
@@ -22,4 +24,6 @@ export const client: Client = createClient({
   newId,
   reportError,
   fixedServerUrl,
+  deviceName,
+  biometrics,
 });

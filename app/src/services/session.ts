@@ -3,6 +3,7 @@ import type {Platform} from '../types/platform';
 import type {Session} from '../types/services';
 import type {OpenAccount} from './accounts';
 import {foldQueue} from './alone/fold';
+import {createDevices, identifyWith} from './devices';
 import {Failure} from './failure';
 import {authorize} from './http/authorize';
 import {createCall, type Call} from './http/call';
@@ -10,6 +11,8 @@ import {createOnlineActions} from './http/onlineActions';
 import {openFormDrafts} from './storage/formDrafts';
 import {openImportLog} from './storage/importLog';
 import {keepSharesOfLeavers} from './keptShares';
+import {openLock} from './lock/lock';
+import {proveAccount} from './lock/proveAccount';
 import {createCell} from './observable';
 import {createPreferences} from './storage/preferences';
 import {createLocalActions} from './store/localActions';
@@ -29,16 +32,18 @@ const noServer: Call = () => Promise.reject(new Failure('unreachable'));
 /** Without tokens, it is the session of someone who has no account. */
 export function startSession(
   platform: Platform,
-  {serverUrl, folder, store, vault}: OpenAccount,
+  {serverUrl, folder, store, vault, signedInNow}: OpenAccount,
   tokens: Tokens | null,
   onEnded: () => void,
 ): RunningSession {
   let stopped = false;
+  const unsigned = createCall(platform, serverUrl);
   const call = !tokens
     ? noServer
-    : authorize(createCall(platform, serverUrl), tokens, {
+    : authorize(unsigned, tokens, {
         save: async renewed => (stopped ? undefined : vault.write(renewed)),
         onRejected: () => stopped || onEnded(),
+        identify: identifyWith(platform, folder),
       });
   const pace = new Pace(platform.clock);
   if (!tokens) {
@@ -53,6 +58,7 @@ export function startSession(
   const stopKeepingShares = keepSharesOfLeavers(actions, preferences, platform.reportError);
   actions.keepTimeZone();
   const stopWatchingZone = platform.foreground.subscribe(actions.keepTimeZone);
+  const lock = openLock(platform, folder, proveAccount(unsigned, store.replica.account.me), signedInNow);
 
   return {
     session: {
@@ -61,6 +67,8 @@ export function startSession(
       store: actions,
       sync,
       online: createOnlineActions(call, sync),
+      devices: createDevices(call),
+      lock,
       preferences,
       importLog: openImportLog(folder),
       drafts: openFormDrafts(folder),
@@ -69,6 +77,7 @@ export function startSession(
     stop() {
       stopped = true;
       sync.stop();
+      lock.stop();
       stopWatchingZone();
       stopKeepingShares();
       return folder.close();

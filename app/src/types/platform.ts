@@ -1,6 +1,7 @@
 /** The phone's edge: all that the services need from outside, so that the rest runs anywhere. */
 import type {AxiosInstance} from 'axios';
 import type {Observable} from './index';
+import type {Biometrics} from './lock';
 
 /** Each call is one transaction. Calls made at the same time may land in either order. */
 export interface KeyValueStorage {
@@ -19,6 +20,8 @@ export interface Keychain {
 
 export interface Clock {
   now: () => Date;
+  /** Milliseconds on a clock that nobody can set. It may stop while the phone sleeps. */
+  steady: () => number;
   timeZone: () => string;
   /** Returns a function that calls it off. */
   after: (milliseconds: number, action: () => void) => () => void;
@@ -35,4 +38,6 @@ export interface Platform {
   reportError: (error: unknown) => void;
   /** Null where the user names the server. */
   fixedServerUrl: string | null;
+  deviceName?: string;
+  biometrics?: Biometrics;
 }

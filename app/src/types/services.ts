@@ -1,6 +1,7 @@
 /** What the screens may ask of the services. */
 import type {
   AreasChange,
+  Device,
   Group,
   InvitationMove,
   MemberAction,
@@ -16,6 +17,7 @@ import type {
 import type {FormDrafts} from './drafts';
 import type {ImportLog} from './imports';
 import type {Edit, Observable, Snapshot, SyncStatus} from './index';
+import type {Lock} from './lock';
 
 export interface LocalStore extends Observable<Snapshot> {
   /**
@@ -58,6 +60,12 @@ export interface OnlineActions {
   signOutOtherDevices: () => Promise<void>;
 }
 
+export interface Devices {
+  list: () => Promise<Device[]>;
+  signOut: (id: string) => Promise<void>;
+  erase: (id: string) => Promise<void>;
+}
+
 /** Small choices that belong to this phone. They hold ids and options, never a householder's text. */
 export interface Preferences extends Observable<Readonly<Record<string, unknown>>> {
   set: (name: string, value: unknown) => Promise<void>;
@@ -71,6 +79,8 @@ export interface Session {
   store: LocalStore;
   sync: Sync;
   online: OnlineActions;
+  devices: Devices;
+  lock: Lock;
   /** Wiped with the account's records. */
   preferences: Preferences;
   importLog: ImportLog;
@@ -112,5 +122,7 @@ export interface Client extends Observable<AuthState> {
   startAlone: () => Promise<void>;
   /** Wipes the account from the phone, with or without a network. */
   signOut: () => Promise<void>;
+  /** Erases each hidden account whose server says so. The client does this unasked while the app is in view. */
+  heedErasures: () => Promise<void>;
   deleteAccount: (choices: {cancelTransfers?: boolean; successorId?: string}) => Promise<void>;
 }

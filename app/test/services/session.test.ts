@@ -186,12 +186,12 @@ describe('signing out', () => {
     expectWiped();
   });
 
-  test('follows a deletion whose reply was lost, once the server turns the session down', async () => {
+  test('follows a deletion whose reply was lost, once the server says to erase', async () => {
     phone.network = (_route, send) => send().then(timedOut);
     await expect(phone.client.deleteAccount({})).rejects.toMatchObject({kind: 'unreachable'});
     phone.mendNetwork();
     await phone.sync();
-    await until(phone.client, ({phase}) => phase === 'signedOut');
+    await until(phone.client, ({ended}) => ended === false);
     expectWiped();
   });
 

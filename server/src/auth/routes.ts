@@ -8,9 +8,11 @@ import {readMe} from '../routes/me.ts';
 import {addressFrom, findOrCreateAccount} from './addresses.ts';
 import {notSignedIn} from './authenticate.ts';
 import {codeRoute} from './code-route.ts';
+import {identityOf} from './device-headers.ts';
+import {deviceOrderRoutes, deviceRoutes} from './device-routes.ts';
 import {redeemCode} from './guesses.ts';
 import {openToAll, type SignInParts} from './parts.ts';
-import {endOtherSessions, endSession, openSession, refreshSession} from './sessions.ts';
+import {endOtherSessions, endSession, identifySession, openSession, refreshSession} from './sessions.ts';
 
 /** The address as it was typed tells apart the accounts that 1.0.0 opened for its different spellings. */
 const verifyAsTyped = verifyRequest.custom((body, {original}) => ({...body, email: original.email}));
@@ -21,6 +23,7 @@ const checkDemoCode = (code: string): HttpError | null =>
 export async function signInRoutes(app: FastifyInstance, parts: SignInParts): Promise<void> {
   const {database, secret, demo} = parts;
   await app.register(codeRoute, parts);
+  await app.register(deviceOrderRoutes, parts);
 
   app.post<{Body: {email: string; code: string}}>(
     '/auth/verify',
@@ -34,7 +37,7 @@ export async function signInRoutes(app: FastifyInstance, parts: SignInParts): Pr
           return refusal;
         }
         const user = await findOrCreateAccount(query, email);
-        return {...user, tokens: await openSession(query, secret, user.id)};
+        return {...user, tokens: await openSession(query, secret, user.id, identityOf(request))};
       });
       if (outcome instanceof HttpError) {
         throw outcome;
@@ -46,8 +49,10 @@ export async function signInRoutes(app: FastifyInstance, parts: SignInParts): Pr
   app.post<{Body: {refreshToken: string}}>(
     '/auth/refresh',
     openToAll('Exchange a refresh token for new tokens', Joi.object({refreshToken: Joi.string().required()})),
-    async ({body}): Promise<Tokens> => {
-      const tokens = await refreshSession(database.lookUp, secret, body.refreshToken);
+    async (request): Promise<Tokens> => {
+      const {refreshToken} = request.body;
+      await identifySession(database.lookUp, refreshToken, identityOf(request));
+      const tokens = await refreshSession(database.lookUp, secret, refreshToken);
       if (!tokens) {
         throw notSignedIn();
       }
@@ -57,6 +62,7 @@ export async function signInRoutes(app: FastifyInstance, parts: SignInParts): Pr
 }
 
 export async function sessionRoutes(app: FastifyInstance, {database}: {database: Transactions}): Promise<void> {
+  await app.register(deviceRoutes, {database});
   for (const [url, summary, end] of [
     ['/auth/sign-out', 'Sign this device out', endSession],
     ['/auth/sign-out-others', 'Sign every other device out', endOtherSessions],

@@ -2,8 +2,8 @@ import {PROTOCOL, PROTOCOL_HEADER} from '@rvt/rules';
 import type {FastifyInstance} from 'fastify';
 import {HttpError} from './errors.ts';
 
-/** A session outlasts the wait for an update, and can be ended during it. */
-const IN_EVERY_VERSION = ['/auth/refresh', '/auth/sign-out'];
+/** A session outlasts the wait for an update, and can be ended or erased during it. */
+const IN_EVERY_VERSION = ['/auth/refresh', '/auth/sign-out', '/auth/device', '/auth/device/erased'];
 
 /** Names the version in every reply, and does nothing for a caller that names another. One that names none is current. */
 export function agreeOnProtocol(app: FastifyInstance): void {

@@ -19,6 +19,7 @@ async function syncAndNotify(client: Client): Promise<void> {
   }
   // That sync may have ended the session. `open` waits its turn behind the sign-out.
   await client.open();
+  await client.heedErasures();
   const auth = client.getState();
   if (auth.phase === 'signedOut') {
     await pushChannel?.withdrawAllBut([]);

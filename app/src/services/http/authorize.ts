@@ -5,17 +5,26 @@ interface TokenKeeper {
   save: (tokens: Tokens) => Promise<void>;
   /** The server turned the refresh token down. */
   onRejected: () => void;
+  /** The headers by which the server knows this device. */
+  identify?: () => Promise<Record<string, string>>;
 }
 
+const bearer = ({accessToken}: Tokens): Request['headers'] => ({Authorization: `Bearer ${accessToken}`});
+
+/** Ends a session that has only just begun. */
+export const signOutOf = (call: Call, tokens: Tokens): Promise<void> =>
+  call({method: 'POST', url: '/auth/sign-out', data: {}, headers: bearer(tokens)});
+
 /** Signs each request, and answers a 401 with one refresh, shared by every request that is waiting. */
-export function authorize(call: Call, initial: Tokens, {save, onRejected}: TokenKeeper): Call {
+export function authorize(call: Call, initial: Tokens, {save, onRejected, identify}: TokenKeeper): Call {
   let tokens = initial;
   let refreshing: Promise<void> | undefined;
 
   async function refresh(): Promise<void> {
     try {
       const data = {refreshToken: tokens.refreshToken};
-      const renewed = await call<Tokens>({method: 'POST', url: '/auth/refresh', data, expect: 'refreshToken'});
+      const headers = await identify?.();
+      const renewed = await call<Tokens>({method: 'POST', url: '/auth/refresh', data, headers, expect: 'refreshToken'});
       // Saved before use, so that a kill never leaves the keychain with a token that the server has retired.
       await save(renewed);
       tokens = renewed;
@@ -29,8 +38,7 @@ export function authorize(call: Call, initial: Tokens, {save, onRejected}: Token
     }
   }
 
-  const signed = <Reply>(request: Request): Promise<Reply> =>
-    call({...request, headers: {Authorization: `Bearer ${tokens.accessToken}`}});
+  const signed = <Reply>(request: Request): Promise<Reply> => call({...request, headers: bearer(tokens)});
 
   return async <Reply>(request: Request): Promise<Reply> => {
     const used = tokens;

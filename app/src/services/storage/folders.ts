@@ -6,7 +6,7 @@ import type {Disk, Values} from './disk';
 
 /** A folder exists while it has this key. Removing it is what signs out, and the rest is swept up after. */
 export const ACCOUNT_KEY = 'account';
-const OWNER_KEY = 'owner';
+export const OWNER_KEY = 'owner';
 
 /** The same user is the same email on the same server: a restored server may give them another id. */
 export interface Owner {

@@ -22,6 +22,9 @@ export class Phone {
   connected = createCell(true);
   foreground = createCell(true);
   clockError = 0;
+  /** How long the phone has slept, which its steady clock does not count. */
+  slept = 0;
+  deviceName = 'Pixel 8';
   timeZone = 'UTC';
   newId: () => string = randomUUID;
   /** Stands between the app and the server. It gets `POST /sync`, a function that really sends, and the request. */
@@ -85,6 +88,7 @@ export class Phone {
       foreground: this.foreground,
       clock: {
         now: () => new Date(Date.now() + this.clockError),
+        steady: () => Date.now() - this.slept,
         timeZone: () => this.timeZone,
         after(delay, action) {
           const timer = {delay, action};
@@ -95,6 +99,7 @@ export class Phone {
       newId: () => this.newId(),
       reportError: error => this.reported.push(error),
       fixedServerUrl: null,
+      deviceName: this.deviceName,
     });
     await this.client.open();
     return this;
