@@ -14,3 +14,9 @@ export function useClient(): Client {
 
 export const useObservable = <State,>(source: Observable<State>): State =>
   useSyncExternalStore(source.subscribe, source.getState);
+
+/** The server that this phone uses, or last used. */
+export function useServerUrl(): string {
+  const auth = useObservable(useClient());
+  return 'serverUrl' in auth ? auth.serverUrl : '';
+}

@@ -4,6 +4,7 @@ import {reportError, startCrashReports} from '../services/device/crashReports';
 import {pushChannel} from '../services/device/push';
 import {clearReminders} from '../services/device/reminders';
 import {removeSharedFiles} from '../services/files/shareFile';
+import {useWayIn} from './wayIn';
 
 /** For the app's root: crash reports follow the server's setting, and a sign-out leaves nothing of the user's. */
 export function useDeviceServices(): void {
@@ -11,6 +12,7 @@ export function useDeviceServices(): void {
   const dsn = useObservable(client.config)?.sentryDsn ?? null;
   const signedOut = useObservable(client).phase === 'signedOut';
 
+  useWayIn();
   useEffect(() => startCrashReports(dsn), [dsn]);
   useEffect(() => void removeSharedFiles(), [signedOut]);
   useEffect(() => {

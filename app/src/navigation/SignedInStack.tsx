@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
-import {useSnapshot} from '../context/SessionContext';
+import {useSession, useSnapshot} from '../context/SessionContext';
 import {ProfileSetupScreen} from '../screens/auth/ProfileSetupScreen';
+import {SignInScreen} from '../screens/auth/SignInScreen';
 import {GroupFormScreen} from '../screens/group/GroupFormScreen';
 import {GroupScreen} from '../screens/group/GroupScreen';
 import {PartnerFinderScreen} from '../screens/group/PartnerFinderScreen';
@@ -8,6 +9,7 @@ import {PartnerInviteScreen} from '../screens/group/PartnerInviteScreen';
 import {TransferFormScreen} from '../screens/group/TransferFormScreen';
 import {AvailabilityScreen} from '../screens/main/AvailabilityScreen';
 import {DeleteAccountScreen} from '../screens/main/DeleteAccountScreen';
+import {EraseScreen} from '../screens/main/EraseScreen';
 import {LogVisitScreen} from '../screens/main/LogVisitScreen';
 import {MonthPeopleScreen} from '../screens/main/MonthPeopleScreen';
 import {MergeTextScreen} from '../screens/main/MergeTextScreen';
@@ -27,9 +29,10 @@ const ImportScreen = whenOpened(async () => (await import('../screens/main/Impor
 const ExportScreen = whenOpened(async () => (await import('../screens/main/ExportScreen')).ExportScreen);
 
 export function SignedInStack(): ReactElement {
+  const {alone} = useSession();
   const hasProfile = useSnapshot(snapshot => snapshot.account.me.displayName !== '');
   return (
-    <Stack.Navigator initialRouteName={hasProfile ? 'Tabs' : 'ProfileSetup'} screenOptions={screenOptions}>
+    <Stack.Navigator initialRouteName={alone || hasProfile ? 'Tabs' : 'ProfileSetup'} screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
       <Stack.Screen name="GroupForm" component={GroupFormScreen} />
@@ -52,6 +55,8 @@ export function SignedInStack(): ReactElement {
       <Stack.Screen name="Areas" component={AreasScreen} />
       <Stack.Screen name="GroupRvs" component={GroupRvsScreen} />
       <Stack.Screen name="NoteForm" component={NoteFormScreen} />
+      {alone && <Stack.Screen name="SignIn" component={SignInScreen} />}
+      {alone && <Stack.Screen name="Erase" component={EraseScreen} />}
     </Stack.Navigator>
   );
 }

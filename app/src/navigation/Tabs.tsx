@@ -1,9 +1,10 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {useAccount} from '../context/SessionContext';
-import {useReopenInterruptedForm} from '../hooks/interruptedForm';
+import {useFollowInvitation} from '../hooks/useFollowInvitation';
 import {useInboxNotifications} from '../hooks/useInboxNotifications';
 import {useReminders} from '../hooks/useReminders';
+import {useReopenDrafts} from '../hooks/useReopenDrafts';
 import {InboxScreen} from '../screens/main/InboxScreen';
 import {ProfileScreen} from '../screens/main/ProfileScreen';
 import {VisitsScreen} from '../screens/main/VisitsScreen';
@@ -17,7 +18,8 @@ export function Tabs(): ReactElement {
   const {me} = useAccount();
   useInboxNotifications();
   useReminders();
-  useReopenInterruptedForm();
+  useReopenDrafts();
+  useFollowInvitation();
   return (
     <Tab.Navigator screenOptions={{headerShown: false}} tabBar={props => <TabBar {...props} />}>
       <Tab.Screen name="Visits" component={VisitsScreen} />

@@ -31,13 +31,14 @@ export type StackParams = {
   GroupRvs: GroupFilter | undefined;
   Areas: undefined;
   Group: undefined;
-  GroupForm: {mode: 'create' | 'join'};
+  GroupForm: {mode: 'create' | 'join'; joinCode?: string};
   ProfileForm: undefined;
   Availability: undefined;
   Import: undefined;
   Export: undefined;
   Privacy: undefined;
   DeleteAccount: undefined;
+  Erase: undefined;
   Sync: undefined;
 };
 

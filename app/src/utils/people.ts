@@ -43,6 +43,9 @@ export const isMine = (rv: ReturnVisit, userId: string): boolean =>
 
 export const isOverseer = ({me}: Account): boolean => me.membership === 'active' && me.role === 'overseer';
 
+/** A member, or someone who has asked to be one. */
+export const hasGroup = ({me}: Account): boolean => me.membership === 'active' || me.membership === 'pending';
+
 export const isAdmin = ({me, group}: Account): boolean => group?.createdBy === me.id;
 
 /** An admin cannot go, while others remain, without naming who takes over. */

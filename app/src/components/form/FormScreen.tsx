@@ -3,7 +3,6 @@ import {FormikProvider, type FormikProps} from 'formik';
 import {useCallback, useRef, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View, type ScrollView} from 'react-native';
 import {useDialogs} from '../../context/DialogContext';
-import {useOutliveSession} from '../../hooks/interruptedForm';
 import {usePostponeUpdate} from '../../hooks/usePostponeUpdate';
 import {t} from '../../i18n';
 import {GAP} from '../../theme';
@@ -12,6 +11,7 @@ import {OnlineButton} from '../controls/OnlineButton';
 import {Notice} from '../display/Notice';
 import {Screen} from '../layout/Screen';
 import {RevealContext} from './RevealContext';
+import {useDraft} from './useDraft';
 import {useUnloadWarning} from './useUnloadWarning';
 
 interface Props<Values> {
@@ -23,6 +23,7 @@ interface Props<Values> {
   submitTestID?: string;
   /** Submitting needs the server, and the button says so when offline. */
   online?: boolean;
+  onBack?: () => void;
   children: ReactNode;
 }
 
@@ -34,6 +35,7 @@ export function FormScreen<Values extends object>({
   submitTitle,
   submitTestID = 'save',
   online,
+  onBack,
   children,
 }: Props<Values>): ReactElement {
   const navigation = useNavigation();
@@ -54,7 +56,7 @@ export function FormScreen<Values extends object>({
   // Sign-in and setup have no way back, and nothing in them is worth a question.
   useUnloadWarning(form.dirty && navigation.canGoBack());
   usePostponeUpdate(form.dirty || navigation.canGoBack());
-  useOutliveSession(form);
+  useDraft(form);
 
   const scroller = useRef<ScrollView>(null);
   const fields = useRef<View>(null);
@@ -79,7 +81,7 @@ export function FormScreen<Values extends object>({
   );
   return (
     <FormikProvider value={form}>
-      <Screen title={title} actions={actions} footer={footer} scrollRef={scroller}>
+      <Screen title={title} actions={actions} onBack={onBack} footer={footer} scrollRef={scroller}>
         <View ref={fields} style={styles.fields}>
           <RevealContext value={reveal}>{children}</RevealContext>
         </View>

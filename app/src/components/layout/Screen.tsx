@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode, Ref} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {t} from '../../i18n';
 import {GAP, MAX_WIDTH, themedStyles} from '../../theme';
 import {IconButton} from '../controls/IconButton';
@@ -23,6 +24,8 @@ export interface ScreenProps {
   scrollRef?: Ref<ScrollView>;
   /** A tab has no way back, and its tab bar clears the home bar. */
   inTab?: boolean;
+  /** For a step that is no screen of its own, and so has its own way back. */
+  onBack?: () => void;
   children: ReactNode;
 }
 
@@ -36,19 +39,26 @@ export function Screen({
   scroll = true,
   scrollRef,
   inTab = false,
+  onBack,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const sides = {paddingLeft: insets.left, paddingRight: insets.right};
-  const canGoBack = !inTab && navigation.canGoBack();
+  const canGoBack = onBack !== undefined || (!inTab && navigation.canGoBack());
+  useHardwareBack(onBack);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View role="banner" style={[styles.header, sides, {paddingTop: insets.top}]}>
         <View style={[styles.column, styles.bar]}>
           {canGoBack && (
-            <IconButton testID="back" icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
+            <IconButton
+              testID="back"
+              icon="arrow-back"
+              label={t('common.back')}
+              onPress={onBack ?? navigation.goBack}
+            />
           )}
           <View style={styles.titleAndActions}>
             <Text

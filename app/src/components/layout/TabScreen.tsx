@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {InstallOffer} from '../install/InstallOffer';
+import {AloneLine} from '../sync/AloneIndicator';
 import {PullProgress} from '../sync/PullProgress';
 import {SyncBanner} from '../sync/SyncBanner';
 import {SyncIndicator} from '../sync/SyncIndicator';
@@ -16,6 +17,7 @@ export function TabScreen({steady, action, ...props}: Props): ReactElement {
   );
   const banner = (
     <>
+      <AloneLine />
       <SyncBanner steady={steady} />
       <PullProgress steady={steady} />
       <InstallOffer steady={steady} />

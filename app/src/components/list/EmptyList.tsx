@@ -7,6 +7,7 @@ import type {RvRecord} from '../../types';
 import {isMine} from '../../utils/people';
 import {Button} from '../controls/Button';
 import {EmptyState} from '../display/EmptyState';
+import {Notice} from '../display/Notice';
 import {Spinner} from '../display/Spinner';
 import {ONLY_ARCHIVED} from './filterOptions';
 import type {ListChoices} from './useListChoices';
@@ -25,6 +26,7 @@ export function EmptyList({searching, hidden, onChange}: Props): ReactElement {
   // Asked of the store itself, since the list hears of new records a moment later.
   const hasAny = useSnapshot(({records}) => [...records.values()].some(({rv}) => isMine(rv, userId)));
   const {hasPulled, phase} = useSyncStatus();
+  const hasAsked = useSnapshot(({account}) => account.me.membership === 'pending');
   const showAll = (): void => onChange({query: '', filter: NO_FILTER});
 
   if (hidden.some(({rv}) => rv.status !== 'archived')) {
@@ -55,6 +57,7 @@ export function EmptyList({searching, hidden, onChange}: Props): ReactElement {
     return (
       <EmptyState icon="door-front" title={t('list.empty.title')} message={t('list.empty.message')}>
         <Button icon="add" title={t('list.empty.add')} onPress={() => navigation.navigate('RvForm')} />
+        {hasAsked && <Notice tone="success" text={t('wayIn.asked')} />}
       </EmptyState>
     );
   }

@@ -3,9 +3,9 @@ import type {ReactElement} from 'react';
 import {useClient, useObservable} from '../../context/ClientContext';
 import {useDialogs} from '../../context/DialogContext';
 import {useSession} from '../../context/SessionContext';
+import {useSignOut} from '../../hooks/useSignOut';
 import {t} from '../../i18n';
 import {fixedServerUrl} from '../../services';
-import {changesMade} from '../../utils/describeChange';
 import {Button} from '../controls/Button';
 import {OnlineButton} from '../controls/OnlineButton';
 import {Text} from '../display/Text';
@@ -15,22 +15,10 @@ export function AccountCard(): ReactElement {
   const navigation = useNavigation();
   const client = useClient();
   const auth = useObservable(client);
-  const {store, online} = useSession();
-  const {confirm, tell, showFailure} = useDialogs();
+  const {online} = useSession();
+  const {confirm, tell} = useDialogs();
 
-  const signOut = async (): Promise<void> => {
-    const snapshot = store.getState();
-    const count = changesMade(snapshot).length + snapshot.notSaved.length + Number(snapshot.restore.unsettled);
-    const sure = await confirm({
-      title: t('account.signOut.title'),
-      message: count > 0 ? t('account.signOut.unsynced', {count}) : t('account.signOut.message'),
-      action: t(count > 0 ? 'account.signOut.anyway' : 'account.signOut.action'),
-      destructive: count > 0,
-    });
-    if (sure) {
-      await client.signOut().catch(showFailure);
-    }
-  };
+  const signOut = useSignOut();
   const signOutOthers = async (): Promise<void> => {
     const sure = await confirm({
       title: t('account.signOut.othersTitle'),

@@ -1,10 +1,12 @@
 import {userFields, type Fields} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {useAccount, useSession} from '../../context/SessionContext';
+import {useSignOut} from '../../hooks/useSignOut';
 import {t} from '../../i18n';
 import {changedFields} from '../../utils/changedFields';
 import {deviceLanguage} from '../../services/platform/locale';
 import {pinAt} from '../../utils/pins';
+import {Button} from '../controls/Button';
 import {Text} from '../display/Text';
 import {AreaField} from '../form/AreaField';
 import {FormScreen} from '../form/FormScreen';
@@ -31,8 +33,15 @@ interface Props {
 export function ProfileForm({first, onSaved}: Props): ReactElement {
   const {store} = useSession();
   const {id, displayName, homeArea, homeLat, homeLng, languages} = useAccount().me;
+  const signOut = useSignOut({onlyAtLoss: true});
   const form = useForm<Values>({
-    initialValues: {displayName, homeArea, homeLat, homeLng, languages: first ? [deviceLanguage()] : languages},
+    initialValues: {
+      displayName,
+      homeArea,
+      homeLat,
+      homeLng,
+      languages: first && languages.length === 0 ? [deviceLanguage()] : languages,
+    },
     schema: userFields,
     toInput: tidy,
     onSubmit: async (values, initial) => {
@@ -45,6 +54,7 @@ export function ProfileForm({first, onSaved}: Props): ReactElement {
     <FormScreen
       title={t(first ? 'account.details.setupTitle' : 'account.details.editTitle')}
       form={form}
+      onBack={first ? signOut : undefined}
       submitTitle={first ? t('account.details.continue') : undefined}>
       <Card>
         <TextField
@@ -70,6 +80,7 @@ export function ProfileForm({first, onSaved}: Props): ReactElement {
           {t('account.details.pinHint')}
         </Text>
       </Card>
+      {first && <Button kind="plain" icon="logout" title={t('account.signOut.action')} onPress={signOut} />}
     </FormScreen>
   );
 }

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {t} from '../../i18n';
 import {Button} from '../controls/Button';
 import {EmptyState} from '../display/EmptyState';
+import {StrandedDraft} from '../form/StrandedDraft';
 import {Screen} from '../layout/Screen';
 import {SyncIndicator} from '../sync/SyncIndicator';
 
@@ -11,6 +12,7 @@ export function RvGone({handedTo}: {handedTo?: string | null}): ReactElement {
   const navigation = useNavigation();
   return (
     <Screen title={t('rv.title')} actions={<SyncIndicator />}>
+      <StrandedDraft />
       <EmptyState
         icon={handedTo ? 'check-circle-outline' : 'visibility-off'}
         title={handedTo ? t('rv.gone.handedTitle', {name: handedTo}) : t('rv.gone.title')}

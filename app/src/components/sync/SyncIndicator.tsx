@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
-import {useSyncStatus} from '../../context/SessionContext';
+import {useSession, useSyncStatus} from '../../context/SessionContext';
 import {useDeferredSnapshot} from '../../hooks/useDeferredSnapshot';
 import {t} from '../../i18n';
 import {isPaused} from '../../services/restore/pause';
@@ -10,6 +10,7 @@ import type {Snapshot, SyncStatus} from '../../types';
 import {changesMade} from '../../utils/describeChange';
 import {Icon, type IconName} from '../display/Icon';
 import {Text, type Tone} from '../display/Text';
+import {AloneIndicator} from './AloneIndicator';
 
 function summarise(
   {phase, behind, hasPulled, receiving}: SyncStatus,
@@ -37,7 +38,9 @@ function summarise(
     : ['cloud-download', t('sync.syncing'), 'secondary'];
 }
 
-export function SyncIndicator(): ReactElement {
+export const SyncIndicator = (): ReactElement => (useSession().alone ? <AloneIndicator /> : <SyncState />);
+
+function SyncState(): ReactElement {
   const navigation = useNavigation();
   // A new count lays the header out again, which can wait until the tap that caused it is painted.
   const snapshot = useDeferredSnapshot();

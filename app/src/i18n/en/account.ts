@@ -5,7 +5,7 @@ export const account = {
     ended: 'You were signed out. Sign in with the same email address, and your unsent changes will be sent.',
     demo: 'This is a demo. Sign in as {{email}} with the code {{code}} to see a sample group.',
     server: 'Server address',
-    serverHint: 'Ask whoever runs the server for your congregation.',
+    serverHint: 'Paste your invitation link here, or ask whoever runs the server.',
     email: 'Email address',
     emailHint: 'You sign in with a one-time code. There is no password.',
     joinCode: 'Join code, if you are new here',

@@ -55,7 +55,6 @@ export const group = {
   asks: '{{name}} asks to join',
   code: {
     title: 'Join code',
-    hint: 'Give this to each person you want in the group. You approve them before they are in.',
     renew: 'New code',
     renewTitle: 'Make a new code?',
     renewMessage: 'The present code stops working. Members, and those who have already asked, are not affected.',

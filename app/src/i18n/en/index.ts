@@ -20,6 +20,7 @@ import {rv} from './rv';
 import {sheet} from './sheet';
 import {sync} from './sync';
 import {transfer} from './transfer';
+import {wayIn} from './wayIn';
 
 /** The catalogue: every word that the app shows. */
 export const en = {
@@ -46,4 +47,5 @@ export const en = {
   sheet,
   sync,
   transfer,
+  wayIn,
 } as const;

@@ -10,6 +10,7 @@ export const install = {
     share: '1. Tap Share. It may be under the ⋯ button.',
     add: '2. Choose “Add to Home Screen”.',
     open: '3. Open Return Visits from there.',
+    joinCode: '4. Note this join code, since you will need it there: {{code}}',
   },
   browser: {
     tooOld: 'This browser cannot run Return Visits. Update it, or your phone’s software, and try again.',

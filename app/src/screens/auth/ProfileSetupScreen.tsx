@@ -2,14 +2,21 @@ import {useEffect, useState, type ReactElement} from 'react';
 import {Button} from '../../components/controls/Button';
 import {EmptyState} from '../../components/display/EmptyState';
 import {Screen} from '../../components/layout/Screen';
+import {InvitedForm} from '../../components/profile/InvitedForm';
 import {ProfileForm} from '../../components/profile/ProfileForm';
+import {useServerUrl} from '../../context/ClientContext';
 import {useAccount} from '../../context/SessionContext';
+import {useInvitation} from '../../hooks/wayIn';
 import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';
+import {hasGroup} from '../../utils/people';
 
 export function ProfileSetupScreen({navigation}: ScreenOf<'ProfileSetup'>): ReactElement | null {
-  const {me} = useAccount();
-  const [step, setStep] = useState<'details' | 'group' | 'over'>(me.displayName === '' ? 'details' : 'over');
+  const account = useAccount();
+  const serverUrl = useServerUrl();
+  const [invitation, setInvitation] = useInvitation();
+  const [mayJoin] = useState(!hasGroup(account));
+  const [step, setStep] = useState<'details' | 'group' | 'over'>(account.me.displayName === '' ? 'details' : 'over');
   // A browser's history can still hold this screen after setup.
   useEffect(() => {
     if (step === 'over') {
@@ -17,15 +24,25 @@ export function ProfileSetupScreen({navigation}: ScreenOf<'ProfileSetup'>): Reac
     }
   }, [step, navigation]);
 
-  if (step !== 'group') {
-    return step === 'details' ? <ProfileForm first onSaved={() => setStep('group')} /> : null;
+  if (step === 'over') {
+    return null;
+  }
+  if (mayJoin && invitation?.serverUrl === serverUrl) {
+    const finish = (): void => {
+      setStep('over');
+      setInvitation(undefined);
+    };
+    return <InvitedForm joinCode={invitation.joinCode} onDone={finish} />;
+  }
+  if (step === 'details') {
+    return <ProfileForm first onSaved={() => setStep('group')} />;
   }
   const openGroupForm = (mode: 'create' | 'join'): void => {
     navigation.replace('Tabs');
     navigation.navigate('GroupForm', {mode});
   };
   return (
-    <Screen title={t('account.setup.title')}>
+    <Screen title={t('account.setup.title')} onBack={() => setStep('details')}>
       <EmptyState icon="groups" title={t('account.setup.question')} message={t('account.setup.why')}>
         <Button title={t('account.setup.join')} onPress={() => openGroupForm('join')} />
         <Button kind="outline" title={t('account.setup.create')} onPress={() => openGroupForm('create')} />

@@ -9,20 +9,19 @@ import {useDialogs} from '../../context/DialogContext';
 import {useSession} from '../../context/SessionContext';
 import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';
-import {invitation} from '../../services/invitation';
+import {joinCodeIn} from '../../services/invitation';
 
 export function GroupFormScreen({navigation, route}: ScreenOf<'GroupForm'>): ReactElement {
-  const {mode} = route.params;
+  const {mode, joinCode: invitedWith = ''} = route.params;
   const {online} = useSession();
   const {tell} = useDialogs();
   const joining = mode === 'join';
   const form = useForm({
-    initialValues: {joinCode: invitation.getState(), name: ''},
+    initialValues: {joinCode: invitedWith, name: ''},
     schema: joining ? joinRequest : groupRequest,
-    toInput: ({joinCode, name}) => (joining ? {joinCode} : {name: name.trim()}),
+    toInput: ({joinCode, name}) => (joining ? {joinCode: joinCodeIn(joinCode)} : {name: name.trim()}),
     onSubmit: async ({joinCode, name}) => {
-      await (joining ? online.joinGroup(joinCode) : online.createGroup(name.trim()));
-      invitation.set('');
+      await (joining ? online.joinGroup(joinCodeIn(joinCode)) : online.createGroup(name.trim()));
       navigation.goBack();
       if (joining) {
         tell({title: t('group.form.askedTitle'), message: t('group.form.askedMessage')});

@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {nameCrossing} from '../../components/crossing/CrossingRow';
 import {Notice} from '../../components/display/Notice';
 import {FormScreen} from '../../components/form/FormScreen';
+import {StrandedDraft} from '../../components/form/StrandedDraft';
 import {TextField} from '../../components/form/TextField';
 import {useForm} from '../../components/form/useForm';
 import {Card} from '../../components/layout/Card';
@@ -58,6 +59,7 @@ export function MergeTextScreen({navigation, route}: ScreenOf<'MergeText'>): Rea
   ) : (
     <Screen title={t('crossing.merge')}>
       <Notice text={t('crossing.gone')} />
+      <StrandedDraft />
     </Screen>
   );
 }

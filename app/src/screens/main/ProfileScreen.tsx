@@ -10,9 +10,10 @@ import {Card} from '../../components/layout/Card';
 import {Row} from '../../components/layout/Row';
 import {TabScreen} from '../../components/layout/TabScreen';
 import {AccountCard} from '../../components/profile/AccountCard';
+import {AloneCard} from '../../components/profile/AloneCard';
 import {ImportExportCard} from '../../components/profile/ImportExportCard';
 import {NotificationSettings} from '../../components/profile/NotificationSettings';
-import {useAccount} from '../../context/SessionContext';
+import {useAccount, useSession} from '../../context/SessionContext';
 import {useAppearance} from '../../context/ThemeContext';
 import {t} from '../../i18n';
 import type {Account} from '../../types';
@@ -25,14 +26,13 @@ const APPEARANCES = ['system', 'light', 'dark'] as const;
 const groupWords = ({me, group}: Account): string =>
   me.membership === 'pending' ? t('account.profile.waiting') : (group?.name ?? t('account.profile.noGroup'));
 
-export function ProfileScreen(): ReactElement {
+function MemberCards(): ReactElement {
   const {navigate} = useNavigation();
   const account = useAccount();
   const {me} = account;
-  const [appearance, setAppearance] = useAppearance();
   const times = describeTimes(account.availabilitySlots);
   return (
-    <TabScreen title={t('account.profile.title')}>
+    <>
       <Card title={me.displayName}>
         <Fact icon="mail-outline" label={t('account.signIn.email')} text={me.email} />
         <Fact icon="home" label={t('account.field.homeArea')} text={me.homeArea} />
@@ -68,6 +68,17 @@ export function ProfileScreen(): ReactElement {
         />
         <InstallRow />
       </Card>
+    </>
+  );
+}
+
+export function ProfileScreen(): ReactElement {
+  const {navigate} = useNavigation();
+  const {alone} = useSession();
+  const [appearance, setAppearance] = useAppearance();
+  return (
+    <TabScreen title={t('account.profile.title')}>
+      {alone ? <AloneCard /> : <MemberCards />}
       <ImportExportCard />
       <Card title={t('account.profile.appearance')} icon="dark-mode">
         <Choices
@@ -78,7 +89,17 @@ export function ProfileScreen(): ReactElement {
         />
       </Card>
       <NotificationSettings />
-      <AccountCard />
+      {alone ? (
+        <Button
+          testID="open-erase"
+          kind="danger"
+          icon="delete-forever"
+          title={t('wayIn.alone.eraseTitle')}
+          onPress={() => navigate('Erase')}
+        />
+      ) : (
+        <AccountCard />
+      )}
     </TabScreen>
   );
 }

@@ -19,7 +19,7 @@ import {PendingMark} from '../../components/sync/PendingMark';
 import {InvitationCards} from '../../components/transfer/InvitationCards';
 import {TransferCard} from '../../components/transfer/TransferCard';
 import {VisitHistory} from '../../components/visit/VisitHistory';
-import {useAccount} from '../../context/SessionContext';
+import {useAccount, useSession} from '../../context/SessionContext';
 import {useFitsHeader} from '../../hooks/useFitsHeader';
 import {useLastSeenRecord} from '../../hooks/useLastSeenRecord';
 import {useStanding} from '../../hooks/useStanding';
@@ -39,6 +39,7 @@ function handedTo({transfers}: RvRecord, account: Account): string | undefined {
 
 export function RvDetailScreen({navigation, route}: ScreenOf<'RvDetail'>): ReactElement {
   const account = useAccount();
+  const {alone} = useSession();
   const {record, gone} = useLastSeenRecord(route.params.rvId);
   const standing = useStanding(record?.rv);
   const fitsHeader = useFitsHeader(record?.rv.alias ?? '');
@@ -78,8 +79,8 @@ export function RvDetailScreen({navigation, route}: ScreenOf<'RvDetail'>): React
       <RvLongFacts record={record} />
       <RvNotes record={record} />
       <VisitHistory record={record} editable={editable} />
-      <RvActions record={record} standing={standing} />
-      <Viewers rv={rv} />
+      {!alone && <RvActions record={record} standing={standing} />}
+      {!alone && <Viewers rv={rv} />}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import {noteFields} from '@rvt/rules';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {FormScreen} from '../../components/form/FormScreen';
 import {TextField} from '../../components/form/TextField';
 import {useForm} from '../../components/form/useForm';
@@ -15,11 +15,11 @@ export function NoteFormScreen({navigation, route}: ScreenOf<'NoteForm'>): React
   const {rvId} = route.params;
   const {store} = useSession();
   const {record} = useLastSeenRecord(rvId);
-  const [id] = useState(newId);
   const form = useForm({
-    initialValues: {text: ''},
+    initialValues: {id: newId(), text: ''},
+    toInput: ({text}) => ({text}),
     schema: noteFields,
-    onSubmit: async ({text}) => {
+    onSubmit: async ({id, text}) => {
       await store.write({
         op: 'create',
         entity: 'interventionNote',

@@ -4,8 +4,9 @@ import {valuesUnder, type Folder} from './folders';
 
 const DRAFT_PREFIX = 'draft/';
 
-/** A place holds only ids and options, so no key holds a space. */
-const keyOf = ({name, params}: FormPlace): string => DRAFT_PREFIX + [name, ...Object.values(params ?? {})].join('/');
+/** A space would end the name of the key's folder. */
+const keyOf = ({name, params}: FormPlace): string =>
+  DRAFT_PREFIX + encodeURI([name, ...Object.values(params ?? {})].filter(Boolean).join('/'));
 
 /** A draft that cannot be stored is no reason to stop the typing. Save will say what is wrong. */
 export function openFormDrafts(folder: Folder): FormDrafts {

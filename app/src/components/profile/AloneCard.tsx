@@ -1,0 +1,18 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {t} from '../../i18n';
+import {Button} from '../controls/Button';
+import {Text} from '../display/Text';
+import {InstallRow} from '../install/InstallRow';
+import {Card} from '../layout/Card';
+
+export function AloneCard(): ReactElement {
+  const {navigate} = useNavigation();
+  return (
+    <Card icon="smartphone" title={t('wayIn.alone.title')}>
+      <Text>{t('wayIn.alone.risk')}</Text>
+      <Button testID="open-sign-in" icon="login" title={t('wayIn.alone.signIn')} onPress={() => navigate('SignIn')} />
+      <InstallRow />
+    </Card>
+  );
+}

@@ -1,0 +1,55 @@
+import {userFields} from '@rvt/rules';
+import type {ReactElement} from 'react';
+import {useAccount, useSession} from '../../context/SessionContext';
+import {useSignOut} from '../../hooks/useSignOut';
+import {t} from '../../i18n';
+import {deviceLanguage} from '../../services/platform/locale';
+import {Button} from '../controls/Button';
+import {Notice} from '../display/Notice';
+import {FormScreen} from '../form/FormScreen';
+import {TextField} from '../form/TextField';
+import {useForm} from '../form/useForm';
+import {Card} from '../layout/Card';
+
+/** All the setup that an invited newcomer needs: a name, and with it the request to join. */
+export function InvitedForm({joinCode, onDone}: {joinCode: string; onDone: () => void}): ReactElement {
+  const {store, online} = useSession();
+  const {id, displayName} = useAccount().me;
+  const signOut = useSignOut({onlyAtLoss: true});
+  const form = useForm({
+    initialValues: {displayName},
+    schema: userFields,
+    toInput: values => ({displayName: values.displayName.trim()}),
+    onSubmit: async values => {
+      const fields = {displayName: values.displayName.trim(), languages: [deviceLanguage()]};
+      await store.write({op: 'update', entity: 'user', id, fields});
+      await online.joinGroup(joinCode);
+      onDone();
+    },
+  });
+  return (
+    <FormScreen
+      title={t('account.details.setupTitle')}
+      form={form}
+      submitTitle={t('group.form.joinSubmit')}
+      onBack={signOut}
+      online>
+      <Card>
+        <TextField
+          name="displayName"
+          testID="display-name"
+          label={t('account.field.displayName')}
+          hint={t('account.details.nameHint')}
+          autoComplete="name"
+          autoCapitalize="words"
+          onSubmitEditing={form.submitForm}
+        />
+        <Notice text={t('group.form.joinNotice')} />
+      </Card>
+      {form.status !== undefined && displayName !== '' && (
+        <Button kind="outline" title={t('account.setup.alone')} onPress={onDone} />
+      )}
+      <Button kind="plain" icon="logout" title={t('account.signOut.action')} onPress={signOut} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,1 @@
+export const verbatim = {autoCapitalize: 'none', autoCorrect: false, enterKeyHint: 'go'} as const;
