@@ -4,7 +4,7 @@ import {clock, MINUTE, startTestServer} from '../../../server/test/support';
 import {assertAgrees} from './support/agreement';
 import {noiseOf} from './support/notes';
 import {groupOf, noAnswer, Phone, signedInPhone} from './support/phone';
-import {weakLink} from './support/weakLink';
+import {weakLink, withRoom} from './support/weakLink';
 
 const RVS = 2000;
 const today = () => new Date().toISOString().slice(0, 10);
@@ -30,13 +30,6 @@ async function create(person, entity, rows) {
 
 /** Lets so many pages through, and then nothing. */
 const cutAfter = pages => (route, send) => (route === 'POST /sync/page' && pages-- <= 0 ? noAnswer() : send());
-
-/** Makes every page as small as this. */
-const withRoom = room => (route, send, request) => {
-  request.params &&= {...request.params, ...(route === 'GET /sync' && {room})};
-  request.data &&= request.data.replace(/"room":\d+/, `"room":${room}`);
-  return send();
-};
 
 beforeAll(async () => {
   server = await startTestServer({rateLimits: false});

@@ -4,6 +4,7 @@ import {DAY, HOUR, MINUTE, clock} from '../../../../server/test/support';
 import {assertAgrees} from '../support/agreement';
 import {diceFor} from '../support/dice';
 import {Phone, answer, groupOf, noAnswer, outage, portalPage, timedOut, until} from '../support/phone';
+import {weakLink, withRoom} from '../support/weakLink';
 import {nextEdit} from './edits';
 import {Ledger} from './ledger';
 import {emptyDatabase, restore, takeBackup} from './restores';
@@ -59,10 +60,13 @@ export async function runHistory(server, seed: number, count: (event: string, ti
     clock.set(now);
   }
 
-  const networkOf = phone => async (route, send) => {
+  const networkOf = phone => async (route, send, request) => {
     const deliver = async () => {
       const reply = await send();
       assert.ok(reply.status < 500, `${route} answered ${reply.status}`);
+      if (route === 'POST /sync/page' || route === 'POST /sync/repair') {
+        count(route);
+      }
       if (route === 'POST /sync' && reply.status === 200) {
         ledger.overhear(phone, JSON.parse(reply.data).results);
       }
@@ -79,6 +83,13 @@ export async function runHistory(server, seed: number, count: (event: string, ti
         route === 'POST /sync' && underWay.push({sentAt: Date.now(), deliver: watched}),
         timedOut()
       ),
+      // Its pages are short, and the next cut is near.
+      'weak link': () =>
+        withRoom(1 + dice.below(1500))(
+          route,
+          () => weakLink(dice.below(600)).network(route, watched, request),
+          request,
+        ),
       'work before a request arrives': async () => {
         await edit(phone);
         await edit(phone);

@@ -27,3 +27,10 @@ export function weakLink(untilCut = DROPS_EVERY_MS) {
   }
   return link;
 }
+
+/** Makes every page as small as this. */
+export const withRoom = room => (route, send, request) => {
+  request.params &&= {...request.params, ...(route === 'GET /sync' && {room})};
+  request.data &&= request.data.replace(/"room":\d+/, `"room":${room}`);
+  return send();
+};
