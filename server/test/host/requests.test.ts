@@ -66,5 +66,5 @@ test('the description carries the routes’ own rules', () => {
     required: ['rvId', 'toId', 'kind'],
     properties: {kind: {enum: ['temporary', 'permanent']}},
   });
-  expect(description.paths['/sync'].get.parameters).toMatchObject([{in: 'query', name: 'since'}]);
+  expect(description.paths['/sync'].get.parameters).toMatchObject([{in: 'query', name: 'since'}, {name: 'room'}]);
 });

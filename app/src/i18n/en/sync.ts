@@ -1,7 +1,7 @@
 export const sync = {
   synced: 'Synced',
   syncing: 'Syncing',
-  receiving: 'Loading return visits: {{done}} of {{total}}',
+  receiving: 'Loading {{done}} of {{total}}',
   offline: 'Offline',
   failed: 'Not synced',
   pending: 'pending',
