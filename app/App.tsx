@@ -5,6 +5,7 @@ import {DialogProvider} from './src/components/dialog/DialogProvider';
 import {ErrorBoundary} from './src/components/layout/ErrorBoundary';
 import {TapGuard} from './src/components/taps/TapGuard';
 import {ClientContext} from './src/context/ClientContext';
+import {CoveredProvider} from './src/context/CoveredContext';
 import {ThemeProvider} from './src/context/ThemeContext';
 import {TodayProvider} from './src/context/TodayContext';
 import {AppNavigator} from './src/navigation';
@@ -19,9 +20,11 @@ export default function App(): ReactElement {
             <TodayProvider>
               <ErrorBoundary>
                 <TapGuard>
-                  <DialogProvider>
-                    <AppNavigator />
-                  </DialogProvider>
+                  <CoveredProvider>
+                    <DialogProvider>
+                      <AppNavigator />
+                    </DialogProvider>
+                  </CoveredProvider>
                 </TapGuard>
               </ErrorBoundary>
             </TodayProvider>

@@ -179,6 +179,7 @@ test('"Sign out my other devices" ends the other sessions, and an open form wait
   await goBack(lost);
   await button(lost, 'Keep editing').waitFor();
   await kept.getByTestId('tab-profile').click();
+  await kept.getByTestId('open-safety').click();
   await button(kept, 'Sign out my other devices').click();
   await kept.getByTestId('confirm').click();
   await expect(kept.getByRole('dialog')).toContainText('Your other devices are signed out');

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {LockGate} from '../components/lock/LockGate';
 import {UndoProvider} from '../components/undo/UndoProvider';
 import {InboxProvider} from '../context/InboxContext';
 import {SessionProvider} from '../context/SessionContext';
@@ -9,13 +10,15 @@ import {SignedInStack} from './SignedInStack';
 export function SignedIn({session}: {session: Session}): ReactElement {
   return (
     <SessionProvider session={session}>
-      <Container>
-        <InboxProvider>
-          <UndoProvider>
-            <SignedInStack />
-          </UndoProvider>
-        </InboxProvider>
-      </Container>
+      <LockGate>
+        <Container>
+          <InboxProvider>
+            <UndoProvider>
+              <SignedInStack />
+            </UndoProvider>
+          </InboxProvider>
+        </Container>
+      </LockGate>
     </SessionProvider>
   );
 }

@@ -13,10 +13,12 @@ import {EraseScreen} from '../screens/main/EraseScreen';
 import {LogVisitScreen} from '../screens/main/LogVisitScreen';
 import {MonthPeopleScreen} from '../screens/main/MonthPeopleScreen';
 import {MergeTextScreen} from '../screens/main/MergeTextScreen';
+import {PinScreen} from '../screens/main/PinScreen';
 import {PrivacyScreen} from '../screens/main/PrivacyScreen';
 import {ProfileFormScreen} from '../screens/main/ProfileFormScreen';
 import {RvDetailScreen} from '../screens/main/RvDetailScreen';
 import {RvFormScreen} from '../screens/main/RvFormScreen';
+import {SafetyScreen} from '../screens/main/SafetyScreen';
 import {SyncScreen} from '../screens/main/SyncScreen';
 import {AreasScreen} from '../screens/overseer/AreasScreen';
 import {GroupRvsScreen} from '../screens/overseer/GroupRvsScreen';
@@ -48,6 +50,8 @@ export function SignedInStack(): ReactElement {
       <Stack.Screen name="MonthPeople" component={MonthPeopleScreen} />
       <Stack.Screen name="MergeText" component={MergeTextScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="Safety" component={SafetyScreen} />
+      <Stack.Screen name="Pin" component={PinScreen} />
       <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
       <Stack.Screen name="RvDetail" component={RvDetailScreen} />
       <Stack.Screen name="RvForm" component={RvFormScreen} />

@@ -37,6 +37,8 @@ export type StackParams = {
   Import: undefined;
   Export: undefined;
   Privacy: undefined;
+  Safety: undefined;
+  Pin: {to: 'choose' | 'turnOff'};
   DeleteAccount: undefined;
   Erase: undefined;
   Sync: undefined;

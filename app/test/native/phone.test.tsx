@@ -3,7 +3,7 @@ import {phone} from '@notifee/react-native';
 import {MapView} from '@rnmapbox/maps';
 import {addDays, DEMO_SIGN_IN, localDay} from '@rvt/rules';
 import {act, configure, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
-import {AppRegistry, Appearance, AppState, DeviceEventEmitter, Linking} from 'react-native';
+import {AppRegistry, Appearance, AppState, DeviceEventEmitter, Linking, NativeModules} from 'react-native';
 import NativeFetch from 'react-native-background-fetch/src/NativeBackgroundFetch';
 import {getLocales, getTimeZone} from 'react-native-localize';
 import {client} from '../../src/services';
@@ -131,6 +131,58 @@ describe('with no screen', () => {
     await wakeClosedApp({taskId: 'closed', timeout: false});
     expect([client.getState().phase, phone.tray]).toEqual(['signedOut', []]);
   });
+});
+
+test('a phone that is erased in the background keeps no reminder', async () => {
+  phone.allowed = true;
+  const fields = {alias: 'Zed', locationText: 'Quay', nextVisitAt: `${addDays(localDay(new Date()), 3)}T18:00`};
+  await session().store.write({op: 'create', entity: 'returnVisit', id: crypto.randomUUID(), fields});
+  await wakeClosedApp({taskId: 'closed', timeout: false});
+  expect(phone.triggers.size).toBeGreaterThan(0);
+  const [{id}] = await session().devices.list();
+  await ask('DELETE', `/me/devices/${id}?erase=true`, undefined, await tokenOf(MARIA));
+  await wakeClosedApp({taskId: 'closed', timeout: false});
+  expect([client.getState().ended, phone.tray, phone.triggers.size]).toEqual([false, [], 0]);
+});
+
+test('the lock covers what a notification opens, and takes a face only after a prompt', async () => {
+  const {sensor} = NativeModules.RNKeychainManager;
+  const {lock} = session();
+  const setAppState = state =>
+    act(async () => {
+      AppState.currentState = state;
+      AppState.addEventListener.mock.calls.forEach(([event, listener], index) => {
+        if (event === 'change' && AppState.addEventListener.mock.results[index].value.remove.mock.calls.length === 0) {
+          listener(state);
+        }
+      });
+    });
+  phone.allowed = sensor.hasPasscode = true;
+  await lock.choosePin('2580');
+  render(<Root />);
+  await pressId('tab-profile');
+  await pressId('open-safety');
+  fireEvent.press(await screen.findByText('Open with fingerprint or face'));
+  await waitFor(() => expect(lock.getState().biometrics).toBe(true));
+  await graceAsksForCompany();
+  await act(session().sync.now);
+  await waitFor(() => expect(phone.tray).not.toEqual([]));
+
+  sensor.recognises = false;
+  await setAppState('background');
+  const later = jest.spyOn(performance, 'now').mockReturnValue(performance.now() + 180_000);
+  await setAppState('active');
+  later.mockRestore();
+  await act(phone.tap);
+  expect(screen.getByText('Enter your PIN')).toBeTruthy();
+  expect(screen.queryAllByText(/Grace/)).toEqual([]);
+
+  Object.assign(sensor, {hasPasscode: false, recognises: true});
+  expect(await lock.tryBiometrics({title: '', cancel: ''})).toBe(false);
+  sensor.hasPasscode = true;
+  fireEvent.press(screen.getByText('Use fingerprint or face'));
+  expect(await screen.findAllByText(/Grace/)).not.toEqual([]);
+  expect(screen.queryByTestId('lock')).toBeNull();
 });
 
 test('the link that opened the app on iOS arrives as any other link does', async () => {

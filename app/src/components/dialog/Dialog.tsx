@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useCovered} from '../../context/CoveredContext';
 import {usePostponeUpdate} from '../../hooks/usePostponeUpdate';
 import {GAP, RADIUS, themedStyles} from '../../theme';
 import {Text} from '../display/Text';
@@ -12,10 +13,14 @@ interface Props {
 }
 
 /** Shown while mounted. It stands in for `Alert.alert`, which does nothing in a browser. */
-export function Dialog({title, onClose, children}: Props): ReactElement {
+export function Dialog({title, onClose, children}: Props): ReactElement | null {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
   usePostponeUpdate();
+  // A modal would stand in front of the lock.
+  if (useCovered()) {
+    return null;
+  }
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>

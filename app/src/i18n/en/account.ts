@@ -69,7 +69,7 @@ export const account = {
     anyway: 'Sign out anyway',
     others: 'Sign out my other devices',
     othersTitle: 'Sign out your other devices?',
-    othersMessage: 'Use this if a phone is lost. This one stays signed in.',
+    othersMessage: 'This one stays signed in. You can still erase the others afterwards.',
     othersAction: 'Sign them out',
     othersDone: 'Your other devices are signed out.',
   },
@@ -119,7 +119,7 @@ export const account = {
     },
     limits: {
       title: 'What the app cannot prevent',
-      text: 'Whoever runs your server can read its database and its backups. A phone that stays offline keeps what it had until it next syncs. If you open a map, the map company learns which streets you look at.',
+      text: 'Whoever runs your server can read its database and its backups. A phone that stays offline keeps what it had, and cannot be erased. The PIN hides the screens, but does not encrypt. If you open a map, the map company learns which streets you look at.',
     },
   },
   moreLanguages: {

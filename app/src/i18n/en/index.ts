@@ -17,6 +17,7 @@ import {besideField, problem} from './problem';
 import {restore} from './restore';
 import {room} from './room';
 import {rv} from './rv';
+import {safety} from './safety';
 import {sheet} from './sheet';
 import {sync} from './sync';
 import {transfer} from './transfer';
@@ -44,6 +45,7 @@ export const en = {
   restore,
   room,
   rv,
+  safety,
   sheet,
   sync,
   transfer,
