@@ -25,7 +25,7 @@ test('Acceptance 5: Privacy', async ({world}) => {
   await page.getByTestId('search').fill('Rosamund');
   await expect(page.getByTestId('rv-card')).toHaveCount(0);
   await page.getByTestId('tab-inbox').click();
-  await expect(shown(page, 'Nothing in your Inbox')).toBeVisible();
+  await expect(page.getByTestId('inbox-item')).toHaveText([/Your request to join Riverside group was approved/]);
   await expect(page.getByTestId('tab-overseer')).toHaveCount(0);
 
   expect(await everythingStored(page)).toContain('Piet');

@@ -66,13 +66,20 @@ test('offline, each count opens its list, and a note reaches the owner later', a
     await goBack(page);
   }
 
-  await button(page, /^Thanh/).click();
+  await button(page.getByTestId('lapsed'), /^Thanh/).click();
   await button(page, 'Add intervention note').click();
   await page.getByTestId('note-text').fill('Shall we go together?');
   await page.getByTestId('save').click();
   await page.context().setOffline(false);
   await expect.poll(async () => (await ana.pull()).interventionNotes).toHaveLength(1);
   await expect(await openInboxAt(await world.phoneOf(ana), 'Note from Dan')).toContainText('Shall we go together?');
+
+  await button(page, 'Correct note').click();
+  await page.getByTestId('note-text').fill('Shall we go on Friday?');
+  await page.getByTestId('save').click();
+  await expect
+    .poll(async () => (await ana.pull()).interventionNotes)
+    .toMatchObject([{text: 'Shall we go on Friday?', crossed: null}]);
 
   await button(page, 'Delete note').click();
   await page.getByTestId('confirm').click();
@@ -101,7 +108,7 @@ test('the overseer keeps the list of areas and sees which have no active return 
   await expect(page.getByTestId('area')).toHaveCount(3);
   await expectAccessible(page);
   await goBack(page);
-  await expect(page.getByTestId('uncovered')).toContainText('visitAdded elsewhereMill LaneRiverside');
+  await expect(page.getByTestId('uncovered')).toContainText('Added elsewhere · Mill Lane · Riverside');
 });
 
 test('long names fit a small dark phone with large text', async ({world}) => {

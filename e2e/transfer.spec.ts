@@ -136,8 +136,8 @@ test('each person learns of the other’s refusal, cancellation or early return'
   await lend(30);
   await button(await openInboxAt(bens, 'looking after this for Ana'), 'End loan now').click();
   await bens.getByTestId('confirm').click();
-  await expect(inboxItem(bens, 'The loan from Ana ended')).not.toContainText('Rosamund');
-  await openInboxAt(anas, 'The loan to Ben ended');
+  await expect(inboxItem(bens, 'You ended a loan early')).not.toContainText('Rosamund');
+  await openInboxAt(anas, 'Ben ended a loan early');
 });
 
 test('an introduction logged offline completes the loan on reconnecting', async ({world}) => {

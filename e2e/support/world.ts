@@ -45,6 +45,7 @@ export class World {
     for (const member of members) {
       await member.call('POST', '/groups/join', {joinCode});
       await admin.call('POST', `/groups/members/${member.id}/approve`);
+      await member.call('POST', '/news/read', {ids: (await member.pull()).news.map(({id}) => id)});
     }
     return [admin, ...members];
   }

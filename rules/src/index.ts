@@ -3,6 +3,7 @@ export * from './calendar.ts';
 export * from './calendarEvent.ts';
 export * from './checksum.ts';
 export * from './clock.ts';
+export * from './concerns.ts';
 export * from './coordinates.ts';
 export * from './crossing.ts';
 export * from './dashboard.ts';

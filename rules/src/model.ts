@@ -107,3 +107,24 @@ export interface PartnerRequest extends Addressed {
   /** The time of the invitation that this one replaced. */
   movedFrom: WallClock | null;
 }
+
+export type StandingNews =
+  'approved' | 'turned_down' | 'removed' | 'group_ended' | 'made_overseer' | 'stood_down' | 'made_admin';
+export type TransferNews = 'handed_over' | 'you_ended_loan' | 'other_ended_loan' | 'loan_cut_short';
+export type DeletionNews = 'transfer_deleted' | 'suggestion_deleted' | 'invitation_deleted' | 'deleted_as_asked';
+
+/** What happened to a user, where no other record of theirs says so. It holds nothing about any householder. */
+export interface News {
+  id: string;
+  userId: string;
+  /** The last two only go with a request to join and with a note. */
+  kind: StandingNews | TransferNews | DeletionNews | 'asked_to_join' | 'note';
+  /** With news of the user's own standing. */
+  groupName: string | null;
+  /** The other person in it. Null once that account is deleted. */
+  otherId: string | null;
+  /** The transfer or note that it tells of. */
+  subjectId: string | null;
+  readAt: Instant | null;
+  createdAt: Instant;
+}

@@ -11,7 +11,7 @@ import type {
   User,
   Visit,
 } from './entities/index.ts';
-import type {Day, Group, Instant, Member, PartnerRequest, Transfer, TransferKind, WallClock} from './model.ts';
+import type {Day, Group, Instant, Member, News, PartnerRequest, Transfer, TransferKind, WallClock} from './model.ts';
 
 /** Raised by any change that the other side would refuse, drop or miss. Release 1.0.0 is 1, and names none. */
 export const PROTOCOL = 2;
@@ -58,7 +58,7 @@ export interface Pull {
   /** `checksumOf` the account's revision and that of every RV in sight, sent or not. */
   checksum: number;
   /**
-   * Set when the reply holds the account's lists whole: `members`, `availabilitySlots`, and the transfers and
+   * Set when the reply holds the account's lists whole: `members`, `availabilitySlots`, `news`, and the transfers and
    * partner requests addressed to the caller about RVs out of their sight. Null when none changed.
    */
   accountRevision: number | null;
@@ -66,6 +66,8 @@ export interface Pull {
   group: Group | null;
   members: Member[];
   availabilitySlots: AvailabilitySlot[];
+  /** Newest first. */
+  news: News[];
   returnVisits: ReturnVisit[];
   visits: Visit[];
   transfers: Transfer[];

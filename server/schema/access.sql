@@ -202,6 +202,17 @@ CREATE POLICY mark_own ON alerts FOR UPDATE TO rv_member
 USING (user_id = (SELECT app.user_id()) AND EXISTS (SELECT FROM return_visits rv WHERE rv.id = rv_id));
 GRANT SELECT ON alerts TO rv_member;
 
+-- ## News
+
+CREATE FUNCTION app.is_told(item news, caller uuid, active_group uuid) RETURNS boolean LANGUAGE sql IMMUTABLE
+RETURN item.user_id = caller AND (item.group_id IS NULL OR item.group_id = active_group);
+
+CREATE POLICY read_own ON news FOR SELECT TO rv_member
+USING (app.is_told(news, app.user_id(), (SELECT app.active_group())));
+CREATE POLICY mark_own ON news FOR UPDATE TO rv_member
+USING (app.is_told(news, app.user_id(), (SELECT app.active_group())));
+GRANT SELECT, UPDATE (read_at) ON news TO rv_member;
+
 -- ## Transfers
 -- Members only read these and invitations. Every step is a function that checks its caller.
 
@@ -379,13 +390,13 @@ GRANT USAGE ON SCHEMA app TO rv_member;
 GRANT EXECUTE ON FUNCTION
   app.user_id, app.now, app.instant, app.new_revision, app.refuse, app.refuse_unseen, app.is_direct_write,
   app.active_group, app.overseen_group, app.administered_group, app.borrows, app.sees, app.tends,
-  app.is_offered, app.sees_transfer, app.sees_transfer_to_another, app.is_invited,
+  app.is_offered, app.sees_transfer, app.sees_transfer_to_another, app.is_invited, app.is_told,
   app.pull, app.read_page, app.range_of, app.priority_of,
-  app.set_areas, app.act_on_transfers, app.alert_message,
+  app.set_areas, app.act_on_transfers, app.mark_read, app.alert_message,
   app.push, app.apply_set, app.write, app.each, app.is_later, app.winning_fields,
   app.fingerprint, app.unsettled, app.crossed_after, app.is_news, app.is_asked_about_since
 TO rv_member;
-GRANT SELECT ON app.wire_groups, app.wire_transfers, app.wire_partner_requests TO rv_member;
+GRANT SELECT ON app.wire_groups, app.wire_transfers, app.wire_partner_requests, app.wire_news TO rv_member;
 
 -- These run past the policies, and check their caller with the functions above.
 GRANT EXECUTE ON FUNCTION

@@ -1,4 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
+import {LIMITS} from '@rvt/rules';
 import {
   createContext,
   useContext,
@@ -12,13 +13,31 @@ import {
 import {AppState} from 'react-native';
 import {useDeferredSnapshot} from '../hooks/useDeferredSnapshot';
 import {reportError} from '../services/device/crashReports';
-import {inboxItems, SEEN_KEYS, type InboxItem} from '../services/inbox/items';
+import {partsOf, type InboxItem} from '../services/inbox/item';
+import {inboxItems, SEEN_AT, SEEN_KEYS} from '../services/inbox/items';
 import type {Edit} from '../types';
 import {useObservable} from './ClientContext';
-import {useSession} from './SessionContext';
+import {useSession, useSyncStatus} from './SessionContext';
 import {useToday} from './TodayContext';
 
 const InboxContext = createContext<InboxItem[]>([]);
+
+/** Tells the server what news was seen here, for the user's other phones. After a failure, the next sync tries again. */
+function ReadMarks(): null {
+  const {online} = useSession();
+  const {lastSyncedAt} = useSyncStatus();
+  const ids = useInboxItems()
+    .flatMap(partsOf)
+    .flatMap(({news, unread}) => (news?.readAt === null && !unread ? news.id : []))
+    .slice(0, LIMITS.changesPerBatch)
+    .join();
+  useEffect(() => {
+    if (ids) {
+      online.markRead(ids.split(',')).catch(() => {});
+    }
+  }, [ids, lastSyncedAt, online]);
+  return null;
+}
 
 /** Looks through the records once for the screen, the tab's count and the notifications. */
 export function InboxProvider({children}: {children: ReactNode}): ReactElement {
@@ -29,7 +48,12 @@ export function InboxProvider({children}: {children: ReactNode}): ReactElement {
     () => inboxItems({account, records}, preferences, today),
     [account, records, preferences, today],
   );
-  return <InboxContext value={items}>{children}</InboxContext>;
+  return (
+    <InboxContext value={items}>
+      <ReadMarks />
+      {children}
+    </InboxContext>
+  );
 }
 
 export const useInboxItems = (): InboxItem[] => useContext(InboxContext);
@@ -55,13 +79,21 @@ export function useMarkAsRead(items: readonly InboxItem[]): ReadonlySet<string> 
 
   useEffect(() => {
     if (looking && items.some(item => item.unread)) {
-      const keys = items.map(item => item.key);
-      preferences.set(SEEN_KEYS, keys).catch(reportError);
+      const keys = items.flatMap(partsOf).map(item => item.key);
+      preferences
+        .set(SEEN_KEYS, keys)
+        .then(() => preferences.set(SEEN_AT, new Date().toISOString()))
+        .catch(reportError);
     }
   }, [looking, items, preferences]);
 
   // Ids rather than items, so that a write which fails and is taken back is not tried again at once.
-  const alertIds = looking ? items.flatMap(({alert}) => alert?.id ?? []).join() : '';
+  const alertIds = looking
+    ? items
+        .flatMap(partsOf)
+        .flatMap(({alert}) => alert?.id ?? [])
+        .join()
+    : '';
   useEffect(() => {
     const shown = new Set(alertIds.split(','));
     const fields = {readAt: new Date().toISOString()};

@@ -10,6 +10,7 @@ import {TransferFormScreen} from '../screens/group/TransferFormScreen';
 import {AvailabilityScreen} from '../screens/main/AvailabilityScreen';
 import {DeleteAccountScreen} from '../screens/main/DeleteAccountScreen';
 import {EraseScreen} from '../screens/main/EraseScreen';
+import {LapsedScreen} from '../screens/main/LapsedScreen';
 import {LogVisitScreen} from '../screens/main/LogVisitScreen';
 import {MonthPeopleScreen} from '../screens/main/MonthPeopleScreen';
 import {MergeTextScreen} from '../screens/main/MergeTextScreen';
@@ -23,6 +24,7 @@ import {SyncScreen} from '../screens/main/SyncScreen';
 import {AreasScreen} from '../screens/overseer/AreasScreen';
 import {GroupRvsScreen} from '../screens/overseer/GroupRvsScreen';
 import {NoteFormScreen} from '../screens/overseer/NoteFormScreen';
+import {UncoveredAreasScreen} from '../screens/overseer/UncoveredAreasScreen';
 import {screenOptions, Stack} from './Stack';
 import {Tabs} from './Tabs';
 import {whenOpened} from './whenOpened';
@@ -58,6 +60,8 @@ export function SignedInStack(): ReactElement {
       <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="Areas" component={AreasScreen} />
       <Stack.Screen name="GroupRvs" component={GroupRvsScreen} />
+      <Stack.Screen name="UncoveredAreas" component={UncoveredAreasScreen} />
+      <Stack.Screen name="Lapsed" component={LapsedScreen} />
       <Stack.Screen name="NoteForm" component={NoteFormScreen} />
       {alone && <Stack.Screen name="SignIn" component={SignInScreen} />}
       {alone && <Stack.Screen name="Erase" component={EraseScreen} />}

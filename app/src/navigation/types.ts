@@ -26,9 +26,12 @@ export type StackParams = {
   PartnerInvite: {rvId: string; toId: string; requestId?: string};
   /** Without an RV, the text is one of the user's own details. */
   MergeText: {rvId?: string; fingerprint: string};
-  NoteForm: {rvId: string};
+  /** `noteId` corrects that note. */
+  NoteForm: {rvId: string; noteId?: string};
+  Lapsed: {status: 'dormant' | 'inactive'};
   MonthPeople: {month: Month; figure: Figure};
   GroupRvs: GroupFilter | undefined;
+  UncoveredAreas: undefined;
   Areas: undefined;
   Group: undefined;
   GroupForm: {mode: 'create' | 'join'; joinCode?: string};

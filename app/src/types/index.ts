@@ -10,6 +10,7 @@ import type {
   Instant,
   InterventionNote,
   Member,
+  News,
   PartnerRequest,
   Problem,
   ReturnVisit,
@@ -43,6 +44,8 @@ export interface Account {
   group: Group | null;
   members: Member[];
   availabilitySlots: AvailabilitySlot[];
+  /** Newest first. */
+  news: News[];
   /** Addressed to this user, about RVs that they cannot see. */
   transfers: Transfer[];
   partnerRequests: PartnerRequest[];

@@ -44,6 +44,8 @@ export interface OnlineActions {
   joinGroup: (joinCode: string) => Promise<void>;
   leaveGroup: (successorId?: string) => Promise<void>;
   confirmMembers: () => Promise<void>;
+  /** Unlike the others, it leaves the store to the next sync. */
+  markRead: (newsIds: string[]) => Promise<void>;
   renewJoinCode: () => Promise<Group>;
   changeAreas: (change: AreasChange) => Promise<Group>;
   actOnMember: (userId: string, action: MemberAction) => Promise<void>;

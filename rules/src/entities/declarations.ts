@@ -132,6 +132,8 @@ export const ENTITIES = {
     fields: {
       rvId: fixed(is.id),
       text: required(is.filledText(TEXT_LIMITS.notes)),
+      /** It asks the owner to delete the RV, and waits in their Inbox until they do. */
+      asksToDelete: optional(is.flag, false),
       crossed,
       overseerId: byServer<string | null>(),
       createdAt: instantByServer(),

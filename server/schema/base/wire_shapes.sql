@@ -22,6 +22,11 @@ SELECT id, rv_id AS "rvId", from_id AS "fromId", from_name AS "fromName", to_id 
   app.instant(created_at) AS "createdAt", app.instant(updated_at) AS "updatedAt"
 FROM partner_requests;
 
+CREATE VIEW app.wire_news WITH (security_invoker) AS
+SELECT id, user_id AS "userId", kind, group_name AS "groupName", other_id AS "otherId", subject_id AS "subjectId",
+  app.instant(read_at) AS "readAt", app.instant(created_at) AS "createdAt"
+FROM news;
+
 CREATE FUNCTION app.alert_message(kind app.alert_kind) RETURNS text LANGUAGE sql IMMUTABLE
 RETURN CASE kind
   WHEN 'dormant' THEN 'A return visit has become dormant.'

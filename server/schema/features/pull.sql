@@ -15,6 +15,9 @@ BEGIN
     UNION ALL
     SELECT r.revision, r.updated_at FROM partner_requests r
     WHERE app.is_invited(r, me.id, me.group_id) AND me.membership = 'active'
+    UNION ALL
+    SELECT n.revision, n.changed_at FROM news n
+    WHERE app.is_told(n, me.id, CASE WHEN me.membership = 'active' AND NOT me.paused THEN me.group_id END)
   ) part
   WHERE me.id = app.user_id();
 END $$;
@@ -50,6 +53,7 @@ DECLARE
   page app.page := ('{}', '{}', '{}', '{}', '{}', '{}', 0, NULL)::app.page;
   members json;
   slots json;
+  told json;
 BEGIN
   IF checksums IS NOT NULL THEN
     SELECT coalesce(array_agg(range) FILTER (WHERE differ), '{}'), array_agg(differ ORDER BY range) INTO ranges, differs
@@ -77,6 +81,7 @@ BEGIN
   IF account_changed THEN
     members := (SELECT json_agg(m) FROM app.members() m);
     slots := (SELECT json_agg(s) FROM app.wire_availability_slots s);
+    told := (SELECT json_agg(n ORDER BY "createdAt" DESC, id) FROM app.wire_news n);
     page.transfers := page.transfers || ARRAY(
       SELECT to_json(t) FROM app.wire_transfers t WHERE "toId" = caller AND ("rvId" = ANY (seen)) IS NOT TRUE
     );
@@ -95,6 +100,7 @@ BEGIN
         (SELECT to_json(g) FROM app.wire_groups g) AS "group",
         coalesce(members, '[]') AS members,
         coalesce(slots, '[]') AS "availabilitySlots",
+        coalesce(told, '[]') AS news,
         page."returnVisits", page.visits, page.transfers, page."partnerRequests", page.alerts, page."interventionNotes",
         page.resume, coalesce(wanted[page.done + 1:], '{}') AS more, ranges
       FROM app.wire_users me

@@ -3,7 +3,7 @@ import type {Transaction} from '../database/transactions.ts';
 
 /** A batch holds up the writers of its groups, and on the embedded database everyone, so it is kept short. */
 const RETURN_VISITS_PER_BATCH = 25;
-const RECEIPTS_PER_BATCH = 2000;
+const FORGOTTEN_PER_BATCH = 2000;
 
 async function untilDone(unrestricted: Transaction, batch: string, size: number, serving: boolean): Promise<void> {
   for (;;) {
@@ -22,5 +22,6 @@ async function untilDone(unrestricted: Transaction, batch: string, size: number,
 /** Ends loans, marks lapsed RVs and raises their alerts. Any number of processes may run it at any time. */
 export async function runHourlyJob(unrestricted: Transaction, {serving = true} = {}): Promise<void> {
   await untilDone(unrestricted, 'private.review_next', RETURN_VISITS_PER_BATCH, serving);
-  await untilDone(unrestricted, 'private.forget_old_receipts', RECEIPTS_PER_BATCH, serving);
+  await untilDone(unrestricted, 'private.forget_old_receipts', FORGOTTEN_PER_BATCH, serving);
+  await untilDone(unrestricted, 'private.forget_old_news', FORGOTTEN_PER_BATCH, serving);
 }

@@ -2,6 +2,7 @@ import type {FastifyInstance} from 'fastify';
 import {backupRoutes} from './backups.ts';
 import {groupRoutes} from './groups.ts';
 import {meRoutes} from './me.ts';
+import {newsRoutes} from './news.ts';
 import {partnerRoutes} from './partners.ts';
 import {pullRoutes} from './pull.ts';
 import {restoreRoutes} from './restores.ts';
@@ -18,6 +19,7 @@ export async function memberRoutes(app: FastifyInstance): Promise<void> {
     groupRoutes,
     transferRoutes,
     partnerRoutes,
+    newsRoutes,
     meRoutes,
     backupRoutes,
     restoreRoutes,

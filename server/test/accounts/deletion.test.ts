@@ -26,7 +26,7 @@ onEachEngine(world => {
     await ann.propose(given, admin, undefined, {reason: 'Nearer'});
     await world.runJob();
     const traces = [ann.id, ann.email, 'Annunziata', 'Her own note', own];
-    expect(await tablesHolding(...traces)).toHaveLength(11);
+    expect(await tablesHolding(...traces)).toHaveLength(12);
 
     expect(outcome(await ann.delete('/me'))).toBe('204');
     expect(await tablesHolding(...traces)).toEqual([]);

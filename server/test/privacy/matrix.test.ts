@@ -212,6 +212,13 @@ describe.each(engines)('on the %s database', engine => {
       },
     );
 
+    test('can read only the news of one’s own standing', async () => {
+      const {allowed, denied} = await cell('news', 'select', PAUSE);
+      const ofStanding = allowed.filter(({row}) => row.group_id === null);
+      expect(ofStanding.length).toBeLessThan(allowed.length);
+      expect(reached([...allowed, ...denied])).toEqual(reached(ofStanding.map(one => ({...one, outcome: 'done'}))));
+    });
+
     test.each<[string, string[]]>([
       ['members() WHERE id = {owner}', ['admin', 'owner']],
       ['members() WHERE id = {admin}', ACTIVE],
@@ -319,6 +326,7 @@ describe.each(engines)('on the %s database', engine => {
       'active_group() g WHERE g IS NOT NULL': [...ACTIVE, 'otherAdmin'],
       'overseen_group() g WHERE g IS NOT NULL': [...ADMINS, 'overseer'],
       'administered_group() g WHERE g IS NOT NULL': ADMINS,
+      "mark_read('{}')": SIGNED_IN,
       "act_on_transfers(ARRAY[{to proposedTo}, {to suggestedTo}]::uuid[], 'accept')": ['proposedTo'],
       "act_on_transfers(ARRAY[{to proposedTo}, {to acceptedBy}]::uuid[], 'cancel')": ['owner'],
     };

@@ -3,7 +3,7 @@ import {createHash} from 'node:crypto';
 import {addDays} from '@rvt/rules';
 import {clock, DAY, engines, MINUTE, type Person as Account, type TestServer} from '../support/index.ts';
 import {day, LONG_AGO, startInThePast} from './actions.ts';
-import {isAddressedTo, isPaused, Model, openTransfer, type Person} from './model.ts';
+import {activeGroup, isAddressedTo, isPaused, Model, openTransfer, type Person} from './model.ts';
 import {STEPS, type Draw} from './steps.ts';
 
 const TOTAL_STEPS = Number(process.env.STEPS ?? 1000);
@@ -42,15 +42,24 @@ describe.each(engines)('on the %s database', engine => {
       const strayAlerts = pull.alerts.filter(
         ({userId, rvId}) => userId !== person.id || !sql.returnVisits.includes(rvId),
       );
+      const strayNews = pull.news.filter(
+        ({userId, groupName, otherId}) =>
+          userId !== person.id ||
+          (groupName === null && (!activeGroup(person) || isPaused(person))) ||
+          (otherId !== null && !model.people.some(({id}) => id === otherId)),
+      );
+      const lastTold = pull.news.find(({groupName, readAt}) => groupName !== null && readAt === null)?.kind;
       const expected = model.sightOf(person);
       const standing = pull.me.membership === 'active' ? pull.me.role : pull.me.groupId ? 'pending' : 'none';
       const context = {person: model.people.indexOf(person), after: history.slice(-12).join(', ')};
-      expect({context, standing, sql, http, strayAlerts}).toEqual({
+      expect({context, standing, sql, http, strayAlerts, strayNews, lastTold}).toEqual({
         context,
         standing: person.standing,
         sql: expected,
         http: expected,
         strayAlerts: [],
+        strayNews: [],
+        lastTold: person.lastTold,
       });
     });
     await Promise.all(checks);

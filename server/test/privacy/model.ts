@@ -11,6 +11,8 @@ export interface Person {
   id: string;
   group: Group | null;
   standing: 'none' | 'pending' | 'publisher' | 'overseer';
+  /** The last thing that someone else did to their standing, until they have read of it. */
+  lastTold?: string;
 }
 
 export interface Rv {
@@ -151,10 +153,10 @@ export class Model {
     const groupEnds = isAdmin(person) && !successor;
     if (isAdmin(person) && successor) {
       group!.admin = successor;
-      successor.standing = 'overseer';
+      Object.assign(successor, {standing: 'overseer', lastTold: 'made_admin'});
     }
     for (const leaver of groupEnds ? this.people.filter(other => other.group === group) : [person]) {
-      Object.assign(leaver, {group: null, standing: 'none'});
+      Object.assign(leaver, {group: null, standing: 'none'}, leaver !== person && {lastTold: 'group_ended'});
       this.stints = this.stints.filter(stint => stint.person !== leaver);
     }
     this.end(({from, to, suggestedBy, approved}) => [from, to, !approved && suggestedBy].includes(person));

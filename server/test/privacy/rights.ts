@@ -41,6 +41,10 @@ export function rightsIn(scene: () => Scene): Record<string, Rights> {
   ];
   const noteAuthor: Right = ['its author, while an overseer', row => among(row.overseer_id, rv(row.rv_id).overseers)];
   const alerted: Right = ['its user, while they see its RV', row => among(row.user_id, viewers(rv(row.rv_id)))];
+  const told: Right = [
+    'its user, while in the group whose work it tells of',
+    row => (row.group_id === null ? named(row.user_id) : among(row.user_id, ACTIVE)),
+  ];
 
   return {
     return_visits: {
@@ -64,8 +68,8 @@ export function rightsIn(scene: () => Scene): Record<string, Rights> {
       insert: ['an overseer', row => rv(row.rv_id).overseers],
       update: noteAuthor,
       delete: noteAuthor,
-      insertable: 'text stamps id rv_id created_at',
-      updatable: 'text stamps crossed',
+      insertable: 'text asks_to_delete stamps id rv_id created_at',
+      updatable: 'text asks_to_delete stamps crossed',
     },
     transfers: {select: addressed},
     partner_requests: {select: addressed},
@@ -76,6 +80,7 @@ export function rightsIn(scene: () => Scene): Record<string, Rights> {
       ],
     },
     alerts: {select: alerted, update: alerted, updatable: 'read_at stamps'},
+    news: {select: told, update: told, updatable: 'read_at'},
     users: {
       select: self,
       update: self,

@@ -76,8 +76,8 @@ const NAMING_A_SUCCESSOR = {
   'DELETE /me': (as: Client, successorId: string) => as.delete(`/me?successorId=${successorId}`),
 };
 
-/** It answers 200 with the ids that it took. */
-const NAMING_A_LIST = ['POST /sync/page', 'POST /sync/repair', 'POST /visits/claim'];
+/** Each passes over the ids that it does not take. */
+const NAMING_A_LIST = ['POST /sync/page', 'POST /sync/repair', 'POST /visits/claim', 'POST /news/read'];
 
 const OPEN_TO_ALL = [
   'GET /health',
@@ -186,6 +186,15 @@ describe.each(engines)('on the %s database', engine => {
       const ids = [randomUUID(), ...(await hiddenFrom(name, 'visits'))];
       expect((await scene.people[name].post('/visits/claim', {ids})).body).toEqual({claimed: []});
     }
+  });
+
+  test('cannot tell hidden from missing by POST /news/read, or mark another’s news', async () => {
+    const before = await server.sql('SELECT * FROM news ORDER BY id');
+    for (const name of SIGNED_IN) {
+      const mark = async (ids: string[]) => comparable(await scene.people[name].post('/news/read', {ids}));
+      expect(await mark(await hiddenFrom(name, 'news'))).toEqual(await mark([randomUUID()]));
+    }
+    expect(await server.sql('SELECT * FROM news ORDER BY id')).toEqual(before);
   });
 
   test('cannot tell hidden from deleted by creating a record with that id', async () => {

@@ -36,6 +36,16 @@ const manage = (action: string, weight: number, standing: Person['standing'] | n
   apply,
 });
 
+const becomes =
+  (standing: Person['standing'], lastTold: string): Step['apply'] =>
+  ({other}) =>
+    Object.assign(other, {standing, lastTold});
+
+function putOut({model, other}: Draw): void {
+  other.lastTold = other.standing === 'pending' ? 'turned_down' : 'removed';
+  model.depart(other);
+}
+
 const act = (action: string, weight: number, allowed: Step['allowed'], effect: Partial<Transfer>): Step => ({
   weight,
   mayDoNothing: true,
@@ -101,11 +111,17 @@ export const STEPS: Record<string, Step> = {
     send: (as, {other}) => as.post('/groups/join', {joinCode: other.group?.joinCode ?? 'ZZZZZZZZ'}),
     apply: ({actor, other}) => Object.assign(actor, {group: other.group, standing: 'pending'}),
   },
-  admit: manage('approve', 20, 'pending', ({other}) => (other.standing = 'publisher')),
-  promote: manage('promote', 2, 'publisher', ({other}) => (other.standing = 'overseer')),
-  demote: manage('demote', 2, 'overseer', ({other}) => (other.standing = 'publisher')),
-  remove: manage('remove', 2, null, ({model, other}) => model.depart(other)),
-  turnDown: {...manage('decline', 3, 'pending', ({model, other}) => model.depart(other)), mayDoNothing: undefined},
+  admit: manage('approve', 20, 'pending', becomes('publisher', 'approved')),
+  promote: manage('promote', 2, 'publisher', becomes('overseer', 'made_overseer')),
+  demote: manage('demote', 2, 'overseer', becomes('publisher', 'stood_down')),
+  remove: manage('remove', 2, null, putOut),
+  turnDown: {...manage('decline', 3, 'pending', putOut), mayDoNothing: undefined},
+  readNews: {
+    weight: 3,
+    allowed: () => true,
+    send: async as => as.post('/news/read', {ids: (await as.get('/sync')).body.news.map(({id}) => id)}),
+    apply: ({actor}) => delete actor.lastTold,
+  },
   editAreas: {
     weight: 1,
     allowed: ({actor}) => actor.standing === 'overseer' && !isPaused(actor),
@@ -191,7 +207,7 @@ export const STEPS: Record<string, Step> = {
     weight: 2,
     needs: 'rv',
     allowed: ({actor, rv}) => oversees(actor, rv),
-    send: (as, {rv}) => create(as, 'interventionNote', {rvId: rv.id, text: 'Shall I come along?'}),
+    send: (as, {rv, days}) => create(as, 'interventionNote', {rvId: rv.id, text: 'Hello', asksToDelete: days > 0}),
     apply: ({rv}, {id}) => rv.notes.push(id),
   },
   invite: {

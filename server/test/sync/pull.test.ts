@@ -102,7 +102,9 @@ onEachEngine(world => {
     const {admin, ann, bob} = await world.group();
     const [lent, offered] = [await ann.addRv(), await ann.addRv()];
     await handOver(ann, lent, bob, 1);
-    await ann.post('/partner-requests', {rvId: offered, toId: bob.id});
+    const invitation = await ann.post('/partner-requests', {rvId: offered, toId: bob.id});
+    // A standing one would leave news of its deletion, which is a write.
+    await bob.post(`/partner-requests/${invitation.body.id}/decline`);
     await ann.addRv();
     const events = [() => goToDay(2), () => ann.delete(`/rvs/${offered}`), () => admin.onMember(bob, 'promote')];
     for (const event of events) {

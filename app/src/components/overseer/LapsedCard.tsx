@@ -11,7 +11,7 @@ import {Cluster} from '../layout/Cluster';
 import {Row} from '../layout/Row';
 import {StatusBadge} from '../rv/StatusBadge';
 
-const SHOWN = 5;
+const SHOWN = 3;
 
 export function LapsedCard({lapsed, moment}: {lapsed: ReturnVisit[]; moment: Moment}): ReactElement {
   const navigation = useNavigation();

@@ -8,9 +8,11 @@ import {isOverseer} from '../../utils/people';
 import {Button} from '../controls/Button';
 import {OnlineButton} from '../controls/OnlineButton';
 import {Cluster} from '../layout/Cluster';
+import {AskToDeleteButton} from '../overseer/AskToDeleteButton';
 
 /** What this user may ask of others about an RV. An overseer who has it on loan has the rights of both. */
-export function RvActions({record: {rv, transfers}, standing}: {record: RvRecord; standing: Standing}): ReactElement {
+export function RvActions({record, standing}: {record: RvRecord; standing: Standing}): ReactElement {
+  const {rv, transfers} = record;
   const {navigate} = useNavigation();
   const oversees = isOverseer(useAccount()) && standing !== 'owner';
   const tends = standing !== 'overseer';
@@ -48,6 +50,7 @@ export function RvActions({record: {rv, transfers}, standing}: {record: RvRecord
           )}
         </Cluster>
       )}
+      {oversees && <AskToDeleteButton record={record} />}
     </>
   );
 }

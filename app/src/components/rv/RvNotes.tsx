@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {localDay} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {useDialogs} from '../../context/DialogContext';
@@ -12,11 +13,13 @@ import {Button} from '../controls/Button';
 import {ShowMore} from '../controls/ShowMore';
 import {Text} from '../display/Text';
 import {Card} from '../layout/Card';
+import {Cluster} from '../layout/Cluster';
 import {Row} from '../layout/Row';
 import {PendingMark} from '../sync/PendingMark';
 
 /** Intervention notes, which everyone who sees the RV reads. */
 export function RvNotes({record}: {record: RvRecord}): ReactElement | null {
+  const {navigate} = useNavigation();
   const account = useAccount();
   const today = useToday();
   const {confirm} = useDialogs();
@@ -37,7 +40,14 @@ export function RvNotes({record}: {record: RvRecord}): ReactElement | null {
             <Text selectable>{text}</Text>
             {pending && <PendingMark />}
             {overseerId === account.me.id && isOverseer(account) && (
-              <Button kind="plain" title={t('rv.notes.delete')} onPress={() => remove(id)} />
+              <Cluster>
+                <Button
+                  kind="plain"
+                  title={t('overseer.note.correct')}
+                  onPress={() => navigate('NoteForm', {rvId: record.rv.id, noteId: id})}
+                />
+                <Button kind="plain" title={t('rv.notes.delete')} onPress={() => remove(id)} />
+              </Cluster>
             )}
           </Row>
         )}

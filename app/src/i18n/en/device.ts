@@ -42,7 +42,8 @@ export const device = {
     about: {
       transfer: 'News about a transfer',
       partner: 'News about a partner request',
-      lapse: 'A return visit needs attention',
+      lapse: 'Return visits need attention',
+      news: 'News from your group',
       note: 'A note from your overseer',
       join: 'Someone asks to join your group',
     },

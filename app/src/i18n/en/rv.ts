@@ -20,6 +20,7 @@ export const rv = {
     partnerId: 'Partner',
     isIntroduction: 'Introduction',
     isStudy: 'Bible study',
+    asksToDelete: 'Asks to delete the record',
     archived: 'Archived',
     text: 'Note',
   },

@@ -7,7 +7,7 @@ import {TabScreen} from '../../components/layout/TabScreen';
 import {OncePulled} from '../../components/sync/OncePulled';
 import {useInboxItems, useMarkAsRead} from '../../context/InboxContext';
 import {t} from '../../i18n';
-import {INBOX_SECTIONS, type InboxItem} from '../../services/inbox/items';
+import {INBOX_SECTIONS, type InboxItem} from '../../services/inbox/item';
 import {GAP} from '../../theme';
 
 type Line = InboxItem | {kind: 'heading'; key: InboxItem['section']};

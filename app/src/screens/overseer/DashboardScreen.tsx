@@ -1,16 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
-import {dashboardOf, INTEREST_LEVELS, STATUSES} from '@rvt/rules';
-import {memo, useMemo, type ReactElement} from 'react';
+import {INTEREST_LEVELS, PROGRESS_STAGES, STATUSES} from '@rvt/rules';
+import {memo, type ReactElement} from 'react';
 import {Button} from '../../components/controls/Button';
 import {EmptyState} from '../../components/display/EmptyState';
-import {Text} from '../../components/display/Text';
 import {Card} from '../../components/layout/Card';
 import {Row} from '../../components/layout/Row';
 import {TabScreen} from '../../components/layout/TabScreen';
+import {AreasCard} from '../../components/overseer/AreasCard';
+import {ConcernsCard} from '../../components/overseer/ConcernsCard';
 import {CountsCard} from '../../components/overseer/CountsCard';
 import {LapsedCard} from '../../components/overseer/LapsedCard';
+import {useDashboard} from '../../components/overseer/useDashboard';
 import {OncePulled} from '../../components/sync/OncePulled';
-import {useToday} from '../../context/TodayContext';
 import {useDeferredSnapshot} from '../../hooks/useDeferredSnapshot';
 import {t} from '../../i18n';
 import type {Snapshot} from '../../types';
@@ -20,12 +21,8 @@ const HIGHEST_FIRST = [...INTEREST_LEVELS].reverse();
 
 const Dashboard = memo(function Dashboard({account, records}: Pick<Snapshot, 'account' | 'records'>): ReactElement {
   const navigation = useNavigation();
-  const today = useToday();
-  const {moment, total, byInterest, byStatus, byMember, lapsed, uncoveredAreas} = useMemo(() => {
-    const moment = {today, now: new Date().toISOString()};
-    const rvs = [...records.values()].map(record => record.rv);
-    return {moment, ...dashboardOf(rvs, account.group?.areas ?? [], account.members, moment)};
-  }, [records, account, today]);
+  const dashboard = useDashboard({account, records});
+  const {moment, total, studies, byInterest, byStatus, byStage, byMember, lapsed, areas} = dashboard;
 
   return (
     <>
@@ -35,16 +32,26 @@ const Dashboard = memo(function Dashboard({account, records}: Pick<Snapshot, 'ac
         </EmptyState>
       ) : (
         <>
+          <ConcernsCard dashboard={dashboard} />
           <Card icon="groups" title={account.group?.name}>
             <Row
+              icon="search"
               label={t('overseer.all')}
-              value={total.toLocaleString()}
+              figure={total}
               onPress={() => navigation.navigate('GroupRvs')}
+            />
+            <Row
+              testID="group-studies"
+              icon="menu-book"
+              label={t('overseer.pick.studies')}
+              figure={studies.length}
+              onPress={() => navigation.navigate('GroupRvs', {pick: 'studies'})}
             />
           </Card>
           <CountsCard
             testID="by-interest"
             icon="favorite"
+            tileWidth={64}
             title={t('overseer.byInterest')}
             counts={HIGHEST_FIRST.map(interest => ({
               label: t('overseer.level', {interest, word: t(`common.interest.${interest}`)}),
@@ -55,6 +62,7 @@ const Dashboard = memo(function Dashboard({account, records}: Pick<Snapshot, 'ac
           <CountsCard
             testID="by-status"
             icon="update"
+            tileWidth={64}
             title={t('overseer.byStatus')}
             counts={STATUSES.map(status => ({
               label: t(`common.status.${status}`),
@@ -62,10 +70,22 @@ const Dashboard = memo(function Dashboard({account, records}: Pick<Snapshot, 'ac
               filter: {statuses: [status]},
             }))}
           />
+          <CountsCard
+            testID="by-stage"
+            icon="trending-up"
+            tileWidth={90}
+            title={t('overseer.byStage')}
+            counts={PROGRESS_STAGES.map(stage => ({
+              label: t(`common.stage.${stage}`),
+              count: byStage[stage],
+              filter: {stages: [stage]},
+            }))}
+          />
           <LapsedCard lapsed={lapsed} moment={moment} />
           <CountsCard
             testID="by-member"
             icon="people"
+            tileWidth={90}
             title={t('overseer.byMember')}
             counts={byMember.map(({member: {id}, count}) => ({
               label: nameOf(account, id),
@@ -75,18 +95,7 @@ const Dashboard = memo(function Dashboard({account, records}: Pick<Snapshot, 'ac
           />
         </>
       )}
-      <Card testID="uncovered" icon="map" title={t('overseer.uncovered')}>
-        {uncoveredAreas.length === 0 && <Text tone="secondary">{t('overseer.uncoveredNone')}</Text>}
-        {uncoveredAreas.map(area => (
-          <Row key={area} label={area} />
-        ))}
-        <Button
-          kind="outline"
-          icon="edit"
-          title={t('overseer.areas.edit')}
-          onPress={() => navigation.navigate('Areas')}
-        />
-      </Card>
+      <AreasCard areas={areas} atFirst={5} />
     </>
   );
 });

@@ -12,21 +12,22 @@ import type {ScreenOf} from '../../navigation/types';
 import {newId} from '../../services';
 
 export function NoteFormScreen({navigation, route}: ScreenOf<'NoteForm'>): ReactElement {
-  const {rvId} = route.params;
+  const {rvId, noteId} = route.params;
   const {store} = useSession();
   const {record} = useLastSeenRecord(rvId);
+  const stored = record?.interventionNotes.find(note => note.id === noteId);
   const form = useForm({
-    initialValues: {id: newId(), text: ''},
+    initialValues: {id: noteId ?? newId(), text: stored?.text ?? '', seenText: stored?.text},
     toInput: ({text}) => ({text}),
     schema: noteFields,
-    onSubmit: async ({id, text}) => {
-      await store.write({
-        op: 'create',
-        entity: 'interventionNote',
-        id,
-        fields: {rvId, text: text.trim()},
-        lastSeen: record?.rv,
-      });
+    onSubmit: async ({id, text, seenText}) => {
+      const note = {entity: 'interventionNote', id, lastSeen: record?.rv} as const;
+      const fields = {text: text.trim()};
+      await store.write(
+        noteId
+          ? {...note, op: 'update', fields, before: {text: seenText}}
+          : {...note, op: 'create', fields: {...fields, rvId}},
+      );
       navigation.goBack();
     },
   });
@@ -34,7 +35,7 @@ export function NoteFormScreen({navigation, route}: ScreenOf<'NoteForm'>): React
     return <RvGone />;
   }
   return (
-    <FormScreen title={t('overseer.note.title')} form={form}>
+    <FormScreen title={t(noteId ? 'overseer.note.correct' : 'overseer.note.title')} form={form}>
       <Card>
         <TextField
           testID="note-text"

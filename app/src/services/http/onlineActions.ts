@@ -41,6 +41,7 @@ export function createOnlineActions(call: Call, sync: Syncer): OnlineActions {
     },
     leaveGroup: successorId => post('/groups/leave', {successorId}),
     confirmMembers: () => post('/groups/confirm', {}),
+    markRead: ids => call({method: 'POST', url: '/news/read', data: {ids}}),
     renewJoinCode: () => post('/groups/join-code', {}, 'id'),
     changeAreas: change => act({method: 'PATCH', url: '/groups/areas', data: change, expect: 'id'}),
     actOnMember: (userId, action) => post(`/groups/members/${userId}/${action}`, {}),

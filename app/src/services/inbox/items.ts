@@ -1,61 +1,17 @@
-/** The Inbox is worked out from the records, so it is the same offline, and nothing in it can outlive its cause. */
-import {
-  addDays,
-  dayOf,
-  daysBetween,
-  DORMANT_AFTER_DAYS,
-  INACTIVE_AFTER_DAYS,
-  invitationStep,
-  LIVE_STEPS,
-  LOAN_WARNING_DAYS,
-  partyTo,
-  quietSince,
-  statusOn,
-  stepOf,
-  type Alert,
-  type Day,
-  type InterventionNote,
-  type Member,
-  type PartnerRequest,
-  type Transfer,
-  type TransferParty,
-  type TransferStep,
-} from '@rvt/rules';
+/** The Inbox is worked out from the records, so it is the same offline. */
+import {addDays, daysBetween, invitationStep, LIVE_STEPS, LOAN_WARNING_DAYS, partyTo, stepOf} from '@rvt/rules';
+import type {Day, PartnerRequest, Transfer, TransferParty, TransferStep} from '@rvt/rules';
 import groupBy from 'lodash/groupBy';
+import max from 'lodash/max';
 import sortBy from 'lodash/sortBy';
 import type {Account, RvRecord, Snapshot} from '../../types';
-import {askingToJoin, isMine, isOverseer} from '../../utils/people';
+import {isRecent, readAtOf, type InboxItem} from './item';
+import {lapseItems} from './lapses';
+import {joinItems, newsItems, noteItems} from './news';
 
-/** The session preference that holds the keys of the items that the user has seen. */
+/** The session preferences that hold the keys of the items that the user has seen, and when they last did. */
 export const SEEN_KEYS = 'inboxSeen';
-
-/** How long an item stays once nothing more will come of it. */
-const KEEP_DAYS = 14;
-
-export const INBOX_SECTIONS = ['yourMove', 'underWay', 'news'] as const;
-
-type Subject =
-  | {kind: 'transfer'; transfers: [Transfer, ...Transfer[]]}
-  | {kind: 'partner'; request: PartnerRequest}
-  | {kind: 'lapse'; status: 'dormant' | 'inactive'; record: RvRecord}
-  | {kind: 'note'; note: InterventionNote}
-  | {kind: 'join'; member: Member};
-
-export type InboxItem = Subject & {
-  /** Holds only ids and dates. It changes whenever there is news, so an answer is a new item. */
-  key: string;
-  section: (typeof INBOX_SECTIONS)[number];
-  /** A day or an instant, to sort by. */
-  at: string;
-  /** False for a step that only the user could have taken. */
-  unread: boolean;
-  /** Absent when the RV is out of the user's sight. */
-  record?: RvRecord;
-  /** The server's alert of the same thing, which carries the read mark to the user's other phones. */
-  alert?: Alert;
-};
-
-const isRecent = (at: string, today: Day): boolean => daysBetween(at, today) <= KEEP_DAYS;
+export const SEEN_AT = 'inboxSeenAt';
 
 /** Who did not bring a step about, and so is told of it. */
 const TOLD: Record<TransferStep, readonly TransferParty[]> = {
@@ -69,7 +25,7 @@ const TOLD: Record<TransferStep, readonly TransferParty[]> = {
   cancelled: ['recipient', 'suggester'],
   expired: ['sender', 'recipient'],
   rejected: ['suggester'],
-  withdrawn: [],
+  withdrawn: ['sender'],
 };
 
 export const isDueBack = (transfer: Transfer, today: Day): boolean =>
@@ -131,46 +87,6 @@ function partnerItems(request: PartnerRequest, {me}: Account, today: Day, record
   ];
 }
 
-function lapseItems(record: RvRecord, account: Account, today: Day): InboxItem[] {
-  const status = statusOn(record.rv, today);
-  if (status !== 'dormant' && status !== 'inactive') {
-    return [];
-  }
-  const told = isMine(record.rv, account.me.id) || (status === 'inactive' && isOverseer(account));
-  const alert = record.alerts.find(({kind}) => kind === status);
-  if (!told || (alert?.readAt && !isRecent(alert.readAt, today))) {
-    return [];
-  }
-  const at = addDays(dayOf(quietSince(record.rv)), status === 'dormant' ? DORMANT_AFTER_DAYS : INACTIVE_AFTER_DAYS);
-  const key = `${status}:${record.rv.id}:${at}`;
-  return [{kind: 'lapse', status, key, section: 'news', at, unread: true, record, alert}];
-}
-
-const noteItems = (record: RvRecord, account: Account, today: Day): InboxItem[] =>
-  record.interventionNotes
-    .filter(
-      note => isMine(record.rv, account.me.id) && note.overseerId !== account.me.id && isRecent(note.createdAt, today),
-    )
-    .map(note => ({
-      kind: 'note',
-      note,
-      key: `note:${note.id}`,
-      section: 'news',
-      at: note.createdAt,
-      unread: true,
-      record,
-    }));
-
-const joinItems = (account: Account, today: Day): InboxItem[] =>
-  askingToJoin(account).map(member => ({
-    kind: 'join',
-    member,
-    key: `join:${member.id}`,
-    section: 'yourMove',
-    at: today,
-    unread: true,
-  }));
-
 const addressedItems = (lists: Account | RvRecord, account: Account, today: Day, record?: RvRecord): InboxItem[] => [
   ...lists.transfers.flatMap(transfer => transferItems(transfer, account, today, record)),
   ...lists.partnerRequests.flatMap(request => partnerItems(request, account, today, record)),
@@ -209,6 +125,20 @@ function joinProposals(items: InboxItem[]): InboxItem[] {
   });
 }
 
+function joinBundles(items: InboxItem[]): InboxItem[] {
+  return Object.entries(groupBy(items, item => item.bundle ?? item.key)).map(([key, parts]) => {
+    const first = parts[0]!;
+    if (first.kind !== 'lapse' && !(first.kind === 'news' && first.bundle)) {
+      return first;
+    }
+    const record = parts.length === 1 ? first.record : undefined;
+    return {...first, key, parts, record, unread: parts.some(part => part.unread)};
+  });
+}
+
+const transferIdOf = (item: InboxItem): string | undefined =>
+  item.kind === 'transfer' ? item.transfers[0].id : undefined;
+
 /** Newest first. */
 export function inboxItems(
   {account, records}: Pick<Snapshot, 'account' | 'records'>,
@@ -216,11 +146,26 @@ export function inboxItems(
   today: Day,
 ): InboxItem[] {
   const seen = new Set(preferences[SEEN_KEYS] as string[] | undefined);
-  return joinProposals([
-    ...joinItems(account, today),
+  const fromRecords = [
     ...addressedItems(account, account, today),
     ...[...records.values()].flatMap(record => recordItems(record, account, today)),
-  ])
-    .map(item => (item.unread && (seen.has(item.key) || item.alert?.readAt) ? {...item, unread: false} : item))
-    .sort((a, b) => ((a.at === b.at ? a.key < b.key : a.at > b.at) ? -1 : 1));
+  ];
+  const recordOf = new Map(fromRecords.map(item => [transferIdOf(item), item.record]));
+  // News of a transfer says more than its row does, and takes its place.
+  const told = new Set<unknown>(account.news.map(({subjectId}) => subjectId));
+  return joinBundles(
+    joinProposals([
+      ...joinItems(account, today),
+      ...newsItems(account, today, id => (id === null ? undefined : recordOf.get(id))),
+      ...fromRecords.filter(item => !told.has(transferIdOf(item))),
+    ])
+      .map(item => (item.unread && (seen.has(item.key) || readAtOf(item)) ? {...item, unread: false} : item))
+      .sort((a, b) => ((a.at === b.at ? a.key < b.key : a.at > b.at) ? -1 : 1)),
+  );
+}
+
+/** A bundle is announced once however it grows, as it does during an import, and again only after it was read. */
+export function noticeIdOf({key, parts}: InboxItem, preferences: Readonly<Record<string, unknown>>): string {
+  const lastRead = parts && max([preferences[SEEN_AT] as string | undefined, ...parts.map(readAtOf)]);
+  return lastRead ? `${key}:${lastRead}` : key;
 }

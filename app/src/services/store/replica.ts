@@ -42,6 +42,7 @@ export const accountOf = (me: User): Account => ({
   group: null,
   members: [],
   availabilitySlots: [],
+  news: [],
   transfers: [],
   partnerRequests: [],
 });
@@ -177,6 +178,7 @@ export class Replica {
     const lists = pull.accountRevision !== null && {
       members: pull.members,
       availabilitySlots: pull.availabilitySlots,
+      news: pull.news,
       transfers: outOfSight(pull.transfers, sent),
       partnerRequests: outOfSight(pull.partnerRequests, sent),
     };

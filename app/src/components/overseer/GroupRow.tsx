@@ -1,0 +1,38 @@
+import {stalledTransfer} from '@rvt/rules';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useAccount} from '../../context/SessionContext';
+import {useToday} from '../../context/TodayContext';
+import {t} from '../../i18n';
+import {GAP} from '../../theme';
+import type {RvRecord} from '../../types';
+import {isMine, nameOf} from '../../utils/people';
+import {Notice} from '../display/Notice';
+import {RvCard} from '../list/RvCard';
+import {AskToDeleteButton} from './AskToDeleteButton';
+
+export function GroupRow({record, query}: {record: RvRecord; query: string}): ReactElement {
+  const account = useAccount();
+  const stall = stalledTransfer(record, useToday());
+  const {id} = account.me;
+  return (
+    <View testID="group-rv" style={styles.row}>
+      <RvCard
+        record={record}
+        query={query}
+        ownerName={nameOf(account, isMine(record.rv, id) ? id : record.rv.ownerId)}
+      />
+      {stall && (
+        <Notice
+          text={t(`overseer.stall.${stall.moverId === id ? 'you' : stall.awaited}`, {
+            count: stall.days,
+            name: nameOf(account, stall.moverId),
+          })}
+        />
+      )}
+      {query.trim() !== '' && <AskToDeleteButton record={record} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({row: {gap: 4, paddingBottom: GAP}});

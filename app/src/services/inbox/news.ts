@@ -1,0 +1,56 @@
+/** The items that rest on the server's news. Each stays until it has been read, and two weeks more. */
+import {localDay, type Day, type News} from '@rvt/rules';
+import type {Account, RvRecord} from '../../types';
+import {askingToJoin, isMine} from '../../utils/people';
+import {isRecent, type InboxItem} from './item';
+
+const stays = ({readAt}: News, today: Day): boolean => readAt === null || isRecent(readAt, today);
+
+/** `recordOf` finds the RV of a transfer, while it is in sight. */
+export const newsItems = (
+  account: Account,
+  today: Day,
+  recordOf: (transferId: string | null) => RvRecord | undefined,
+): InboxItem[] =>
+  account.news.flatMap((news): InboxItem[] => {
+    const {id, kind: what, groupName, otherId, subjectId, createdAt: at} = news;
+    if (what === 'asked_to_join' || what === 'note' || !stays(news, today)) {
+      return [];
+    }
+    const bundle = groupName === null ? `${what}:${otherId}:${localDay(new Date(at))}` : undefined;
+    return [
+      {
+        kind: 'news',
+        what,
+        news,
+        key: `news:${id}`,
+        section: 'news',
+        at,
+        unread: true,
+        bundle,
+        record: recordOf(subjectId),
+      },
+    ];
+  });
+
+export const noteItems = (record: RvRecord, account: Account, today: Day): InboxItem[] =>
+  record.interventionNotes.flatMap((note): InboxItem[] => {
+    const {id} = account.me;
+    if (!isMine(record.rv, id) || note.overseerId === id) {
+      return [];
+    }
+    const news = account.news.find(({subjectId}) => subjectId === note.id);
+    const waits = note.asksToDelete && record.rv.ownerId === id;
+    if (!waits && !(news ? stays(news, today) : isRecent(note.createdAt, today))) {
+      return [];
+    }
+    const section = waits ? 'yourMove' : 'news';
+    return [{kind: 'note', note, key: `note:${note.id}`, section, at: note.createdAt, unread: true, record, news}];
+  });
+
+export const joinItems = (account: Account, today: Day): InboxItem[] =>
+  askingToJoin(account).map(member => {
+    const asked = account.news.find(({kind, otherId}) => kind === 'asked_to_join' && otherId === member.id);
+    const key = `join:${asked?.id ?? member.id}`;
+    return {kind: 'join', member, key, section: 'yourMove', at: asked?.createdAt ?? today, unread: true};
+  });

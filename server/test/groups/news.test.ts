@@ -1,0 +1,98 @@
+import {day, goToDay, handOver, onEachEngine, type Publisher} from '../support/world.ts';
+
+onEachEngine(world => {
+  let admin, ann, bob, join, joinCode;
+  const newsOf = async (person: Publisher) => (await person.pull()).news;
+  const read = async (person: Publisher) => person.post('/news/read', {ids: (await newsOf(person)).map(({id}) => id)});
+  const unread = async (person: Publisher) =>
+    (await newsOf(person))
+      .filter(({readAt}) => !readAt)
+      .map(({kind, otherId, groupName}) => [kind, groupName ?? otherId]);
+
+  beforeEach(async () => {
+    ({admin, ann, bob, join, joinCode} = await world.group());
+    await Promise.all([ann, bob].map(read));
+  });
+
+  test('each change of standing reaches a phone that was away, and nobody else', async () => {
+    const cy = await join('Cy', {approved: false});
+    const {cursor} = await cy.pull();
+    await admin.onMember(cy, 'decline');
+    await cy.post('/groups/join', {joinCode});
+    for (const action of ['approve', 'promote', 'demote']) {
+      await admin.onMember(cy, action);
+    }
+    await admin.post('/groups/leave', {successorId: cy.id});
+    goToDay(1);
+    expect((await cy.pull(cursor)).news.map(({kind}) => kind).sort()).toEqual(
+      ['turned_down', 'approved', 'made_overseer', 'stood_down', 'made_admin'].sort(),
+    );
+    expect([await unread(admin), await unread(ann)]).toEqual([[], []]);
+  });
+
+  test('a second request to join is other news than the first, and none outlasts its request', async () => {
+    const cy = await join('Cy', {approved: false});
+    const [first] = await newsOf(admin);
+    await cy.post('/groups/leave', {});
+    expect(await newsOf(admin)).toEqual([]);
+    await cy.post('/groups/join', {joinCode});
+    expect(await unread(admin)).toEqual([['asked_to_join', cy.id]]);
+    expect((await newsOf(admin))[0].id).not.toBe(first.id);
+  });
+
+  test('a loan that ends early says who ended it, and one that runs out is no news', async () => {
+    await bob.step(await handOver(ann, await ann.addRv(), bob, 5), 'return');
+    expect([await unread(ann), await unread(bob)]).toEqual([[['other_ended_loan', bob.id]], []]);
+    await read(ann);
+
+    await handOver(ann, await ann.addRv(), bob, 2);
+    await handOver(ann, await ann.addRv(), bob, 9);
+    goToDay(4);
+    await world.runJob();
+    expect(await unread(ann)).toEqual([]);
+    await admin.onMember(bob, 'remove');
+    expect([await unread(ann), await unread(bob)]).toEqual([[['loan_cut_short', bob.id]], [['removed', 'Riverside']]]);
+  });
+
+  test('a former owner keeps word of the hand-over', async () => {
+    const {id} = await handOver(ann, await ann.addRv(), bob);
+    expect(await ann.pull()).toMatchObject({transfers: [], news: [{kind: 'handed_over', subjectId: id}, {}]});
+  });
+
+  test('a deletion tells all who were waiting on the record, and nothing of it', async () => {
+    const rvId = await ann.addRv({alias: 'Rosamund'});
+    await ann.step((await ann.propose(rvId, bob)).body, 'cancel');
+    await ann.post('/partner-requests', {rvId, toId: bob.id, proposedAt: day(2), message: 'Rosamund'});
+    await admin.propose(rvId, bob);
+    await admin.write('create', 'interventionNote', undefined, {rvId, text: 'Rosamund', asksToDelete: true});
+    expect(await unread(ann)).toEqual([['note', null]]);
+
+    await ann.delete(`/rvs/${rvId}`);
+    expect((await Promise.all([ann, bob, admin].map(unread))).map(told => told.sort())).toEqual([
+      [],
+      ['invitation_deleted', 'transfer_deleted'].map(kind => [kind, ann.id]),
+      ['deleted_as_asked', 'suggestion_deleted'].map(kind => [kind, ann.id]),
+    ]);
+    expect(JSON.stringify(await world.sql('TABLE news'))).not.toMatch(new RegExp(`Rosamund|${rvId}`));
+  });
+
+  test('news of a deleted account arrives without its id', async () => {
+    await ann.post('/partner-requests', {rvId: await ann.addRv(), toId: bob.id});
+    expect((await ann.delete('/me')).status).toBe(204);
+    expect(await unread(bob)).toEqual([['invitation_deleted', null]]);
+    expect(JSON.stringify(await world.sql('TABLE news'))).not.toContain(ann.id);
+  });
+
+  test('news is forgotten 30 days after it is read, or after 400 unread, but an unread note never', async () => {
+    await admin.onMember(ann, 'promote');
+    await admin.write('create', 'interventionNote', undefined, {rvId: await ann.addRv(), text: 'Hello'});
+    const kindsOn = async (offset: number) => {
+      goToDay(offset);
+      await world.runJob();
+      return (await world.sql('SELECT kind FROM news WHERE user_id = $1 ORDER BY 1', [ann.id])).map(({kind}) => kind);
+    };
+    expect(await kindsOn(29)).toEqual(['approved', 'made_overseer', 'note']);
+    expect(await kindsOn(31)).toEqual(['made_overseer', 'note']);
+    expect(await kindsOn(401)).toEqual(['note']);
+  });
+});
