@@ -29,8 +29,8 @@ ALTER TABLE news ENABLE ROW LEVEL SECURITY;
 
 ALTER TABLE intervention_notes ADD asks_to_delete boolean NOT NULL DEFAULT false;
 
--- These notes are still in an Inbox, and may be unread.
-INSERT INTO news (user_id, kind, group_id, subject_id)
-SELECT DISTINCT reader, 'note'::app.news_kind, rv.group_id, note.id
+-- These notes are still in an Inbox, and may be unread. With no revision, they leave each phone's checksum as it is.
+INSERT INTO news (user_id, kind, group_id, subject_id, changed_at, revision)
+SELECT DISTINCT reader, 'note'::app.news_kind, rv.group_id, note.id, note.created_at, 0
 FROM intervention_notes note JOIN return_visits rv ON rv.id = rv_id, unnest(ARRAY[owner_id, holder_id]) reader
 WHERE note.created_at > app.now() - interval '15 days' AND rv.group_id IS NOT NULL AND reader IS DISTINCT FROM overseer_id;
