@@ -117,13 +117,13 @@ export type DeletionNews = 'transfer_deleted' | 'suggestion_deleted' | 'invitati
 export interface News {
   id: string;
   userId: string;
-  /** The last two only go with a request to join and with a note. */
-  kind: StandingNews | TransferNews | DeletionNews | 'asked_to_join' | 'note';
+  /** The last three only go with a row that the user can read, and keep it in their Inbox. */
+  kind: StandingNews | TransferNews | DeletionNews | 'asked_to_join' | 'withdrawn' | 'note';
   /** With news of the user's own standing. */
   groupName: string | null;
   /** The other person in it. Null once that account is deleted. */
   otherId: string | null;
-  /** The transfer or note that it tells of. */
+  /** The transfer, invitation or note that it tells of. */
   subjectId: string | null;
   readAt: Instant | null;
   createdAt: Instant;

@@ -2,7 +2,7 @@ CREATE TYPE app.news_kind AS ENUM (
   'approved', 'turned_down', 'removed', 'group_ended', 'made_overseer', 'stood_down', 'made_admin',
   'handed_over', 'you_ended_loan', 'other_ended_loan', 'loan_cut_short',
   'transfer_deleted', 'suggestion_deleted', 'invitation_deleted', 'deleted_as_asked',
-  'asked_to_join', 'note'
+  'asked_to_join', 'withdrawn', 'note'
 );
 
 -- What happened to one person, where no row that they can read says so. It holds nothing about any householder.
@@ -14,7 +14,7 @@ CREATE TABLE news (
   group_id uuid REFERENCES groups ON DELETE CASCADE,
   group_name text,
   other_id uuid REFERENCES users ON DELETE SET NULL,
-  -- The transfer or note that it tells of.
+  -- The transfer, invitation or note that it tells of.
   subject_id uuid,
   read_at timestamptz,
   created_at timestamptz NOT NULL DEFAULT app.now(),

@@ -28,7 +28,8 @@ function ReadMarks(): null {
   const {lastSyncedAt} = useSyncStatus();
   const ids = useInboxItems()
     .flatMap(partsOf)
-    .flatMap(({news, unread}) => (news?.readAt === null && !unread ? news.id : []))
+    .flatMap(({news, moreNews = [], unread}) => (unread ? [] : [news, ...moreNews]))
+    .flatMap(news => (news?.readAt === null ? news.id : []))
     .slice(0, LIMITS.changesPerBatch)
     .join();
   useEffect(() => {

@@ -174,3 +174,12 @@ test('hundreds who arrive dormant are one item and one notification, and the nex
   expect([whole, inboxWith(299, read), inboxWith(301, read)].map(item => item.unread)).toEqual([true, false, true]);
   expect(inboxWith(301, read).notice).not.toBe(whole.notice);
 });
+
+test.each([
+  ['ben', transfer({state: 'cancelled'})],
+  ['ana', transfer({state: 'cancelled', suggestedBy: 'dan', ownerApprovedAt: null})],
+  ['ben', request({state: 'cancelled', ending: 'withdrawn'})],
+])('a withdrawal waits for %s, whose phone was off for months', (userId, scene) => {
+  const later = readAt => ({today: addDays(TODAY, 90), news: [told('withdrawn', {subjectId: 'x', readAt})]});
+  expect([summary(userId, scene, later(null)), summary(userId, scene, later(NOON))]).toEqual(['news!', '']);
+});

@@ -91,27 +91,51 @@ CREATE TRIGGER tell_of_transfer AFTER UPDATE OF state ON transfers FOR EACH ROW
 WHEN (OLD.state <> NEW.state AND (NEW.state = 'returned' OR (NEW.state = 'completed' AND NEW.kind = 'permanent')))
 EXECUTE FUNCTION private.tell_of_transfer();
 
--- Requests go with their RV. One that was called off lately counts too: its reader may not have synced since.
+-- The request's own row says what happened. This keeps it in the Inbox of someone who is away for weeks.
+CREATE FUNCTION private.tell_of_withdrawal() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  PERFORM private.tell(reader, 'withdrawn', NEW.group_id, NULL, NEW.id)
+  FROM (SELECT CASE TG_ARGV[0] WHEN 'owner' THEN NEW.from_id ELSE NEW.to_id END) told (reader)
+  WHERE reader <> app.user_id();
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER tell_of_withdrawal AFTER UPDATE OF state ON transfers FOR EACH ROW
+WHEN (OLD.state <> NEW.state AND NEW.state = 'cancelled' AND NEW.owner_approved_at IS NOT NULL)
+EXECUTE FUNCTION private.tell_of_withdrawal('recipient');
+CREATE TRIGGER tell_of_withdrawn_suggestion AFTER UPDATE OF state ON transfers FOR EACH ROW
+WHEN (OLD.state <> NEW.state AND NEW.state = 'cancelled' AND NEW.owner_approved_at IS NULL)
+EXECUTE FUNCTION private.tell_of_withdrawal('owner');
+CREATE TRIGGER tell_of_withdrawal AFTER UPDATE OF state ON partner_requests FOR EACH ROW
+WHEN (OLD.state <> NEW.state AND NEW.ending IN ('withdrawn', 'ended'))
+EXECUTE FUNCTION private.tell_of_withdrawal('recipient');
+
+CREATE FUNCTION private.is_unread(subject uuid) RETURNS boolean LANGUAGE sql STABLE
+RETURN EXISTS (SELECT FROM news WHERE subject_id = subject AND kind = 'withdrawn' AND read_at IS NULL);
+
+-- Requests go with their RV. One that was called off counts too, until its reader has learnt of that.
 CREATE FUNCTION private.tell_of_deletion() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-DECLARE
-  lately timestamptz := app.now() - interval '14 days';
 BEGIN
   PERFORM private.tell(reader, what, in_group, other) FROM (
     SELECT to_id, 'transfer_deleted'::app.news_kind, group_id, from_id FROM transfers
-    WHERE rv_id = OLD.id AND owner_approved_at IS NOT NULL AND state = 'cancelled' AND updated_at > lately
+    WHERE rv_id = OLD.id AND owner_approved_at IS NOT NULL AND private.is_unread(id)
     UNION
     SELECT suggested_by, 'suggestion_deleted', group_id, from_id FROM transfers
     WHERE rv_id = OLD.id AND owner_approved_at IS NULL AND state = 'proposed'
     UNION
     SELECT to_id, 'invitation_deleted', group_id, from_id FROM partner_requests
-    WHERE rv_id = OLD.id AND NOT private.has_passed(proposed_at, OLD)
-      AND (state IN ('pending', 'accepted') OR (ending IN ('withdrawn', 'ended') AND updated_at > lately))
+    WHERE rv_id = OLD.id
+      AND (private.is_unread(id) OR (state IN ('pending', 'accepted') AND NOT private.has_passed(proposed_at, OLD)))
     UNION
     SELECT overseer_id, 'deleted_as_asked', OLD.group_id, OLD.owner_id FROM intervention_notes
     WHERE rv_id = OLD.id AND asks_to_delete
   ) told (reader, what, in_group, other)
   WHERE reader <> OLD.owner_id;
+  DELETE FROM news WHERE kind = 'withdrawn' AND subject_id = ANY (ARRAY(
+    SELECT id FROM transfers WHERE rv_id = OLD.id UNION ALL SELECT id FROM partner_requests WHERE rv_id = OLD.id
+  ));
   RETURN OLD;
 END $$;
 

@@ -59,6 +59,25 @@ onEachEngine(world => {
     expect(await ann.pull()).toMatchObject({transfers: [], news: [{kind: 'handed_over', subjectId: id}, {}]});
   });
 
+  test('a withdrawal is told to whoever was asked, and once they know, its deletion is not', async () => {
+    const rvId = await ann.addRv();
+    const proposal = (await ann.propose(rvId, bob)).body;
+    const suggestion = (await admin.propose(rvId, bob)).body;
+    const invitation = (await ann.post('/partner-requests', {rvId, toId: bob.id})).body;
+    await ann.step(proposal, 'cancel');
+    await admin.step(suggestion, 'cancel');
+    await ann.post(`/partner-requests/${invitation.id}/cancel`);
+    const subjects = async person => new Set((await newsOf(person)).flatMap(({subjectId}) => subjectId ?? []));
+    expect([await subjects(ann), await subjects(bob)]).toEqual([
+      new Set([suggestion.id]),
+      new Set([proposal.id, invitation.id]),
+    ]);
+
+    await read(bob);
+    await ann.delete(`/rvs/${rvId}`);
+    expect(await newsOf(bob)).toMatchObject([{kind: 'approved'}]);
+  });
+
   test('a deletion tells all who were waiting on the record, and nothing of it', async () => {
     const rvId = await ann.addRv({alias: 'Rosamund'});
     await ann.step((await ann.propose(rvId, bob)).body, 'cancel');

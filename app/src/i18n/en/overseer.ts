@@ -6,7 +6,7 @@ export const overseer = {
     message: 'Members’ return visits appear here once their phones have synced.',
   },
   byInterest: 'By interest',
-  level: '{{interest}}% {{word}}',
+  level: '{{interest}}%\n{{word}}',
   byStatus: 'By status',
   lapsed: 'Dormant and inactive',
   lapsedLine: 'Not met for {{count}} days',

@@ -59,7 +59,7 @@ export function GroupRvsScreen({route: {params: filter}}: ScreenOf<'GroupRvs'>):
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.head}>
-            {filter?.pick && <Text style={styles.words}>{t(`overseer.meaning.${filter.pick}`)}</Text>}
+            {filter?.pick && !searching && <Text style={styles.words}>{t(`overseer.meaning.${filter.pick}`)}</Text>}
             <Text tone="secondary" style={styles.words}>
               {t('overseer.list.count', {count: listed.length})}
             </Text>

@@ -7,7 +7,7 @@ export const INBOX_SECTIONS = ['yourMove', 'news', 'underWay'] as const;
 export type Lapse = 'dormant' | 'inactive';
 
 /** News that is a card of its own. */
-export type Happening = Exclude<News['kind'], 'asked_to_join' | 'note'>;
+export type Happening = Exclude<News['kind'], 'asked_to_join' | 'withdrawn' | 'note'>;
 
 type Subject =
   | {kind: 'transfer'; transfers: [Transfer, ...Transfer[]]}
@@ -30,6 +30,8 @@ export type InboxItem = Subject & {
   /** The server's word of the same thing. Either carries the read mark to the user's other phones. */
   alert?: Alert;
   news?: News;
+  /** That of a proposal's other transfers. */
+  moreNews?: News[];
   /** Items that share this are shown as one, which takes it for its key. */
   bundle?: string;
   /** What a bundle holds, newest first. Each is read or unread by itself. */

@@ -7,7 +7,7 @@ import sortBy from 'lodash/sortBy';
 import type {Account, RvRecord, Snapshot} from '../../types';
 import {isRecent, readAtOf, type InboxItem} from './item';
 import {lapseItems} from './lapses';
-import {joinItems, newsItems, noteItems} from './news';
+import {joinItems, newsItems, newsOn, noteItems, stays} from './news';
 
 /** The session preferences that hold the keys of the items that the user has seen, and when they last did. */
 export const SEEN_KEYS = 'inboxSeen';
@@ -40,11 +40,13 @@ const lastStepAt = (transfer: Transfer, today: Day): string =>
 export const isInView = (transfer: Transfer, today: Day): boolean =>
   stepOf(transfer, today) in LIVE_STEPS || isRecent(lastStepAt(transfer, today), today);
 
-function transferItems(transfer: Transfer, {me, members}: Account, today: Day, record?: RvRecord): InboxItem[] {
+function transferItems(transfer: Transfer, account: Account, today: Day, record?: RvRecord): InboxItem[] {
+  const {me, members} = account;
   const party = partyTo(transfer, me.id);
   const step = stepOf(transfer, today);
   const live = LIVE_STEPS[step];
-  if (party === 'onlooker' || !isInView(transfer, today)) {
+  const news = transfer.state === 'cancelled' ? newsOn(account, 'withdrawn', transfer.id) : undefined;
+  if (party === 'onlooker' || !(isInView(transfer, today) || stays(news, today))) {
     return [];
   }
   const due = party !== 'suggester' && isDueBack(transfer, today);
@@ -59,18 +61,22 @@ function transferItems(transfer: Transfer, {me, members}: Account, today: Day, r
       at: lastStepAt(transfer, today),
       unread: due || recipientLeft || TOLD[step].includes(party),
       record,
+      news,
       alert: record?.alerts.find(({kind, createdAt}) => kind === alertKind && createdAt >= transfer.createdAt),
     },
   ];
 }
 
-function partnerItems(request: PartnerRequest, {me}: Account, today: Day, record?: RvRecord): InboxItem[] {
+function partnerItems(request: PartnerRequest, account: Account, today: Day, record?: RvRecord): InboxItem[] {
+  const {me} = account;
   const {id, state, updatedAt} = request;
   const step = invitationStep(request, today);
   const received = request.toId === me.id;
   const stands = step === 'pending' || step === 'accepted';
+  const news = state === 'cancelled' ? newsOn(account, 'withdrawn', id) : undefined;
+  const inView = stands || isRecent(updatedAt, today) || stays(news, today);
   // A moved one lives on as another.
-  if (!(received || request.fromId === me.id) || step === 'moved' || !(stands || isRecent(updatedAt, today))) {
+  if (!(received || request.fromId === me.id) || step === 'moved' || !inView) {
     return [];
   }
   const toldRecipient = step === 'pending' || step === 'withdrawn';
@@ -83,6 +89,7 @@ function partnerItems(request: PartnerRequest, {me}: Account, today: Day, record
       at: updatedAt,
       unread: step === 'ended' || received === toldRecipient,
       record,
+      news,
     },
   ];
 }
@@ -121,7 +128,8 @@ function joinProposals(items: InboxItem[]): InboxItem[] {
     const at = parts.reduce((latest, part) => (part.at > latest ? part.at : latest), first.at);
     // Each further introduction is news.
     const key = first.transfers[0].state === 'completed' ? `${first.key}:${at}` : first.key;
-    return {...first, transfers: [...first.transfers, ...others], key, at, record: undefined};
+    const moreNews = sorted.slice(1).flatMap(part => part.news ?? []);
+    return {...first, transfers: [...first.transfers, ...others], moreNews, key, at, record: undefined};
   });
 }
 
@@ -152,7 +160,7 @@ export function inboxItems(
   ];
   const recordOf = new Map(fromRecords.map(item => [transferIdOf(item), item.record]));
   // News of a transfer says more than its row does, and takes its place.
-  const told = new Set<unknown>(account.news.map(({subjectId}) => subjectId));
+  const told = new Set<unknown>(account.news.filter(({kind}) => kind !== 'withdrawn').map(({subjectId}) => subjectId));
   return joinBundles(
     joinProposals([
       ...joinItems(account, today),

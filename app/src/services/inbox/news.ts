@@ -4,7 +4,11 @@ import type {Account, RvRecord} from '../../types';
 import {askingToJoin, isMine} from '../../utils/people';
 import {isRecent, type InboxItem} from './item';
 
-const stays = ({readAt}: News, today: Day): boolean => readAt === null || isRecent(readAt, today);
+export const stays = (news: News | undefined, today: Day): boolean =>
+  news !== undefined && (news.readAt === null || isRecent(news.readAt, today));
+
+export const newsOn = ({news}: Account, kind: News['kind'], id: string): News | undefined =>
+  news.find(one => one.subjectId === id && one.kind === kind);
 
 /** `recordOf` finds the RV of a transfer, while it is in sight. */
 export const newsItems = (
@@ -14,7 +18,7 @@ export const newsItems = (
 ): InboxItem[] =>
   account.news.flatMap((news): InboxItem[] => {
     const {id, kind: what, groupName, otherId, subjectId, createdAt: at} = news;
-    if (what === 'asked_to_join' || what === 'note' || !stays(news, today)) {
+    if (what === 'asked_to_join' || what === 'withdrawn' || what === 'note' || !stays(news, today)) {
       return [];
     }
     const bundle = groupName === null ? `${what}:${otherId}:${localDay(new Date(at))}` : undefined;
@@ -39,7 +43,7 @@ export const noteItems = (record: RvRecord, account: Account, today: Day): Inbox
     if (!isMine(record.rv, id) || note.overseerId === id) {
       return [];
     }
-    const news = account.news.find(({subjectId}) => subjectId === note.id);
+    const news = newsOn(account, 'note', note.id);
     const waits = note.asksToDelete && record.rv.ownerId === id;
     if (!waits && !(news ? stays(news, today) : isRecent(note.createdAt, today))) {
       return [];
