@@ -4,8 +4,8 @@ import {useSession} from '../context/SessionContext';
 import {t} from '../i18n';
 import {changesMade} from '../utils/describeChange';
 
-/** Asks first. With `onlyAtLoss` it asks only if something has yet to reach the server. */
-export function useSignOut({onlyAtLoss = false} = {}): () => Promise<void> {
+/** Asks first. With `unlessEmpty`, a phone that holds nothing yet signs out at once. */
+export function useSignOut({unlessEmpty = false} = {}): () => Promise<void> {
   const client = useClient();
   const {store} = useSession();
   const {confirm, showFailure} = useDialogs();
@@ -13,7 +13,7 @@ export function useSignOut({onlyAtLoss = false} = {}): () => Promise<void> {
     const snapshot = store.getState();
     const count = changesMade(snapshot).length + snapshot.notSaved.length + Number(snapshot.restore.unsettled);
     const sure =
-      (onlyAtLoss && count === 0) ||
+      (unlessEmpty && count === 0 && snapshot.records.size === 0) ||
       (await confirm({
         title: t('account.signOut.title'),
         message: count > 0 ? t('account.signOut.unsynced', {count}) : t('account.signOut.message'),

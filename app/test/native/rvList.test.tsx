@@ -7,6 +7,7 @@ import {randomUUID} from 'node:crypto';
 import {AccessibilityInfo} from 'react-native';
 import {DialogProvider} from '../../src/components/dialog/DialogProvider';
 import {UndoProvider} from '../../src/components/undo/UndoProvider';
+import {ClientContext} from '../../src/context/ClientContext';
 import {SessionProvider} from '../../src/context/SessionContext';
 import {VisitsScreen} from '../../src/screens/main/VisitsScreen';
 import {createCell} from '../../src/services/observable';
@@ -33,17 +34,19 @@ async function openList() {
   }
   const sync = createCell({phase: 'offline', hasPulled: true});
   render(
-    <DialogProvider>
-      <SessionProvider session={{userId: me.id, store, sync, preferences: createPreferences(folder)}}>
-        <NavigationContainer>
-          <UndoProvider>
-            <Stack.Navigator>
-              <Stack.Screen name="Visits" component={VisitsScreen} />
-            </Stack.Navigator>
-          </UndoProvider>
-        </NavigationContainer>
-      </SessionProvider>
-    </DialogProvider>,
+    <ClientContext value={{preferences: createPreferences(folder)}}>
+      <DialogProvider>
+        <SessionProvider session={{userId: me.id, store, sync, preferences: createPreferences(folder)}}>
+          <NavigationContainer>
+            <UndoProvider>
+              <Stack.Navigator>
+                <Stack.Screen name="Visits" component={VisitsScreen} />
+              </Stack.Navigator>
+            </UndoProvider>
+          </NavigationContainer>
+        </SessionProvider>
+      </DialogProvider>
+    </ClientContext>,
   );
   await wait(100);
   return storage;

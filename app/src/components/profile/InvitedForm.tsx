@@ -1,5 +1,6 @@
 import {userFields} from '@rvt/rules';
 import type {ReactElement} from 'react';
+import {useDialogs} from '../../context/DialogContext';
 import {useAccount, useSession} from '../../context/SessionContext';
 import {useSignOut} from '../../hooks/useSignOut';
 import {t} from '../../i18n';
@@ -15,7 +16,8 @@ import {Card} from '../layout/Card';
 export function InvitedForm({joinCode, onDone}: {joinCode: string; onDone: () => void}): ReactElement {
   const {store, online} = useSession();
   const {id, displayName} = useAccount().me;
-  const signOut = useSignOut({onlyAtLoss: true});
+  const {tell} = useDialogs();
+  const signOut = useSignOut({unlessEmpty: true});
   const form = useForm({
     initialValues: {displayName},
     schema: userFields,
@@ -25,6 +27,10 @@ export function InvitedForm({joinCode, onDone}: {joinCode: string; onDone: () =>
       await store.write({op: 'update', entity: 'user', id, fields});
       await online.joinGroup(joinCode);
       onDone();
+      // An empty list says so itself.
+      if (store.getState().records.size > 0) {
+        tell({title: t('group.form.askedTitle'), message: t('group.form.askedMessage')});
+      }
     },
   });
   return (

@@ -33,7 +33,7 @@ interface Props {
 export function ProfileForm({first, onSaved}: Props): ReactElement {
   const {store} = useSession();
   const {id, displayName, homeArea, homeLat, homeLng, languages} = useAccount().me;
-  const signOut = useSignOut({onlyAtLoss: true});
+  const signOut = useSignOut({unlessEmpty: true});
   const form = useForm<Values>({
     initialValues: {
       displayName,

@@ -56,6 +56,11 @@ export function AddressStep({last, onSent}: {last?: Address; onSent: (address: A
     }
   }, [form.values.serverUrl, setInvitation]);
 
+  const startAlone = (): void => {
+    setInvitation(invitation && {...invitation, offered: true});
+    client.startAlone().catch(showFailure);
+  };
+
   const [refused, setRefused] = useState(false);
   if (form.errors.joinCode && !refused) {
     setRefused(true);
@@ -110,14 +115,7 @@ export function AddressStep({last, onSent}: {last?: Address; onSent: (address: A
           />
         )}
       </Card>
-      {signedOut && (
-        <Button
-          testID="start-alone"
-          kind="plain"
-          title={t('wayIn.alone.start')}
-          onPress={() => client.startAlone().catch(showFailure)}
-        />
-      )}
+      {signedOut && <Button testID="start-alone" kind="plain" title={t('wayIn.alone.start')} onPress={startAlone} />}
     </FormScreen>
   );
 }

@@ -1,6 +1,8 @@
-/** A phone that starts without an account and signs in later, with the real client against the real server. */
+/** Starting without an account, invitations and drafts, with the real client against the real server. */
 import {localDay, monthOf, owedVisit, talliesOf} from '@rvt/rules';
 import {DAY, MINUTE, clock, startTestServer} from '../../../server/test/support';
+import {invitationIn} from '../../src/services/invitation';
+import {wasSaved} from '../../src/utils/drafts';
 import {Phone, groupOf, newEmail, signedInPhone} from './support/phone';
 
 let server;
@@ -148,3 +150,38 @@ test('a disk that fills up during the join leaves the phone as it was', async ()
   expect(phone.session.alone).toBe(true);
   expect(asTheUserSees(phone, month)).toEqual(before);
 });
+
+test('a draft outlives a kill, is known to be saved once its record is there, and goes with the account', async () => {
+  const phone = await signedInPhone(server);
+  const [rvId, visitId] = [phone.newId(), phone.newId()];
+  const draft = (name, id, params?) => ({name, params, began: {id}, entered: {id, notes: 'Half'}, typedAt: name});
+  phone.session.drafts.keep(draft('RvForm', rvId));
+  phone.session.drafts.keep(draft('RvForm', rvId, {rvId}));
+  phone.session.drafts.keep(draft('LogVisit', visitId, {rvId, outcome: undefined}));
+  const saved = () => phone.session.drafts.all().map(each => wasSaved(each, phone.snapshot));
+  await phone.addRv();
+  await phone.launch();
+  expect(saved()).toEqual([false, false, false]);
+
+  await phone.write('create', 'returnVisit', rvId, {alias: 'Rosa', locationText: 'Quay'});
+  await phone.write('create', 'visit', visitId, {rvId, visitedAt: today(), outcome: 'met'});
+  await phone.launch();
+  expect(saved()).toEqual([true, true, false]);
+  await phone.client.signOut();
+  expect(phone.everythingStored).not.toContain('Half');
+});
+
+test.each([
+  'https://Visits.example.org/#join=g2q5stbj',
+  'returnvisits://visits.example.org/#join=G2Q5STBJ',
+  'Join our group in Return Visits: https://visits.example.org/#join=G2Q5STBJ.',
+  ' visits.example.org#join=G2Q5STBJ\n',
+])('an invitation is read from %j', text => {
+  expect(invitationIn(text)).toEqual({serverUrl: 'https://visits.example.org', joinCode: 'G2Q5STBJ'});
+});
+
+test.each([
+  '#join=G2Q5STBJ',
+  'https://visits.example.org/#join=',
+  'https://visits.example.org@evil.example/#join=G2Q5STBJ',
+])('no invitation is read from %j', text => expect(invitationIn(text)).toBeNull());
