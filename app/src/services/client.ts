@@ -6,7 +6,7 @@ import type {AuthState, Client, Joining} from '../types/services';
 import {createAccounts, type OpenAccount} from './accounts';
 import {isAlone} from './alone/fold';
 import {whoWouldSee} from './alone/join';
-import {createDevices, deviceHeaders} from './devices';
+import {deviceHeaders, stayListed} from './devices';
 import {isToErase, keyedAccounts, listenForErasures, tellOfErasure, type KeyedAccount} from './erasure';
 import {authorize} from './http/authorize';
 import {createCall, type Call} from './http/call';
@@ -33,12 +33,6 @@ type MayJoin = (joining: Joining) => Promise<boolean>;
 /** The phone no longer has the tokens, so telling the server is a courtesy that need not be waited for. */
 const tellOfSignOut = (call: Call | undefined): void =>
   void call?.({method: 'POST', url: '/auth/sign-out', data: {}}).catch(() => undefined);
-
-/** Ends the session, and leaves this device on the list. */
-async function stayListed(call: Call): Promise<void> {
-  const devices = createDevices(call);
-  await devices.signOut((await devices.list()).find(device => device.current)!.id);
-}
 
 export function createClient(platform: Platform): Client {
   const disk = createDisk(platform.storage);

@@ -33,3 +33,9 @@ export function createDevices(call: Call): Devices {
     erase: id => call({method: 'DELETE', url: `/me/devices/${id}`, params: {erase: true}}),
   };
 }
+
+/** Ends the session, and leaves this device on the list. */
+export async function stayListed(call: Call): Promise<void> {
+  const devices = createDevices(call);
+  await devices.signOut((await devices.list()).find(device => device.current)!.id);
+}

@@ -226,7 +226,7 @@ describe.each(engines)('on the %s database', engine => {
     await Promise.all([home, third, lost].map(expectErased));
   });
 
-  (engine === 'embedded' ? describe : () => {})('the lock', () => {
+  describe('the lock', () => {
     const lock = () => lost.session.lock;
     const phase = () => lock().getState().phase;
 

@@ -88,6 +88,9 @@ describe.each(releases())('what %s wrote', version => {
       const person = bearer(server.url, phone.accessToken);
       const pull = JSON.parse((await person.get('/sync')).text, byId);
       expect(pull).toMatchObject(phone.pull);
+      const {devices} = (await person.get('/me/devices')).body;
+      expect(devices[0]).toMatchObject({current: true, state: 'signedIn'});
+      expect(await server.sql('SELECT FROM private.sessions WHERE last_seen_at IS NULL')).toEqual([]);
       const fields = {alias: 'Maria', locationText: 'Blue gate'};
       expect((await create(person, 'returnVisit', fields)).status).toBe(200);
       expect((await write(person, 'create', 'returnVisit', phone.deletedId, fields)).status).toBe(404);

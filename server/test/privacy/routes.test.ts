@@ -79,6 +79,9 @@ const NAMING_A_SUCCESSOR = {
 /** Each passes over the ids that it does not take. */
 const NAMING_A_LIST = ['POST /sync/page', 'POST /sync/repair', 'POST /visits/claim', 'POST /news/read'];
 
+/** No policy shows a device, so app/test/services/devices.test.ts compares another's id with a missing one. */
+const NAMING_A_DEVICE = ['DELETE /me/devices/:id'];
+
 const OPEN_TO_ALL = [
   'GET /health',
   'GET /config',
@@ -86,9 +89,11 @@ const OPEN_TO_ALL = [
   'POST /auth/code',
   'POST /auth/verify',
   'POST /auth/refresh',
+  'POST /auth/device',
+  'POST /auth/device/erased',
 ];
 const NAMING_NOTHING = [
-  ...['GET /sync', 'POST /auth/sign-out', 'POST /auth/sign-out-others'],
+  ...['GET /sync', 'POST /auth/sign-out', 'POST /auth/sign-out-others', 'GET /me/devices'],
   ...['GET /backups', 'GET /restores', 'POST /groups/confirm'],
   ...['POST /groups', 'POST /groups/join', 'POST /groups/join-code', 'PUT /groups/areas', 'PATCH /groups/areas'],
 ];
@@ -135,6 +140,7 @@ describe.each(engines)('on the %s database', engine => {
     const tried = [
       ...Object.keys({...NAMING_A_RECORD, ...NAMING_A_SUCCESSOR}),
       ...NAMING_A_LIST,
+      ...NAMING_A_DEVICE,
       ...NAMING_NOTHING,
       ...OPEN_TO_ALL,
     ];

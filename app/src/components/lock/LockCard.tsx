@@ -18,7 +18,7 @@ export function LockCard(): ReactElement {
   const {showFailure} = useDialogs();
   const {lock} = useSession();
   const {phase, biometrics} = useObservable(lock);
-  const {data: hasBiometrics} = useQuery({queryKey: ['biometrics'], queryFn: lock.hasBiometrics});
+  const {data: hasBiometrics} = useQuery({queryKey: ['biometrics'], queryFn: lock.hasBiometrics, gcTime: 0});
   const choose = (): void => navigate('Pin', {to: 'choose'});
   return (
     <Card title={t('safety.lock.title')} icon={phase === 'off' ? 'lock-open' : 'lock'}>
