@@ -93,9 +93,8 @@ describe.each(engines)('on the %s database, with a pool of one', engine => {
         'SELECT a::text FROM app.wire_alerts a UNION ALL SELECT r::text FROM change_receipts r',
       );
       expect(server.logs.join()).toContain('XX000');
-      expect(server.outbox).toEqual(
-        SIGNED_IN.map(name => ({email: scene.people[name].email, code: expect.stringMatching(/^\d{6}$/)})),
-      );
+      const addresses = [...SIGNED_IN.map(name => scene.people[name].email), 'fumbler@example.org'];
+      expect(server.outbox).toEqual(addresses.map(email => ({email, code: expect.stringMatching(/^\d{6}$/)})));
       expect(marksIn(JSON.stringify([server.logs, kept]))).toEqual([]);
     });
   });
