@@ -4,6 +4,7 @@ import {launchOptions, PHONE} from './e2e/support/chromium.ts';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: {timeout: 15_000},

@@ -21,16 +21,19 @@ if (skipped.length > 0 && process.argv.includes('--all')) {
 
 const cluster = canStartPostgres ? await startCluster({max_connections: 300}) : undefined;
 try {
-  runSteps(
+  await runSteps(
     {
-      Lint: 'npm run -s lint',
-      Types: 'npm run -s typecheck',
       'Rules, server and sync': 'npm run -s jest -- --maxWorkers=100%',
-      'Native components': 'npm run -s jest:native',
-      'Phone bundles': 'node scripts/check-phones.js',
       ...(chromiumPath && {Browser: 'playwright test'}),
     },
     {TEST_DATABASE_URL: given ?? cluster?.url},
+    // These keep only one core busy.
+    {
+      Lint: 'npm run -s lint',
+      Types: 'npm run -s typecheck',
+      'Native components': 'npm run -s jest:native',
+      'Phone bundles': 'node scripts/check-phones.js',
+    },
   );
 } finally {
   cluster?.stop();

@@ -21,7 +21,7 @@ export const test = base.extend<{world: World}, {spare: {server?: BuiltServer}}>
     {scope: 'worker'},
   ],
   world: async ({browser, spare}, provide) => {
-    const server = (spare.server ??= await new BuiltServer().start());
+    const server = (spare.server ??= await (await new BuiltServer().withEmptyDatabase()).start());
     const world = new World(server, browser);
     await provide(world);
     await world.close();

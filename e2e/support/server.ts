@@ -1,10 +1,11 @@
 import {execFileSync, spawn, type ChildProcess} from 'node:child_process';
 import {once} from 'node:events';
-import {mkdtempSync, rmSync} from 'node:fs';
+import {mkdirSync, mkdtempSync, rmSync} from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {freePort} from '../../server/test/support/cluster.ts';
+import {emptyCluster} from '../../server/test/support/databases.ts';
 
 const DAY_MS = 86_400_000;
 const cli = path.resolve(import.meta.dirname, '../..', process.env.BUILD_DIR ?? 'dist', 'server/cli.js');
@@ -38,6 +39,14 @@ export class BuiltServer {
   /** The date so many days from the server's today, in UTC. */
   day(fromToday = 0): string {
     return new Date(this.now().getTime() + fromToday * DAY_MS).toISOString().slice(0, 10);
+  }
+
+  /** Spares the first start the seconds that making a database folder takes. */
+  async withEmptyDatabase(): Promise<this> {
+    const folder = path.join(this.dataDir, 'database');
+    mkdirSync(folder, {mode: 0o700});
+    execFileSync('tar', ['-xf', await emptyCluster(), '-C', folder], {stdio: 'ignore'});
+    return this;
   }
 
   async start(): Promise<this> {

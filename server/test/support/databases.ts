@@ -27,13 +27,12 @@ export async function createPostgresDatabase(adminUrl = process.env.TEST_DATABAS
   return {name, url, drop: async () => void (await queryAt(adminUrl, `DROP DATABASE ${name} WITH (FORCE)`))};
 }
 
-/** PGlite's initdb takes seconds, so its result is kept between runs. */
-async function openEmbedded(): Promise<Database> {
-  const {PGlite} = await import('@electric-sql/pglite');
-  const {openInMemory} = await import('../../src/database/embedded.ts');
+/** PGlite's initdb takes seconds, so its result is kept between runs, as a tar file. */
+export async function emptyCluster(): Promise<string> {
   const {dependencies} = JSON.parse(await readFile(path.join(ROOT, 'package.json'), 'utf8'));
   const cached = path.join(ROOT, 'node_modules/.cache', `pglite-${dependencies['@electric-sql/pglite']}.tar`);
   if (!existsSync(cached)) {
+    const {PGlite} = await import('@electric-sql/pglite');
     const pglite = await PGlite.create();
     const dump = await pglite.dumpDataDir('none').finally(() => pglite.close());
     const draft = `${cached}.${randomUUID()}`;
@@ -41,7 +40,12 @@ async function openEmbedded(): Promise<Database> {
     await writeFile(draft, Buffer.from(await dump.arrayBuffer()));
     await rename(draft, cached);
   }
-  return openInMemory(new Blob([await readFile(cached)]));
+  return cached;
+}
+
+async function openEmbedded(): Promise<Database> {
+  const {openInMemory} = await import('../../src/database/embedded.ts');
+  return openInMemory(new Blob([await readFile(await emptyCluster())]));
 }
 
 /** An empty database that closing throws away. */
