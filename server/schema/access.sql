@@ -391,7 +391,7 @@ GRANT EXECUTE ON FUNCTION
   app.user_id, app.now, app.instant, app.new_revision, app.refuse, app.refuse_unseen, app.is_direct_write,
   app.active_group, app.overseen_group, app.administered_group, app.borrows, app.sees, app.tends,
   app.is_offered, app.sees_transfer, app.sees_transfer_to_another, app.is_invited, app.is_told,
-  app.pull, app.read_page, app.range_of, app.priority_of,
+  app.pull, app.read_page, app.rows_under, app.range_of, app.priority_of,
   app.set_areas, app.act_on_transfers, app.mark_read, app.alert_message,
   app.push, app.apply_set, app.write, app.each, app.is_later, app.winning_fields,
   app.fingerprint, app.unsettled, app.crossed_after, app.is_news, app.is_asked_about_since

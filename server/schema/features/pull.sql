@@ -1,22 +1,25 @@
 -- The revision of the lists that stand under no RV in sight: members, availability, and what is addressed to the
 -- caller. A row that vanishes leaves no time behind, but it changes the sum.
-CREATE FUNCTION app.account_state(OUT revision bigint, OUT changed_at timestamptz, OUT database_id uuid)
+CREATE FUNCTION app.account_state(
+  OUT revision bigint, OUT changed_at timestamptz, OUT addressed boolean, OUT database_id uuid
+)
 LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-  SELECT sum(part.revision) % 4503599627370496, max(part.changed_at), (SELECT id FROM private.instance)
-  INTO revision, changed_at, database_id
+  SELECT sum(part.revision) % 4503599627370496, max(part.changed_at), bool_or(part.addressed),
+    (SELECT id FROM private.instance)
+  INTO revision, changed_at, addressed, database_id
   FROM users me, LATERAL (
-    SELECT me.revision, me.changed_at
+    SELECT me.revision, me.changed_at, false AS addressed
     UNION ALL
-    SELECT g.revision, g.changed_at FROM groups g WHERE g.id = me.group_id AND me.membership = 'active'
+    SELECT g.revision, g.changed_at, false FROM groups g WHERE g.id = me.group_id AND me.membership = 'active'
     UNION ALL
-    SELECT t.revision, t.updated_at FROM transfers t
+    SELECT t.revision, t.updated_at, true FROM transfers t
     WHERE app.is_offered(t, me.id, me.group_id) AND me.membership = 'active'
     UNION ALL
-    SELECT r.revision, r.updated_at FROM partner_requests r
+    SELECT r.revision, r.updated_at, true FROM partner_requests r
     WHERE app.is_invited(r, me.id, me.group_id) AND me.membership = 'active'
     UNION ALL
-    SELECT n.revision, n.changed_at FROM news n
+    SELECT n.revision, n.changed_at, false FROM news n
     WHERE app.is_told(n, me.id, CASE WHEN me.membership = 'active' AND NOT me.paused THEN me.group_id END)
   ) part
   WHERE me.id = app.user_id();
@@ -82,6 +85,8 @@ BEGIN
     members := (SELECT json_agg(m) FROM app.members() m);
     slots := (SELECT json_agg(s) FROM app.wire_availability_slots s);
     told := (SELECT json_agg(n ORDER BY "createdAt" DESC, id) FROM app.wire_news n);
+  END IF;
+  IF account_changed AND account.addressed THEN
     page.transfers := page.transfers || ARRAY(
       SELECT to_json(t) FROM app.wire_transfers t WHERE "toId" = caller AND ("rvId" = ANY (seen)) IS NOT TRUE
     );
