@@ -56,6 +56,7 @@ describe.each(engines)('on the %s database', engine => {
            UNION ALL SELECT revision FROM groups WHERE id = app.active_group()
            UNION ALL SELECT revision FROM transfers WHERE to_id = app.user_id()
            UNION ALL SELECT revision FROM partner_requests WHERE to_id = app.user_id()
+           UNION ALL SELECT revision FROM news
          ) parts`,
       );
       expect({name, revision: counted}).toEqual({name, revision: readable});
