@@ -17,6 +17,8 @@
     BlobModule: withConstants({BLOB_URI_SCHEME: 'blob', BLOB_URI_HOST: null}),
     DeviceInfo: withConstants({Dimensions: {window: screen, screen}}),
     ExceptionsManager: {reportException: ({message, isFatal}) => isFatal && host.fail(message)},
+    IntentAndroid: {getInitialURL: answer(null)},
+    LinkingManager: {getInitialURL: answer(null)},
     NativeMicrotasksCxx: {queueMicrotask: host.queueMicrotask},
     NativePerformanceCxx: {now: Date.now, timeOrigin: () => 0, getSupportedPerformanceEntryTypes: () => []},
     NotifeeApiModule: {getDisplayedNotifications: answer([])},
