@@ -1,6 +1,15 @@
 import {goBack} from './support/forms.ts';
 import {inboxItem, openInboxAt} from './support/inbox.ts';
-import {button, expect, expectAccessible, expectNothingCutOff, shown, syncNow, test} from './support/index.ts';
+import {
+  button,
+  expect,
+  expectAccessible,
+  expectNothingCutOff,
+  shown,
+  SMALL_PHONE_LARGE_TEXT,
+  syncNow,
+  test,
+} from './support/index.ts';
 
 test('a question comes first, and the dormant are one item that is dealt with from its list', async ({world}) => {
   const [dan, ana, ben] = await world.group('Dan', 'Ana', 'Ben');
@@ -10,7 +19,7 @@ test('a question comes first, and the dormant are one item that is dealt with fr
   await ben.call('POST', '/transfers', {rvId: await ben.addRv({alias: 'Olga'}), toId: ana.id, kind: 'permanent'});
   await dan.call('POST', `/groups/members/${ana.id}/promote`);
 
-  const page = await world.phoneOf(ana);
+  const page = await world.phoneOf(ana, {...SMALL_PHONE_LARGE_TEXT, colorScheme: 'dark'});
   await expect(page.getByTestId('tab-inbox')).toHaveAccessibleName('Inbox, 3 unread');
   await page.getByTestId('tab-inbox').click();
   await expect(page.getByTestId('inbox-item')).toContainText(['Transfer from Ben', 'made an overseer', '3 dormant']);
