@@ -7,14 +7,15 @@ import {Phone, answer, groupOf, noAnswer, outage, portalPage, timedOut, until} f
 import {weakLink, withRoom} from '../support/weakLink';
 import {nextEdit} from './edits';
 import {Ledger} from './ledger';
-import {emptyDatabase, restore, takeBackup} from './restores';
+import {emptyDatabase, forgetRestores, restore, takeBackup} from './restores';
 import {changeSight, endLoan, offerLoan, runningLoan} from './sight';
+import {sendPlainly} from './wire';
 
 const STEPS = 45;
 const CLOCK_ERRORS = [0, 0, 365 * DAY, -365 * DAY, 7 * MINUTE];
 
 /** `count` hears of each fault and outcome, so that the test can show that none was left out. */
-export async function runHistory(server, seed: number, count: (event: string, times?: number) => void) {
+export async function runHistory(server, database, seed: number, count: (event: string, times?: number) => void) {
   clock.set('2027-03-10T08:00:00Z');
   const dice = diceFor(seed);
   const ledger = new Ledger();
@@ -23,7 +24,7 @@ export async function runHistory(server, seed: number, count: (event: string, ti
   const restoreStep = hasRestore ? backupStep + 5 + dice.below(15) : -1;
   const confirmStep = hasRestore ? Math.min(STEPS - 1, restoreStep + dice.below(15)) : -1;
   let backup;
-  await (hasRestore && emptyDatabase(server));
+  await (hasRestore ? emptyDatabase(database) : forgetRestores(server));
   const people = await groupOf(server, 3);
   const phones = [0, 1, 1, 2].map((index, name) =>
     Object.assign(new Phone(server), {
@@ -40,7 +41,7 @@ export async function runHistory(server, seed: number, count: (event: string, ti
   const problems: unknown[] = [];
   /** A fault outlives a phone that is killed during it, and must end before the next step begins. */
   const faultsInPlay: Promise<unknown>[] = [];
-  let calm = false;
+  let calm = true;
 
   /** A minute dwarfs the real time that a request takes, so the order of two moments is never in doubt. */
   function tick() {
@@ -60,9 +61,9 @@ export async function runHistory(server, seed: number, count: (event: string, ti
     clock.set(now);
   }
 
-  const networkOf = phone => async (route, send, request) => {
+  const networkOf = phone => async (route, _send, request) => {
     const deliver = async () => {
-      const reply = await send();
+      const reply = await sendPlainly(request);
       assert.ok(reply.status < 500, `${route} answered ${reply.status}`);
       if (route === 'POST /sync/page' || route === 'POST /sync/repair') {
         count(route);
@@ -186,12 +187,11 @@ export async function runHistory(server, seed: number, count: (event: string, ti
   };
 
   for (const phone of phones) {
+    phone.network = networkOf(phone);
     await phone.launch();
     await phone.signIn(phone.person.email);
-    phone.network = networkOf(phone);
   }
   // Two phones start with a record in common, so that most histories hold a conflict.
-  calm = true;
   await edit(phones[1]);
   await sync(phones[1]);
   await sync(phones[2]);
@@ -207,7 +207,7 @@ export async function runHistory(server, seed: number, count: (event: string, ti
   async function restoreServer() {
     count('restore');
     tick();
-    ledger.beyondSaving = await restore(server, backup, phones, [...ledger.edits.values()]);
+    ledger.beyondSaving = await restore(database, backup, phones, [...ledger.edits.values()]);
     phones.forEach(phone => (phone.revoked = true));
     for (const person of people) {
       Object.assign(person, await server.signIn(person.email));
@@ -217,7 +217,7 @@ export async function runHistory(server, seed: number, count: (event: string, ti
   for (let step = 0; step < STEPS; step++) {
     if (step === backupStep) {
       tick();
-      backup = await takeBackup(server);
+      backup = await takeBackup(database);
     }
     await (step === restoreStep && restoreServer());
     await (step === confirmStep && people[0].post('/groups/confirm'));
@@ -285,5 +285,4 @@ export async function runHistory(server, seed: number, count: (event: string, ti
   Object.entries({...(!hasRestore && ledger.check(pulls)), ...ledger.checkTexts(pulls, phones)}).forEach(
     ([outcome, times]) => count(outcome, times),
   );
-  await (hasRestore && emptyDatabase(server));
 }

@@ -27,12 +27,15 @@ async function replaceRows(query, rows: Record<string, string>) {
   await query('SET LOCAL session_replication_role = origin; UPDATE private.instance SET id = gen_random_uuid()');
 }
 
-/** Earlier histories would make each backup slower, and an earlier restore would lie in a later history's future. */
-export const emptyDatabase = server => server.database.unrestricted(query => replaceRows(query, {}));
+/** Earlier histories would make each backup slower. */
+export const emptyDatabase = database => database.unrestricted(query => replaceRows(query, {}));
 
-export const takeBackup = async server => ({
+/** An earlier history's restore would lie in this one's future. */
+export const forgetRestores = server => server.sql('DELETE FROM private.restores');
+
+export const takeBackup = async database => ({
   takenAt: new Date().toISOString(),
-  rows: await server.database.unrestricted(rowsOf),
+  rows: await database.unrestricted(rowsOf),
 });
 
 const storedUnder = (phone, kind: RegExp) =>
@@ -45,7 +48,7 @@ const answeredFor = (phone, backedUp: string) =>
     .map(({rv, visits}) => [rv, visits.filter(({id}) => !backedUp.includes(id)).map(({topic}) => topic)]);
 
 /** Returns the texts that are beyond saving: neither the backup has them, nor a phone that answers for them. */
-export async function restore(server, {takenAt, rows}, phones, edits): Promise<string[]> {
+export async function restore(database, {takenAt, rows}, phones, edits): Promise<string[]> {
   const backedUp = JSON.stringify(rows);
   const safe = new Set(marksIn([backedUp, phones.map(phone => answeredFor(phone, backedUp))]));
   for (const phone of phones) {
@@ -58,7 +61,7 @@ export async function restore(server, {takenAt, rows}, phones, edits): Promise<s
     const typed = marksIn(own.map(({fields}) => fields));
     typed.filter(mark => stored.has(mark)).forEach(mark => safe.add(mark));
   }
-  return server.database.unrestricted(async query => {
+  return database.unrestricted(async query => {
     const lost = marksIn(await rowsOf(query)).filter(mark => !safe.has(mark));
     await replaceRows(query, rows);
     await followRestore(query, takenAt, false);
