@@ -79,6 +79,20 @@ DECLARE
   accepted int := 0;
 BEGIN
   PERFORM app.take_turn();
+  -- Its author could not delete a late visit, so one that its own batch takes back is never written.
+  IF batch @> '[{"op": "delete", "entity": "visit"}]' THEN
+    WITH sent AS (
+      SELECT * FROM jsonb_to_recordset(batch) sent (change_id uuid, op text, entity text, id uuid, fields jsonb, stamp timestamptz)
+      WHERE entity = 'visit' AND NOT EXISTS (SELECT FROM change_receipts WHERE change_id = sent.change_id)
+    ), taken_back AS (
+      SELECT id FROM sent WHERE op = 'delete'
+      INTERSECT
+      SELECT id FROM sent WHERE op = 'create' AND app.tended_lately((fields ->> 'rv_id')::uuid, stamp)
+        AND NOT EXISTS (SELECT FROM visits WHERE id = sent.id)
+    )
+    INSERT INTO change_receipts (change_id, status, stamp)
+    SELECT change_id, 200, stamp FROM sent JOIN taken_back USING (id) ON CONFLICT DO NOTHING;
+  END IF;
   FOR changes IN
     SELECT array_agg(
       (change_id, op, entity, id, fields, greatest(stamp, resent_stamp), saw, seen_until)::app.change ORDER BY place

@@ -40,6 +40,15 @@ onEachEngine(world => {
     expect((await ann.pull()).visits).toContainEqual(expect.objectContaining({topic: 'Psalm 37', publisherId: bob.id}));
   });
 
+  test('a visit that was deleted before it was sent never arrives, even when sent again', async () => {
+    await handOver(ann, id, bob, 29);
+    goToDay(30);
+    const [mistake, real] = [visitOn(id, 29, {topic: 'Wrong door'}), visitOn(id, 28)];
+    const results = await bob.push(mistake, real, change('delete', 'visit', mistake.id, {}, madeOn(29)));
+    expect([...results, ...(await bob.push(mistake))].map(outcome)).toEqual(['200', '200', '200', '200']);
+    expect(await ann.rv(id)).toMatchObject({lastVisitAt: day(28)});
+  });
+
   test('a former owner has 14 days, for the time in which the RV was theirs', async () => {
     await handOver(ann, id, bob);
     goToDay(13);
