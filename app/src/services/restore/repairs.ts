@@ -45,10 +45,13 @@ const lastWritten = ({createdAt, updatedAt}: Row): Instant => updatedAt ?? creat
 
 function updates(row: Comparison): Repair[] {
   const {entity, ours, theirs, stampOf, replaced} = row;
+  // A date that was planned anew is owed again, though it reads the same.
+  const isReplanned = (name: string): boolean =>
+    name === 'nextVisitAt' && !!ours[name] && (ours.plannedAt as Instant) > (theirs!.plannedAt as Instant);
   // With no row to compare, a field that has not changed since it was made needs nothing beyond the create.
   const differs = (name: string): boolean =>
     theirs
-      ? !isEqual(ours[name], theirs[name])
+      ? !isEqual(ours[name], theirs[name]) || isReplanned(name)
       : stampOf(name)! > ours.createdAt && (name !== 'archived' || !!ours[name]);
   const names = namesIn(entity, 'update').filter(name => name in ours && stampOf(name) && differs(name));
   // Archiving can be refused for reasons of its own, and must not take the rest along.
@@ -87,8 +90,9 @@ export function repairsOf(remnant: Remnant, restored: RvRecord | undefined, {me,
     theirs: restored && rvRowOf(restored),
     replaced,
     stampOf(name) {
-      const pulled = (name === 'nextVisitAt' && (rv.plannedAt as Instant)) || earlier(lastWritten(rv), pulledAt);
-      const stamp = trail.written[name] ?? (gap!.ahead || !restored ? pulled : undefined);
+      const pulled = gap!.ahead || !restored ? earlier(lastWritten(rv), pulledAt) : undefined;
+      const known = trail.written[name] ?? pulled;
+      const stamp = known && name === 'nextVisitAt' ? ((rv.plannedAt as Instant | null) ?? known) : known;
       return stamp && isNews(stamp) ? stamp : undefined;
     },
   };
