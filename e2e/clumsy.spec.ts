@@ -1,6 +1,6 @@
 import type {Locator, Page} from '@playwright/test';
 import {addPeople, centreOf, level} from './support/cards.ts';
-import {button, cardOf, expect, test} from './support/index.ts';
+import {button, cardOf, expect, syncNow, test} from './support/index.ts';
 
 /** Taps that carry their own times, so that a slow machine cannot stretch the gap between two. */
 async function fingerWithClock(page: Page) {
@@ -78,4 +78,36 @@ test('a second tap does not reach the row that takes the place of the first', as
   await finger.twice(areas.first().getByRole('button'), () => expect(areas).toHaveCount(2));
   await finger.once(areas.last().getByRole('button'));
   await expect(areas).toHaveText([/Hill/]);
+});
+
+test('a second tap answers no other card, archives no new record and confirms no delete', async ({world}) => {
+  const [ana, ben] = await world.group('Ana', 'Ben');
+  for (const alias of ['Rosa', 'Thanh']) {
+    await ana.call('POST', '/partner-requests', {rvId: await ana.addRv({alias}), toId: ben.id, message: alias});
+  }
+  const page = await world.phoneOf(ben, {clumsy: true, viewport: {width: 430, height: 932}});
+  const finger = await fingerWithClock(page);
+
+  await finger.once(page.getByTestId('add-rv').first());
+  await page.getByTestId('alias').fill('Zebulon');
+  await page.getByTestId('location-text').fill('Last house before the ford');
+  await finger.twice(page.getByTestId('save'), () => page.getByTestId('facts').waitFor());
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect.poll(async () => (await ben.pull()).returnVisits).toMatchObject([{status: 'active', interest: 50}]);
+
+  await finger.once(page.getByTestId('log-visit'));
+  await finger.once(page.getByTestId('save'));
+  await page.getByTestId('save').waitFor({state: 'detached'});
+  await page.getByTestId('visit').click();
+  await finger.twice(button(page, 'Delete this visit'), () => page.getByTestId('confirm').waitFor());
+  await expect(page.getByTestId('confirm')).toBeVisible();
+  await finger.once(button(page, 'Cancel'));
+  await expect(page.getByTestId('visit')).toHaveCount(1);
+
+  await finger.once(page.getByTestId('back').filter({visible: true}));
+  await finger.once(page.getByTestId('tab-inbox'));
+  const accept = button(page, 'Accept');
+  await finger.twice(accept.first(), () => expect(accept).toHaveCount(1));
+  await syncNow(page);
+  expect((await ben.pull()).partnerRequests.filter(({state}) => state === 'accepted')).toHaveLength(1);
 });

@@ -86,3 +86,35 @@ test('text that crosses is kept until it is merged, and a delete that crosses is
   await expect(inFront(small, 'visit')).toContainText('The resurrection');
   await expect.poll(async () => (await ann.pull()).visits).toMatchObject([{topic: 'The resurrection'}]);
 });
+
+test('the other version is kept or let go, on a record and on the profile', async ({world}) => {
+  const ann = await world.person('Ann');
+  const id = await ann.addRv({alias: 'Rosa', notes: 'Has a dog', contact: 'Ring twice'});
+  const updatedAt = new Date(world.server.now().getTime() - 3_600_000).toISOString();
+  await ann.push([
+    {op: 'update', entity: 'returnVisit', id, fields: {notes: 'Has a cat', contact: 'Knock'}, updatedAt},
+    {op: 'update', entity: 'user', id: ann.id, fields: {displayName: 'Annie'}, updatedAt},
+  ]);
+  const page = await world.phoneOf(ann);
+  async function settle(text: string, how: string): Promise<void> {
+    const row = inFront(page, 'crossing').filter({hasText: text});
+    await row.getByTestId(how).click();
+    await page.getByTestId('confirm').click();
+    await expect(row).toBeHidden();
+  }
+
+  await openRv(page, 'Rosa');
+  await settle('Has a cat', 'keep');
+  await settle('Knock', 'let-go');
+  await goBack(page);
+  await page.getByTestId('tab-profile').click();
+  await expect(inFront(page, 'crossed')).toContainText(/Two versions.*Ann.*Annie/s);
+  await expectAccessible(page);
+  await settle('Annie', 'keep');
+  await expect
+    .poll(() => ann.pull())
+    .toMatchObject({
+      me: {displayName: 'Annie', crossed: null},
+      returnVisits: [{notes: 'Has a cat', contact: 'Ring twice', crossed: null}],
+    });
+});
