@@ -1,6 +1,7 @@
 import {useDialogs} from '../context/DialogContext';
 import {useSession} from '../context/SessionContext';
 import {useUndo} from '../context/UndoContext';
+import {topicGivenBack} from '../utils/usedTopic';
 
 type Deletable = 'returnVisit' | 'visit' | 'interventionNote';
 
@@ -11,7 +12,10 @@ export function useDelete(): (entity: Deletable, id: string, message: string, be
   const {offer} = useUndo();
   return async (entity, id, message, before) => {
     try {
-      const {takeBack, release} = await store.writeUnsent({op: 'delete', entity, id, fields: {}, before});
+      const {takeBack, release} = await store.writeUnsent(
+        {op: 'delete', entity, id, fields: {}, before},
+        ...topicGivenBack(store.getState(), id),
+      );
       offer({message, undo: () => void takeBack().catch(showFailure), onLapse: release});
     } catch (error) {
       showFailure(error);

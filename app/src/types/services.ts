@@ -26,7 +26,7 @@ export interface LocalStore extends Observable<Snapshot> {
    */
   write: (...edits: Edit[]) => Promise<void>;
   /** As `write`, but the server is not told until `release`, or the app's next start. Till then it can be taken back. */
-  writeUnsent: (edit: Edit) => Promise<{takeBack: () => Promise<void>; release: () => void}>;
+  writeUnsent: (...edits: Edit[]) => Promise<{takeBack: () => Promise<void>; release: () => void}>;
   dismissRefused: (changeId: string) => Promise<void>;
   dismissRestore: () => Promise<void>;
   /** Stops listing what a restore has brought back. */

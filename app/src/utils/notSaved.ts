@@ -2,6 +2,7 @@
 import {unseenIn, type Change, type Crossable, type Entity, type Fields} from '@rvt/rules';
 import pick from 'lodash/pick';
 import type {Edit, RefusedChange, RvRecord, Snapshot} from '../types';
+import {mergeTexts} from './crossings';
 
 /** The deletes that the server found stale, while their record is still there to be deleted. */
 export const deletesToAskAbout = ({notSaved, records}: Pick<Snapshot, 'notSaved' | 'records'>): RefusedChange[] =>
@@ -52,7 +53,9 @@ export function asNewRecord(
     if (change.entity === 'visit') {
       visits.set(change.id, {...visits.get(change.id), ...change.fields});
     } else {
-      Object.assign(rv, change.fields);
+      // Each change holds only the notes that it added.
+      const {notes = ''} = change.fields as Partial<Fields['returnVisit']>;
+      Object.assign(rv, change.fields, {notes: mergeTexts(rv.notes ?? '', notes, '\n')});
     }
   }
   // The partner may have left since, and would get the visit refused again.

@@ -5,6 +5,7 @@ import {DAY, MINUTE, clock, startTestServer} from '../../../server/test/support'
 import {exportFile} from '../../src/services/export/exportFile';
 import {crossingsIn, mergeTexts, settling} from '../../src/utils/crossings';
 import {asNewRecord, deletesToAskAbout, newsFor} from '../../src/utils/notSaved';
+import {topicGivenBack} from '../../src/utils/usedTopic';
 import {groupOf, signedInPhone, timedOut} from './support/phone';
 
 let server, owner, member, first, second, id;
@@ -144,17 +145,21 @@ test.each(['before', 'after'])(
 test('what was typed on an RV that another phone deleted can be saved as a new one', async () => {
   await first.write('delete', 'returnVisit', id);
   await first.sync();
-  await second.editRv(id, {notes: 'Wants to study'});
+  await second.editRv(id, {notes: 'Has a dog\nWants to study'});
+  await second.editRv(id, {notes: 'Ring twice. Has a dog\nWants to study'});
   await second.write('update', 'visit', await second.logVisit(id, {topic: 'Hop'}), {topic: 'Hope'});
   await second.sync();
   const {notSaved} = (await second.launch()).snapshot;
-  expect(notSaved.map(({about}) => about)).toEqual(Array(3).fill({alias: 'Maria', own: true}));
+  expect(notSaved.map(({about}) => about)).toEqual(Array(4).fill({alias: 'Maria', own: true}));
 
   const {rvId, edits, used} = asNewRecord(notSaved, {alias: 'Maria', locationText: '?'}, second.newId);
   await second.session.store.write(...edits);
   await syncInTurn(second, first);
   expect(used).toEqual(notSaved);
-  expect(first.snapshot.records.get(rvId)).toMatchObject({rv: {notes: 'Wants to study'}, visits: [{topic: 'Hope'}]});
+  expect(first.snapshot.records.get(rvId)).toMatchObject({
+    rv: {notes: 'Wants to study\nRing twice.'},
+    visits: [{topic: 'Hope'}],
+  });
 });
 
 test("after a loan's last day the holder's visit arrives, and their notes stay with the name alone", async () => {
@@ -166,13 +171,31 @@ test("after a loan's last day the holder's visit arrives, and their notes stay w
   const holder = await signedInPhone(server, member.email);
   clock.advance(DAY);
   await holder.logVisit(id, {topic: 'Last call'});
-  await holder.editRv(id, {nextTopic: 'Prayer'});
+  await holder.editRv(id, {nextTopic: 'Prayer', notes: 'Has a dog called Rex\nMoved upstairs'});
   clock.advance(DAY);
   await syncInTurn(holder, first);
 
   expect(recordOn(first).visits[0]).toMatchObject({topic: 'Last call', publisherId: member.id});
   expect(holder.snapshot.notSaved).toMatchObject([
-    {change: {fields: {nextTopic: 'Prayer'}}, about: {alias: 'Maria', own: false}},
+    {change: {fields: {nextTopic: 'Prayer', notes: 'called Rex\nMoved upstairs'}}, about: {alias: 'Maria', own: false}},
   ]);
   expect(holder.everythingStored).not.toMatch(/Has a dog|Blue gate|7946/);
+});
+
+test('deleting a visit gives back the topic that it used up, and no other', async () => {
+  const unplanned = await first.logVisit(id, {topic: 'Weather'});
+  expect(topicGivenBack(first.snapshot, unplanned)).toEqual([]);
+  await first.write('delete', 'visit', unplanned);
+  await first.editRv(id, {nextTopic: 'Prayer'});
+  await syncInTurn(first, second);
+
+  const mistake = await first.logVisit(id, {topic: 'Prayer'});
+  await first.editRv(id, {nextTopic: null});
+  const givenBack = [{op: 'update', entity: 'returnVisit', id, fields: {nextTopic: 'Prayer'}}];
+  expect(topicGivenBack(first.snapshot, mistake)).toEqual(givenBack);
+  await syncInTurn(first, second);
+  expect([first, second].map(phone => topicGivenBack(phone.snapshot, mistake))).toEqual([givenBack, givenBack]);
+
+  await first.editRv(id, {nextTopic: 'Hope'});
+  expect(topicGivenBack(first.snapshot, mistake)).toEqual([]);
 });

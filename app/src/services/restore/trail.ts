@@ -1,4 +1,4 @@
-/** Keeps each record's trail. Only a restore reads it, and it goes with its record. */
+/** Keeps each record's trail. It goes with its record. */
 import {fingerprintOf, replacedIn, type Change, type Entity, type Instant, type Crossable} from '@rvt/rules';
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';

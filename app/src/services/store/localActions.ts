@@ -8,7 +8,7 @@ import type {LocalStore} from '../../types/services';
 import {Failure} from '../failure';
 import {applyToRecord} from './applyChange';
 import type {Draft, Entry} from './outbox';
-import {LISTS, aboutOf, latestStampIn, rowIn, seenBy} from './seen';
+import {LISTS, aboutOf, latestStampIn, notesAddedBy, rowIn, seenBy} from './seen';
 import type {Store} from './store';
 
 type Contents = Pick<Snapshot, 'account' | 'records'>;
@@ -84,7 +84,7 @@ export function createLocalActions(
         const notBefore = latestStampIn(edit, replica.account, recordIn(replica, rvId));
         const change = {op, entity, id, fields, changeId: newId(), updatedAt: asked.createdAt ?? now, notBefore, saw};
         const about = aboutOf(edit, shown.account, record) ?? earlier[0]?.about;
-        drafts.push({rvId, state: 'queued', change: change as Change, about});
+        drafts.push({rvId, state: 'queued', change: change as Change, about, addedNotes: notesAddedBy(edit, row)});
         draftsTo.set(rvId, earlier);
         earlier.push(drafts.at(-1)!);
       }
@@ -136,8 +136,8 @@ export function createLocalActions(
       }
       await enqueue(draftsOf(edits));
     },
-    async writeUnsent(edit) {
-      const drafts = draftsOf([edit]);
+    async writeUnsent(...edits) {
+      const drafts = draftsOf(edits);
       const ids = drafts.map(({change}) => change.changeId);
       const release = (): void => {
         ids.forEach(id => outbox.undoable.delete(id));

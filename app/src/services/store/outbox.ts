@@ -17,6 +17,8 @@ export interface Entry {
   dated?: true;
   problem?: Problem;
   about?: About;
+  /** The part of an RV's notes that this change's author typed, which is all that a refusal keeps. */
+  addedNotes?: string;
 }
 export type Draft = Omit<Entry, 'position'>;
 

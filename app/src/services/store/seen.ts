@@ -10,6 +10,7 @@ import {
 } from '@rvt/rules';
 import max from 'lodash/max';
 import type {About, Account, Edit, RvRecord} from '../../types';
+import {addedText} from '../../utils/addedText';
 import {applyToAccount, applyToRecord} from './applyChange';
 import type {Entry} from './outbox';
 import type {Replica} from './replica';
@@ -58,6 +59,13 @@ export function seenBy(edit: Edit, row: Row | undefined, record?: RvRecord): str
     return undefined;
   }
   return [...replacedIn(entity, id, before, fields), ...settles.map(({field, text}) => fingerprintOf(id, field, text))];
+}
+
+export function notesAddedBy({op, entity, fields, before}: Edit, row: Row | undefined): string | undefined {
+  const {notes} = (before ?? row ?? {}) as {notes?: string};
+  return op === 'update' && entity === 'returnVisit' && fields.notes && notes
+    ? addedText(notes, fields.notes)
+    : undefined;
 }
 
 /** All that stays of an RV beside a change to it, should the RV leave the phone. */

@@ -83,9 +83,15 @@ async function accept(verdicts: Verdict[], {replica, outbox, keepsake}: Store): 
   await outbox.remove(entries);
 }
 
+/** The rest of the notes may no longer be this user's to see. */
+const typedOnly = ({change, addedNotes: notes}: Entry): Change =>
+  notes === undefined ? change : ({...change, fields: {...change.fields, notes}} as Change);
+
 export async function refuse(verdicts: Verdict[], {outbox}: Store): Promise<void> {
   const [dropped, kept] = partition(verdicts, verdict => isHousekeeping(verdict.entry.change) || wasGone(verdict));
-  await outbox.replace(kept.map(({entry, result}) => ({...entry, state: 'refused', problem: result.error})));
+  await outbox.replace(
+    kept.map(({entry, result}) => ({...entry, change: typedOnly(entry), state: 'refused', problem: result.error})),
+  );
   await outbox.remove(dropped.map(({entry}) => entry));
 }
 

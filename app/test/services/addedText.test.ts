@@ -1,0 +1,14 @@
+import {addedText} from '../../src/utils/addedText';
+
+test.each([
+  ['Has a dog', 'Has a dog\nWorks nights', 'Works nights'],
+  ['Has a dog.', 'Has a dog. Works nights.', 'Works nights.'],
+  ['Has a dog', 'Deaf. Has a dog and a cat', 'Deaf. … and a cat'],
+  ['有狗。', '有狗。上夜班', '上夜班'],
+  ['One\nTwo', 'Two\r\nOne', ''],
+  ['Not home', 'Not home\nNot home', 'Not home'],
+  ['No', 'Not interested', 'Not interested'],
+  ['Ring', 'Ring\nRing twice', 'Ring twice'],
+  ['Flat 1', 'Flat 12', 'Flat 12'],
+  ['Has a dog', 'Has a big dog', 'Has a big dog'],
+])('from %j to %j, %j was typed', (before, after, typed) => expect(addedText(before, after)).toBe(typed));
