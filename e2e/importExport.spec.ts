@@ -30,6 +30,7 @@ async function download(page: Page, testId: string): Promise<string> {
 test('pasted cells are previewed, matched by hand, imported and undone, in large text', async ({world}) => {
   const anna = await world.person('Anna');
   const page = await world.phoneOf(anna, SMALL_PHONE_LARGE_TEXT);
+  await page.getByTestId('view-month').click();
   await open(page, 'import');
   await choose(page, Buffer.from('Name\nMaría', 'latin1'));
   await expect(page.getByRole('alert')).toContainText('CSV UTF-8');
@@ -47,7 +48,6 @@ test('pasted cells are previewed, matched by hand, imported and undone, in large
   await expect(shown(page, 'First say which day is meant')).toBeVisible();
   await button(page, 'OK').click();
   await page.getByRole('radio', {name: /Apr/}).click();
-  await button(page, 'Change how columns are matched').click();
   await page.getByLabel('Door').selectOption({label: 'Address'});
   await expect(page.getByTestId('import-kept')).not.toContainText('Door');
   await expectNothingCutOff(page);
@@ -77,6 +77,8 @@ test('offline, a large workbook comes in, and both exports read back as already 
   // Past half a megabyte, the reader left to itself would unzip in a worker.
   const rows = Array.from({length: 300}, (_, at) => [`Person ${at}`, {phone: 7700900000 + at}, 'word '.repeat(390)]);
   await choose(page, workbook({Calls: [['Name', 'Phone', 'Notes'], ...rows]}));
+  await button(page, 'Change how columns are matched').click();
+  await expect(page.getByLabel('Phone')).toHaveValue(/./);
   await page.getByTestId('import-confirm').click();
   await expect(page.getByTestId('last-import')).toContainText('People added300');
   await page.getByTestId('back').last().click();

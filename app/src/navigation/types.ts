@@ -4,7 +4,7 @@ import type {Figure, GroupFilter, Month, Outcome} from '@rvt/rules';
 
 export type TabParams = {
   /** A morning's reminder asks for the plan. */
-  Visits: {view?: 'plan'} | undefined;
+  Visits: {view?: 'list' | 'plan'} | undefined;
   Inbox: undefined;
   Overseer: undefined;
   Profile: undefined;

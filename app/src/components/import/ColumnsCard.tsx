@@ -19,10 +19,14 @@ interface Props {
   onChange: (choices: SheetChoices) => void;
 }
 
+const mayHideNameOrAddress = (columns: SheetLayout['columns']): boolean =>
+  columns.some(({holds}) => !holds) &&
+  ['alias', 'locationText'].some(needed => !columns.some(({holds}) => holds === needed));
+
 /** What each column holds. It stays folded while the headings speak for themselves. */
 export function ColumnsCard({layout, choices, onChange}: Props): ReactElement {
   const {columns, names, sheet, recognised} = layout;
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useState(() => mayHideNameOrAddress(columns));
   const options = [
     {value: '' as const, label: t('files.import.toNotes')},
     ...COLUMNS.map(value => ({value, label: t(`sheet.heading.${value}`)})),

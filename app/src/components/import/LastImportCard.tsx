@@ -45,7 +45,7 @@ export function LastImportCard({run, justFinished}: {run: ImportRun; justFinishe
         <Button
           testID="import-to-list"
           title={t('files.import.toList')}
-          onPress={() => navigation.navigate('Tabs', {screen: 'Visits'}, {pop: true})}
+          onPress={() => navigation.navigate('Tabs', {screen: 'Visits', params: {view: 'list'}}, {pop: true})}
         />
       )}
       <Button

@@ -19,7 +19,7 @@ export function RvGone({handedTo}: {handedTo?: string | null}): ReactElement {
         message={t(handedTo ? 'rv.gone.handedMessage' : 'rv.gone.message')}>
         <Button
           title={t('rv.gone.toList')}
-          onPress={() => navigation.navigate('Tabs', {screen: 'Visits'}, {pop: true})}
+          onPress={() => navigation.navigate('Tabs', {screen: 'Visits', params: {view: 'list'}}, {pop: true})}
         />
       </EmptyState>
     </Screen>

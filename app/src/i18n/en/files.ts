@@ -31,7 +31,7 @@ export const files = {
     noHeadings: 'No headings were recognised. Check what each column holds.',
     column: 'Column {{letter}}',
     example: 'For example: {{text}}',
-    toNotes: 'Other (goes in the notes)',
+    toNotes: 'Keep in notes',
     sheet: 'Sheet',
     sheetNote: 'Only the sheet “{{name}}” is imported. Import any other afterwards.',
     whichDate: 'In “{{column}}”, which day is {{text}}?',

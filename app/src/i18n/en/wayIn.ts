@@ -27,7 +27,7 @@ export const wayIn = {
     erase: 'Erase all my records',
     eraseTitle: 'Erase my records',
     eraseQuestion: 'Erase everything?',
-    eraseMessage: 'Your return visits are deleted for good. There is no other copy, unless you have exported them.',
+    eraseMessage: 'Your return visits will be deleted for good. There is no other copy, unless you have exported them.',
     eraseAction: 'Erase for good',
   },
   joining: {

@@ -14,7 +14,7 @@ import {t} from '../../i18n';
 import type {TabParams} from '../../navigation/types';
 import {useHasLargeText} from '../../theme';
 
-/** Opens on the list, unless a reminder asks for the plan. */
+/** Opens on the list. A reminder or another screen can ask for a view. */
 export function VisitsScreen({navigation, route}: BottomTabScreenProps<TabParams, 'Visits'>): ReactElement {
   const [chosen, setChosen] = useState<VisitsView>('list');
   const asked = route.params?.view;
