@@ -6,6 +6,7 @@ import {ErrorBoundary} from './src/components/layout/ErrorBoundary';
 import {TapGuard} from './src/components/taps/TapGuard';
 import {ClientContext} from './src/context/ClientContext';
 import {CoveredProvider} from './src/context/CoveredContext';
+import {LanguageProvider} from './src/context/LanguageContext';
 import {ThemeProvider} from './src/context/ThemeContext';
 import {TodayProvider} from './src/context/TodayContext';
 import {AppNavigator} from './src/navigation';
@@ -16,19 +17,21 @@ export default function App(): ReactElement {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <ClientContext value={client}>
-          <ThemeProvider>
-            <TodayProvider>
-              <ErrorBoundary>
-                <TapGuard>
-                  <CoveredProvider>
-                    <DialogProvider>
-                      <AppNavigator />
-                    </DialogProvider>
-                  </CoveredProvider>
-                </TapGuard>
-              </ErrorBoundary>
-            </TodayProvider>
-          </ThemeProvider>
+          <LanguageProvider>
+            <ThemeProvider>
+              <TodayProvider>
+                <ErrorBoundary>
+                  <TapGuard>
+                    <CoveredProvider>
+                      <DialogProvider>
+                        <AppNavigator />
+                      </DialogProvider>
+                    </CoveredProvider>
+                  </TapGuard>
+                </ErrorBoundary>
+              </TodayProvider>
+            </ThemeProvider>
+          </LanguageProvider>
         </ClientContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,3 +1,4 @@
+import './src/i18n/pluralRules';
 import {followTimeZone} from '@rvt/rules';
 import {useEffect} from 'react';
 import {AppRegistry, Linking} from 'react-native';

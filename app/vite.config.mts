@@ -7,6 +7,7 @@ import {VitePWA} from 'vite-plugin-pwa';
 import {browserCheck} from './vite/browserCheck.mts';
 import {en} from './vite/catalogue.mts';
 import {iconFont} from './vite/iconFont.mts';
+import {languageFiles, manifestIn} from './vite/languageFiles.mts';
 
 const require = createRequire(import.meta.url);
 const inApp = (folder: string): string => path.join(import.meta.dirname, folder);
@@ -37,19 +38,7 @@ const workletsPlugin: Plugin = {
 
 /** A service worker keeps the build's own files, and no answer of the API, so that the app opens with no network. */
 const offlineStart = VitePWA({
-  manifest: {
-    id: '/',
-    name: en.common.appName,
-    short_name: en.common.appName,
-    description: en.install.description,
-    theme_color: '#ffffff',
-    background_color: '#f5f5f5',
-    icons: [
-      {src: 'icon-192.png', sizes: '192x192', type: 'image/png'},
-      {src: 'icon-512.png', sizes: '512x512', type: 'image/png'},
-      {src: 'icon-maskable.png', sizes: '512x512', type: 'image/png', purpose: 'maskable'},
-    ],
-  },
+  manifest: manifestIn(en, 'en'),
   includeManifestIcons: false,
   injectRegister: false,
   workbox: {
@@ -65,7 +54,7 @@ const offlineStart = VitePWA({
 export default defineConfig(({mode}) => ({
   root: inApp('web'),
   logLevel: 'warn',
-  plugins: [workletsPlugin, react(), iconFont(inApp('src'), inApp('web')), browserCheck, offlineStart],
+  plugins: [workletsPlugin, react(), iconFont(inApp('src'), inApp('web')), browserCheck, languageFiles, offlineStart],
   define: {__DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis'},
   resolve: {
     extensions,

@@ -28,7 +28,7 @@ await Promise.all([
 
 // The server sends these as they are, instead of compressing on every request.
 for (const name of await readdir(path.join(out, 'web'), {recursive: true})) {
-  if (/\.(html|js|css|svg)$/.test(name)) {
+  if (/\.(html|js|css|svg|json)$/.test(name)) {
     const file = path.join(out, 'web', name);
     const content = await readFile(file);
     await writeFile(`${file}.gz`, gzipSync(content));

@@ -1,14 +1,23 @@
 import type {Plugin} from 'vite';
-import {en} from './catalogue.mts';
+import {en, translations} from './catalogue.mts';
 
 const FILE = 'browser-check.js';
-const SENTENCES = {en: en.install.browser};
+const ALL = [{tag: 'en', words: en}, ...translations];
+const SENTENCES = Object.fromEntries(
+  ALL.map(({tag, words: {install}}) => [tag.replace(/-.*/, ''), {...install.browser, noScript: undefined}]),
+);
+/** With no script, nothing can choose a language. */
+const NO_SCRIPT = ALL.map(({tag, words}) => ({
+  tag: 'p',
+  attrs: {lang: tag, dir: 'auto'},
+  children: words.install.browser.noScript,
+}));
 
 /** In ES5 and apart from the app, so that it runs where the app cannot even be parsed. */
 const SCRIPT = `(function (sentences) {
   function say(cause) {
     var root = document.getElementById('root');
-    var words = sentences[(navigator.language || '').slice(0, 2)] || sentences.en;
+    var words = sentences[(navigator.language || '').split('-')[0]] || sentences.en;
     if (!root.firstChild) {
       var sentence = root.appendChild(document.createElement('p'));
       sentence.className = 'cannot-start';
@@ -28,7 +37,7 @@ export const browserCheck: Plugin = {
     this.emitFile({type: 'asset', fileName: FILE, source: SCRIPT});
   },
   transformIndexHtml: () => [
-    {tag: 'noscript', attrs: {class: 'cannot-start'}, children: en.install.browser.noScript, injectTo: 'body-prepend'},
+    {tag: 'noscript', attrs: {class: 'cannot-start'}, children: NO_SCRIPT, injectTo: 'body-prepend'},
     {tag: 'script', attrs: {src: `/${FILE}`}, injectTo: 'body'},
   ],
 };

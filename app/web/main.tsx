@@ -1,6 +1,7 @@
 import {createRoot} from 'react-dom/client';
 import 'virtual:icon-font.css';
 import App from '../App';
+import {resumeLanguage} from '../src/services/language';
 import {AlreadyOpen} from './AlreadyOpen';
 import {keepUpToDate} from './updates';
 
@@ -22,10 +23,12 @@ function runApp(): Promise<never> {
   return new Promise(() => {});
 }
 
-void navigator.locks.request(STORE_LOCK, {ifAvailable: true}, lock => {
+void navigator.locks.request(STORE_LOCK, {ifAvailable: true}, async lock => {
   if (lock) {
     return runApp();
   }
+  // The choice of language is in the store, which belongs to the other tab.
+  await resumeLanguage('system');
   root.render(<AlreadyOpen />);
   return navigator.locks.request(STORE_LOCK, runApp);
 });

@@ -18,6 +18,7 @@ export * from './filter.ts';
 export * from './fold.ts';
 export * from './history.ts';
 export * from './introduction.ts';
+export * from './languages.ts';
 export * from './limits.ts';
 export * from './model.ts';
 export * from './namesakes.ts';

@@ -8,7 +8,7 @@ import {Refusal, checkSize} from '../services/import/refusal';
 import type {SheetChoices} from '../services/import/sheet/table';
 import {sourceOfBytes, sourceOfText} from '../services/import/source';
 import type {Source} from '../services/import/types';
-import {deviceLanguage} from '../services/platform/locale';
+import {spokenLanguage} from '../utils/words';
 
 interface State {
   source?: Source;
@@ -53,7 +53,7 @@ export function useImportPreview(): ImportPreview {
         history: importLog.getState(),
         now: new Date().toISOString(),
         today,
-        deviceLanguage: deviceLanguage(),
+        deviceLanguage: spokenLanguage(),
       };
       const preview = await previewOf(source, choices, here);
       if (turn === latest.current) {

@@ -1,8 +1,8 @@
 import {NO_FILTER, sortRecords, type Filter, type Sort} from '@rvt/rules';
 import {useMemo} from 'react';
+import {useLanguage} from '../context/LanguageContext';
 import {useSession} from '../context/SessionContext';
 import {useToday} from '../context/TodayContext';
-import {deviceLanguage} from '../services/platform/locale';
 import type {RvRecord} from '../types';
 import {isMine} from '../utils/people';
 import {useDeferredSnapshot} from './useDeferredSnapshot';
@@ -20,8 +20,9 @@ export function useMyList(): RvRecord[] {
   const {records} = useDeferredSnapshot();
   const [sort] = useListSort();
   const today = useToday();
+  const {spoken} = useLanguage();
   return useMemo(() => {
     const mine = [...records.values()].filter(({rv}) => isMine(rv, userId));
-    return sortRecords(mine, sort, today, deviceLanguage());
-  }, [records, userId, sort, today]);
+    return sortRecords(mine, sort, today, spoken);
+  }, [records, userId, sort, today, spoken]);
 }

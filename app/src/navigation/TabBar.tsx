@@ -4,6 +4,7 @@ import {Pressable, View} from 'react-native';
 import {Icon} from '../components/display/Icon';
 import {Text} from '../components/display/Text';
 import {useUnreadCount} from '../context/InboxContext';
+import {useLanguage} from '../context/LanguageContext';
 import {t} from '../i18n';
 import {MAX_WIDTH, PRESSED, textSize, themedStyles, useTextScale} from '../theme';
 import {onSpaceKey} from '../utils/keyboard';
@@ -22,6 +23,7 @@ const LARGEST_LABEL_SCALE = 1.35;
 /** The stock bar has a fixed height, which cuts off large text. */
 export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  useLanguage();
   const unread = useUnreadCount();
   const labelSize = {fontSize: textSize(13 * Math.min(1, LARGEST_LABEL_SCALE / useTextScale()))};
   return (
@@ -70,7 +72,7 @@ const useStyles = themedStyles(colors => ({
   count: {
     position: 'absolute',
     top: 2,
-    left: '56%',
+    start: '56%',
     minWidth: 20,
     paddingHorizontal: 5,
     paddingVertical: 1,

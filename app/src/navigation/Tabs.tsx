@@ -11,8 +11,13 @@ import {VisitsScreen} from '../screens/main/VisitsScreen';
 import {DashboardScreen} from '../screens/overseer/DashboardScreen';
 import {TabBar} from './TabBar';
 import type {TabParams} from './types';
+import {worded} from './worded';
 
 const Tab = createBottomTabNavigator<TabParams>();
+const Visits = worded(VisitsScreen);
+const Inbox = worded(InboxScreen);
+const Dashboard = worded(DashboardScreen);
+const Profile = worded(ProfileScreen);
 
 export function Tabs(): ReactElement {
   const {me} = useAccount();
@@ -22,12 +27,10 @@ export function Tabs(): ReactElement {
   useFollowInvitation();
   return (
     <Tab.Navigator screenOptions={{headerShown: false}} tabBar={props => <TabBar {...props} />}>
-      <Tab.Screen name="Visits" component={VisitsScreen} />
-      <Tab.Screen name="Inbox" component={InboxScreen} />
-      {me.role === 'overseer' && me.membership === 'active' && (
-        <Tab.Screen name="Overseer" component={DashboardScreen} />
-      )}
-      <Tab.Screen name="Profile" component={ProfileScreen} />
+      <Tab.Screen name="Visits" component={Visits} />
+      <Tab.Screen name="Inbox" component={Inbox} />
+      {me.role === 'overseer' && me.membership === 'active' && <Tab.Screen name="Overseer" component={Dashboard} />}
+      <Tab.Screen name="Profile" component={Profile} />
     </Tab.Navigator>
   );
 }

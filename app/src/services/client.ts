@@ -106,8 +106,12 @@ export function createClient(platform: Platform): Client {
 
   async function load(): Promise<void> {
     try {
+      await disk
+        .read([PREFERENCES_KEY])
+        .then(preferences.load)
+        .finally(() => platform.resumeLanguage?.(preferences.getState().language));
       const {serverUrl, account, tokens} = await accounts.load();
-      await Promise.all([config.load(), disk.read([PREFERENCES_KEY]).then(preferences.load)]);
+      await config.load();
       const alone = account !== undefined && isAlone(account.store.replica.account.me);
       if (account && (tokens || alone)) {
         begin(account, tokens ?? null);

@@ -1,9 +1,11 @@
 /** The services, wired to this phone or browser. */
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import axios from 'axios';
+import {voice} from '../i18n';
 import type {Client} from '../types/services';
 import {createClient} from './client';
 import {reportError} from './device/crashReports';
+import {resumeLanguage} from './language';
 import {biometrics} from './platform/biometrics';
 import {clock} from './platform/clock';
 import {deviceName} from './platform/deviceName';
@@ -14,10 +16,14 @@ import {newId} from './platform/newId';
 
 export {fixedServerUrl, newId};
 
+const http = axios.create();
+// The sign-in email is written in this language.
+http.interceptors.request.use(request => (request.headers.set('Accept-Language', voice.getState().language), request));
+
 export const client: Client = createClient({
   storage: createAsyncStorage('return-visits'),
   keychain,
-  http: axios.create(),
+  http,
   connected,
   foreground,
   clock,
@@ -26,4 +32,5 @@ export const client: Client = createClient({
   fixedServerUrl,
   deviceName,
   biometrics,
+  resumeLanguage,
 });

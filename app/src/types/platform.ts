@@ -40,4 +40,6 @@ export interface Platform {
   fixedServerUrl: string | null;
   deviceName?: string;
   biometrics?: Biometrics;
+  /** Loads the stored choice of language, before a screen or a notification needs words. */
+  resumeLanguage?: (choice: unknown) => Promise<void>;
 }

@@ -1,10 +1,11 @@
 import {dayOf, daysBetween, firstDayOf, type Day, type Month, type WallClock} from '@rvt/rules';
-import once from 'lodash/once';
-import {t} from '../i18n';
+import {perLanguage, t} from '../i18n';
 
-/** Formats in the device's locale. A wall-clock value is read and written as UTC, so no zone can shift it. */
+/** Formats in the app's language, for the phone's region. A wall-clock value is read and written as UTC, so no zone can shift it. */
 export function wallClockFormat(options: Intl.DateTimeFormatOptions): (when: WallClock) => string {
-  const format = once(() => new Intl.DateTimeFormat(undefined, {...options, timeZone: 'UTC'}));
+  const format = perLanguage(
+    ({locale, hourCycle}) => new Intl.DateTimeFormat(locale, {...options, hourCycle, timeZone: 'UTC'}),
+  );
   return when => format().format(new Date(`${dayOf(when)}T${when.slice(11) || '00:00'}Z`));
 }
 

@@ -6,6 +6,7 @@ import {formatDay} from './dates';
 import {languageName} from './languages';
 import {pinAt} from './pins';
 import {describeTimes} from './week';
+import {formatList} from './words';
 
 /** Opening the Inbox queues a read mark for each alert, which nobody thinks of as a change of theirs. */
 export const changesMade = ({queue}: Snapshot): Change[] => queue.filter(({entity}) => entity !== 'alert');
@@ -29,9 +30,9 @@ const WORDING = {
   wallClock: formatDay,
   flag: () => t('rv.ticked'),
   language: (code: string) => languageName(code),
-  languages: (codes: string[]) => codes.map(code => languageName(code)).join(', '),
+  languages: (codes: string[]) => formatList(codes.map(languageName)),
   timeRanges: (ranges: TimeRange[]) => describeTimes(ranges).join('; '),
-  interest: (level: number) => `${level}%`,
+  interest: (level: number) => t('list.percent', {level}),
   stage: (stage: ProgressStage) => t(`common.stage.${stage}`),
   outcome: (outcome: Outcome) => t(`rv.outcome.${outcome}`),
 };

@@ -1,16 +1,26 @@
 import ISO6391 from 'iso-639-1';
-import {t} from '../i18n';
+import {perLanguage, t} from '../i18n';
+import {en} from '../i18n/en';
+import {compareNames} from './words';
 
-const NAMES = new Map<string, string>([
-  ...ISO6391.getAllCodes().map(code => [code, ISO6391.getName(code)] as const),
-  // Sign languages and a few widely spoken ones have no two-letter code.
-  ...Object.entries(t('account.moreLanguages', {returnObjects: true})),
-]);
+// Sign languages and a few widely spoken ones have no two-letter code.
+const MORE = Object.keys(en.account.moreLanguages) as (keyof typeof en.account.moreLanguages)[];
 
-export const languageName = (code: string): string => NAMES.get(code) ?? code;
+/** Hermes cannot name languages, so each translation has its own list. */
+const names = perLanguage(
+  () =>
+    new Map<string, string>([
+      ...ISO6391.getAllCodes().map(
+        code => [code, t(`languageNames.${code}`, {defaultValue: ISO6391.getName(code)})] as const,
+      ),
+      ...MORE.map(code => [code, t(`account.moreLanguages.${code}`)] as const),
+    ]),
+);
 
-const ALL_BY_NAME = [...NAMES.keys()].sort((a, b) => (languageName(a) < languageName(b) ? -1 : 1));
+export const languageName = (code: string): string => names().get(code) ?? code;
+
+const allByName = perLanguage(() => [...names().keys()].sort((a, b) => compareNames(languageName(a), languageName(b))));
 
 /** Every language, with the likely ones first. */
 export const languageOptions = (likely: readonly string[]): {value: string; label: string}[] =>
-  [...new Set([...likely, ...ALL_BY_NAME])].map(value => ({value, label: languageName(value)}));
+  [...new Set([...likely, ...allByName()])].map(value => ({value, label: languageName(value)}));

@@ -1,6 +1,7 @@
 import {holderAt, type Member, type ReturnVisit} from '@rvt/rules';
 import {t} from '../i18n';
 import type {Account} from '../types';
+import {compareNames} from './words';
 
 const nameKey = ({displayName}: Member): string => displayName.trim().replace(/\s+/g, ' ').normalize().toLowerCase();
 
@@ -35,7 +36,7 @@ export function nameOf(account: Account, userId: string | null, knownAs?: string
 export const otherMembers = ({me, members}: Account): Member[] =>
   members
     .filter(member => member.membership === 'active' && member.id !== me.id)
-    .sort((a, b) => a.displayName.localeCompare(b.displayName));
+    .sort((a, b) => compareNames(a.displayName, b.displayName));
 
 /** Owned, or held while the loan runs. An overseer's phone also holds the group's RVs, which are not theirs to visit. */
 export const isMine = (rv: ReturnVisit, userId: string): boolean =>

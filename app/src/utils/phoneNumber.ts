@@ -1,3 +1,4 @@
+import {asciiDigits} from '@rvt/rules';
 import {findPhoneNumbersInText} from 'libphonenumber-js/min';
 
 export interface PhoneNumber {
@@ -25,12 +26,8 @@ const NO_PART_OF_A_NUMBER = [
   /(?<=^\d{3}[ -]?\d{4}) (?=\d{3}[ -]?\d{4}$)|(?<=\d{7}) (?=\d{7})/g,
 ];
 
-/** Letter for letter, so that positions hold. Arabic, Persian, Devanagari and wide digits differ in where 0 is. */
-const withAsciiDigits = (text: string): string =>
-  text
-    .replace(/[٠-٩۰-۹０-９]/g, digit => String(digit.charCodeAt(0) % 16))
-    .replace(/[०-९]/g, digit => String(digit.charCodeAt(0) - 0x966))
-    .replaceAll('＋', '+');
+/** Letter for letter, so that positions hold. */
+const withAsciiDigits = (text: string): string => text.replace(/[\u0080-\uffff]/g, asciiDigits).replaceAll('＋', '+');
 
 /** Every number in a contact, which is free text such as "Flat 12-14, ring 555 0142 after 17.30". */
 export function phoneNumbersIn(contact: string): PhoneNumber[] {

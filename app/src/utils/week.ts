@@ -1,6 +1,7 @@
 import {addDays, blocksCovered, clockAt, DAY_BLOCKS, outsideBlocks, type TimeRange, type WallClock} from '@rvt/rules';
 import {t} from '../i18n';
 import {formatTime, wallClockFormat} from './dates';
+import {formatList} from './words';
 
 export const weekdaysFrom = (first: number): number[] => Array.from({length: 7}, (_, index) => (first + index) % 7);
 
@@ -44,7 +45,7 @@ export function describeTimes(ranges: readonly TimeRange[]): string[] {
   const lines = DAY_BLOCKS.flatMap(({name, startMin}) => {
     const days = WEEK.filter(day => covered.some(block => block.weekday === day && block.startMin === startMin));
     const named =
-      days.length === WEEK.length ? t('rv.week.everyDay') : days.map(day => weekdayName(day, 'short')).join(', ');
+      days.length === WEEK.length ? t('rv.week.everyDay') : formatList(days.map(day => weekdayName(day, 'short')));
     return days.length === 0 ? [] : [t(`rv.week.on.${name}`, {days: named})];
   });
   return [...lines, ...describeOddTimes(ranges)];

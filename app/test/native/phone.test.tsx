@@ -7,7 +7,8 @@ import {AppRegistry, Appearance, AppState, DeviceEventEmitter, Linking, NativeMo
 import NativeFetch from 'react-native-background-fetch/src/NativeBackgroundFetch';
 import {getLocales, getTimeZone} from 'react-native-localize';
 import {client} from '../../src/services';
-import {deviceLanguage} from '../../src/services/platform/locale';
+import {switchLanguage} from '../../src/services/language';
+import {spokenLanguage} from '../../src/utils/words';
 import {startDemoServer} from './demoServer';
 
 configure({asyncUtilTimeout: 30_000});
@@ -225,7 +226,8 @@ test('the choice of appearance reaches the system, the wheel adds one language, 
 
 test('the language and the zone are the system’s, not those that the engine started with', async () => {
   getLocales.mockReturnValueOnce([{languageCode: 'tl', languageTag: 'tl-PH'}]);
-  expect(deviceLanguage()).toBe('tl');
+  await switchLanguage('system');
+  expect(spokenLanguage()).toBe('tl');
 
   // These two are 25 hours apart, so they never share a date.
   const days = [];

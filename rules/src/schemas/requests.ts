@@ -1,5 +1,6 @@
 /** The bodies of the calls that need the network. */
 import Joi from 'joi';
+import {asciiDigits} from '../languages.ts';
 import {LIMITS, TEXT_LIMITS} from '../limits.ts';
 import {TRANSFER_KINDS} from '../model.ts';
 import type {InvalidReason} from './check.ts';
@@ -31,7 +32,7 @@ const typedCode = (format: RegExp, reason: InvalidReason): Joi.StringSchema =>
   typed
     .replace(INVISIBLE, '')
     .replace(/[\s\u2010-\u2015-]/g, '')
-    .uppercase()
+    .custom((value: string) => asciiDigits(value.normalize('NFKC')).toUpperCase())
     .pattern(format, reason);
 
 const joinCode = typedCode(/^[A-Z\d]{8}$/, 'join_code');

@@ -6,6 +6,7 @@ import {HttpError} from '../http/errors.ts';
 import {clientOf} from '../http/security.ts';
 import {addressFrom, findAccount} from './addresses.ts';
 import {enforceCodeLimits, issueCode, withdrawCode, type Caller} from './codes.ts';
+import {mailLanguage} from './mail.ts';
 import {openToAll, type SignInParts} from './parts.ts';
 import {checkJoinCode} from './sign-up.ts';
 
@@ -21,13 +22,12 @@ export async function codeRoute(app: FastifyInstance, parts: SignInParts): Promi
    * For a request whose mail depends on who the address is. The answer waits for the mail server's greeting, and never
    * for the mail itself, so neither its timing nor a failure tells whether one was sent.
    */
-  async function sendUnseen(email: string, code: string, admitted: boolean, spentMs: number): Promise<void> {
+  async function sendUnseen(send: () => Promise<void>, admitted: boolean, spentMs: number): Promise<void> {
     await mailer.reach();
     const cover = sleep(Math.max(0, COVER_MS - spentMs));
     if (admitted) {
       // The mailer has logged the cause.
-      const sent: Promise<unknown> = mailer
-        .send(email, code)
+      const sent: Promise<unknown> = send()
         .catch(() => {})
         .finally(() => sending.delete(sent));
       sending.add(sent);
@@ -35,7 +35,7 @@ export async function codeRoute(app: FastifyInstance, parts: SignInParts): Promi
     await cover;
   }
 
-  async function mailCode(caller: Caller, joinCode?: string): Promise<void> {
+  async function mailCode(caller: Caller, language: string, joinCode?: string): Promise<void> {
     const began = performance.now();
     const {email, client} = caller;
     const refusal = joinCode && (await database.forSignIn(query => checkJoinCode(query, secret, client, joinCode)));
@@ -52,8 +52,9 @@ export async function codeRoute(app: FastifyInstance, parts: SignInParts): Promi
       const admitted = await isAdmitted(query);
       return {admitted, ...(await issueCode(query, secret, caller, admitted))};
     });
+    const send = (): Promise<void> => mailer.send(email, code, language);
     try {
-      await (anyoneMay ? mailer.send(email, code) : sendUnseen(email, code, admitted, performance.now() - began));
+      await (anyoneMay ? send() : sendUnseen(send, admitted, performance.now() - began));
     } catch (error) {
       await withdrawCode(database.lookUp, id);
       throw error;
@@ -65,7 +66,8 @@ export async function codeRoute(app: FastifyInstance, parts: SignInParts): Promi
     openToAll('Email a one-time code. A newcomer adds a group’s join code', codeRequest),
     async (request, reply) => {
       if (!demo) {
-        await mailCode({email: addressFrom(request.body.email), client: clientOf(request)}, request.body.joinCode);
+        const caller = {email: addressFrom(request.body.email), client: clientOf(request)};
+        await mailCode(caller, mailLanguage(request.headers['accept-language']), request.body.joinCode);
       }
       return reply.code(204).send();
     },

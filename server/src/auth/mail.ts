@@ -1,17 +1,33 @@
+import {bestLanguage} from '@rvt/rules';
 import nodemailer from 'nodemailer';
 import {HttpError} from '../http/errors.ts';
 import type {Log} from '../log.ts';
 import {isLoopback, type Settings} from '../settings.ts';
 import {CODE_MINUTES} from './codes.ts';
+import {MAIL_WORDS} from './mail-words.ts';
 
 /** Both reject with `mail_failed`, and log the cause. */
 export interface Mailer {
-  send(email: string, code: string): Promise<void>;
+  /** `language` is one that `mailLanguage` gave. */
+  send(email: string, code: string, language: string): Promise<void>;
   /** Connects and logs in to the mail server, and sends nothing. */
   reach(): Promise<void>;
 }
 
 const TIMEOUT_MS = 10_000;
+
+/** The language to write in, for a request's `Accept-Language`. */
+export function mailLanguage(header = ''): string {
+  const wanted = header
+    .split(',')
+    .map(part => ({tag: part.replace(/;.*/, '').trim(), weight: Number(/;\s*q=([\d.]+)/i.exec(part)?.[1] ?? 1)}))
+    .filter(({weight}) => weight > 0)
+    .sort((a, b) => b.weight - a.weight);
+  return bestLanguage(
+    wanted.map(({tag}) => tag),
+    Object.keys(MAIL_WORDS),
+  );
+}
 
 export function createMailer(mail: Settings['mail'], log: Log): Mailer {
   if (!mail) {
@@ -36,13 +52,13 @@ export function createMailer(mail: Settings['mail'], log: Log): Mailer {
   };
   return {
     reach: () => transport.verify().then(() => {}, fail),
-    send: (email, code) =>
+    send: (email, code, language) =>
       transport
         .sendMail({
           from: mail.from,
           to: {name: '', address: email},
-          subject: 'Your sign-in code for Return Visit Tracker',
-          text: `Your sign-in code is ${code}.\n\nIt works once, for ${CODE_MINUTES} minutes.\nIf you did not ask for it, you can ignore this email.\n`,
+          subject: MAIL_WORDS[language]!.subject,
+          text: MAIL_WORDS[language]!.text.replace('{{code}}', code).replace('{{minutes}}', String(CODE_MINUTES)),
         })
         .then(() => {}, fail),
   };

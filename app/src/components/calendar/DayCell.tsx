@@ -6,6 +6,7 @@ import {t} from '../../i18n';
 import {PRESSED, TARGET, themedStyles, useHasLargeText} from '../../theme';
 import {formatFullDay} from '../../utils/dates';
 import {weekdayName} from '../../utils/week';
+import {formatNumber} from '../../utils/words';
 import {Text} from '../display/Text';
 import {useCellText} from './cellText';
 
@@ -47,11 +48,11 @@ export function DayCell({day, selected, disabled, count, withWeekday, onChoose}:
         </Text>
       )}
       <Text variant={selected || isToday ? 'strong' : 'body'} tone={selected ? 'onPrimary' : 'text'} style={size}>
-        {Number(day.slice(8)).toLocaleString()}
+        {formatNumber(Number(day.slice(8)))}
       </Text>
       {count !== undefined && (
         <Text variant="strong" tone={selected ? 'onPrimary' : 'accent'} style={smallSize}>
-          {count > 0 ? count.toLocaleString() : '\u00a0'}
+          {count > 0 ? formatNumber(count) : '\u00a0'}
         </Text>
       )}
     </Pressable>

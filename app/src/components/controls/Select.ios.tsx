@@ -31,7 +31,7 @@ export function Select<Value extends string>({label, options, value, onChange, t
         kind="outline"
         icon="unfold-more"
         title={title}
-        label={title === label ? label : `${label}: ${title}`}
+        label={title === label ? label : t('common.labelled', {label, value: title})}
         onPress={open}
       />
       {resting !== null && (

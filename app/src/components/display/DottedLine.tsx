@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {directed, isolate} from '../../i18n';
 import {Text, type Tone} from './Text';
 
 export interface Part {
@@ -14,7 +15,7 @@ export function DottedLine({parts}: {parts: readonly Part[]}): ReactElement {
     <View style={styles.line}>
       {parts.map(({text, stress}, index) => (
         <Text key={index} variant="small" tone={stress ?? 'secondary'} style={[styles.part, stress && styles.stressed]}>
-          {index < parts.length - 1 ? `${text} · ` : text}
+          {index < parts.length - 1 ? directed(`${isolate(text)} · `) : text}
         </Text>
       ))}
     </View>

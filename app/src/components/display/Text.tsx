@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
+import {ALIGN_START} from '../../services/platform/direction';
 import {textSize, themedStyles} from '../../theme';
 
 export type Tone = 'text' | 'secondary' | 'accent' | 'error' | 'warning' | 'success' | 'onPrimary';
@@ -15,7 +16,7 @@ export function Text({variant = 'body', tone = 'text', style, ...props}: Props):
 }
 
 const variants = StyleSheet.create({
-  body: {fontSize: textSize(16), flexShrink: 1, minWidth: 0},
+  body: {fontSize: textSize(16), flexShrink: 1, minWidth: 0, textAlign: ALIGN_START},
   small: {fontSize: textSize(14)},
   strong: {fontWeight: '600'},
   heading: {fontSize: textSize(17), fontWeight: '700'},

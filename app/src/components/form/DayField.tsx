@@ -6,6 +6,7 @@ import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import {GAP, PRESSED, RADIUS, TARGET, themedStyles} from '../../theme';
 import {formatDay} from '../../utils/dates';
+import {dotted} from '../../utils/words';
 import {Icon} from '../display/Icon';
 import {Text} from '../display/Text';
 import {DayDialog, quickDays} from './DayDialog';
@@ -27,14 +28,14 @@ export function DayField({min, max, withTime, ...field}: Props): ReactElement {
   const [choosing, setChoosing] = useState(false);
   const day = value === null ? null : dayOf(value);
   const quickName = quickDays(today, min, max).find(({date}) => date === day)?.title;
-  const words = day === null ? t('rv.pickDay.choose') : [quickName, formatDay(day, today)].filter(Boolean).join(' · ');
+  const words = day === null ? t('rv.pickDay.choose') : dotted(quickName, formatDay(day, today));
 
   return (
     <Field {...field}>
       <Pressable
         testID={field.name}
         role="button"
-        aria-label={`${field.label}: ${words}`}
+        aria-label={t('common.labelled', {label: field.label, value: words})}
         onPress={() => {
           Keyboard.dismiss();
           setChoosing(true);

@@ -7,6 +7,7 @@ import {firstWeekday} from '../../services/platform/locale';
 import {MAX_WIDTH, PRESSED, TARGET, themedStyles, useTextScale} from '../../theme';
 import {onSpaceKey} from '../../utils/keyboard';
 import {describeOddTimes, formatHours, weekdayName, weekdaysFrom} from '../../utils/week';
+import {formatList} from '../../utils/words';
 import {Button} from '../controls/Button';
 import {Icon} from '../display/Icon';
 import {Text} from '../display/Text';
@@ -82,7 +83,7 @@ export function WeekField(field: FieldProps): ReactElement {
               return (
                 <Cell
                   key={name}
-                  label={`${weekdayName(weekday, 'long')} ${words}`}
+                  label={t('rv.week.cell', {weekday: weekdayName(weekday, 'long'), block: words})}
                   words={asGrid ? undefined : words}
                   checked={covers(ranges, block)}
                   onPress={() => void setValue(toggleBlock(ranges, block))}
@@ -94,7 +95,7 @@ export function WeekField(field: FieldProps): ReactElement {
       </View>
       {oddTimes.length > 0 && (
         <>
-          <Text tone="secondary">{t('rv.week.also', {times: oddTimes.join(', ')})}</Text>
+          <Text tone="secondary">{t('rv.week.also', {times: formatList(oddTimes)})}</Text>
           <Button kind="outline" title={t('rv.week.removeOdd')} onPress={() => void setValue(blocksCovered(ranges))} />
         </>
       )}

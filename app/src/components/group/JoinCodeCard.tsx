@@ -3,7 +3,7 @@ import {Share, StyleSheet} from 'react-native';
 import {useServerUrl} from '../../context/ClientContext';
 import {useDialogs} from '../../context/DialogContext';
 import {useSession} from '../../context/SessionContext';
-import {t} from '../../i18n';
+import {t, tPlain} from '../../i18n';
 import {linkOf, spacedCode} from '../../services/invitation';
 import {textSize} from '../../theme';
 import {Button} from '../controls/Button';
@@ -22,7 +22,7 @@ export function JoinCodeCard({code}: {code: string}): ReactElement {
   const [copied, copy] = useCopy(link);
   // Many browsers on a computer cannot share. Closing the sheet also rejects, and asks for nothing.
   const share = (): Promise<unknown> =>
-    Share.share({message: t('wayIn.card.message', {link})}).catch(
+    Share.share({message: tPlain('wayIn.card.message', {link})}).catch(
       (error: Error) => error.name === 'AbortError' || copy(),
     );
   const renew = async (): Promise<void> => {

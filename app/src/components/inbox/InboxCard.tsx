@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useLanguage} from '../../context/LanguageContext';
 import {useAccount} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
@@ -13,6 +14,7 @@ import {Row} from '../layout/Row';
 import {contentOf} from './content';
 
 export const InboxCard = memo(function InboxCard({item, isNew}: {item: InboxItem; isNew: boolean}): ReactElement {
+  useLanguage();
   const navigation = useNavigation();
   const {icon, title, body} = contentOf(item, useAccount(), useToday());
   const rv = item.record?.rv;

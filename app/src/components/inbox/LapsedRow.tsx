@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {isOpen, lastVisitOn, plannedVisit, type ReturnVisit} from '@rvt/rules';
 import {memo, type ReactElement} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
+import {useLanguage} from '../../context/LanguageContext';
 import {useAccount} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {useArchive} from '../../hooks/useArchive';
@@ -25,6 +26,7 @@ interface Props {
 
 /** An overseer only opens another's record, so it has no buttons. */
 export const LapsedRow = memo(function LapsedRow({record, onPlan}: Props): ReactElement {
+  useLanguage();
   const navigation = useNavigation();
   const account = useAccount();
   const today = useToday();

@@ -52,6 +52,6 @@ export function InterestCard({record: {rv}}: {record: RvRecord}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  title: {flexDirection: 'row', alignItems: 'center', marginVertical: -GAP, marginRight: -GAP},
+  title: {flexDirection: 'row', alignItems: 'center', marginVertical: -GAP, marginEnd: -GAP},
   heading: {flexGrow: 1},
 });

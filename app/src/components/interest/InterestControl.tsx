@@ -1,7 +1,8 @@
 import {INTEREST_LEVELS, type Interest} from '@rvt/rules';
-import {createRef, useMemo, useState, type ReactElement, type RefObject} from 'react';
+import {createRef, useState, type ReactElement, type RefObject} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../i18n';
+import {isLaidOutRightToLeft} from '../../services/platform/direction';
 import {useTextScale} from '../../theme';
 import {Text} from '../display/Text';
 import {Cluster} from '../layout/Cluster';
@@ -23,6 +24,7 @@ const PAIR_WIDTH = 132;
 
 /** How far each key of a browser's radio group moves the choice. */
 const KEY_STEPS: Record<string, number> = {ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1, ' ': 0, Enter: 0};
+const MIRRORED_STEPS: Record<string, number> = {ArrowLeft: 1, ArrowRight: -1};
 
 const createButtonRefs = (): Record<Interest, RefObject<View | null>> => ({
   25: createRef(),
@@ -34,10 +36,7 @@ const createButtonRefs = (): Record<Interest, RefObject<View | null>> => ({
 export function InterestControl({value, onChange, personName, withWords = false}: Props): ReactElement {
   const [buttons] = useState(createButtonRefs);
   const flexBasis = PAIR_WIDTH * useTextScale();
-  const name = useMemo(
-    () => (personName ? t('list.interest.of', {name: personName}) : t('list.interest.title')),
-    [personName],
-  );
+  const name = personName ? t('list.interest.of', {name: personName}) : t('list.interest.title');
   if (!onChange) {
     return (
       <Cluster>
@@ -49,7 +48,7 @@ export function InterestControl({value, onChange, personName, withWords = false}
 
   const keyboard = {
     onKeyDown: (event: {key: string; target: unknown; preventDefault: () => void}) => {
-      const step = KEY_STEPS[event.key];
+      const step = (isLaidOutRightToLeft() && MIRRORED_STEPS[event.key]) || KEY_STEPS[event.key];
       if (step !== undefined) {
         event.preventDefault();
         const focused = INTEREST_LEVELS.findIndex(level => buttons[level].current === event.target);

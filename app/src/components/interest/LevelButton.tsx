@@ -1,5 +1,6 @@
 import type {Interest} from '@rvt/rules';
 import {memo, type ReactElement} from 'react';
+import {useLanguage} from '../../context/LanguageContext';
 import {TARGET, textSize, themedStyles, useColors, useScheme, useTextScale} from '../../theme';
 import {INTEREST_COLORS} from '../../theme/interest';
 import {Icon} from '../display/Icon';
@@ -25,6 +26,7 @@ export const LevelButton = memo(function LevelButton({
   onChoose,
   ...radio
 }: Props): ReactElement {
+  useLanguage();
   const styles = useStyles();
   const {secondary} = useColors();
   const {fill, ink, edge} = INTEREST_COLORS[useScheme()][level];

@@ -34,14 +34,15 @@ export function PlaceOnList({rvId}: {rvId: string}): ReactElement | null {
   const facts = {
     place: ordinal(index + 1),
     level: rv.interest,
-    last: t(rv.lastVisitAt ? 'list.why.lastVisit' : 'list.why.noVisit', {ago}),
-    next: planned ? formatWhen(planned, today) : t('list.why.noPlan'),
+    ago,
+    next: planned ? formatWhen(planned, today) : '',
     priority,
     points: priority - rv.interest,
   };
+  const date = (sort === 'nextVisit' ? planned : rv.lastVisitAt) ? 'dated' : 'undated';
   return (
     <View testID="place-on-list">
-      <Text variant="small">{t(`list.why.${sort}`, facts)}</Text>
+      <Text variant="small">{t(sort === 'name' ? 'list.why.name' : `list.why.${sort}.${date}`, facts)}</Text>
       {sort === 'priority' && (
         <Text variant="small" tone="secondary">
           {t(daysWaiting(rv, today) > MAX_WAITING_POINTS ? 'list.why.sumCapped' : 'list.why.sum', facts)}

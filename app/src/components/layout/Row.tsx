@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 import {GAP, PRESSED, TARGET, themedStyles} from '../../theme';
+import {formatNumber} from '../../utils/words';
 import {Icon, type IconName} from '../display/Icon';
 import {Text} from '../display/Text';
 import {Cluster} from './Cluster';
@@ -33,7 +34,7 @@ export function Row({label, value, figure, icon, children, onPress, testID}: Pro
       </View>
       {figure !== undefined && (
         <Text variant="heading" tone="accent" style={styles.figure}>
-          {figure.toLocaleString()}
+          {formatNumber(figure)}
         </Text>
       )}
     </>

@@ -106,6 +106,6 @@ const useStyles = themedStyles(colors => ({
   bar: {flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: 4},
   titleAndActions: {flex: 1, flexDirection: 'row', alignItems: 'center'},
   title: {flex: 1, paddingHorizontal: 4, paddingVertical: 6},
-  inset: {paddingLeft: 12},
+  inset: {paddingStart: 12},
   actions: {flexDirection: 'row', alignItems: 'center'},
 }));

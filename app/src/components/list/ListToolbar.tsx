@@ -1,8 +1,10 @@
 import {NO_FILTER} from '@rvt/rules';
 import {memo, useState, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useLanguage} from '../../context/LanguageContext';
 import {t} from '../../i18n';
 import {GAP, useHasLargeText, useTextScale} from '../../theme';
+import {formatList} from '../../utils/words';
 import {Pill} from '../controls/Pill';
 import {FilterDialog} from './FilterDialog';
 import {chosenLabels, ONLY_ARCHIVED} from './filterOptions';
@@ -34,6 +36,7 @@ export const ListToolbar = memo(function ListToolbar({
   onChange,
   onSearchFocus,
 }: Props): ReactElement {
+  useLanguage();
   const [dialog, setDialog] = useState<'sort' | 'filter'>();
   const close = (): void => setDialog(undefined);
   const worded = useWindowDimensions().width >= WIDTH_FOR_WORDS * useTextScale() && query === '';
@@ -65,7 +68,7 @@ export const ListToolbar = memo(function ListToolbar({
         <HiddenBar
           testID="filter-bar"
           title={t(`list.filter.${counted}`, {count, total})}
-          detail={large ? undefined : chosen.join(', ')}
+          detail={large ? undefined : formatList(chosen)}
           action={{
             title: t('list.filter.clear'),
             label: t('list.filter.clearLabel'),

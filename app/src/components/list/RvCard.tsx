@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {Interest} from '@rvt/rules';
 import {memo, useCallback, type ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
+import {useLanguage} from '../../context/LanguageContext';
 import {PRESSED, RADIUS, themedStyles, useHasLargeText, useTextScale} from '../../theme';
 import type {RvRecord} from '../../types';
 import {InterestBadge} from '../interest/InterestBadge';
@@ -24,6 +25,7 @@ const PENDING_WIDTH = 76;
 
 /** Opens the RV when pressed. Its height depends on neither the level nor the pending mark. */
 export const RvCard = memo(function RvCard({record, onInterest, ownerName, query = ''}: Props): ReactElement {
+  useLanguage();
   const styles = useStyles();
   const navigation = useNavigation();
   const {id, alias} = record.rv;

@@ -2,6 +2,7 @@ import {useIsFocused, useScrollToTop} from '@react-navigation/native';
 import type {Interest} from '@rvt/rules';
 import {memo, useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement} from 'react';
 import {FlatList, StyleSheet, type ListRenderItem, type NativeScrollEvent, type ViewStyle} from 'react-native';
+import {useLanguage} from '../../context/LanguageContext';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 import type {RvRecord} from '../../types';
 import {GlidingRow, RowContext} from './GlidingRow';
@@ -24,6 +25,7 @@ const idOf = ({rv}: RvRecord): string => rv.id;
 
 /** A FlatList, because a list that recycles its cells hands the keyboard and screen readers their cards out of order. */
 export const RvList = memo(function RvList({rows, view, query, markedId, touches, onInterest}: Props): ReactElement {
+  useLanguage();
   const list = useRef<FlatList<RvRecord>>(null);
   const [layout] = useState(() => new RowLayout());
   const animate = !useReducedMotion();

@@ -1,6 +1,7 @@
 import {dueState, holderAt, matchesIn, statusOn, type Match, type ReturnVisit} from '@rvt/rules';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useLanguage} from '../../context/LanguageContext';
 import {useSnapshot} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
@@ -9,6 +10,7 @@ import {hasCrossings} from '../../utils/crossings';
 import {formatAgo} from '../../utils/dates';
 import {describeNextVisit} from '../../utils/nextVisit';
 import {nameOf} from '../../utils/people';
+import {dotted} from '../../utils/words';
 import {DottedLine} from '../display/DottedLine';
 import {Text} from '../display/Text';
 import {Cluster} from '../layout/Cluster';
@@ -46,6 +48,7 @@ function describeMatches(record: RvRecord, query: string): string[] {
 
 /** The words on a card. */
 export const RvSummary = memo(function RvSummary({record, ownerName, query, cornerWidth}: Props): ReactElement {
+  useLanguage();
   const {rv} = record;
   const today = useToday();
   const loan = useSnapshot(({account}) => describeLoan(rv, account));
@@ -71,7 +74,7 @@ export const RvSummary = memo(function RvSummary({record, ownerName, query, corn
           {t('crossing.onCard')}
         </Text>
       )}
-      {(ownerName || loan) && <Text variant="small">{[ownerName, loan].filter(Boolean).join(' · ')}</Text>}
+      {(ownerName || loan) && <Text variant="small">{dotted(ownerName, loan)}</Text>}
       {describeMatches(record, query).map(match => (
         <Text key={match} variant="small" numberOfLines={3} style={styles.match}>
           {match}

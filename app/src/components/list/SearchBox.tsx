@@ -57,12 +57,12 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
   },
   focused: {borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}`},
-  icon: {position: 'absolute', left: 12, pointerEvents: 'none'},
+  icon: {position: 'absolute', start: 12, pointerEvents: 'none'},
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: TARGET,
-    paddingLeft: 16,
+    paddingStart: 16,
     paddingVertical: 0,
     color: colors.text,
     fontSize: textSize(16),
@@ -70,5 +70,5 @@ const useStyles = themedStyles(colors => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  afterIcon: {paddingLeft: 36},
+  afterIcon: {paddingStart: 36},
 }));

@@ -1,3 +1,4 @@
+import {asciiDigits} from '@rvt/rules';
 import range from 'lodash/range';
 import {useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
@@ -47,7 +48,7 @@ export function DigitPad({title, digits, plain, onEntered, children}: Props): Re
       enter('');
     }
   }
-  useTypedKeys(press);
+  useTypedKeys(key => press(asciiDigits(key)));
 
   return (
     <View style={styles.pad}>

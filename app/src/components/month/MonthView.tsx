@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {addMonths, FIGURES, monthOf, type Month} from '@rvt/rules';
 import {memo, useMemo, useState, type ReactElement} from 'react';
+import {useLanguage} from '../../context/LanguageContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import {Text} from '../display/Text';
@@ -21,6 +22,7 @@ function firstShown(month: Month, latest: Month): Month {
 }
 
 export const MonthView = memo(function MonthView(): ReactElement {
+  useLanguage();
   const navigation = useNavigation();
   const latest = monthOf(useToday());
   const [picked, setPicked] = useState(latest);

@@ -7,6 +7,7 @@ import {useDeferredSnapshot} from '../../hooks/useDeferredSnapshot';
 import {t} from '../../i18n';
 import {themedStyles, useHasLargeText} from '../../theme';
 import {isMine} from '../../utils/people';
+import {formatNumber} from '../../utils/words';
 import {Text} from '../display/Text';
 import {Card} from '../layout/Card';
 
@@ -31,7 +32,7 @@ export function StageBars(): ReactElement {
             <View style={[styles.line, !large && styles.half]}>
               <View style={[styles.bar, {width: `${(70 * count) / most}%`}]} />
               <Text variant="strong" style={styles.count}>
-                {count.toLocaleString()}
+                {formatNumber(count)}
               </Text>
             </View>
           </View>

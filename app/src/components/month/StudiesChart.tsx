@@ -4,6 +4,7 @@ import {Pressable, View} from 'react-native';
 import {t} from '../../i18n';
 import {PRESSED, themedStyles, useHasLargeText} from '../../theme';
 import {formatMonth} from '../../utils/dates';
+import {formatNumber} from '../../utils/words';
 import {Text} from '../display/Text';
 import {Card} from '../layout/Card';
 
@@ -34,7 +35,7 @@ export function StudiesChart({bars, chosen, onChoose}: Props): ReactElement {
               accessibilityState={{selected}}
               onPress={() => onChoose(month)}
               style={({pressed}) => [styles.column, large && styles.threeAcross, pressed && PRESSED]}>
-              <Text variant="strong">{count.toLocaleString()}</Text>
+              <Text variant="strong">{formatNumber(count)}</Text>
               <View style={[styles.bar, !selected && styles.pale, {height: Math.max(2, (TALLEST * count) / most)}]} />
               <Text variant="small" tone={selected ? 'accent' : 'secondary'} style={selected && styles.bold}>
                 {formatMonth(month, 'short')}

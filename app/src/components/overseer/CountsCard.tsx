@@ -3,6 +3,7 @@ import type {GroupFilter} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
 import {PRESSED, TARGET, themedStyles, useTextScale} from '../../theme';
+import {formatNumber} from '../../utils/words';
 import type {IconName} from '../display/Icon';
 import {Text} from '../display/Text';
 import {Card} from '../layout/Card';
@@ -34,7 +35,7 @@ export function CountsCard({counts, tileWidth, ...card}: Props): ReactElement {
               {label}
             </Text>
             <Text variant="heading" tone="accent">
-              {count.toLocaleString()}
+              {formatNumber(count)}
             </Text>
           </Pressable>
         ))}

@@ -1,6 +1,7 @@
 import {doorState, lastVisitOn, type Day, type PlanRow, type PlanSection} from '@rvt/rules';
 import {memo, type ReactElement} from 'react';
 import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useLanguage} from '../../context/LanguageContext';
 import {useSnapshot} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {useDeferredSnapshot} from '../../hooks/useDeferredSnapshot';
@@ -59,6 +60,7 @@ const Call = memo(function Call({
   onAction,
   ...row
 }: Props & {record: RvRecord}): ReactElement {
+  useLanguage();
   const today = useToday();
   const stacked = useWindowDimensions().width < WIDTH_FOR_ONE_LINE * useTextScale();
   const {rv} = record;

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {RADIUS, themedStyles} from '../../theme';
+import {formatNumber} from '../../utils/words';
 import {ShowMore} from '../controls/ShowMore';
 import {Text} from '../display/Text';
 
@@ -30,7 +31,7 @@ export function PlanCard<Item>({
           {title}
         </Text>
         <Text tone="secondary" style={styles.count}>
-          {count.toLocaleString()}
+          {formatNumber(count)}
         </Text>
       </View>
       <ShowMore items={items}>{children}</ShowMore>

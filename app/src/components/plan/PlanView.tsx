@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {addDays, PLAN_SECTIONS, weekdayOf, type Day} from '@rvt/rules';
 import sumBy from 'lodash/sumBy';
 import {Fragment, memo, useCallback, useEffect, useMemo, useState, type ReactElement} from 'react';
+import {useLanguage} from '../../context/LanguageContext';
 import {useToday} from '../../context/TodayContext';
 import {afterPaint} from '../../hooks/afterPaint';
 import {useNotHome} from '../../hooks/useNotHome';
@@ -28,6 +29,7 @@ const FIRST_ROWS = 8;
 
 /** Who to call on, on the chosen day. Each section is a `PlanCard`. */
 export const PlanView = memo(function PlanView(): ReactElement {
+  useLanguage();
   const navigation = useNavigation();
   const today = useToday();
   const [picked, setPicked] = useState<Day | null>(null);

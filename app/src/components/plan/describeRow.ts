@@ -2,13 +2,13 @@ import {DAY_BLOCKS, dayOf, weekdayOf, type Day, type PlanRow, type PlanSection, 
 import {t} from '../../i18n';
 import {usesMetricSystem} from '../../services/platform/locale';
 import {formatDay, formatTime} from '../../utils/dates';
+import {formatList, formatNumber} from '../../utils/words';
 import type {Part} from '../display/DottedLine';
 
 const KM_PER_MILE = 1.609344;
 
 function formatDistance(km: number): string {
-  const rounded = (distance: number): string =>
-    distance.toLocaleString(undefined, {maximumFractionDigits: distance < 10 ? 1 : 0});
+  const rounded = (distance: number): string => formatNumber(distance < 10 ? distance : Math.round(distance));
   if (!usesMetricSystem()) {
     return t('plan.distance.miles', {distance: rounded(Math.max(0.1, km / KM_PER_MILE))});
   }
@@ -19,11 +19,11 @@ function formatDistance(km: number): string {
 
 function usualTimes({bestTimes}: ReturnVisit, day: Day): string {
   const ranges = bestTimes.filter(({weekday}) => weekday === weekdayOf(day));
-  return DAY_BLOCKS.filter(block =>
-    ranges.some(range => range.startMin < block.endMin && block.startMin < range.endMin),
-  )
-    .map(({name}) => t(`rv.week.block.${name}`))
-    .join(', ');
+  return formatList(
+    DAY_BLOCKS.filter(block =>
+      ranges.some(range => range.startMin < block.endMin && block.startMin < range.endMin),
+    ).map(({name}) => t(`rv.week.block.${name}`)),
+  );
 }
 
 interface Setting {

@@ -19,6 +19,7 @@ import {afterPaint} from '../../hooks/afterPaint';
 import {useDeferredSnapshot} from '../../hooks/useDeferredSnapshot';
 import {usePreference} from '../../hooks/usePreference';
 import {reportError} from '../../services/device/crashReports';
+import {compareNames} from '../../utils/words';
 
 /** Stored, because a phone may close the app between two doors. */
 interface Held {
@@ -51,7 +52,7 @@ export function usePlan(day: Day, area: string | null, from?: Pin): DayPlan {
     const folded = memoize(fold);
     return [
       area === null ? all : all.filter(({rv}) => folded(rv.area ?? '') === folded(area)),
-      uniqBy([...named], fold).sort((a, b) => a.localeCompare(b)),
+      uniqBy([...named], fold).sort(compareNames),
     ];
     // eslint-disable-next-line react-hooks/exhaustive-deps -- A loan ends at midnight.
   }, [records, userId, area, today]);

@@ -4,7 +4,7 @@ import {useDialogs} from '../../context/DialogContext';
 import {useAccount, useSession} from '../../context/SessionContext';
 import {useSignOut} from '../../hooks/useSignOut';
 import {t} from '../../i18n';
-import {deviceLanguage} from '../../services/platform/locale';
+import {spokenLanguage} from '../../utils/words';
 import {Button} from '../controls/Button';
 import {Notice} from '../display/Notice';
 import {FormScreen} from '../form/FormScreen';
@@ -23,7 +23,7 @@ export function InvitedForm({joinCode, onDone}: {joinCode: string; onDone: () =>
     schema: userFields,
     toInput: values => ({displayName: values.displayName.trim()}),
     onSubmit: async values => {
-      const fields = {displayName: values.displayName.trim(), languages: [deviceLanguage()]};
+      const fields = {displayName: values.displayName.trim(), languages: [spokenLanguage()]};
       await store.write({op: 'update', entity: 'user', id, fields});
       await online.joinGroup(joinCode);
       onDone();

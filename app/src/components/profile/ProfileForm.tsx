@@ -4,8 +4,8 @@ import {useAccount, useSession} from '../../context/SessionContext';
 import {useSignOut} from '../../hooks/useSignOut';
 import {t} from '../../i18n';
 import {changedFields} from '../../utils/changedFields';
-import {deviceLanguage} from '../../services/platform/locale';
 import {pinAt} from '../../utils/pins';
+import {spokenLanguage} from '../../utils/words';
 import {Button} from '../controls/Button';
 import {Text} from '../display/Text';
 import {AreaField} from '../form/AreaField';
@@ -40,7 +40,7 @@ export function ProfileForm({first, onSaved}: Props): ReactElement {
       homeArea,
       homeLat,
       homeLng,
-      languages: first && languages.length === 0 ? [deviceLanguage()] : languages,
+      languages: first && languages.length === 0 ? [spokenLanguage()] : languages,
     },
     schema: userFields,
     toInput: tidy,

@@ -5,12 +5,12 @@ import omit from 'lodash/omit';
 import {useState} from 'react';
 import {useAccount, useSession} from '../../context/SessionContext';
 import {useArchive} from '../../hooks/useArchive';
-import {t} from '../../i18n';
+import {tPlain} from '../../i18n';
 import {newId} from '../../services';
-import {deviceLanguage} from '../../services/platform/locale';
 import type {Edit, RvRecord} from '../../types';
 import {changedFields} from '../../utils/changedFields';
 import {pinAt} from '../../utils/pins';
+import {spokenLanguage} from '../../utils/words';
 import {useForm} from '../form/useForm';
 
 const schema = returnVisitFields.keys({topic: visitFields.extract('topic')});
@@ -68,7 +68,7 @@ function creating(values: RvValues): Edit[] {
   ];
 }
 
-const describePin = (pin: Pin | null): string => (pin ? t('rv.form.nearPin', {pin: formatPin(pin)}) : '');
+const describePin = (pin: Pin | null): string => (pin ? tPlain('rv.form.nearPin', {pin: formatPin(pin)}) : '');
 
 /** A house may have no address, so a pin fills in the location until the user writes one. */
 export function withPin(values: RvValues, pin: Pin | null): RvValues {
@@ -81,7 +81,7 @@ export function useRvForm(record: RvRecord | undefined, onSaved: (rvId: string) 
   const {store} = useSession();
   const {languages} = useAccount().me;
   const {offerToRestore} = useArchive();
-  const [initialValues] = useState(() => valuesOf(record, languages[0] ?? deviceLanguage()));
+  const [initialValues] = useState(() => valuesOf(record, languages[0] ?? spokenLanguage()));
   return useForm<RvValues>({
     initialValues,
     schema,

@@ -15,6 +15,7 @@ import {TextField} from '../form/TextField';
 import {useForm} from '../form/useForm';
 import {HomeScreenSteps} from '../install/HomeScreenSteps';
 import {Card} from '../layout/Card';
+import {LanguageCard} from '../profile/LanguageCard';
 import {DemoNotice} from './DemoNotice';
 import {verbatim} from './verbatim';
 
@@ -116,6 +117,7 @@ export function AddressStep({last, onSent}: {last?: Address; onSent: (address: A
         )}
       </Card>
       {signedOut && <Button testID="start-alone" kind="plain" title={t('wayIn.alone.start')} onPress={startAlone} />}
+      {signedOut && <LanguageCard />}
     </FormScreen>
   );
 }

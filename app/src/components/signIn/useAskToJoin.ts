@@ -2,6 +2,7 @@ import {useClient} from '../../context/ClientContext';
 import {useDialogs} from '../../context/DialogContext';
 import {t} from '../../i18n';
 import type {Joining} from '../../types/services';
+import {formatList} from '../../utils/words';
 
 /** The question before the records on a phone with no account go to a server. */
 export function useAskToJoin(): (joining: Joining) => Promise<boolean> {
@@ -14,7 +15,7 @@ export function useAskToJoin(): (joining: Joining) => Promise<boolean> {
       title: t('wayIn.joining.title', {count}),
       message:
         overseers.length > 0
-          ? t('wayIn.joining.seen', {email, count: overseers.length, names: overseers.join(', ')})
+          ? t('wayIn.joining.seen', {email, count: overseers.length, names: formatList(overseers)})
           : t(`wayIn.joining.${pending ? 'pending' : 'private'}`, {email}),
       action: t('wayIn.joining.yes'),
       cancel: t('wayIn.joining.no'),

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useDialogs} from '../../context/DialogContext';
 import {useRecord, useSession} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
-import {t} from '../../i18n';
+import {t, tPlain} from '../../i18n';
 import {newId} from '../../services';
 import {wordProblem} from '../../services/explain';
 import type {RefusedChange} from '../../types';
@@ -25,7 +25,7 @@ export function NotSavedRow({refused}: {refused: RefusedChange}): ReactElement {
   const record = useRecord(rvId ?? undefined);
   const alias = record?.rv.alias ?? about?.alias;
   const entered = enteredIn(change, useToday());
-  const lines = entered.map(([label, value]) => t('notSaved.line', {label, value}));
+  const lines = entered.map(([label, value]) => tPlain('notSaved.line', {label, value}));
 
   async function dismiss(): Promise<void> {
     const sure = await confirm({

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     gap: 4,
     minWidth: TARGET,
     minHeight: TARGET,
-    paddingRight: 10,
+    paddingEnd: 10,
   },
-  stacked: {flexDirection: 'column', justifyContent: 'center', gap: 0, paddingRight: 0},
+  stacked: {flexDirection: 'column', justifyContent: 'center', gap: 0, paddingEnd: 0},
 });

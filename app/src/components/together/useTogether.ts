@@ -14,6 +14,7 @@ import {useToday} from '../../context/TodayContext';
 import {useDeferredSnapshot} from '../../hooks/useDeferredSnapshot';
 import {isMine} from '../../utils/people';
 import {isIntroduced, myInvitations, myTransfers} from '../../utils/transfers';
+import {compareNames} from '../../utils/words';
 
 export interface Together {
   /** Accepted transfers from the user, by name. */
@@ -70,7 +71,7 @@ export function useTogether(day: Day, area: string | null): Together {
     return {
       toMake: accepted
         .filter(({fromId}) => fromId === me)
-        .sort((a, b) => (rvOf(a)?.alias ?? '').localeCompare(rvOf(b)?.alias ?? '')),
+        .sort((a, b) => compareNames(rvOf(a)?.alias ?? '', rvOf(b)?.alias ?? '')),
       awaited: accepted.filter(({toId}) => toId === me),
       invitations: invitations
         .filter(request => isPlannedOn(request, day, today))

@@ -8,6 +8,7 @@ import {t} from '../../i18n';
 import type {Account, Marked, RvRecord} from '../../types';
 import {formatDay, formatDayAndTime} from '../../utils/dates';
 import {nameOf} from '../../utils/people';
+import {dotted} from '../../utils/words';
 import {Button} from '../controls/Button';
 import {ShowMore} from '../controls/ShowMore';
 import {Dialog} from '../dialog/Dialog';
@@ -18,7 +19,7 @@ import {Row} from '../layout/Row';
 import {PendingMark} from '../sync/PendingMark';
 import {BestTimeOffer} from './BestTimeOffer';
 
-const headline = ({outcome, topic}: Visit): string => [t(`rv.outcome.${outcome}`), topic].filter(Boolean).join(' · ');
+const headline = ({outcome, topic}: Visit): string => dotted(t(`rv.outcome.${outcome}`), topic);
 
 /** Who called, unless that was the user alone. */
 function callers({publisherId, claimantId, partnerId}: Visit, account: Account): string | null {

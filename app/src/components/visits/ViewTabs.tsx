@@ -1,5 +1,6 @@
 import {memo, type ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
+import {useLanguage} from '../../context/LanguageContext';
 import {t} from '../../i18n';
 import {MAX_WIDTH, PRESSED, TARGET, themedStyles} from '../../theme';
 import {onSpaceKey} from '../../utils/keyboard';
@@ -14,6 +15,7 @@ interface Props {
 }
 
 export const ViewTabs = memo(function ViewTabs({chosen, onChoose}: Props): ReactElement {
+  useLanguage();
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.tabs}>

@@ -13,6 +13,8 @@ export const common = {
   you: 'You',
   formerMember: 'Former member',
   didNotWork: 'That did not work',
+  listSeparator: ', ',
+  labelled: '{{label}}: {{value}}',
   needsConnection: '{{title}} (needs a connection)',
   unreadable: {
     title: 'Your records could not be opened',

@@ -8,9 +8,11 @@ import {files} from './files';
 import {group} from './group';
 import {inbox} from './inbox';
 import {install} from './install';
+import {language} from './language';
 import {list} from './list';
 import {month} from './month';
 import {notSaved} from './notSaved';
+import {outside} from './outside';
 import {overseer} from './overseer';
 import {plan} from './plan';
 import {besideField, problem} from './problem';
@@ -36,9 +38,11 @@ export const en = {
   group,
   inbox,
   install,
+  language,
   list,
   month,
   notSaved,
+  outside,
   overseer,
   plan,
   problem,

@@ -8,7 +8,10 @@ export const list = {
   found_one: '1 return visit found',
   found_other: '{{count}} return visits found',
   percent: '{{level}}%',
-  ordinal: {st: '{{number}}st', nd: '{{number}}nd', rd: '{{number}}rd', th: '{{number}}th'},
+  place_ordinal_one: '{{count}}st',
+  place_ordinal_two: '{{count}}nd',
+  place_ordinal_few: '{{count}}rd',
+  place_ordinal_other: '{{count}}th',
   interest: {
     title: 'Interest',
     of: 'Interest of {{name}}',
@@ -20,13 +23,19 @@ export const list = {
     filteredOut: 'Hidden by your filter',
   },
   why: {
-    priority: '{{place}} on your list: {{level}}% interest, {{last}}.',
-    interest: '{{place}} on your list by interest: {{level}}%, {{last}}.',
-    nextVisit: '{{place}} on your list by next visit: {{next}}.',
+    priority: {
+      dated: '{{place}} on your list: {{level}}% interest, last visit {{ago}}.',
+      undated: '{{place}} on your list: {{level}}% interest, added {{ago}} and not yet visited.',
+    },
+    interest: {
+      dated: '{{place}} on your list by interest: {{level}}%, last visit {{ago}}.',
+      undated: '{{place}} on your list by interest: {{level}}%, added {{ago}} and not yet visited.',
+    },
+    nextVisit: {
+      dated: '{{place}} on your list by next visit: {{next}}.',
+      undated: '{{place}} on your list by next visit: none is planned, so it follows those with a date.',
+    },
     name: '{{place}} on your list by name.',
-    lastVisit: 'last visit {{ago}}',
-    noVisit: 'added {{ago}} and not yet visited',
-    noPlan: 'none is planned, so it follows those with a date',
     sum: 'Priority {{priority}}: {{level}} for interest + {{points}} for days waited.',
     sumCapped: 'Priority {{priority}}: {{level}} for interest + {{points}}, the most that waiting adds.',
     archived: 'Archived, so it is not on your list.',

@@ -114,6 +114,7 @@ export const rv = {
   week: {
     block: {morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening'},
     on: {morning: 'Mornings: {{days}}', afternoon: 'Afternoons: {{days}}', evening: 'Evenings: {{days}}'},
+    cell: '{{weekday}} {{block}}',
     everyDay: 'every day',
     also: 'Also: {{times}}',
     removeOdd: 'Remove these extra times',

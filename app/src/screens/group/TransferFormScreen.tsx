@@ -21,6 +21,7 @@ import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';
 import {isOverseer, nameOf, otherMembers} from '../../utils/people';
 import {isTransferable} from '../../utils/transfers';
+import {compareNames} from '../../utils/words';
 
 interface Values {
   toId: string;
@@ -85,7 +86,7 @@ export function TransferFormScreen({navigation, route: {params}}: ScreenOf<'Tran
   const sorted = useMemo(() => {
     const owned = [...records.values()].filter(({rv}) => rv.ownerId === ownerId);
     return sortBy(
-      owned.sort((a, b) => a.rv.alias.localeCompare(b.rv.alias)),
+      owned.sort((a, b) => compareNames(a.rv.alias, b.rv.alias)),
       ({rv}) => rv.id !== rvId,
     );
   }, [records, ownerId, rvId]);

@@ -17,6 +17,7 @@ import {t} from '../../i18n';
 import type {Account} from '../../types';
 import {ownedIn} from '../../utils/owned';
 import {isAdmin, needsSuccessor} from '../../utils/people';
+import {formatList} from '../../utils/words';
 
 const endsGroup = (account: Account): boolean => isAdmin(account) && !needsSuccessor(account);
 
@@ -42,7 +43,7 @@ function Deletion(): ReactElement {
     const sure = await confirm({
       title: t(`account.deletion.${question}.title`),
       message: [
-        t(`account.deletion.${question}.message`, {aliases: midTransfer.map(({rv}) => rv.alias).join(', ')}),
+        t(`account.deletion.${question}.message`, {aliases: formatList(midTransfer.map(({rv}) => rv.alias))}),
         ...(endsGroup(latest) ? [t('account.deletion.groupEnds')] : []),
       ].join('\n\n'),
       action: t(`account.deletion.${question}.action`),

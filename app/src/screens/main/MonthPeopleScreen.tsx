@@ -13,9 +13,9 @@ import {useAccount} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';
-import {deviceLanguage} from '../../services/platform/locale';
 import {formatMonth} from '../../utils/dates';
 import {isMine, isOverseer} from '../../utils/people';
+import {formatNumber, spokenLanguage} from '../../utils/words';
 
 /** The people behind one of a month's figures. */
 export function MonthPeopleScreen({navigation, route}: ScreenOf<'MonthPeople'>): ReactElement {
@@ -32,7 +32,7 @@ export function MonthPeopleScreen({navigation, route}: ScreenOf<'MonthPeople'>):
     inSight.map(({record, count}) => ({...record, count})),
     'name',
     today,
-    deviceLanguage(),
+    spokenLanguage(),
   );
   const gone = total - sumBy(named, 'count');
 
@@ -44,7 +44,7 @@ export function MonthPeopleScreen({navigation, route}: ScreenOf<'MonthPeople'>):
   };
   return (
     <Screen title={t(`month.figure.${figure}`)}>
-      <Card testID="month-people" title={t('month.total', {month: formatMonth(month), total: total.toLocaleString()})}>
+      <Card testID="month-people" title={t('month.total', {month: formatMonth(month), total: formatNumber(total)})}>
         <Text variant="small" tone="secondary">
           {t(`month.meaning.${figure}`)}
         </Text>

@@ -12,6 +12,7 @@ import {TabScreen} from '../../components/layout/TabScreen';
 import {AccountCard} from '../../components/profile/AccountCard';
 import {AloneCard} from '../../components/profile/AloneCard';
 import {ImportExportCard} from '../../components/profile/ImportExportCard';
+import {LanguageCard} from '../../components/profile/LanguageCard';
 import {NotificationSettings} from '../../components/profile/NotificationSettings';
 import {useAccount, useSession} from '../../context/SessionContext';
 import {useAppearance} from '../../context/ThemeContext';
@@ -20,6 +21,7 @@ import type {Account} from '../../types';
 import {crossingsOn} from '../../utils/crossings';
 import {languageName} from '../../utils/languages';
 import {describeTimes} from '../../utils/week';
+import {formatList} from '../../utils/words';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
 
@@ -36,7 +38,7 @@ function MemberCards(): ReactElement {
       <Card title={me.displayName}>
         <Fact icon="mail-outline" label={t('account.signIn.email')} text={me.email} />
         <Fact icon="home" label={t('account.field.homeArea')} text={me.homeArea} />
-        <Fact icon="translate" label={t('account.field.languages')} text={me.languages.map(languageName).join(', ')} />
+        <Fact icon="translate" label={t('account.field.languages')} text={formatList(me.languages.map(languageName))} />
         <Button kind="outline" icon="edit" title={t('account.profile.edit')} onPress={() => navigate('ProfileForm')} />
       </Card>
       <CrossedCard crossings={crossingsOn('user', me)} />
@@ -88,6 +90,7 @@ export function ProfileScreen(): ReactElement {
           onPress={setAppearance}
         />
       </Card>
+      <LanguageCard />
       <NotificationSettings />
       {alone ? (
         <Button

@@ -12,6 +12,7 @@ import {CountsCard} from '../../components/overseer/CountsCard';
 import {LapsedCard} from '../../components/overseer/LapsedCard';
 import {useDashboard} from '../../components/overseer/useDashboard';
 import {OncePulled} from '../../components/sync/OncePulled';
+import {useLanguage} from '../../context/LanguageContext';
 import {useDeferredSnapshot} from '../../hooks/useDeferredSnapshot';
 import {t} from '../../i18n';
 import type {Snapshot} from '../../types';
@@ -20,6 +21,7 @@ import {nameOf} from '../../utils/people';
 const HIGHEST_FIRST = [...INTEREST_LEVELS].reverse();
 
 const Dashboard = memo(function Dashboard({account, records}: Pick<Snapshot, 'account' | 'records'>): ReactElement {
+  useLanguage();
   const navigation = useNavigation();
   const dashboard = useDashboard({account, records});
   const {moment, total, studies, byInterest, byStatus, byStage, byMember, lapsed, areas} = dashboard;

@@ -14,21 +14,22 @@ import type {ScreenOf} from '../../navigation/types';
 import {GAP} from '../../theme';
 import type {Account} from '../../types';
 import {nameOf} from '../../utils/people';
+import {formatList} from '../../utils/words';
 
 const titleOf = (
   {levels = [], statuses = [], stages = [], memberId, area, pick}: GroupFilter,
   account: Account,
 ): string =>
-  [
-    ...levels.map(interest => t('overseer.list.interest', {interest})),
-    ...statuses.map(status => t(`common.status.${status}`)),
-    ...stages.map(stage => t(`common.stage.${stage}`)),
-    memberId && nameOf(account, memberId),
-    area,
-    pick && t(`overseer.pick.${pick}`),
-  ]
-    .filter(Boolean)
-    .join(', ') || t('overseer.all');
+  formatList(
+    [
+      ...levels.map(interest => t('overseer.list.interest', {interest})),
+      ...statuses.map(status => t(`common.status.${status}`)),
+      ...stages.map(stage => t(`common.stage.${stage}`)),
+      memberId && nameOf(account, memberId),
+      area,
+      pick && t(`overseer.pick.${pick}`),
+    ].filter((part): part is string => Boolean(part)),
+  ) || t('overseer.all');
 
 export function GroupRvsScreen({route: {params: filter}}: ScreenOf<'GroupRvs'>): ReactElement {
   const account = useAccount();

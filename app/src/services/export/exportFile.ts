@@ -1,6 +1,6 @@
 import {owedVisit, type Crossable, type Day, type Instant} from '@rvt/rules';
 import sortBy from 'lodash/sortBy';
-import {t} from '../../i18n';
+import {t, tPlain} from '../../i18n';
 import type {Snapshot} from '../../types';
 import {labelOf} from '../../utils/describeChange';
 import {ownedIn} from '../../utils/owned';
@@ -11,7 +11,7 @@ import {FORMAT, VERSION, rvFieldsOf, visitFieldsOf, type ExportedRv} from './own
 
 /** Crossed text that nobody has settled yet. An import adds it to the notes. */
 function otherVersionsOf(entity: 'returnVisit' | 'visit', {crossed}: Crossable): {otherVersions?: string} {
-  const lines = crossed?.map(({field, text}) => t('crossing.exported', {field: labelOf(entity, field), text}));
+  const lines = crossed?.map(({field, text}) => tPlain('crossing.exported', {field: labelOf(entity, field), text}));
   return lines ? {otherVersions: lines.join('\n')} : {};
 }
 

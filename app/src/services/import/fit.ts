@@ -1,6 +1,6 @@
 /** Makes what a reader found fit the fields. No text is lost: it goes on in the notes, and then in further visits. */
 import {TEXT_LIMITS, addDays, dayOf, formatPin, localDay, typedFields, type Instant} from '@rvt/rules';
-import {t} from '../../i18n';
+import {t, tPlain} from '../../i18n';
 import {formatDay} from '../../utils/dates';
 import {pinAt} from '../../utils/pins';
 import {instantOf} from './instants';
@@ -63,7 +63,7 @@ export function createFitter(
   const declared = {returnVisit: typedFields('returnVisit'), visit: typedFields('visit')};
   const count = (label: string): void => void kept.set(label, (kept.get(label) ?? 0) + 1);
   const countTooLong = (field: string): void => count(t('files.import.tooLong', {field}));
-  const line = (extra: Extra): string => t('files.written.line', {...extra});
+  const line = (extra: Extra): string => tPlain('files.written.line', {...extra});
   const notAfterNow = (instant: Instant): Instant => (instant < now ? instant : now);
 
   /** Returns the fields that hold anything, and the notes that they have no room for. */
@@ -102,7 +102,7 @@ export function createFitter(
     {fields: {visitedAt, outcome}, createdAt}: Omit<FittedVisit, 'further'>,
   ): FittedVisit[] =>
     texts.map((text, index) => ({
-      fields: {visitedAt, outcome, notes: t('files.written.continued', {text})},
+      fields: {visitedAt, outcome, notes: tPlain('files.written.continued', {text})},
       // Newest first is how visits are shown, so this puts each under the one that it continues.
       createdAt: later(createdAt, -1 - index),
       further: [],
@@ -133,7 +133,7 @@ export function createFitter(
     const locationText = hasAddress
       ? given.locationText!
       : pin
-        ? t('rv.form.nearPin', {pin: formatPin(pin)})
+        ? tPlain('rv.form.nearPin', {pin: formatPin(pin)})
         : t('files.written.noAddress');
     if (!hasName) {
       report(t('files.problem.noName', {name: alias}));

@@ -2,13 +2,10 @@
 import {getCountry, getLocales, getTimeZone} from 'react-native-localize';
 import {firstWeekdayIn} from '../../utils/firstWeekday';
 
-export {usesMetricSystem} from 'react-native-localize';
+export {uses24HourClock, usesMetricSystem} from 'react-native-localize';
 
 /** Most wanted first. `Intl` on iOS names only a language that the app has declared. */
 export const languageTags = (): string[] => getLocales().map(({languageTag}) => languageTag);
-
-/** Its code alone, such as `pt`. */
-export const deviceLanguage = (): string => getLocales()[0]!.languageCode;
 
 /** Two letters, such as `BR`. */
 export const region = getCountry;

@@ -1,7 +1,7 @@
 import {DAY_BLOCKS, LIMITS, type TimeRange} from '@rvt/rules';
 import range from 'lodash/range';
 import {t} from '../../../i18n';
-import {dictionary, fillers, listed, lookUp, plain, weekdayWords} from './words';
+import {fillers, listed, lookUp, plain, vocabulary, weekdayWords} from './words';
 
 type Span = Omit<TimeRange, 'weekday'>;
 
@@ -11,11 +11,12 @@ const TOKEN = /(\d\d?):(\d\d) ?- ?(\d\d?):(\d\d)|[\p{L}\p{M}]+|[^\s,./&]/gu;
 export function createTimesReader(): (cell: string) => TimeRange[] | undefined {
   const [weekdays, skipped] = [weekdayWords(), fillers()];
   const until = new Set(['-', ...listed(options => t('sheet.until', options))]);
-  const groups = dictionary([range(1, 6), [6, 0]], days =>
-    listed(options => t(days.length > 2 ? 'sheet.weekdays' : 'sheet.weekend', options)),
+  const groups = vocabulary([range(1, 6), [6, 0]], (days, options) =>
+    t(days.length > 2 ? 'sheet.weekdays' : 'sheet.weekend', options),
   );
-  const blocks = dictionary(DAY_BLOCKS, ({name}) =>
-    listed(options => `${t(`rv.week.block.${name}`, options)},${t(`sheet.dayPart.${name}`, options)}`),
+  const blocks = vocabulary(
+    DAY_BLOCKS,
+    ({name}, options) => `${t(`rv.week.block.${name}`, options)},${t(`sheet.dayPart.${name}`, options)}`,
   );
 
   return cell => {

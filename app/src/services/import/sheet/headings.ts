@@ -2,7 +2,7 @@ import maxBy from 'lodash/maxBy';
 import {t} from '../../../i18n';
 import {en} from '../../../i18n/en';
 import type {Column} from '../../sheetFormat/columns';
-import {dictionary, keyOf, listed} from './words';
+import {keyOf, vocabulary} from './words';
 
 export const COLUMNS = Object.keys(en.sheet.heading) as Column[];
 
@@ -31,8 +31,8 @@ export interface Headings {
 
 function createMatcher(): (row: string[]) => (Column | null)[] {
   const known = new Map([
-    ...dictionary(COLUMNS, column => listed(options => t(`sheet.otherHeadings.${column}`, options))),
-    ...dictionary(COLUMNS, column => listed(options => t(`sheet.heading.${column}`, options))),
+    ...vocabulary(COLUMNS, (column, options) => t(`sheet.otherHeadings.${column}`, options)),
+    ...vocabulary(COLUMNS, (column, options) => t(`sheet.heading.${column}`, options)),
   ]);
   // "Phone 2", "Interest (%)" and "Date (dd/mm/yyyy)" are known by their first part.
   const match = (heading: string): Column | undefined =>

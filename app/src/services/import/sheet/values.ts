@@ -7,7 +7,7 @@ import minBy from 'lodash/minBy';
 import {t} from '../../../i18n';
 import {languageOptions} from '../../../utils/languages';
 import {createTimesReader} from './bestTimes';
-import {dictionary, keyOf, listed, plain} from './words';
+import {dictionary, keyOf, listed, plain, vocabulary} from './words';
 
 type Reader<Value> = (cell: string) => Value | undefined;
 
@@ -61,26 +61,25 @@ function createLanguageReader(): Reader<string> {
 export function createValueReaders(): ValueReaders {
   const nothing = new Set(['', ...listed(options => t('sheet.nothing', options))]);
   const totals = new Set(listed(options => t('sheet.total', options)));
-  const level = byWord(dictionary(INTEREST_LEVELS, value => listed(options => t(`common.interest.${value}`, options))));
+  const level = byWord(vocabulary(INTEREST_LEVELS, (value, options) => t(`common.interest.${value}`, options)));
   return {
     isNothing: memoize((cell: string) => nothing.has(keyOf(cell))),
     isTotal: cell => totals.has(keyOf(cell).replace(/\d+$/, '')),
     flag: byWord(
-      dictionary([true, false], yes => [
-        String(Number(yes)),
-        ...listed(options =>
-          yes ? `${t('sheet.yes', options)},${t('sheet.otherYes', options)}` : t('sheet.no', options),
-        ),
-      ]),
+      vocabulary([true, false], (yes, options) =>
+        yes ? `1,${t('sheet.yes', options)},${t('sheet.otherYes', options)}` : `0,${t('sheet.no', options)}`,
+      ),
     ),
     outcome: byWord(
-      dictionary(OUTCOMES, value =>
-        listed(options => `${value},${t(`rv.outcome.${value}`, options)},${t(`sheet.outcome.${value}`, options)}`),
+      vocabulary(
+        OUTCOMES,
+        (value, options) => `${value},${t(`rv.outcome.${value}`, options)},${t(`sheet.outcome.${value}`, options)}`,
       ),
     ),
     progressStage: byWord(
-      dictionary(PROGRESS_STAGES, value =>
-        listed(options => `${value},${t(`common.stage.${value}`, options)},${t(`sheet.stage.${value}`, options)}`),
+      vocabulary(
+        PROGRESS_STAGES,
+        (value, options) => `${value},${t(`common.stage.${value}`, options)},${t(`sheet.stage.${value}`, options)}`,
       ),
     ),
     language: createLanguageReader(),

@@ -1,22 +1,31 @@
 /** The words that Import knows, from the catalogue. */
-import {fold} from '@rvt/rules';
-import {t} from '../../../i18n';
+import {asciiDigits, fold} from '@rvt/rules';
+import memoize from 'lodash/memoize';
+import {learn, t, voice} from '../../../i18n';
+import {SHEET_WORDS} from './otherLanguages';
 
-/** A sheet may be in English whatever the app's language is. */
-export const LANGUAGES = [undefined, 'en'] as const;
+Object.entries(SHEET_WORDS).forEach(([language, words]) => learn(language, words));
 
-/** Arabic and Persian digits end in their value. */
-export const plain = (text: string): string =>
-  fold(text).replace(/[٠-٩۰-۹]/g, digit => String(digit.charCodeAt(0) % 16));
+/** What people write by hand is in the app's language or in English. */
+const ownLanguages = (): string[] => [...new Set([voice.getState().language, 'en'])];
+
+/** Export may have written a file in any language. Where two share a word, the earlier has it. */
+const allLanguages = (): string[] => [...new Set([...ownLanguages(), ...Object.keys(SHEET_WORDS)])];
+
+export const plain = (text: string): string => asciiDigits(fold(text));
 
 /** "Phone No.", "phone_no" and "PhoneNo" are one word. */
 export const keyOf = (text: string): string => plain(text).replace(/[\p{P}\s]/gu, '');
 
-/** `say` gives a list from the catalogue, with the options that choose its language. */
-export const listed = (say: (options: {lng?: string}) => string): string[] =>
-  LANGUAGES.flatMap(lng => say({lng}).split(/[,،、]/))
+const wordsIn = (list: string): string[] =>
+  list
+    .split(/[,،、，]/)
     .map(keyOf)
     .filter(Boolean);
+
+/** `say` gives a list from the catalogue, with the options that choose its language. */
+export const listed = (say: (options: {lng: string}) => string): string[] =>
+  ownLanguages().flatMap(lng => wordsIn(say({lng})));
 
 /** From each word to its meaning. Where two meanings share a word, the first has it. */
 export const dictionary = <Meaning>(
@@ -25,20 +34,38 @@ export const dictionary = <Meaning>(
 ): Map<string, Meaning> =>
   new Map(meanings.flatMap(meaning => wordsFor(meaning).map(word => [word, meaning] as const)).reverse());
 
+/** From each word to its meaning, in every language. */
+export const vocabulary = <Meaning>(
+  meanings: readonly Meaning[],
+  say: (meaning: Meaning, options: {lng: string}) => string,
+  languages = allLanguages(),
+): Map<string, Meaning> =>
+  new Map(
+    languages
+      .map(lng => [...dictionary(meanings, meaning => wordsIn(say(meaning, {lng})))])
+      .reverse()
+      .flat(),
+  );
+
 export const fillers = (): Set<string> => new Set(listed(options => t('sheet.filler', options)));
 
 /** The names of months or weekdays, long and short, for the days given. */
-export function calendarWords(part: 'month' | 'weekday', days: Date[]): Map<string, number> {
-  const formats = [...LANGUAGES, 'en-GB'].flatMap(locale =>
-    (['long', 'short'] as const).map(width => new Intl.DateTimeFormat(locale, {[part]: width, timeZone: 'UTC'})),
+function calendarWords(part: 'month' | 'weekday', days: Date[], languages: string[]): Map<string, number> {
+  const format = memoize((lng: string) =>
+    (['long', 'short'] as const).map(width => new Intl.DateTimeFormat(lng, {[part]: width, timeZone: 'UTC'})),
   );
-  return dictionary([...days.keys()], index => formats.map(format => keyOf(format.format(days[index]))));
+  const say = (index: number, {lng}: {lng: string}): string =>
+    format(lng)
+      .map(each => each.format(days[index]))
+      .join();
+  return vocabulary([...days.keys()], say, [...languages, 'en-GB']);
 }
 
 export const monthWords = (): Map<string, number> =>
   calendarWords(
     'month',
     Array.from({length: 12}, (_, month) => new Date(Date.UTC(2023, month))),
+    ownLanguages(),
   );
 
 /** The year 2023 began on a Sunday. */
@@ -46,6 +73,7 @@ export const weekdayWords = (): Map<string, number> =>
   calendarWords(
     'weekday',
     Array.from({length: 7}, (_, weekday) => new Date(Date.UTC(2023, 0, 1 + weekday))),
+    allLanguages(),
   );
 
 /** Also knows a name that is cut short, such as "Thurs", while only one begins so. */

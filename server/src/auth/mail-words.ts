@@ -1,0 +1,5 @@
+// Written by `npm run generate` from app/src/i18n.
+// prettier-ignore
+export const MAIL_WORDS: Record<string, {subject: string; text: string}> = {
+  "en": {"subject":"Your sign-in code for Return Visit Tracker","text":"Your sign-in code is {{code}}.\n\nIt works once, for {{minutes}} minutes.\nIf you did not ask for it, you can ignore this email.\n"},
+};
