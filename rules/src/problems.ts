@@ -38,6 +38,7 @@ export const PROBLEMS = {
     containers: 'JSON can hold up to {{limit}} lists and objects.',
     values: 'JSON can hold up to {{limit}} values.',
     keys: 'A JSON object can hold up to {{limit}} keys.',
+    names: 'JSON can hold up to {{limit}} different keys.',
   },
   app_behind: 'This app is older than the server. Update the app.',
   server_behind: 'The server is older than this app. Ask whoever runs it to update it.',

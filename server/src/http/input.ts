@@ -11,6 +11,8 @@ const MOST_CONTAINERS = 200_000;
 const MOST_ITEMS = 300_000;
 /** An object gets slower to build and to check with each key, and none of ours has a fifth as many. */
 const MOST_KEYS = 100;
+/** Each new name costs the parser about a kilobyte. */
+const MOST_NAMES = 5000;
 const [QUOTE, BACKSLASH, COMMA, COLON, OPEN_LIST, OPEN_OBJECT, CLOSE_LIST, CLOSE_OBJECT] = Buffer.from('"\\,:[{]}');
 
 function holdTo(limit: number, count: number, refusal: ProblemName): void {
@@ -22,7 +24,8 @@ function holdTo(limit: number, count: number, refusal: ProblemName): void {
 /** Runs before parsing, because a few megabytes of brackets or keys would become hundreds of megabytes of objects. */
 function checkShape(json: Buffer): void {
   const keysOfOuter: number[] = [];
-  let [keys, containers, items] = [0, 0, 0];
+  const names = new Set<string>();
+  let [keys, containers, items, stringStart] = [0, 0, 0, 0];
   let inString = false;
   for (let at = 0; at < json.length; at++) {
     const byte = json[at];
@@ -30,10 +33,13 @@ function checkShape(json: Buffer): void {
       at++;
     } else if (byte === QUOTE) {
       inString = !inString;
+      stringStart = inString ? at : stringStart;
     } else if (inString) {
       continue;
     } else if (byte === COLON) {
       holdTo(MOST_KEYS, ++keys, 'too_many_items.keys');
+      holdTo(MOST_NAMES, names.add(json.toString('latin1', stringStart, at)).size, 'too_many_items.names');
+      stringStart = at;
     } else if (byte === COMMA) {
       holdTo(MOST_ITEMS, ++items, 'too_many_items.values');
     } else if (byte === CLOSE_LIST || byte === CLOSE_OBJECT) {

@@ -35,6 +35,7 @@ describe('bad input', () => {
     ['deep nesting', '['.repeat(100_000), 400, 'too_deep'],
     ['a flood of lists', `[${'[],'.repeat(300_000)}[]]`, 400, 'too_many_items'],
     ['a flood of keys', `{${times(800_000, key => `"${key}":0`)}}`, 400, 'too_many_items'],
+    ['a flood of names', `[${times(6000, key => `{"${key}":0}`)}]`, 400, 'too_many_items'],
     ['a flood of values', `[${'0,'.repeat(400_000)}0]`, 400, 'too_many_items'],
     ['over 10 MB', {name: 'x'.repeat(10 * 2 ** 20)}, 413, 'too_large'],
   ])('%s is refused without being quoted', async (_, body, status, code) => {
