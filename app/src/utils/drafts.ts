@@ -1,11 +1,14 @@
 import type {Snapshot} from '../types';
 import type {FormDraft} from '../types/drafts';
+import {addedText} from './addedText';
 
 const TYPED = ['alias', 'locationText', 'area', 'contact', 'topic', 'notes', 'nextTopic', 'text', 'message', 'reason'];
 
 /** The user's own words, without the choices that mean nothing away from their form. */
-export const textIn = ({entered}: FormDraft): string =>
-  TYPED.map(name => entered[name])
+export const textIn = ({began, entered}: FormDraft): string =>
+  TYPED.map(name =>
+    name === 'notes' ? addedText(String(began.notes ?? ''), String(entered.notes ?? '')) : entered[name],
+  )
     .filter(Boolean)
     .join('\n');
 

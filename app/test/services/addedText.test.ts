@@ -1,4 +1,5 @@
 import {addedText} from '../../src/utils/addedText';
+import {textIn} from '../../src/utils/drafts';
 
 test.each([
   ['Has a dog', 'Has a dog\nWorks nights', 'Works nights'],
@@ -12,3 +13,8 @@ test.each([
   ['Flat 1', 'Flat 12', 'Flat 12'],
   ['Has a dog', 'Has a big dog', 'Has a big dog'],
 ])('from %j to %j, %j was typed', (before, after, typed) => expect(addedText(before, after)).toBe(typed));
+
+test('a draft whose return visit has gone shows none of the notes that were there', () => {
+  const draft = {began: {notes: 'Has a dog', contact: ''}, entered: {notes: 'Has a dog\nWorks nights', contact: '555'}};
+  expect(textIn(draft)).toBe('555\nWorks nights');
+});
