@@ -32,6 +32,8 @@ for (const name of await readdir(path.join(out, 'web'), {recursive: true})) {
     const file = path.join(out, 'web', name);
     const content = await readFile(file);
     await writeFile(`${file}.gz`, gzipSync(content));
-    await writeFile(`${file}.br`, brotliCompressSync(content, {params: {[constants.BROTLI_PARAM_QUALITY]: 10}}));
+    // The slowest setting is worth it for what the first screen waits for.
+    const quality = /(index|language)-/.test(name) ? 11 : 10;
+    await writeFile(`${file}.br`, brotliCompressSync(content, {params: {[constants.BROTLI_PARAM_QUALITY]: quality}}));
   }
 }

@@ -15,6 +15,11 @@ textarea {
   field-sizing: content;
 }
 
+/* An empty field has no text to take its direction from. */
+[dir='rtl'] input:placeholder-shown {
+  direction: rtl;
+}
+
 [role='radio'],
 [data-quick] {
   cursor: pointer;

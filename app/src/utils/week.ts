@@ -1,5 +1,5 @@
 import {addDays, blocksCovered, clockAt, DAY_BLOCKS, outsideBlocks, type TimeRange, type WallClock} from '@rvt/rules';
-import {t} from '../i18n';
+import {perLanguage, t} from '../i18n';
 import {formatTime, wallClockFormat} from './dates';
 import {formatList} from './words';
 
@@ -18,6 +18,15 @@ const WEEKDAY_FORMATS = {
 
 export const weekdayName = (weekday: number, width: keyof typeof WEEKDAY_FORMATS): string =>
   WEEKDAY_FORMATS[width](addDays(A_SUNDAY, weekday));
+
+const LONGEST_HEADING = 4;
+
+const headingWidth = perLanguage(() =>
+  WEEK.every(weekday => weekdayName(weekday, 'short').length <= LONGEST_HEADING) ? 'short' : 'narrow',
+);
+
+/** For a narrow column. Arabic has no short names, only letters. */
+export const weekdayHeading = (weekday: number): string => weekdayName(weekday, headingWidth());
 
 export const formatClock = (clock: string): string => formatTime(`${A_SUNDAY}T${clock}`);
 

@@ -5,7 +5,7 @@ import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import {PRESSED, TARGET, themedStyles, useHasLargeText} from '../../theme';
 import {formatFullDay} from '../../utils/dates';
-import {weekdayName} from '../../utils/week';
+import {weekdayHeading, weekdayName} from '../../utils/week';
 import {formatNumber} from '../../utils/words';
 import {Text} from '../display/Text';
 import {useCellText} from './cellText';
@@ -44,7 +44,7 @@ export function DayCell({day, selected, disabled, count, withWeekday, onChoose}:
       ]}>
       {withWeekday && (
         <Text tone={selected ? 'onPrimary' : 'secondary'} style={smallSize}>
-          {weekdayName(weekdayOf(day), large ? 'narrow' : 'short')}
+          {large ? weekdayName(weekdayOf(day), 'narrow') : weekdayHeading(weekdayOf(day))}
         </Text>
       )}
       <Text variant={selected || isToday ? 'strong' : 'body'} tone={selected ? 'onPrimary' : 'text'} style={size}>

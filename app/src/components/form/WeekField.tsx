@@ -6,7 +6,7 @@ import {t} from '../../i18n';
 import {firstWeekday} from '../../services/platform/locale';
 import {MAX_WIDTH, PRESSED, TARGET, themedStyles, useTextScale} from '../../theme';
 import {onSpaceKey} from '../../utils/keyboard';
-import {describeOddTimes, formatHours, weekdayName, weekdaysFrom} from '../../utils/week';
+import {describeOddTimes, formatHours, weekdayHeading, weekdayName, weekdaysFrom} from '../../utils/week';
 import {formatList} from '../../utils/words';
 import {Button} from '../controls/Button';
 import {Icon} from '../display/Icon';
@@ -75,7 +75,7 @@ export function WeekField(field: FieldProps): ReactElement {
         {weekdaysFrom(firstWeekday()).map(weekday => (
           <View key={weekday} style={asGrid ? styles.line : styles.stack}>
             <Text variant={asGrid ? 'body' : 'strong'} style={asGrid && dayColumn}>
-              {weekdayName(weekday, asGrid ? 'short' : 'long')}
+              {asGrid ? weekdayHeading(weekday) : weekdayName(weekday, 'long')}
             </Text>
             {DAY_BLOCKS.map(({name, startMin, endMin}) => {
               const block = {weekday, startMin, endMin};

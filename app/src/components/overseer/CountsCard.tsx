@@ -17,11 +17,16 @@ interface Props {
   testID: string;
 }
 
+/** Too long for one of four tiles on a small phone. */
+const LONG_WORD = /\S{9}|[а-я]{7}/i;
+const WIDE_TILE = 110;
+
 /** Counts side by side, each under its label. Each opens its list. */
 export function CountsCard({counts, tileWidth, ...card}: Props): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const flexBasis = tileWidth * useTextScale();
+  const hasLongWord = counts.some(({label}) => LONG_WORD.test(label));
+  const flexBasis = Math.max(tileWidth, hasLongWord ? WIDE_TILE : 0) * useTextScale();
   return (
     <Card {...card}>
       <View style={styles.tiles}>
