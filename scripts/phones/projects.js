@@ -122,6 +122,8 @@ export function checkDeclarations() {
   assert.equal(info.NSAppTransportSecurity.NSAllowsLocalNetworking, true);
   assert.equal(info.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
 
+  assert(info.NSPhotoLibraryUsageDescription, 'react-native-share links Photos, so the App Store wants a reason.');
+
   assert.deepEqual(info.UIBackgroundModes, ['fetch']);
   assert.deepEqual(info.BGTaskSchedulerPermittedIdentifiers, ['com.transistorsoft.fetch']);
   assert.match(manifest, /RECEIVE_BOOT_COMPLETED" \/>/);

@@ -36,7 +36,7 @@ function whereTheCodeIs(config: PublicConfig | null, email: string, uninvited: b
 
 export function CodeStep({address, onResent, onBack, onDeclined}: Props): ReactElement {
   const {serverUrl, email, joinCode} = address;
-  const askToJoin = useAskToJoin();
+  const askToJoin = useAskToJoin(joinCode !== undefined);
   const client = useClient();
   const config = useObservable(client.config);
   const {showFailure} = useDialogs();

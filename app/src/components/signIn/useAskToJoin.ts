@@ -5,7 +5,7 @@ import type {Joining} from '../../types/services';
 import {formatList} from '../../utils/words';
 
 /** The question before the records on a phone with no account go to a server. */
-export function useAskToJoin(): (joining: Joining) => Promise<boolean> {
+export function useAskToJoin(invited: boolean): (joining: Joining) => Promise<boolean> {
   const client = useClient();
   const {confirm} = useDialogs();
   return ({email, overseers, pending}) => {
@@ -16,7 +16,7 @@ export function useAskToJoin(): (joining: Joining) => Promise<boolean> {
       message:
         overseers.length > 0
           ? t('wayIn.joining.seen', {email, count: overseers.length, names: formatList(overseers)})
-          : t(`wayIn.joining.${pending ? 'pending' : 'private'}`, {email}),
+          : t(`wayIn.joining.${pending ? 'pending' : invited ? 'invited' : 'private'}`, {email}),
       action: t('wayIn.joining.yes'),
       cancel: t('wayIn.joining.no'),
     });

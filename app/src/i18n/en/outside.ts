@@ -9,5 +9,6 @@ export const outside = {
     NSLocalNetworkUsageDescription: 'Your records sync with your group’s server, which is on this network.',
     NSLocationWhenInUseUsageDescription:
       'Your location is read only when you ask, to place a pin or to put the nearest return visits first.',
+    NSPhotoLibraryUsageDescription: 'This app never uses your photos.',
   },
 } as const;

@@ -23,6 +23,7 @@ export const wayIn = {
     header: 'Only on this phone',
     title: 'You have no account',
     risk: 'If this phone is lost or the app is removed, your return visits go with it. Sign in to keep a copy on a server, and to work with a group.',
+    safari: 'Safari may erase your return visits if you do not open this page for a week. Sign in to keep them safe.',
     signIn: 'Sign in',
     erase: 'Erase all my records',
     eraseTitle: 'Erase my records',
@@ -34,6 +35,8 @@ export const wayIn = {
     title_one: 'Add your return visit to this account?',
     title_other: 'Add your {{count}} return visits to this account?',
     private: 'Everything on this phone goes to the account of {{email}}. No overseer will see it.',
+    invited:
+      'Everything on this phone goes to the account of {{email}}. When you join the group, its overseers will see it.',
     pending:
       'Everything on this phone goes to the account of {{email}}. That account has asked to join a group, whose overseers will see it once you are approved.',
     seen_one:
