@@ -13,6 +13,9 @@ const SERVER = '(^|/)server/';
 const REACT = '^react(-dom)?$';
 const HTTP_AND_STORAGE = '^axios$|async-storage|keychain';
 const NAVIGATORS = '/navigation(/(?!types$)|$)';
+const WORD = '/[A-Za-z]{2}/';
+const SHOWN_PROP =
+  'JSXAttribute[name.name=/^(title|label|text|message|hint|detail|placeholder|aria-label|.+(Title|Label))$/]';
 const DOWNWARDS = 'Imports point down the layers.';
 
 export default defineConfig(
@@ -32,6 +35,33 @@ export default defineConfig(
   {
     files: ['{app,rules,server}/src/**/*.{ts,tsx}'],
     rules: {'@typescript-eslint/explicit-module-boundary-types': 'error'},
+  },
+
+  {
+    files: ['app/{src,web}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          `JSXText[value=${WORD}]`,
+          `:matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal[value=${WORD}]`,
+          `${SHOWN_PROP} > Literal[value=${WORD}]`,
+          `${SHOWN_PROP} > JSXExpressionContainer > Literal[value=${WORD}]`,
+          `${SHOWN_PROP} > JSXExpressionContainer > ConditionalExpression > Literal[value=${WORD}]`,
+          `${SHOWN_PROP} > JSXExpressionContainer > TemplateLiteral > TemplateElement[value.raw=${WORD}]`,
+          `CallExpression Property[key.name=/^(title|message|label)$/] > Literal[value=${WORD}]`,
+        ].map(selector => ({selector, message: 'Words come from the catalogue.'})),
+        {
+          selector:
+            ':matches(CallExpression[callee.name=/^t(Plain)?$/], NewExpression[callee.object.name=Intl]):not(:function *)',
+          message: 'The language is not known yet when a module loads. See perLanguage.',
+        },
+        {
+          selector: 'CallExpression[callee.property.name=/^toLocale(Date|Time)?String$/]',
+          message: 'Format with utils/words or utils/dates, which follow the app’s language.',
+        },
+      ],
+    },
   },
 
   // app → rules ← server, and in the app: navigation → screens → components → hooks, context → services → utils.

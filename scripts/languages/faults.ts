@@ -5,7 +5,7 @@ import {en} from '../../app/src/i18n/en/index.ts';
 const FORM = /(_ordinal)?_(zero|one|two|few|many|other|single)$/;
 const COUNTS = Array.from({length: 1001}, (_, count) => count);
 /** "{{count}} days" needs plural forms even where English never shows it for 1. */
-const COUNTED_WORD = /{{count}} (?!of )\p{L}/u;
+const COUNTED_WORD = /\{\{count\}\} (?!of )\p{L}/u;
 
 export const flatten = (words: object, prefix = ''): [string, string][] =>
   Object.entries(words).flatMap(([name, value]) =>
