@@ -2,7 +2,7 @@
 import ISO6391 from 'iso-639-1';
 import {en} from '../../app/src/i18n/en/index.ts';
 
-const FORM = /(_ordinal)?_(zero|one|two|few|many|other|single)$/;
+const FORM = /_(one|other|ordinal_\w+)$/;
 const COUNTS = Array.from({length: 1001}, (_, count) => count);
 /** "{{count}} days" needs plural forms even where English never shows it for 1. */
 const COUNTED_WORD = /\{\{count\}\} (?!of )\p{L}/u;
@@ -12,6 +12,7 @@ export const flatten = (words: object, prefix = ''): [string, string][] =>
     typeof value === 'object' ? flatten(value, `${prefix}${name}.`) : [[prefix + name, value]],
   );
 
+/** For an English key. `too_many` is no plural form. */
 export const stemOf = (key: string): string => key.replace(FORM, '');
 
 const placeholdersIn = (text: string): string[] => [...text.matchAll(/{{(\w+)(, number)?}}/g)].map(([, name]) => name!);

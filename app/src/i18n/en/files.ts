@@ -59,7 +59,6 @@ export const files = {
     email: 'Email',
     gender: 'Gender',
     dismissedUntil: 'Hidden until',
-    customField: 'Other',
     by: 'Visit by',
     isIntroduction: 'Introduction',
   },
