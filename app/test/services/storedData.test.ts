@@ -207,7 +207,7 @@ describe('versions', () => {
     expect(phone.reported).toEqual([]);
 
     witness.network = network;
-    await witness.sync();
+    await witness.launch();
     await expect(witness.session.online.createGroup('Riverside')).rejects.toMatchObject({behind});
     witness.mendNetwork();
     await witness.sync();

@@ -49,6 +49,8 @@ export function startSyncer(
     };
   };
   const status = createCell(statusIn(connected.getState() ? 'idle' : 'offline'));
+  /** Only a round finds out that a server is of release 1.0.0, which would carry out any other request. */
+  let knowsServer = false;
   let failures = 0;
   let askedToSlowDown = false;
   let reported = false;
@@ -118,6 +120,7 @@ export function startSyncer(
     }
     try {
       await exchange();
+      knowsServer = true;
       failures = 0;
       reported = false;
       behind = noRoom = storageFull = undefined;
@@ -171,8 +174,9 @@ export function startSyncer(
     soon: () => restartIn(AFTER_WRITE_MS),
     async sendQueue() {
       await outbox.saved();
-      const outcome = behind || outbox.inState('queued').length > 0 ? await nextRound() : undefined;
-      if (outcome) {
+      const waits = outbox.inState('queued').length > 0;
+      const outcome = waits || behind || !knowsServer ? await nextRound() : undefined;
+      if (outcome && (waits || behind)) {
         throw outcome.error;
       }
     },
