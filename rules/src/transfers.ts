@@ -6,6 +6,9 @@ export const awaitsOwner = (transfer: Transfer): boolean =>
 export const isRunningLoan = (transfer: Transfer): boolean =>
   transfer.state === 'completed' && transfer.kind === 'temporary';
 
+/** Declined, called off or given back. A permanent transfer that was completed stands. */
+export const hasEnded = ({state}: Transfer): boolean => ['declined', 'cancelled', 'returned'].includes(state);
+
 /** An open transfer blocks another one, archiving and deletion. */
 export const isOpen = (transfer: Transfer): boolean =>
   isRunningLoan(transfer) ||

@@ -245,6 +245,31 @@ describe.each(engines)('on the %s database', engine => {
     expect(visitOn(holder, lentSince, 'Only on his, under a lost loan').publisherId).toBe(holder.session.userId);
   });
 
+  story('a loan that had ended does not resume, wherever the backup caught it', async function* () {
+    const [admin, owner, holder] = await group('Admin', 'Ann', 'Bob');
+    const [running, accepted] = [await owner.addRv(), await owner.addRv()];
+    const toId = holder.session.userId;
+    await lend(owner, running, holder);
+    const endsAt = addDays(new Date().toISOString(), 30);
+    const {id} = await owner.session.online.proposeTransfer({rvId: accepted, toId, kind: 'temporary', endsAt});
+    await holder.session.online.actOnTransfer(id, 'accept');
+    yield;
+    await owner.logVisit(accepted, {partnerId: toId, isIntroduction: true});
+    await sync(owner, holder);
+    await holder.logVisit(running, {topic: 'While he held it'});
+    for (const rvId of [running, accepted]) {
+      await holder.session.online.actOnTransfer(holder.snapshot.records.get(rvId).transfers[0].id, 'return');
+    }
+    await sync(owner);
+    yield;
+    await comeBack(owner, holder, admin);
+    await admin.session.online.confirmMembers();
+    await sync(holder, owner);
+    expect(holder.snapshot.records.size).toBe(0);
+    expect(visitOn(owner, running, 'While he held it')).toBeDefined();
+    await expectServerHolds(owner, contentOf(owner));
+  });
+
   story('a removed overseer sees nothing again, and the admin’s phone knows who differs', async function* () {
     const [admin, owner, removed, promoted] = await group('Admin', 'Ann', 'Olga', 'Paul');
     await admin.session.online.actOnMember(removed.session.userId, 'promote');

@@ -1,5 +1,5 @@
 /** As much of the phone's copy as a restored server may need. No screen reads it. */
-import {fingerprintOf, type AvailabilitySlot, type Instant, type Crossable} from '@rvt/rules';
+import {fingerprintOf, hasEnded, type AvailabilitySlot, type Instant, type Crossable} from '@rvt/rules';
 import pick from 'lodash/pick';
 import type {About, RvRecord} from '../../types';
 import type {KnownGroup, Trail} from '../../types/restore';
@@ -33,6 +33,8 @@ export interface Remnant extends Dated {
   rv: Row;
   visits: Row[];
   notes: Row[];
+  /** The ids of the transfers of an own RV that were declined, cancelled or returned. */
+  ended: string[];
   trail: Trail;
 }
 
@@ -61,6 +63,7 @@ export function remnantOf(record: RvRecord, {account: {me}, progress}: Replica):
     rv: owned ? row : {...pick(row, written), ...pick(rv, 'id', 'createdAt', 'updatedAt'), crossed},
     visits,
     notes,
+    ended: owned ? record.transfers.filter(hasEnded).map(({id}) => id) : [],
     trail,
   };
 }

@@ -1,9 +1,9 @@
 /** After a pull, turns the remnants into changes. They go to the head of the queue, as they came before the rest. */
-import {LIMITS, type Change} from '@rvt/rules';
+import {hasEnded, isRunningLoan, LIMITS, type Change} from '@rvt/rules';
 import chunk from 'lodash/chunk';
 import union from 'lodash/union';
 import type {Platform} from '../../types/platform';
-import type {Call} from '../http/call';
+import {isRefusal, type Call} from '../http/call';
 import type {Draft, Entry} from '../store/outbox';
 import type {Store} from '../store/store';
 import {isPaused} from './pause';
@@ -78,6 +78,20 @@ async function retryInSight(store: Store, newId: NewId): Promise<void> {
   if (found.length > 0) {
     await outbox.replace(found.map(entry => ({...queuedAnew(entry, newId), resent: 'seen'})));
   }
+}
+
+/** A loan that ended after the backup would give its holder sight again. Returns whether there were any to end. */
+export async function endTransfersAgain({replica, keepsake}: Store, call: Call): Promise<boolean> {
+  const revived = [...keepsake.remnants.values()].flatMap(({rv, ended, gap}) =>
+    (replica.records.get(rv.id)?.transfers ?? []).filter(one => gap && ended.includes(one.id) && !hasEnded(one)),
+  );
+  for (const transfer of revived) {
+    const url = `/transfers/${transfer.id}/${isRunningLoan(transfer) ? 'return' : 'cancel'}`;
+    await call({method: 'POST', url, data: {}, expect: 'id'}).catch(
+      (error: unknown) => isRefusal(error, 403, 404, 409) || Promise.reject(error),
+    );
+  }
+  return revived.length > 0;
 }
 
 export async function sendAgain(store: Store, newId: NewId): Promise<void> {

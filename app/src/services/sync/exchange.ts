@@ -1,6 +1,6 @@
 import type {Platform} from '../../types/platform';
 import type {Call} from '../http/call';
-import {claimVisits, queuedAnew, sendAgain} from '../restore/sendAgain';
+import {claimVisits, endTransfersAgain, queuedAnew, sendAgain} from '../restore/sendAgain';
 import type {Store} from '../store/store';
 import {deletionsThatMayOvertake, whatIsFull} from './noRoom';
 import type {Pace} from './pace';
@@ -26,9 +26,10 @@ async function upAndDown(store: Store, call: Call, {clock, newId}: Tools, pace: 
   const ready = new Set(outbox.queue().ready);
   const gone = notFound.filter(({entry}) => ready.has(entry));
   await refuse(gone, store);
+  const ended = await endTransfersAgain(store, call);
   await sendAgain(store, newId);
   const claimed = await claimVisits(store, call, newId);
-  return claimed || outbox.queue().ready.some(entry => entry.resent || waited.has(entry));
+  return ended || claimed || outbox.queue().ready.some(entry => entry.resent || waited.has(entry));
 }
 
 /** One round with the server: the queue goes up, then the news comes down. Rounds must not overlap. */
