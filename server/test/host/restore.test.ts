@@ -46,7 +46,7 @@ onEachEngine(world => {
     await dump(world.server().database, createWriteStream(file));
     const database = await openTestDatabase(world.server().databaseUrl ? 'postgres' : 'embedded');
     await restoreInto(database, file, await verifyBackup(file));
-    server = await startTestServer({database, rateLimits: false});
+    server = await startTestServer({database, rateLimits: false, env: {SIGN_UP: 'stranger@example.org'}});
   });
   afterAll(() => server.close());
 
@@ -137,8 +137,17 @@ onEachEngine(world => {
 
     const {row: unknown} = await putBack(ann, randomUUID());
     await server.sql(`UPDATE users SET created_at = '2020-01-01' WHERE id = $1`, [admin.id]);
-    const newcomer = await again({email: `${randomUUID()}@example.org`});
-    await newcomer.post('/groups/join', {joinCode: (await admin.pull()).group.joinCode});
+    const [email, {joinCode}] = [`${randomUUID()}@example.org`, (await admin.pull()).group];
+    const askForCode = async joinCode => outcome(await server.anonymous.post('/auth/code', {email, joinCode}));
+    expect([await askForCode(undefined), await askForCode(groups[3].joinCode)]).toEqual([
+      '204',
+      '404 unknown_join_code joinCode',
+    ]);
+    expect(server.outbox).not.toContainEqual(expect.objectContaining({email}));
+    await askForCode(joinCode);
+    await server.anonymous.post('/auth/verify', {email, code: server.codeFor(email)});
+    const newcomer = await again({email});
+    await newcomer.post('/groups/join', {joinCode});
     expect([await claim(admin, unknown), await claim(newcomer, unknown)]).toEqual([0, 0]);
     await admin.onMember(newcomer, 'approve');
     expect([await claim(newcomer, unknown), await claim(bob, unknown)]).toEqual([1, 0]);
