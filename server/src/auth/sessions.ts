@@ -1,6 +1,7 @@
 /** Tokens are opaque and stored only as hashes. They say nothing of the user, so nothing in them can go stale. */
 import {createHash, randomBytes} from 'node:crypto';
 import type {Tokens} from '@rvt/rules';
+import type {Database} from '../database/database.ts';
 import type {Query} from '../database/transactions.ts';
 import type {DeviceIdentity} from './device-headers.ts';
 import type {Secret} from './secret.ts';
@@ -74,16 +75,16 @@ export async function refreshSession(query: Query, secret: Secret, refreshToken:
   return renewed.length > 0 ? tokens : null;
 }
 
-export async function findSession(query: Query, accessToken: string): Promise<Session | undefined> {
+export async function findSession({lookUp, disk}: Database, accessToken: string): Promise<Session | undefined> {
   const now = new Date();
-  const [found] = await query<Session & {lastSeenAt: Date}>(
+  const [found] = await lookUp<Session & {lastSeenAt: Date}>(
     `SELECT id, user_id AS "userId", last_seen_at AS "lastSeenAt"
      FROM private.sessions WHERE access_hash = $1 AND access_expires_at > $2 AND NOT ended`,
     [hash(accessToken), now],
   );
-  if (found && Math.abs(now.getTime() - Number(found.lastSeenAt)) >= SEEN_EVERY_MS) {
-    // A full disk must not turn a read into a failure.
-    await query('UPDATE private.sessions SET last_seen_at = $2 WHERE id = $1', [found.id, now]).catch(() => undefined);
+  // A full disk must not turn a read into a failure. The embedded database would stop, and PostgreSQL refuses.
+  if (found && Math.abs(now.getTime() - Number(found.lastSeenAt)) >= SEEN_EVERY_MS && disk?.canSpare(0) !== false) {
+    await lookUp('UPDATE private.sessions SET last_seen_at = $2 WHERE id = $1', [found.id, now]).catch(() => undefined);
   }
   return found && {id: found.id, userId: found.userId};
 }

@@ -80,6 +80,17 @@ describe('on a disk that runs low', () => {
     expect((await push(ann, waiting)).body.results[0].status).toBe(200);
   });
 
+  test('a read writes nothing, not even when its device was last seen', async () => {
+    const lastSeen = () => server.sql('SELECT last_seen_at AS at FROM private.sessions WHERE user_id = $1', [ann.id]);
+    await server.sql(`UPDATE private.sessions SET last_seen_at = 'epoch'`);
+    leaveFree(10);
+    await rvIds(ann);
+    expect(await lastSeen()).toEqual([{at: new Date(0)}]);
+    leaveFree(500);
+    await rvIds(ann);
+    expect(await lastSeen()).not.toEqual([{at: new Date(0)}]);
+  });
+
   test('the server is backed up elsewhere and starts, or says what it needs', async () => {
     await server.close();
     leaveFree(0);
