@@ -80,6 +80,12 @@ test('an accepted invitation is in both plans, is asked again when moved, and ca
   await expect(anas.getByTestId('invitation')).toHaveCount(0);
   await syncNow(bens);
   await expect(shown(bens, 'Ana withdrew the invitation')).toBeVisible();
+
+  await ana.call('POST', '/partner-requests', {rvId, toId: ben.id});
+  await button(await openInboxAt(bens, 'asks you to come along'), 'Accept').click();
+  await button(bens, 'I cannot come').click();
+  await bens.getByTestId('confirm').click();
+  await expect(shown(bens, 'You declined to go with Ana')).toBeVisible();
 });
 
 test('an open record says that it was handed over, and who has it back after a loan ends offline', async ({world}) => {
@@ -98,6 +104,16 @@ test('an open record says that it was handed over, and who has it back after a l
   await give();
   await syncNow(anas);
   await expect(shown(anas, 'Handed over to Dan')).toBeVisible();
+
+  const rvId = await ana.addRv({alias: 'Olga'});
+  const {id} = await ana.call('POST', '/transfers', {rvId, toId: dan.id, kind: 'permanent'});
+  await button(anas, 'Go to my list').click();
+  await syncNow(anas);
+  await openRv(anas, 'Olga');
+  await ana.call('POST', `/transfers/${id}/cancel`);
+  await ana.call('DELETE', `/rvs/${rvId}`);
+  await syncNow(anas);
+  await expect(shown(anas, 'is no longer here')).toBeVisible();
 
   await dans.context().setOffline(true);
   await dans.clock.setSystemTime(new Date(`${world.server.day(3)}T12:00Z`));

@@ -404,5 +404,6 @@ GRANT EXECUTE ON FUNCTION
   app.create_group, app.join_group, app.renew_join_code, app.act_on_member, app.leave_group,
   app.backups_failing, app.restores, app.confirm_members, app.claim_visits,
   app.propose_transfer, app.propose_transfers, app.act_on_transfer,
-  app.partner_fits, app.invite_partner, app.answer_partner_request, app.withdraw_invitation, app.move_invitation
+  app.partner_fits, app.invite_partner, app.answer_partner_request, app.back_out_of_invitation,
+  app.withdraw_invitation, app.move_invitation
 TO rv_member;

@@ -55,7 +55,7 @@ export interface OnlineActions {
   actOnTransfers: (ids: string[], action: TransferAction) => Promise<{transfers: Transfer[]}>;
   findPartners: (rvId: string) => Promise<Partner[]>;
   invitePartner: (invitation: PartnerInvitation) => Promise<PartnerRequest>;
-  answerPartnerRequest: (id: string, answer: 'accept' | 'decline' | 'cancel') => Promise<PartnerRequest>;
+  answerPartnerRequest: (id: string, answer: 'accept' | 'decline' | 'back-out' | 'cancel') => Promise<PartnerRequest>;
   moveInvitation: (id: string, move: InvitationMove) => Promise<PartnerRequest>;
   /** Only a group's admin is ever told that they are. */
   areBackupsFailing: () => Promise<boolean>;

@@ -1,6 +1,7 @@
 CREATE TRIGGER draw_revision BEFORE UPDATE ON users FOR EACH ROW EXECUTE FUNCTION private.draw_revision();
 
 -- A new name shows on what was sent in the user's group and is still there. Whoever is gone keeps the name they knew.
+-- What is over is left alone: an Inbox dates it by its last change, and would bring it back as news.
 CREATE FUNCTION private.follow_name() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
@@ -8,13 +9,15 @@ BEGIN
   SET from_name = CASE WHEN from_id = NEW.id THEN NEW.display_name ELSE from_name END,
     to_name = CASE WHEN to_id = NEW.id THEN NEW.display_name ELSE to_name END
   FROM return_visits rv
-  WHERE NEW.id IN (from_id, to_id) AND t.group_id = NEW.group_id AND rv.id = rv_id AND rv.group_id = NEW.group_id;
+  WHERE NEW.id IN (from_id, to_id) AND t.group_id = NEW.group_id AND rv.id = rv_id AND rv.group_id = NEW.group_id
+    AND private.is_live(state, kind);
 
   UPDATE partner_requests r
   SET from_name = CASE WHEN from_id = NEW.id THEN NEW.display_name ELSE from_name END,
     to_name = CASE WHEN to_id = NEW.id THEN NEW.display_name ELSE to_name END
   FROM return_visits rv
-  WHERE NEW.id IN (from_id, to_id) AND r.group_id = NEW.group_id AND rv.id = rv_id AND rv.group_id = NEW.group_id;
+  WHERE NEW.id IN (from_id, to_id) AND r.group_id = NEW.group_id AND rv.id = rv_id AND rv.group_id = NEW.group_id
+    AND state IN ('pending', 'accepted') AND NOT private.is_bygone(r, rv);
   RETURN NULL;
 END $$;
 

@@ -8,15 +8,23 @@ EXECUTE FUNCTION private.touch_return_visit();
 CREATE FUNCTION private.has_passed(moment text, rv return_visits) RETURNS boolean LANGUAGE sql STABLE
 RETURN (left(moment, 10)::date < private.today_for(rv.owner_id)) IS TRUE;
 
+-- One that names no day is history 14 days after it was accepted, as in rules/src/partners.ts. Otherwise its partner
+-- would hear, for years, of what became of the RV.
+CREATE FUNCTION private.is_bygone(request partner_requests, rv return_visits) RETURNS boolean LANGUAGE sql STABLE
+RETURN private.has_passed(coalesce(request.proposed_at, (
+  SELECT (private.day_in(private.zone_of(users), request.updated_at) + 14)::text FROM users
+  WHERE id = rv.owner_id AND request.state = 'accepted'
+)), rv);
+
 -- Cancels those that can no longer take place. One that was accepted and whose day has passed is history, and stays.
 CREATE FUNCTION private.settle_invitations(rv_ids uuid[]) RETURNS void
 LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE partner_requests r SET state = 'cancelled',
-    ending = CASE WHEN private.has_passed(proposed_at, rv) THEN 'expired'::app.invitation_ending ELSE 'ended' END
+    ending = CASE WHEN private.is_bygone(r, rv) THEN 'expired'::app.invitation_ending ELSE 'ended' END
   FROM return_visits rv
   WHERE r.rv_id = ANY (rv_ids) AND rv.id = r.rv_id AND state IN ('pending', 'accepted') AND CASE
-    WHEN private.has_passed(proposed_at, rv) THEN state = 'pending'
+    WHEN private.is_bygone(r, rv) THEN state = 'pending'
     ELSE rv.archived OR NOT private.is_active_in(from_id, r.group_id) OR NOT private.is_active_in(to_id, r.group_id)
       OR (from_id <> rv.owner_id AND NOT EXISTS (
         SELECT FROM transfers t
@@ -24,6 +32,20 @@ BEGIN
       ))
   END;
 END $$;
+
+-- The calls during a loan are its holder's, so the owner's invitations for those days end, unless they are to the holder.
+CREATE FUNCTION private.follow_lending() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  UPDATE partner_requests r SET state = 'cancelled', ending = 'ended' FROM return_visits rv
+  WHERE r.rv_id = NEW.rv_id AND rv.id = r.rv_id AND state IN ('pending', 'accepted') AND to_id <> NEW.to_id
+    AND NOT private.is_bygone(r, rv) AND (left(proposed_at, 10)::date > NEW.ends_at) IS NOT TRUE;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER follow_lending AFTER UPDATE OF state ON transfers FOR EACH ROW
+WHEN (OLD.state <> NEW.state AND NEW.state = 'completed' AND NEW.kind = 'temporary')
+EXECUTE FUNCTION private.follow_lending();
 
 CREATE FUNCTION private.follow_archiving() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
@@ -63,6 +85,15 @@ BEGIN
   RETURN invited;
 END $$;
 
+CREATE FUNCTION private.require_not_history(request partner_requests) RETURNS void
+LANGUAGE plpgsql AS $$
+BEGIN
+  IF request.state = 'accepted' AND (SELECT private.is_bygone(request, rv) FROM return_visits rv WHERE id = request.rv_id)
+  THEN
+    PERFORM app.refuse(409, 'request_over.expired');
+  END IF;
+END $$;
+
 -- Checks the caller, and returns the invitation as it stands today, whether or not the job has run.
 CREATE FUNCTION private.invitation_to_act_on(request_id uuid, as_sender boolean) RETURNS partner_requests
 LANGUAGE plpgsql AS $$
@@ -79,10 +110,8 @@ BEGIN
   PERFORM private.expire_transfers(ARRAY[request.rv_id]);
   PERFORM private.settle_invitations(ARRAY[request.rv_id]);
   SELECT * INTO request FROM partner_requests WHERE id = request_id;
-  IF as_sender AND request.state = 'accepted'
-    AND (SELECT private.has_passed(request.proposed_at, rv) FROM return_visits rv WHERE id = request.rv_id)
-  THEN
-    PERFORM app.refuse(409, 'request_over.expired');
+  IF as_sender THEN
+    PERFORM private.require_not_history(request);
   END IF;
   RETURN request;
 END $$;
@@ -101,6 +130,21 @@ BEGIN
   IF request.state = 'pending' THEN
     UPDATE partner_requests SET state = answer WHERE id = request_id;
   ELSIF request.state <> answer THEN
+    PERFORM private.refuse_as_over(request);
+  END IF;
+  RETURN request_id;
+END $$;
+
+-- A step of its own, so that a Decline on a stale screen cannot undo an acceptance.
+CREATE FUNCTION app.back_out_of_invitation(request_id uuid) RETURNS uuid
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  request partner_requests := private.invitation_to_act_on(request_id, as_sender => false);
+BEGIN
+  PERFORM private.require_not_history(request);
+  IF request.state IN ('pending', 'accepted') THEN
+    UPDATE partner_requests SET state = 'declined' WHERE id = request_id;
+  ELSIF request.state <> 'declined' THEN
     PERFORM private.refuse_as_over(request);
   END IF;
   RETURN request_id;

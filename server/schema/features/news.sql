@@ -73,6 +73,10 @@ DECLARE
   one_left boolean :=
     NOT (private.is_active_in(NEW.from_id, NEW.group_id) AND private.is_active_in(NEW.to_id, NEW.group_id));
 BEGIN
+  -- These marks go with their notes, which would tell whoever has lost the RV when it is deleted.
+  DELETE FROM news WHERE kind = 'note' AND user_id = CASE NEW.kind WHEN 'permanent' THEN NEW.from_id ELSE NEW.to_id END
+    AND subject_id IN (SELECT id FROM intervention_notes WHERE rv_id = NEW.rv_id);
+
   IF NEW.kind = 'permanent' THEN
     PERFORM private.tell(NEW.from_id, 'handed_over', NEW.group_id, NEW.to_id, NEW.id);
   -- Any deeper, the loan ended because its owner's midnight moved.
@@ -125,14 +129,15 @@ BEGIN
     SELECT suggested_by, 'suggestion_deleted', group_id, from_id FROM transfers
     WHERE rv_id = OLD.id AND owner_approved_at IS NULL AND state = 'proposed'
     UNION
-    SELECT to_id, 'invitation_deleted', group_id, from_id FROM partner_requests
-    WHERE rv_id = OLD.id
-      AND (private.is_unread(id) OR (state IN ('pending', 'accepted') AND NOT private.has_passed(proposed_at, OLD)))
+    SELECT to_id, 'invitation_deleted', group_id, from_id FROM partner_requests r
+    WHERE rv_id = OLD.id AND (private.is_unread(id) OR (state IN ('pending', 'accepted') AND NOT private.is_bygone(r, OLD)))
     UNION
     SELECT overseer_id, 'deleted_as_asked', OLD.group_id, OLD.owner_id FROM intervention_notes
     WHERE rv_id = OLD.id AND asks_to_delete
   ) told (reader, what, in_group, other)
-  WHERE reader <> OLD.owner_id;
+  WHERE reader <> OLD.owner_id
+    -- An overseer who has been stood down no longer sees the RV, and so does not hear of it.
+    AND (what IN ('transfer_deleted', 'invitation_deleted') OR (SELECT role = 'overseer' FROM users WHERE id = reader));
   DELETE FROM news WHERE kind = 'withdrawn' AND subject_id = ANY (ARRAY(
     SELECT id FROM transfers WHERE rv_id = OLD.id UNION ALL SELECT id FROM partner_requests WHERE rv_id = OLD.id
   ));

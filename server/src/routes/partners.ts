@@ -38,6 +38,13 @@ export async function partnerRoutes(app: FastifyInstance): Promise<void> {
       callThenRead(asMember, 'app.withdraw_invitation($1)', [params.id], 'partner_requests'),
   );
 
+  app.post<ById>(
+    '/partner-requests/:id/back-out',
+    {schema: {summary: 'Decline an invitation that I had accepted', params: byId}},
+    async ({asMember, params}) =>
+      callThenRead(asMember, 'app.back_out_of_invitation($1)', [params.id], 'partner_requests'),
+  );
+
   app.post<ById & {Body: InvitationMove}>(
     '/partner-requests/:id/move',
     {schema: {summary: 'Replace my invitation by one for another time', params: byId, body: moveRequest}},

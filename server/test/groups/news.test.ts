@@ -95,6 +95,24 @@ onEachEngine(world => {
     expect(JSON.stringify(await world.sql('TABLE news'))).not.toMatch(new RegExp(`Rosamund|${rvId}`));
   });
 
+  test('a former owner, holder or overseer cannot tell from their news that a record was deleted', async () => {
+    const [cy, dee] = [await join('Cy'), await join('Dee')];
+    const rvId = await ann.addRv();
+    await admin.onMember(cy, 'promote');
+    const loan = await handOver(ann, rvId, dee, 5);
+    await cy.write('create', 'interventionNote', undefined, {rvId, text: 'Hello', asksToDelete: true});
+    await dee.step(loan, 'return');
+    await handOver(ann, rvId, bob);
+    await cy.propose(rvId, admin);
+    await admin.onMember(cy, 'demote');
+
+    const before = await Promise.all([ann, cy, dee].map(newsOf));
+    expect((await bob.delete(`/rvs/${rvId}`)).status).toBe(204);
+    expect((await Promise.all([ann, cy, dee].map(newsOf))).map(news => new Set(news))).toEqual(
+      before.map(news => new Set(news)),
+    );
+  });
+
   test('news of a deleted account arrives without its id', async () => {
     await ann.post('/partner-requests', {rvId: await ann.addRv(), toId: bob.id});
     expect((await ann.delete('/me')).status).toBe(204);

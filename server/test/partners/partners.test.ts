@@ -125,6 +125,39 @@ onEachEngine(world => {
     expect(outcome(await act(bob, request, 'accept'))).toBe('409 request_over');
   });
 
+  test('only the partner backs out, and not once the day has passed', async () => {
+    const id = await ann.addRv();
+    const [soon, later] = [await invite(ann, id, bob, 1), await invite(ann, id, bob, 5)];
+    await Promise.all([soon, later].map(request => act(bob, request, 'accept')));
+    goToDay(2);
+    for (const [person, request, expected] of [
+      [ann, later, '403 forbidden'],
+      [bob, soon, '409 request_over'],
+      [bob, later, '200'],
+      [bob, later, '200'],
+    ]) {
+      expect(outcome(await act(person, request, 'back-out'))).toBe(expected);
+    }
+    expect([await stored(soon), await stored(later)]).toEqual(['accepted', 'declined']);
+  });
+
+  test('two weeks after accepting an invitation with no day, a partner hears no more of its RV', async () => {
+    const {body: request} = await ann.post('/partner-requests', {rvId: await ann.addRv(), toId: bob.id});
+    await act(bob, request, 'accept');
+    goToDay(15);
+    await ann.editRv(request.rvId, {archived: true});
+    expect(await stored(request)).toBe('accepted');
+    await ann.delete(`/rvs/${request.rvId}`);
+    expect((await bob.pull()).news).toMatchObject([{kind: 'approved'}]);
+  });
+
+  test('lending an RV ends the owner’s invitations for those days, but not one to its holder', async () => {
+    const id = await ann.addRv();
+    const requests = [await invite(ann, id, admin, 3), await invite(ann, id, admin, 4), await invite(ann, id, bob, 3)];
+    await handOver(ann, id, bob, 3);
+    expect(await Promise.all(requests.map(stored))).toEqual(['cancelled ended', 'pending', 'pending']);
+  });
+
   test('a moved invitation is asked again, and an answer to the old time does not count', async () => {
     const request = await invite(ann, await ann.addRv(), bob);
     const move = (proposedAt, person = ann) => act(person, request, 'move', {proposedAt});

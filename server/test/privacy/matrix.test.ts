@@ -317,6 +317,7 @@ describe.each(engines)('on the %s database', engine => {
       'invite_partner({rv lent}, {fellow})': ['owner', 'holder'],
       'invite_partner({rv lent}, {pending})': [],
       'answer_partner_request({invitation}, true)': ['partner'],
+      'back_out_of_invitation({invitation})': ['partner'],
       'withdraw_invitation({invitation})': ['owner'],
       "move_invitation({invitation}, '2002-01-01', NULL)": ['owner'],
     };

@@ -33,6 +33,8 @@ export interface Addressed {
 
 export interface Invitation extends Addressed {
   day: string | null;
+  /** The last day of an accepted one that names none. */
+  goodUntil?: string;
   /** Once its day has passed, one that was accepted is as much over as the rest. */
   stage: 'pending' | 'accepted' | 'over';
 }
@@ -135,9 +137,14 @@ export class Model {
     for (const rv of this.rvs) {
       const loan = openTransfer(rv);
       for (const invitation of rv.invitations) {
-        const {from, to, group, day} = invitation;
+        const {from, to, group, day, goodUntil} = invitation;
         const inHand = from === rv.owner || (loan?.stage === 'lent' && loan.to === from);
-        if (!inHand || (day ?? today) < today || activeGroup(from) !== group || activeGroup(to) !== group) {
+        if (
+          !inHand ||
+          (day ?? goodUntil ?? today) < today ||
+          activeGroup(from) !== group ||
+          activeGroup(to) !== group
+        ) {
           invitation.stage = 'over';
         }
       }
@@ -168,6 +175,11 @@ export class Model {
       transfer.stage = 'introduced';
     } else if (transfer.lastDay) {
       transfer.stage = 'lent';
+      for (const invitation of rv.invitations) {
+        if (invitation.to !== transfer.to && (invitation.day ?? '') <= transfer.lastDay) {
+          invitation.stage = 'over';
+        }
+      }
     } else {
       rv.owner = transfer.to;
       this.end(other => rv.transfers.includes(other));

@@ -41,7 +41,7 @@ const NAMING_A_RECORD: Record<string, Call[]> = {
     ['members', (as, toId, {rvs}) => as.post('/partner-requests', {rvId: rvs.plain, toId})],
   ],
   ...each('/transfers/:id', 'transfers', TRANSFER_STEPS),
-  ...each('/partner-requests/:id', 'partner_requests', ['accept', 'decline', 'cancel']),
+  ...each('/partner-requests/:id', 'partner_requests', ['accept', 'decline', 'back-out', 'cancel']),
   'POST /partner-requests/:id/move': [
     ['partner_requests', (as, id) => as.post(`/partner-requests/${id}/move`, {proposedAt: day(3)})],
   ],

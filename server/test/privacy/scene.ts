@@ -114,7 +114,8 @@ export async function buildScene(server: TestServer) {
   await logVisit(people.holder, 'lent');
   await logVisit(people.expiredHolder, 'expired');
 
-  const invite = (to: Person) => granted(owner.post('/partner-requests', {rvId: rvs.plain, toId: to.id}));
+  const invite = (to: Person) =>
+    granted(owner.post('/partner-requests', {rvId: rvs.plain, toId: to.id, proposedAt: day(300)}));
   const invitation = (await invite(partner)).id;
   await invite(removed);
   await granted(partner.post(`/partner-requests/${invitation}/accept`));

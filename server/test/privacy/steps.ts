@@ -238,7 +238,15 @@ export const STEPS: Record<string, Step> = {
     needs: 'invitation',
     allowed: ({actor, invitation}) => isAddressedTo(actor, invitation) && invitation.stage === 'pending',
     send: (as, {invitation}) => as.post(`/partner-requests/${invitation.id}/accept`),
-    apply: ({invitation}) => (invitation.stage = 'accepted'),
+    apply: ({invitation}) => Object.assign(invitation, {stage: 'accepted', goodUntil: day(14)}),
+  },
+  backOut: {
+    weight: 2,
+    mayDoNothing: true,
+    needs: 'invitation',
+    allowed: ({actor, invitation}) => isAddressedTo(actor, invitation) && invitation.stage !== 'over',
+    send: (as, {invitation}) => as.post(`/partner-requests/${invitation.id}/back-out`),
+    apply: ({invitation}) => (invitation.stage = 'over'),
   },
   withdraw: {
     weight: 2,

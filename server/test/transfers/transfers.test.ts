@@ -235,6 +235,17 @@ onEachEngine(world => {
     expect((await bob.pull()).transfers).toMatchObject([{fromName: 'Anna', toName: 'Robert'}]);
   });
 
+  test('a new name does not make news of what is over', async () => {
+    await bob.step((await ann.propose(id, bob)).body, 'decline');
+    await bob.post(
+      `/partner-requests/${(await ann.post('/partner-requests', {rvId: id, toId: bob.id})).body.id}/accept`,
+    );
+    goToDay(20);
+    const {transfers, partnerRequests} = await bob.pull();
+    await ann.editMe({displayName: 'Anna'});
+    expect(await bob.pull()).toMatchObject({transfers, partnerRequests});
+  });
+
   describe('several at once', () => {
     const addRvs = (owner, count) => Promise.all(Array.from({length: count}, () => owner.addRv()));
     const propose = (sender, rvIds, to, more = {}) =>

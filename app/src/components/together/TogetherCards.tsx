@@ -32,7 +32,7 @@ function InvitationRow({request}: {request: PartnerRequest}): ReactElement {
           : t('transfer.plan.goWith', {name: nameOf(account, fromId, request.fromName)})
       }
       value={proposedAt && proposedAt !== dayOf(proposedAt) ? formatTime(proposedAt) : undefined}
-      onPress={rv && (() => navigation.navigate('RvDetail', {rvId}))}>
+      onPress={() => (rv ? navigation.navigate('RvDetail', {rvId}) : navigation.navigate('Tabs', {screen: 'Inbox'}))}>
       {message ? (
         <Text variant="small" tone="secondary">
           {message}

@@ -12,6 +12,7 @@ import {useEffect, useMemo, useState} from 'react';
 import {useSession} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {useDeferredSnapshot} from '../../hooks/useDeferredSnapshot';
+import {newsOn} from '../../services/inbox/news';
 import {isMine} from '../../utils/people';
 import {isIntroduced, myInvitations, myTransfers} from '../../utils/transfers';
 import {compareNames} from '../../utils/words';
@@ -43,10 +44,12 @@ function useHandedOver(toMake: readonly Transfer[]): Transfer[] {
     note();
     return store.subscribe(note);
   }, [store, toMake]);
-  const {records} = store.getState();
+  const {account, records} = store.getState();
   return introduced.filter(({id, rvId}) => {
     const now = records.get(rvId)?.transfers.find(transfer => transfer.id === id);
-    return !toMake.some(transfer => transfer.id === id) && (!now || now.state === 'completed');
+    return (
+      !toMake.some(transfer => transfer.id === id) && (now?.state === 'completed' || newsOn(account, 'handed_over', id))
+    );
   });
 }
 

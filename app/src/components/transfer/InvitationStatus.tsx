@@ -34,6 +34,13 @@ export function InvitationStatus({request}: {request: PartnerRequest}): ReactEle
       destructive: true,
     })) && online.answerPartnerRequest(id, 'cancel');
 
+  const backOut = async (): Promise<unknown> =>
+    (await confirm({
+      title: t('transfer.invitation.backOutTitle', {name}),
+      action: t('transfer.invitation.backOut'),
+      destructive: true,
+    })) && online.answerPartnerRequest(id, 'back-out');
+
   return (
     <>
       <Text>{t(`transfer.invitation.${side}.${step}`, {name})}</Text>
@@ -58,6 +65,9 @@ export function InvitationStatus({request}: {request: PartnerRequest}): ReactEle
             />
           ))}
         </Cluster>
+      )}
+      {received && step === 'accepted' && (
+        <OnlineButton kind="outline" title={t('transfer.invitation.backOut')} onPress={backOut} />
       )}
       {!received && stands && toId !== null && (
         <Cluster>

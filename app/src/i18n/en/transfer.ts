@@ -132,6 +132,8 @@ export const transfer = {
       expired: 'The day passed without an answer from {{name}}.',
       ended: 'Your invitation to {{name}} was cancelled.',
     },
+    backOut: 'I cannot come',
+    backOutTitle: 'Tell {{name}} that you cannot come?',
     move: 'Change time',
     withdraw: 'Withdraw',
     withdrawTitle: 'Withdraw this invitation?',

@@ -1,4 +1,4 @@
-import {holderAt, isOpen} from '@rvt/rules';
+import {holderAt} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {IconButton} from '../../components/controls/IconButton';
 import {CrossedCard} from '../../components/crossing/CrossedCard';
@@ -25,15 +25,14 @@ import {useLastSeenRecord} from '../../hooks/useLastSeenRecord';
 import {useStanding} from '../../hooks/useStanding';
 import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';
+import {newsOn} from '../../services/inbox/news';
 import type {Account, RvRecord} from '../../types';
 import {crossingsIn} from '../../utils/crossings';
 import {nameOf} from '../../utils/people';
 
-/** An RV cannot be deleted during a transfer, so one that has left its sender's phone has been handed over. */
+/** Only the server's news shows it: another phone may have cancelled the transfer and deleted the record. */
 function handedTo({transfers}: RvRecord, account: Account): string | undefined {
-  const last = transfers.find(
-    transfer => isOpen(transfer) && transfer.kind === 'permanent' && transfer.fromId === account.me.id,
-  );
+  const last = transfers.find(({id}) => newsOn(account, 'handed_over', id));
   return last && nameOf(account, last.toId, last.toName);
 }
 
