@@ -55,7 +55,7 @@ export function startSession(
   const actions = createLocalActions(store, platform, sync.soon);
   const preferences = createPreferences(folder);
   preferences.load(folder.contents);
-  const stopKeepingShares = keepSharesOfLeavers(actions, preferences, platform.reportError);
+  const stopKeepingShares = keepSharesOfLeavers(store, preferences, platform.reportError);
   actions.keepTimeZone();
   const stopWatchingZone = platform.foreground.subscribe(actions.keepTimeZone);
   const lock = openLock(platform, folder, proveAccount(unsigned, store.replica.account.me), signedInNow);

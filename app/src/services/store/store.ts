@@ -1,5 +1,5 @@
 import type {User} from '@rvt/rules';
-import type {Observable, Snapshot} from '../../types';
+import type {Observable, RvRecord, Snapshot} from '../../types';
 import {createCell} from '../observable';
 import {Keepsake} from '../restore/keepsake';
 import {mustWait} from '../restore/pause';
@@ -15,6 +15,8 @@ export interface Store {
   outbox: Outbox;
   keepsake: Keepsake;
   snapshot: Observable<Snapshot>;
+  /** The records that last left the snapshot, as they stood. */
+  leavers: Observable<RvRecord[]>;
   /** Naming the RVs that changed saves a look at all the others. */
   publish: (rvIds?: ReadonlySet<string | null>) => void;
 }
@@ -26,9 +28,17 @@ export function openStore(folder: Folder, me: User): Store {
   outbox.entries = withWhatWasSeen(outbox.entries, replica);
   const parts = {replica, outbox, keepsake};
   const snapshot = createCell(snapshotOf(parts));
-  return {
-    ...parts,
-    snapshot,
-    publish: rvIds => snapshot.set(snapshotOf(parts, snapshot.getState(), rvIds)),
-  };
+  const leavers = createCell<RvRecord[]>([]);
+
+  function publish(rvIds?: ReadonlySet<string | null>): void {
+    const before = snapshot.getState();
+    const after = snapshotOf(parts, before, rvIds);
+    snapshot.set(after);
+    const named = after.records === before.records ? [] : [...(rvIds ?? before.records.keys())];
+    const gone = named.flatMap(id => (id !== null && !after.records.has(id) && before.records.get(id)) || []);
+    if (gone.length > 0) {
+      leavers.set(gone);
+    }
+  }
+  return {...parts, snapshot, leavers, publish};
 }
