@@ -14,6 +14,7 @@ import {createCell} from '../../src/services/observable';
 import {clock} from '../../src/services/platform/clock';
 import {createDisk} from '../../src/services/storage/disk';
 import {openFolder} from '../../src/services/storage/folders';
+import {openImportLog} from '../../src/services/storage/importLog';
 import {createPreferences} from '../../src/services/storage/preferences';
 import {createLocalActions} from '../../src/services/store/localActions';
 import {openStore} from '../../src/services/store/store';
@@ -33,10 +34,17 @@ async function openList() {
     await store.write({op: 'create', entity: 'returnVisit', id: randomUUID(), fields});
   }
   const sync = createCell({phase: 'offline', hasPulled: true});
+  const session = {
+    userId: me.id,
+    store,
+    sync,
+    preferences: createPreferences(folder),
+    importLog: openImportLog(folder),
+  };
   render(
     <ClientContext value={{preferences: createPreferences(folder)}}>
       <DialogProvider>
-        <SessionProvider session={{userId: me.id, store, sync, preferences: createPreferences(folder)}}>
+        <SessionProvider session={session}>
           <NavigationContainer>
             <UndoProvider>
               <Stack.Navigator>
@@ -49,7 +57,7 @@ async function openList() {
     </ClientContext>,
   );
   await wait(100);
-  return storage;
+  return {storage, ...session};
 }
 
 /** In steps, so that each timer's render can start the next timer. */
@@ -111,7 +119,7 @@ test('a drag holds the list although the scroll view has cancelled its touch', a
 });
 
 test('a tap that cannot be saved is taken back, and the user is told', async () => {
-  const storage = await openList();
+  const {storage} = await openList();
   storage.setMany = () => Promise.reject(new Error('disk full'));
   await tap(levelOfSecond(100));
   await wait(3000);
@@ -124,4 +132,16 @@ test('places are spelt without Intl.PluralRules', () => {
   expect([1, 2, 3, 4, 11, 12, 13, 21, 102, 113].map(ordinal).join(' ')).toBe(
     '1st 2nd 3rd 4th 11th 12th 13th 21st 102nd 113th',
   );
+});
+
+test('an import’s writes reach the list together, at its end', async () => {
+  const {store, importLog} = await openList();
+  importLog.show({work: 'saving', done: 0, total: 1});
+  const [, id] = store.getState().records.keys();
+  await act(() => store.write({op: 'update', entity: 'returnVisit', id, fields: {interest: 100}}));
+  await wait(1000);
+  expect(names()).toEqual(['Thanh', 'Rosa']);
+  importLog.show(null);
+  await wait(1000);
+  expect(names()).toEqual(['Rosa', 'Thanh']);
 });
