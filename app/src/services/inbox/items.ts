@@ -172,8 +172,12 @@ export function inboxItems(
   );
 }
 
-/** A bundle is announced once however it grows, as it does during an import, and again only after it was read. */
-export function noticeIdOf({key, parts}: InboxItem, preferences: Readonly<Record<string, unknown>>): string {
+/**
+ * A bundle is announced once however it grows, as it does during an import, and again only after it was read.
+ * The dormant and the inactive share a notice, since its words are the same.
+ */
+export function noticeIdOf({kind, key, parts}: InboxItem, preferences: Readonly<Record<string, unknown>>): string {
   const lastRead = parts && max([preferences[SEEN_AT] as string | undefined, ...parts.map(readAtOf)]);
-  return lastRead ? `${key}:${lastRead}` : key;
+  const subject = kind === 'lapse' ? kind : key;
+  return lastRead ? `${subject}:${lastRead}` : subject;
 }

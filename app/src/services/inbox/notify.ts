@@ -1,3 +1,4 @@
+import uniqBy from 'lodash/uniqBy';
 import {t} from '../../i18n';
 import type {Preferences} from '../../types/services';
 import {announce} from '../device/announce';
@@ -15,6 +16,6 @@ export async function notifyOf(items: readonly InboxItem[], phone: Preferences, 
         title: t(`device.notifications.about.${item.kind}`),
         body: t('device.notifications.open'),
       }));
-    await announce(notices, {channel: pushChannel, phone, account, category: t('common.tab.inbox')});
+    await announce(uniqBy(notices, 'id'), {channel: pushChannel, phone, account, category: t('common.tab.inbox')});
   }
 }

@@ -3,8 +3,9 @@ import {addDays, localTime, owedVisit} from '@rvt/rules';
 import {startTestServer} from '../../../../server/test/support';
 import {exportFile} from '../../../src/services/export/exportFile';
 import {runImport, undoImport} from '../../../src/services/import/run';
+import {inboxItems, noticeIdOf} from '../../../src/services/inbox/items';
 import {preview, witnessWork} from '../support/files';
-import {groupOf, signedInPhone} from '../support/phone';
+import {Phone, groupOf, newEmail, signedInPhone} from '../support/phone';
 
 const now = () => new Date().toISOString();
 const today = now().slice(0, 10);
@@ -198,4 +199,39 @@ test('an export holds nothing that is borrowed, or seen as an overseer', async (
   await importOn(phone, await exportOf(publisher));
   expect(await synced(phone)).toEqual(['Lent 1', 'Overseen 0']);
   expect(named(phone, 'Lent').visits[0].notes).toContain('Introduction: Yes');
+});
+
+test('hundreds who arrive dormant or inactive raise one notification, before the server’s alerts and after', async () => {
+  const rows = Array.from({length: 200}, (_, at) => `P${at},Road,${addDays(today, -31 - at)}`);
+  const notices = () =>
+    new Set(inboxItems(phone.snapshot, {}, today).flatMap(item => (item.unread ? noticeIdOf(item, {}) : [])));
+  await importOn(phone, ['Name,Address,Last visit', ...rows].join('\n'));
+  const raised = notices();
+  expect(raised.size).toBe(1);
+  await synced(phone);
+  await server.runJob();
+  await synced(phone);
+  expect(named(phone, 'P0').alerts).toHaveLength(1);
+  expect(notices()).toEqual(raised);
+});
+
+test('with no account, a file comes in, goes out and is undone, also after signing in', async () => {
+  const alone = await new Phone(server).launch();
+  await alone.client.startAlone();
+  await importOn(alone, SHEET);
+  expect(await synced(alone)).toEqual(ALL);
+  await importOn(phone, await exportOf(alone));
+  expect(await synced(phone)).toEqual(ALL);
+  expect(await undoImport(alone.session)).toBe(0);
+  expect(await synced(alone)).toEqual([]);
+
+  await importOn(alone, SHEET);
+  await alone.launch();
+  const email = newEmail();
+  await alone.client.requestCode(server.url, email);
+  await alone.client.verifyCode(server.url, email, server.codeFor(email), async () => true);
+  expect(await synced(alone)).toEqual(ALL);
+  expect((await previewOn(alone, SHEET)).counts).toMatchObject({new: 0, here: 3, visits: 0});
+  expect(await undoImport(alone.session)).toBe(0);
+  expect(await synced(alone)).toEqual([]);
 });
