@@ -1,4 +1,6 @@
 import type {Language} from './types';
 
 /** One line for each language besides English. The browser's build turns each into a file of its own. */
-export const TRANSLATIONS: Record<string, Language> = {};
+export const TRANSLATIONS: Record<string, Language> = {
+  ar: {name: 'العربية', load: () => import('./ar')},
+};

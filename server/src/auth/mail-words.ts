@@ -2,4 +2,5 @@
 // prettier-ignore
 export const MAIL_WORDS: Record<string, {subject: string; text: string}> = {
   "en": {"subject":"Your sign-in code for Return Visit Tracker","text":"Your sign-in code is {{code}}.\n\nIt works once, for {{minutes}} minutes.\nIf you did not ask for it, you can ignore this email.\n"},
+  "ar": {"subject":"رمز دخولك إلى «زيارات مكررة»","text":"رمز دخولك هو {{code}}.\n\nيصلح مرة واحدة، لمدة {{minutes}} دقائق.\nإن لم تطلبه، فتجاهل هذه الرسالة.\n"},
 };
