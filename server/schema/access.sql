@@ -1,5 +1,6 @@
 -- Who may see and do what. Every signed-in request runs as rv_member, which can do nothing that is not granted here.
 -- The one exception is generated/, which grants each entity's view, write function and writable columns.
+-- Sessions and sign-in codes are out of its reach. Only server/src/auth reads them, and keeps each user to their own.
 --
 -- Each rule is stated once, as a function that the policies and the privileged functions share. The planner inlines
 -- those in LANGUAGE sql. A policy passes `(SELECT …)` for a value that should be worked out once per statement, which
@@ -381,6 +382,23 @@ GRANT SELECT, DELETE ON availability_slots TO rv_member;
 
 CREATE POLICY keep_own ON change_receipts TO rv_member USING (user_id = (SELECT app.user_id()));
 GRANT SELECT, INSERT (change_id, status, stamp, error) ON change_receipts TO rv_member;
+
+-- ## The server's own state
+
+-- The admin is the one who knows whom to tell. To anyone else, backups never fail.
+CREATE FUNCTION app.backups_failing() RETURNS boolean
+LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  RETURN app.administered_group() IS NOT NULL AND EXISTS (SELECT FROM private.backups WHERE failing_from <= app.now());
+END $$;
+
+-- Every phone needs these, to tell what the server may lack.
+CREATE FUNCTION app.restores() RETURNS TABLE ("takenAt" text, "restoredAt" text, moved boolean)
+LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  RETURN QUERY SELECT app.instant(taken_at), app.instant(restored_at), r.moved
+  FROM private.restores r WHERE app.user_id() IS NOT NULL ORDER BY restored_at;
+END $$;
 
 -- ## What a member may call
 

@@ -1,13 +1,6 @@
 -- What follows a restore. A backup may hold members who have since been removed, so each group is paused until its
 -- admin confirms it. access.sql says what a pause withholds.
 
-CREATE FUNCTION app.restores() RETURNS TABLE ("takenAt" text, "restoredAt" text, moved boolean)
-LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
-BEGIN
-  RETURN QUERY SELECT app.instant(taken_at), app.instant(restored_at), r.moved
-  FROM private.restores r WHERE app.user_id() IS NOT NULL ORDER BY restored_at;
-END $$;
-
 CREATE FUNCTION private.copy_pause() RETURNS trigger
 LANGUAGE plpgsql AS $$
 BEGIN
