@@ -75,13 +75,22 @@ test('ten taps lead from an invitation to a saved record, with the request to jo
   const {joinCode} = (await olga.pull()).group!;
   expect(link).toBe(`${world.server.url}/#join=${joinCode}`);
 
-  const page = await world.newPhone();
-  await page.goto('about:blank');
+  const first = await world.newPhone(SMALL_PHONE_LARGE_TEXT);
+  await first.goto('about:blank');
+  await first.goto(link);
+  await expect(shown(first, 'You are invited')).toBeVisible();
+  await expect(shown(first, 'Email address')).toBeInViewport();
+  const before = finger(first);
+  await before.type('email', 'newcomer@example.org');
+  const code = await world.server.codeFor('newcomer@example.org', () => before.tap(first.getByTestId('send-code')));
+  await expect.poll(() => everythingStored(first)).toContain('sentAt');
+  // Back from their email through the same link, which opens a tab of its own.
+  const page = await first.context().newPage();
   await page.goto(link);
+  await expect(shown(page, 'already open in another tab')).toBeVisible();
+  await first.evaluate(() => Object.defineProperty(document, 'hidden', {value: true}));
+  await expect(shown(first, 'already open in another tab')).toBeVisible();
   const hand = finger(page);
-  await hand.type('email', 'newcomer@example.org');
-  const code = await world.server.codeFor('newcomer@example.org', () => hand.tap(page.getByTestId('send-code')));
-  await restart(page, 'sentAt');
   await hand.type('code', code);
   await hand.tap(page.getByTestId('verify'));
   await hand.type('display-name', 'Nora');
@@ -89,7 +98,7 @@ test('ten taps lead from an invitation to a saved record, with the request to jo
   await hand.tap(page.getByTestId('save'));
   await expect(shown(page, 'Your request to join is sent')).toBeVisible();
   await hand.addRv('Rosa');
-  expect(hand.taps).toBe(10);
+  expect(before.taps + hand.taps).toBe(10);
   expect((await olga.pull()).members).toContainEqual(
     expect.objectContaining({displayName: 'Nora', membership: 'pending'}),
   );
@@ -112,6 +121,20 @@ test('ten taps lead from an invitation to a saved record, with the request to jo
   await iPhone.getByTestId('start-alone').click();
   await expect(shown(iPhone, 'Only on this phone')).toBeVisible();
   await expectNothingCutOff(iPhone);
+
+  await finger(iPhone).addRv('Ida');
+  await iPhone.getByTestId('back').click();
+  await iPhone.getByTestId('tab-profile').click();
+  await expect(shown(iPhone, 'Safari may erase your return visits')).toBeVisible();
+  await iPhone.goto(link);
+  await world.signIn(iPhone, 'late@example.org');
+  await expect(shown(iPhone, 'When you join the group, its overseers will see it')).toBeVisible();
+  await iPhone.getByTestId('confirm').click();
+  await iPhone.getByTestId('display-name').fill('Lars');
+  await iPhone.getByTestId('save').click();
+  await expect
+    .poll(async () => (await olga.pull()).members)
+    .toContainEqual(expect.objectContaining({displayName: 'Lars', membership: 'pending'}));
 });
 
 test('a half-typed form outlives the app, still knows what its author saw, and outlives its record', async ({

@@ -3,6 +3,7 @@ import 'virtual:icon-font.css';
 import App from '../App';
 import {resumeLanguage} from '../src/services/language';
 import {AlreadyOpen} from './AlreadyOpen';
+import {askForTurn, takeTurn} from './turns';
 import {keepUpToDate} from './updates';
 
 /** Two tabs would each keep a queue under the same keys, so only this lock's holder runs the app, in every release. */
@@ -19,6 +20,7 @@ let runsApp = false;
 /** Never resolves, which holds the lock until the tab closes. */
 function runApp(): Promise<never> {
   runsApp = true;
+  takeTurn();
   root.render(<App />);
   return new Promise(() => {});
 }
@@ -30,6 +32,7 @@ void navigator.locks.request(STORE_LOCK, {ifAvailable: true}, async lock => {
   // The choice of language is in the store, which belongs to the other tab.
   await resumeLanguage('system');
   root.render(<AlreadyOpen />);
+  askForTurn();
   return navigator.locks.request(STORE_LOCK, runApp);
 });
 

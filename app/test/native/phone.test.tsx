@@ -3,7 +3,16 @@ import {phone} from '@notifee/react-native';
 import {MapView} from '@rnmapbox/maps';
 import {addDays, DEMO_SIGN_IN, localDay} from '@rvt/rules';
 import {act, configure, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
-import {AppRegistry, Appearance, AppState, DeviceEventEmitter, Linking, NativeModules} from 'react-native';
+import {
+  AppRegistry,
+  Appearance,
+  AppState,
+  BackHandler,
+  DeviceEventEmitter,
+  Linking,
+  NativeModules,
+  Platform,
+} from 'react-native';
 import NativeFetch from 'react-native-background-fetch/src/NativeBackgroundFetch';
 import {getLocales, getTimeZone} from 'react-native-localize';
 import {client} from '../../src/services';
@@ -26,7 +35,6 @@ async function pressId(id) {
   await act(async () => void fireEvent.press(element));
 }
 let server, grace;
-let requestsMade = 0;
 
 async function ask(method, path, body?, token = grace) {
   const headers = {authorization: `Bearer ${token}`, ...(body && {'content-type': 'application/json'})};
@@ -39,9 +47,10 @@ async function tokenOf(email) {
 }
 
 async function graceAsksForCompany() {
-  const {me, returnVisits} = await ask('GET', '/sync');
-  const rv = returnVisits.filter(({holderId}) => holderId === me.id)[requestsMade++];
-  return (await ask('POST', '/partner-requests', {rvId: rv.id, toId: session().userId})).id;
+  const [id, changeId, now] = [crypto.randomUUID(), crypto.randomUUID(), new Date().toISOString()];
+  const change = {changeId, op: 'create', entity: 'returnVisit', id, fields: {alias: 'Ivo', locationText: 'Mill'}};
+  await ask('POST', '/sync', {sentAt: now, changes: [{...change, updatedAt: now}]});
+  return (await ask('POST', '/partner-requests', {rvId: id, toId: session().userId})).id;
 }
 
 const noticesOf = requestId => phone.raised.filter(({id}) => id.includes(requestId));
@@ -82,6 +91,31 @@ describe('with no screen', () => {
     await screen.findAllByTestId('rv-card');
     expect([noticesOf(requestId).length, noticesOf(second).length]).toEqual([1, 1]);
     expect(session()).toBe(before);
+  });
+
+  test('a process that the system starts cold finds the account, and leaves it locked', async () => {
+    phone.allowed = true;
+    await session().lock.choosePin('2580');
+    const requestId = await graceAsksForCompany();
+    // Only the phone itself outlives a process.
+    const lasting = {
+      'react-native': jest.requireActual('react-native'),
+      'react-native-keychain': jest.requireActual('react-native-keychain'),
+      '@notifee/react-native': jest.requireMock('@notifee/react-native'),
+      '@react-native-async-storage/async-storage': jest.requireMock('@react-native-async-storage/async-storage'),
+    };
+    Object.entries(lasting).forEach(([name, same]) => jest.doMock(name, () => same));
+    let cold, registering;
+    jest.isolateModules(() => {
+      registering = jest.spyOn(jest.requireActual('react-native-background-fetch').default, 'registerHeadlessTask');
+      cold = jest.requireActual('../../src/services').client;
+      jest.requireActual('../../src/services/device/backgroundSync').syncInBackground(cold);
+    });
+    expect(cold.getState().phase).toBe('opening');
+    await registering.mock.lastCall[0]({taskId: 'cold', timeout: false});
+    expect(noticesOf(requestId)).toHaveLength(1);
+    expect(cold.getState().session.lock.getState().phase).toBe('locked');
+    await cold.signOut();
   });
 
   test('nobody is asked for permission, and the news is still told once they can be', async () => {
@@ -192,6 +226,58 @@ test('the link that opened the app on iOS arrives as any other link does', async
   render(<Root link={link} />);
   await screen.findAllByTestId('rv-card');
   expect(Linking.emit.mock.calls).toEqual([['url', {url: link}]]);
+});
+
+test('a link fills sign-in in, opened or pasted, and Android’s Back steps out of setup', async () => {
+  const valueOf = async id => (await screen.findByTestId(id)).props.value;
+  const type = async (id, text) => fireEvent.changeText(await screen.findByTestId(id), text);
+  Linking.addEventListener.mockClear();
+  const open = url => act(async () => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({url})));
+  const other = code => `visits.example.org/#join=${code}`;
+  render(<Root />);
+  await screen.findAllByTestId('rv-card');
+  await open(`returnvisits://${other('G2Q5STBJ')}`);
+  await screen.findByText('This invitation is for another server');
+  await act(client.signOut);
+
+  await open(`returnvisits://${other('G2Q5STBJ')}`);
+  await screen.findByText(/You are invited to a group at .?visits.example.org/);
+  expect(await valueOf('server')).toBe('https://visits.example.org');
+  await type('server', 'elsewhere.example.org');
+  await type('sign-in-join-code', `https://${other('H3R6TUCK')}`);
+  await waitFor(async () => expect(await valueOf('server')).toBe('https://visits.example.org'));
+
+  const android = jest.replaceProperty(Platform, 'OS', 'android');
+  const handlers = new Set<() => unknown>();
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_, handler) => (handlers.add(handler), {remove: () => handlers.delete(handler)}));
+  const back = () => act(async () => void [...handlers].reverse().some(handler => handler()));
+  const {joinCode} = (await ask('GET', '/sync', undefined, await tokenOf(DEMO_SIGN_IN.email))).group;
+  await type('server', `Join our group in Return Visits: ${server.url}/#join=${joinCode}`);
+  await waitFor(async () => expect(await valueOf('server')).toBe(server.url));
+  await type('email', 'newcomer@example.org');
+  await pressId('send-code');
+  await screen.findByTestId('code');
+  await back();
+  await pressId('send-code');
+  await type('code', DEMO_SIGN_IN.code);
+  await pressId('verify');
+  await screen.findByText(/overseers can read all your return visits/);
+  await back();
+  await screen.findByTestId('start-alone');
+  android.restore();
+});
+
+test('with no account a booked call is reminded of', async () => {
+  phone.allowed = true;
+  await client.signOut();
+  await client.startAlone();
+  render(<Root />);
+  const fields = {alias: 'Zed', locationText: 'Quay', nextVisitAt: `${addDays(localDay(new Date()), 3)}T18:00`};
+  const id = crypto.randomUUID();
+  await act(() => session().store.write({op: 'create', entity: 'returnVisit', id, fields}));
+  await waitFor(() => expect([...phone.triggers.keys()].join()).toContain(id));
 });
 
 test('the choice of appearance reaches the system, the wheel adds one language, and a map ends with its screen', async () => {

@@ -51,11 +51,12 @@ export function AddressStep({last, onSent}: {last?: Address; onSent: (address: A
   );
   useEffect(() => void (invitation && fillIn(invitation)), [invitation]);
   useEffect(() => {
-    const pasted = invitationIn(form.values.serverUrl);
+    const pasted =
+      invitationIn(form.values.serverUrl) ?? (fixedServerUrl === null && invitationIn(form.values.joinCode));
     if (pasted) {
       setInvitation(pasted);
     }
-  }, [form.values.serverUrl, setInvitation]);
+  }, [form.values.serverUrl, form.values.joinCode, setInvitation]);
 
   const startAlone = (): void => {
     setInvitation(invitation && {...invitation, offered: true});
@@ -76,7 +77,7 @@ export function AddressStep({last, onSent}: {last?: Address; onSent: (address: A
       submitTitle={t('account.signIn.sendCode')}
       submitTestID="send-code">
       {signedOut?.ended && <Notice tone="warning" text={t('account.signIn.ended')} />}
-      {signedOut?.ended === false && (
+      {signedOut?.ended === false && !invitation && (
         <EmptyState icon="door-front" title={t('account.signIn.welcome')} message={t('account.signIn.promise')} />
       )}
       {invited && <Notice tone="success" text={t('wayIn.invited', {host: hostOf(invitation.serverUrl)})} />}
