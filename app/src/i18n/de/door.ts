@@ -1,0 +1,78 @@
+export const door = {
+  undo: {
+    action: 'Rückgängig',
+    done: 'Rückgängig gemacht',
+    archived: '{{name}} ist archiviert',
+    deleted: '{{name}} ist gelöscht',
+    visitDeleted: 'Der Besuch ist gelöscht',
+    noteDeleted: 'Die Notiz ist gelöscht',
+  },
+  notHome: {
+    logged: '{{name}}: um {{time}} nicht zu Hause',
+  },
+  record: {
+    lastTime: 'Letztes Mal · {{when}}',
+    notMet: 'Noch kein Gespräch eingetragen',
+    next: {
+      none: 'Kein Termin',
+      upcoming: 'Nächstes Mal · {{when}}',
+      today: 'Nächstes Mal · {{when}}',
+      overdue: 'Überfällig · {{when}}',
+    },
+    whileArchived: 'Nächstes Mal · {{when}}, sobald zurückgeholt',
+    more: 'Weitere Aktionen',
+    copyAddress: 'Adresse kopieren',
+    copied: 'Kopiert',
+    text: 'SMS an {{number}}',
+    cannotText: 'Dieses Gerät kann keine SMS senden.',
+  },
+  pattern: {
+    morning_one: '{{weekday}}, vormittags: {{count}}-mal angetroffen',
+    morning_other: '{{weekday}}, vormittags: {{count}}-mal angetroffen',
+    afternoon_one: '{{weekday}}, nachmittags: {{count}}-mal angetroffen',
+    afternoon_other: '{{weekday}}, nachmittags: {{count}}-mal angetroffen',
+    evening_one: '{{weekday}}, abends: {{count}}-mal angetroffen',
+    evening_other: '{{weekday}}, abends: {{count}}-mal angetroffen',
+    save: 'Als beste Zeit merken',
+  },
+  log: {
+    title: 'Besuch bei {{name}}',
+    now: 'Jetzt',
+    day: 'Datum des Besuchs: {{when}}',
+    study: 'Das war ein Bibelstudium',
+    moveStage: 'Fortschritt auf Bibelstudium setzen',
+    stillPlanned: 'Bleibt das leer, gilt weiter „{{topic}}“.',
+  },
+  next: {
+    booked: 'Termin: {{when}}',
+    keep: 'Wie geplant: {{when}}',
+    nextWeek: 'Nächsten {{weekday}}',
+    nextWeekAt: 'Nächsten {{weekday}}, {{time}}',
+    twoWeeks: 'In 2 Wochen',
+    pick: 'Tag wählen',
+  },
+  restore: {
+    title: '{{name}} zurückholen?',
+    message:
+      'Der Eintrag ist archiviert. Dieser Besuch erscheint erst im Plan und in den Erinnerungen, wenn du ihn zurückholst.',
+    keep: 'Im Archiv lassen',
+  },
+  namesake: {
+    listed: '{{name}}, {{place}}, steht schon auf deiner Liste.',
+    archived: '{{name}}, {{place}}, ist schon in deinem Archiv.',
+    declined: '{{name}}, {{place}}, hat abgelehnt ({{day}}) und wurde archiviert.',
+    open: '{{name}} öffnen',
+  },
+  calendar: {
+    add: 'In den Kalender',
+    event: 'Rückbesuch',
+  },
+  reminders: {
+    category: 'Erinnerungen',
+    setting: 'An Termine erinnern',
+    call: 'Ein Rückbesuch um {{time}}',
+    morning_one: 'Heute ist {{count}} Rückbesuch geplant',
+    morning_other: 'Heute sind {{count}} Rückbesuche geplant',
+    open: 'In der App siehst du, bei wem.',
+  },
+} as const;
