@@ -162,15 +162,18 @@ test('a flood of any kind stops its sender for a minute, and not others at the s
     () => server.anonymous.get('/rvs/%E0%A4%A'),
   ];
   const seen = new Set();
+  let firstAnswered;
   for (let round = 0; round < 120; round++) {
     clock.set(frozen);
     statuses(await Promise.all(times(50, index => kinds[index % 5]()))).forEach(status => seen.add(status));
+    firstAnswered ??= Date.now();
   }
   expect([...seen]).toEqual([200, 400, 401, 404]);
   for (const send of kinds) {
     expect(await send()).toMatchObject({status: 429, body: {error: {code: 'rate_limited'}}});
   }
   expect((await ann.get('/sync')).status).toBe(200);
-  clock.advance(MINUTE);
+  // The minute began when the first request arrived, which may be well after `frozen`.
+  clock.set(firstAnswered + MINUTE);
   expect((await server.anonymous.get('/config')).status).toBe(200);
 });
