@@ -17,12 +17,20 @@ test('a question comes first, and the dormant are one item that is dealt with fr
     await ana.logVisit(await ana.addRv({alias}), 50 - index);
   }
   await ben.call('POST', '/transfers', {rvId: await ben.addRv({alias: 'Olga'}), toId: ana.id, kind: 'permanent'});
+  const {id} = await ana.call('POST', '/transfers', {
+    rvId: await ana.addRv({alias: 'Joyce'}),
+    toId: dan.id,
+    kind: 'permanent',
+  });
+  await dan.call('POST', `/transfers/${id}/accept`);
   await dan.call('POST', `/groups/members/${ana.id}/promote`);
 
   const page = await world.phoneOf(ana, {...SMALL_PHONE_LARGE_TEXT, colorScheme: 'dark'});
-  await expect(page.getByTestId('tab-inbox')).toHaveAccessibleName('Inbox, 3 unread');
+  await expect(page.getByTestId('tab-inbox')).toHaveAccessibleName('Inbox, 4 unread');
   await page.getByTestId('tab-inbox').click();
-  await expect(page.getByTestId('inbox-item')).toContainText(['Transfer from Ben', 'made an overseer', '3 dormant']);
+  await expect(page.getByTestId('inbox-item')).toContainText(['Transfer from Ben', 'Dan accepted', 'made an overseer']);
+  await page.getByTestId('inbox-item').last().scrollIntoViewIfNeeded();
+  await expect(inboxItem(page, '3 dormant')).toBeVisible();
   await expect.poll(async () => (await ana.pull()).news.filter(({readAt}) => !readAt)).toEqual([]);
 
   await page.context().setOffline(true);

@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import {useMemo, type ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {EmptyState} from '../../components/display/EmptyState';
@@ -12,10 +13,14 @@ import {GAP} from '../../theme';
 
 type Line = InboxItem | {kind: 'heading'; key: InboxItem['section']};
 
+/** An introduction can wait for weeks, and must not bury a question. */
+const awaitsIntroduction = (item: InboxItem): boolean =>
+  item.kind === 'transfer' && item.transfers[0].state === 'accepted';
+
 const underHeadings = (items: InboxItem[]): Line[] =>
   INBOX_SECTIONS.flatMap(key => {
     const section = items.filter(item => item.section === key);
-    return section.length > 0 ? [{kind: 'heading', key}, ...section] : [];
+    return section.length > 0 ? [{kind: 'heading', key}, ...sortBy(section, awaitsIntroduction)] : [];
   });
 
 export function InboxScreen(): ReactElement {
