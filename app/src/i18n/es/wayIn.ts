@@ -1,0 +1,51 @@
+export const wayIn = {
+  invited: 'Le invitan a un grupo en {{host}}.',
+  inGroup: {
+    title: 'Ya tiene un grupo',
+    message: 'Para unirse a otro, deje primero el suyo. Puede hacerlo en Perfil, en Grupo.',
+  },
+  otherServer: {
+    title: 'Esta invitación es de otro servidor',
+    message: 'Para unirse al grupo en {{host}}, cierre sesión aquí y abra el enlace de nuevo.',
+  },
+  asked: 'Su solicitud está enviada. Puede añadir revisitas mientras espera.',
+  card: {
+    title: 'Invitar a alguien',
+    hint: 'Pídale que apunte aquí su cámara, o envíele el enlace. No entra hasta que usted lo apruebe.',
+    qr: 'Código QR del enlace de invitación',
+    share: 'Compartir',
+    copy: 'Copiar enlace',
+    copied: 'Copiado',
+    message: 'Únase a nuestro grupo en Revisitas: {{link}}',
+  },
+  alone: {
+    start: 'Empezar sin cuenta',
+    header: 'Solo en este teléfono',
+    title: 'No tiene cuenta',
+    risk: 'Si pierde este teléfono o quita la app, pierde sus revisitas. Entre con una cuenta para tener una copia en un servidor y colaborar con un grupo.',
+    signIn: 'Entrar',
+    erase: 'Borrar todas mis fichas',
+    eraseTitle: 'Borrar mis fichas',
+    eraseQuestion: '¿Borrar todo?',
+    eraseMessage: 'Sus revisitas se eliminarán para siempre. No hay otra copia, salvo que las haya exportado.',
+    eraseAction: 'Borrar para siempre',
+    safari:
+      'Safari puede borrar sus revisitas si pasa una semana sin abrir esta página. Entre con una cuenta para protegerlas.',
+  },
+  joining: {
+    title_one: '¿Añadir su revisita a esta cuenta?',
+    title_other: '¿Añadir sus {{count}} revisitas a esta cuenta?',
+    private: 'Todo lo de este teléfono pasa a la cuenta de {{email}}. Ningún superintendente lo verá.',
+    pending:
+      'Todo lo de este teléfono pasa a la cuenta de {{email}}. Esa cuenta pidió unirse a un grupo, cuyos superintendentes lo verán cuando se apruebe.',
+    seen_one:
+      'Todo lo de este teléfono pasa a la cuenta de {{email}}. Lo verá el superintendente de su grupo: {{names}}.',
+    seen_other:
+      'Todo lo de este teléfono pasa a la cuenta de {{email}}. Lo verán los superintendentes de su grupo: {{names}}.',
+    yes: 'Sí, entrar',
+    no: 'No',
+    invited:
+      'Todo lo de este teléfono pasa a la cuenta de {{email}}. Cuando se una al grupo, sus superintendentes lo verán.',
+  },
+  draft: 'Lo que había escrito',
+} as const;
