@@ -4,6 +4,7 @@ import type {Language} from './types';
 export const TRANSLATIONS: Record<string, Language> = {
   es: {name: 'Español', load: () => import('./es')},
   'pt-BR': {name: 'Português (Brasil)', load: () => import('./pt-BR')},
+  fr: {name: 'Français', load: () => import('./fr')},
   de: {name: 'Deutsch', load: () => import('./de')},
   ar: {name: 'العربية', load: () => import('./ar')},
 };
