@@ -6,5 +6,6 @@ export const TRANSLATIONS: Record<string, Language> = {
   'pt-BR': {name: 'Português (Brasil)', load: () => import('./pt-BR')},
   fr: {name: 'Français', load: () => import('./fr')},
   de: {name: 'Deutsch', load: () => import('./de')},
+  ru: {name: 'Русский', load: () => import('./ru')},
   ar: {name: 'العربية', load: () => import('./ar')},
 };

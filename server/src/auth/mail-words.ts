@@ -6,5 +6,6 @@ export const MAIL_WORDS: Record<string, {subject: string; text: string}> = {
   "pt-BR": {"subject":"Seu código para entrar no app Revisitas","text":"Seu código para entrar é {{code}}.\n\nEle vale uma vez, por {{minutes}} minutos.\nSe você não pediu, pode ignorar este e-mail.\n"},
   "fr": {"subject":"Votre code de connexion à « Mes visites »","text":"Votre code de connexion est {{code}}.\n\nIl sert une seule fois, pendant {{minutes}} minutes.\nSi vous ne l’avez pas demandé, ignorez cet e-mail.\n"},
   "de": {"subject":"Dein Anmeldecode für „Rückbesuche“","text":"Dein Anmeldecode ist {{code}}.\n\nEr gilt einmal, für {{minutes}} Minuten.\nWenn du ihn nicht angefordert hast, kannst du diese E-Mail ignorieren.\n"},
+  "ru": {"subject":"Код для входа в «Посещения»","text":"Ваш код для входа: {{code}}.\n\nОн одноразовый и действует {{minutes}} минут.\nЕсли вы его не запрашивали, не обращайте внимания на это письмо.\n"},
   "ar": {"subject":"رمز دخولك إلى «زيارات مكررة»","text":"رمز دخولك هو {{code}}.\n\nيصلح مرة واحدة، لمدة {{minutes}} دقائق.\nإن لم تطلبه، فتجاهل هذه الرسالة.\n"},
 };
