@@ -123,7 +123,7 @@ test('details, availability and dark mode can be changed at 320 dp with text at 
   await look();
   await save(page);
   await expect(page.getByTestId('open-availability')).toContainText('Evenings: Thu');
-  await button(page, 'Synced').waitFor();
+  await expect.poll(async () => (await ann.pull()).availabilitySlots).toHaveLength(2);
   const {me, availabilitySlots} = await ann.pull();
   expect(me).toMatchObject({displayName: 'Ann Smith', languages: ['bfi'], homeArea: 'Riverside'});
   expect(availabilitySlots.sort((a, b) => a.weekday - b.weekday)).toMatchObject([

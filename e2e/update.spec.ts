@@ -63,7 +63,12 @@ test('a browser moves by itself from 1.0.0, then to a later version once its for
   await expect(cardOf(page, 'Rosa Muñoz').getByTestId('interest-100')).toBeChecked();
   await expect(button(page, '1 not saved')).toBeVisible();
   await expect(shown(page, 'Thanh')).toBeVisible();
-  await expect.poll(() => dan.pull()).toMatchObject({returnVisits: [{alias: 'Piet'}], visits: [{topic: 'Family'}]});
+  // Piet was waiting in the queue. This server has never had the others, so they are sent as after a restore.
+  const texts = async () => {
+    const {returnVisits, visits} = await dan.pull();
+    return [...returnVisits.map(rv => rv.alias), ...visits.map(visit => visit.topic)].sort();
+  };
+  await expect.poll(texts).toEqual(['Family', 'Hope', 'Piet', 'Rosa Muñoz', 'Thanh']);
   expect(await everythingStored(page)).not.toContain('dan@example.org ');
 
   let loads = 0;

@@ -27,7 +27,12 @@ async function capture(page: Page, name: string): Promise<void> {
 try {
   const light = await demoPhone({colorScheme: 'light'});
   await capture(light, 'list');
-  await light.getByTestId('rv-alias').getByText('Rosa', {exact: true}).click();
+  await light.getByTestId('view-plan').click();
+  await capture(light, 'plan');
+  await light.getByTestId('view-month').click();
+  await capture(light, 'month');
+  await light.getByTestId('view-list').click();
+  await light.getByTestId('rv-list').getByTestId('rv-alias').getByText('Rosa', {exact: true}).click();
   await capture(light, 'detail');
 
   const dark = await demoPhone({colorScheme: 'dark'});

@@ -13,7 +13,8 @@ export async function takeClock(page: Page): Promise<void> {
 export async function stopTime(page: Page): Promise<void> {
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('Animation.setPlaybackRate', {playbackRate: 0});
-  await page.clock.pauseAt(Date.now() + 60_000);
+  // A longer jump would time out a request that is under way, and bring a banner.
+  await page.clock.pauseAt(Date.now() + 10_000);
   await pass(page, STEP_MS);
 }
 
