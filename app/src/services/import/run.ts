@@ -119,9 +119,12 @@ export const runImport = (target: Target, people: FittedPerson[], now: Instant, 
       const edits = some.flatMap(addition => editsFor(addition, batch, newId));
       // The disk works on one write while the next is made ready. Its log goes first, so that it can be undone.
       const earlier = saving;
-      saving = allDone([importLog.save(run, batch), store.write(...edits)]);
+      const logging = importLog.save(run, batch);
+      saving = allDone([logging, store.write(...edits)]);
       saving.catch(() => undefined);
       await earlier;
+      // Only now does the disk begin on the edits. Going on sooner would leave it and this thread to take turns.
+      await Promise.allSettled([logging]);
       run = {
         ...run,
         people: run.people + batch.people.length,
