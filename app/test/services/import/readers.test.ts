@@ -2,6 +2,7 @@ import {randomBytes} from 'node:crypto';
 import {followTimeZone} from '@rvt/rules';
 import {strToU8, zipSync} from 'fflate';
 import {templateFile} from '../../../src/services/export/csv';
+import {sourceOfBytes} from '../../../src/services/import/source';
 import {peopleOf, preview, witnessWork} from '../support/files';
 import {workbook} from '../../../../e2e/support/workbook';
 
@@ -65,6 +66,43 @@ describe('a spreadsheet reads as the clean one does', () => {
     const result = await preview(file);
     expect(peopleOf(result)).toEqual(PEOPLE);
     expect(result.layout.questions).toEqual([]);
+  });
+});
+
+describe('a workbook', () => {
+  const SHEET = 'xl/worksheets/sheet0.xml';
+  const sheetOf = cells => `<worksheet><sheetData><row>${cells}</row></sheetData></worksheet>`;
+  const rowsOf = async file => (await sourceOfBytes(file)).sheets[0].rows;
+
+  test.each([
+    ['<c t="inlineStr"><is><r><t>A </t></r>\n<r><t>&amp; B</t></r><rPh><t>aid</t></rPh></is></c>', ['A & B']],
+    ['<x:c t="str"><x:f>A2</x:f><x:v>a_x000A_&#233;&#128512;&#x1F600;</x:v></x:c>', ['a\né😀😀']],
+    ['<c t="str"><v><![CDATA[<&amp;>]]></v></c>', ['<&amp;>']],
+    ['<c s="1"/><c t="e"><v>#N/A</v></c><c t="b"><v>1</v></c><c r="E1"><v>0</v></c>', ['', '', 'true', '', '0']],
+    ['<c s="1"><v>46349.729166666</v></c><c s="1"><v>0.5</v></c>', ['2026-11-23 17:30', '12:00']],
+    ['<c t="d"><v>2026-11-23T00:00:00</v></c><c><v>0.30000000000000004</v></c>', ['2026-11-23', '0.3']],
+  ])('reads %s', async (cells, row) => {
+    expect(await rowsOf(workbook({Calls: []}, {[SHEET]: sheetOf(cells)}))).toEqual([row]);
+  });
+
+  test('counts days from 1904 where it says so', async () => {
+    const book = '<workbook><workbookPr date1904="1"/><sheets><sheet name="Calls" r:id="r0"/></sheets></workbook>';
+    expect(await rowsOf(workbook({Calls: [[{date: 44887}]]}, {'xl/workbook.xml': book}))).toEqual([['2026-11-23']]);
+  });
+
+  test('loses nothing where one slice ends and the next begins', async () => {
+    const rows = Array.from({length: 3000}, (_, row) => [`${row} & <😀>`, ' '.repeat(row % 7)]);
+    expect(await rowsOf(workbook({Calls: rows}))).toEqual(rows);
+  });
+
+  test.each([
+    sheetOf('<c t="s"><v>7</v></c>'),
+    sheetOf('<c r="A1"><v>1</v></c><c r="A1"><v>2</v></c>'),
+    '<worksheet><sheetData><row><c><v>1</v></c></row>',
+    '<worksheet><sheetData><row><c><v>1</v></c></row><ro',
+    '',
+  ])('is refused if its sheet is %j', async xml => {
+    await expect(rowsOf(workbook({Calls: []}, {[SHEET]: xml}))).rejects.toMatchObject({reason: 'brokenWorkbook'});
   });
 });
 
