@@ -210,10 +210,10 @@ describe('rows', () => {
   });
 
   test('under unknown headings follow the user’s match', async () => {
-    const file = 'Nombre\tCalle\tCorreo\nAda\tMill Lane\tada@example.org';
+    const file = 'Nimi\tKatu\tPosti\nAda\tMill Lane\tada@example.org';
     expect(await preview(file)).toMatchObject({layout: {recognised: false}, counts: {new: 2}});
     expect(await read(file, {hasHeadings: true, columns: {1: 'locationText'}})).toMatchObject([
-      {alias: 'Ada', locationText: 'Mill Lane', notes: 'Correo: ada@example.org'},
+      {alias: 'Ada', locationText: 'Mill Lane', notes: 'Posti: ada@example.org'},
     ]);
   });
 
