@@ -6,7 +6,7 @@ export const group = {
     title: 'No está en ningún grupo',
     message: 'Sus revisitas son solo suyas. En un grupo puede traspasarlas y buscar compañeros.',
   },
-  removed: {title: 'Le quitaron del grupo', message: 'Conserva sus revisitas, y los superintendentes ya no las ven.'},
+  removed: {title: 'Le quitaron del grupo', message: 'Conserva sus revisitas, y los superin\u00adtendentes ya no las ven.'},
   turnedDown: {title: 'No se aceptó su solicitud', message: 'Puede pedirlo de nuevo, o seguir por su cuenta.'},
   pending: {
     title: 'Esperando aprobación',
@@ -22,20 +22,20 @@ export const group = {
   form: {
     name: 'Nombre del grupo',
     createNotice:
-      'Será el administrador y superintendente del grupo. Aprobará quién entra y podrá leer las revisitas de todos los miembros.',
+      'Será el administrador y superin\u00adtendente del grupo. Aprobará quién entra y podrá leer las revisitas de todos los miembros.',
     createSubmit: 'Crear grupo',
     code: 'Código del grupo',
     codeHint: 'Ocho letras y cifras, que le da el administrador.',
     joinNotice:
-      'Cuando el administrador le apruebe, los superintendentes del grupo podrán leer todas sus revisitas. Los demás miembros ven su nombre y cuánto encaja como compañero. El administrador ve su correo con la solicitud, y los superintendentes ven la zona donde vive.',
+      'Cuando el administrador le apruebe, los superin\u00adtendentes del grupo podrán leer todas sus revisitas. Los demás miembros ven su nombre y cuánto encaja como compañero. El administrador ve su correo con la solicitud, y los superin\u00adtendentes ven la zona donde vive.',
     joinSubmit: 'Pedir unirme',
     askedTitle: 'Solicitud enviada',
     askedMessage: 'Estará en el grupo cuando el administrador lo apruebe. Puede verlo en Perfil, en Grupo.',
   },
-  role: {admin: 'Administrador y superintendente', overseer: 'Superintendente', publisher: 'Publicador'},
+  role: {admin: 'Administrador y superin\u00adtendente', overseer: 'Superin\u00adtendente', publisher: 'Publicador'},
   sight: {
-    overseer: 'Como superintendente, puede leer las revisitas de todos los miembros.',
-    publisher: 'Los superintendentes pueden leer sus revisitas. Los demás miembros, no.',
+    overseer: 'Como superin\u00adtendente, puede leer las revisitas de todos los miembros.',
+    publisher: 'Los superin\u00adtendentes pueden leer sus revisitas. Los demás miembros, no.',
   },
   members: 'Miembros ({{count}})',
   membersHint: 'Toque a un miembro para cambiar su función o quitarlo.',
@@ -57,12 +57,12 @@ export const group = {
     approve: {
       button: 'Aprobar',
       title: '¿Aprobar a {{name}}?',
-      message: 'Verá los nombres de los miembros, y los superintendentes verán sus revisitas.',
+      message: 'Esta persona verá los nombres de los miembros, y los superin\u00adtendentes verán las revisitas que tenga.',
     },
     decline: {
       button: 'Rechazar',
       title: '¿Rechazar la solicitud de {{name}}?',
-      message: 'No entra en el grupo, y puede pedirlo de nuevo.',
+      message: 'Esta persona no entra en el grupo, y puede pedirlo de nuevo.',
     },
     remove: {
       button: 'Quitar del grupo',
@@ -71,17 +71,17 @@ export const group = {
       takes_other: '{{count}} revisitas salen del grupo con esta persona.',
       takesNone: 'Ninguna revisita en curso sale del grupo con esta persona.',
       message:
-        'Conserva sus revisitas, y los superintendentes dejan de verlas. Terminan sus traspasos temporales, dados o recibidos, y se cancelan sus peticiones pendientes.',
+        'Esta persona conserva sus revisitas, y los superin\u00adtendentes dejan de verlas. Terminan sus traspasos temporales, dados o recibidos, y se cancelan sus peticiones pendientes.',
     },
     promote: {
-      button: 'Hacer superintendente',
-      title: '¿Hacer superintendente a {{name}}?',
-      message: 'Podrá leer las revisitas de todos los miembros, con todo su historial.',
+      button: 'Hacer superin\u00adtendente',
+      title: '¿Hacer superin\u00adtendente a {{name}}?',
+      message: 'Esta persona podrá leer las revisitas de todos los miembros, con todo su historial.',
     },
     demote: {
-      button: 'Quitar como superintendente',
+      button: 'Quitar como superin\u00adtendente',
       title: '¿Quitar esta función a {{name}}?',
-      message: 'Sigue en el grupo, y deja de ver las revisitas de los demás.',
+      message: 'Esta persona sigue en el grupo, y deja de ver las revisitas de los demás.',
     },
   },
   leave: {
@@ -98,7 +98,7 @@ export const group = {
   },
   successor: {
     label: '¿Quién se encarga del grupo?',
-    hint: 'Será administrador y superintendente, y podrá leer las revisitas de todos los miembros.',
+    hint: 'Esa persona será administrador y superin\u00adtendente, y podrá leer las revisitas de todos los miembros.',
     required: 'Elija primero quién se encarga.',
   },
 } as const;

@@ -65,7 +65,7 @@ export const list = {
     meaning: {
       priority: 'El interés, más un punto por día desde la última visita, hasta {{limit}}',
       interest: 'Primero el mayor interés; luego, quien lleva más tiempo sin visita',
-      nextVisit: 'Primero la próxima visita más temprana; al final, las que no tienen fecha',
+      nextVisit: 'Primero la visita programada más próxima; al final, las que no tienen fecha',
       name: 'En orden alfabético',
     },
   },

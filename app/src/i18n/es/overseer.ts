@@ -8,7 +8,7 @@ export const overseer = {
   byInterest: 'Por interés',
   level: '{{interest}}\u00a0%\n{{word}}',
   byStatus: 'Por estado',
-  lapsed: 'En pausa e inactivas',
+  lapsed: 'Estancadas e inactivas',
   lapsedLine_one: '{{count}} día sin hablar',
   lapsedLine_other: '{{count}} días sin hablar',
   lapsedAll: 'Ver todas ({{count}})',
@@ -76,6 +76,6 @@ export const overseer = {
     title: 'Nota de ayuda',
     correct: 'Corregir nota',
     text: 'Nota sobre {{alias}}',
-    hint: 'Pueden leerla el titular, quien atienda esta revisita y los superintendentes del grupo.',
+    hint: 'Pueden leerla el titular, quien atienda esta revisita y los superin\u00adtendentes del grupo.',
   },
 } as const;

@@ -72,7 +72,7 @@ export const problem = {
     archive: 'Solo el titular puede archivar o restaurar una revisita.',
     admin: 'Solo el administrador del grupo puede hacerlo.',
     join_code: 'Solo el administrador puede renovar el código del grupo.',
-    areas: 'Solo los superintendentes pueden cambiar las zonas del grupo.',
+    areas: 'Solo los superin\u00adtendentes pueden cambiar las zonas del grupo.',
     transfer: 'Solo el titular puede traspasar una revisita.',
     transfer_step: 'Este paso del traspaso no le corresponde.',
     find_partner: 'Solo el titular, o quien la tiene prestada, puede buscar compañero para una revisita.',
@@ -101,7 +101,7 @@ export const problem = {
   paused:
     'El servidor se restauró desde una copia. Esto espera a que el administrador confirme los miembros del grupo.',
   already_approved: 'Esta persona ya fue aprobada y es miembro.',
-  is_admin: 'El administrador siempre es superintendente. Para dejar de serlo, salga del grupo y nombre a un sucesor.',
+  is_admin: 'El administrador siempre es superin\u00adtendente. Para dejar de serlo, salga del grupo y nombre a un sucesor.',
   successor_needed: 'Elija primero a un miembro que se encargue del grupo.',
   not_a_member: {
     successor: 'Elija a otro miembro actual para que se encargue del grupo.',

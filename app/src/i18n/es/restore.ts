@@ -36,13 +36,13 @@ export const restore = {
     unknown: 'Este teléfono no tiene una lista anterior. Revise abajo cada miembro y su función.',
     differs: 'La última lista de este teléfono era distinta:',
     wasOut: 'No estaba en el grupo',
-    wasPublisher: 'No era superintendente',
-    wasOverseer: 'Era superintendente',
+    wasPublisher: 'No era superin\u00adtendente',
+    wasOverseer: 'Era superin\u00adtendente',
     wasIn: 'Era miembro. Dele el nuevo código del grupo.',
     button: 'Confirmar miembros',
     askTitle: '¿Confirmar estos miembros?',
-    askMessage: 'Los superintendentes y quienes tienen préstamos podrán volver a leer revisitas de otros.',
+    askMessage: 'Los superin\u00adtendentes y quienes tienen préstamos podrán volver a leer revisitas de otros.',
     askDespite:
-      'Algunos aún no coinciden con la última lista de este teléfono. Los superintendentes y quienes tienen préstamos podrán volver a leer revisitas de otros.',
+      'Algunos aún no coinciden con la última lista de este teléfono. Los superin\u00adtendentes y quienes tienen préstamos podrán volver a leer revisitas de otros.',
   },
 } as const;

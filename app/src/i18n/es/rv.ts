@@ -32,7 +32,7 @@ export const rv = {
     nearPin: 'Cerca de {{pin}}',
     more: 'Más detalles',
     groupAreas: 'Zonas de su grupo',
-    gone: 'Ya no puede cambiar esta revisita. Si guarda, lo que escribió queda en “Sin guardar”, en la pantalla Sincronización.',
+    gone: 'Ya no puede cambiar esta revisita. Si guarda, lo que escribió queda en “Sin guardar”, en la pantalla Sincronizar.',
   },
   log: {
     title: 'Anotar visita',
@@ -58,7 +58,7 @@ export const rv = {
     findPartner: 'Buscar compañero',
     suggest: 'Sugerir traspaso',
     addNote: 'Añadir nota de ayuda',
-    readOnly: 'La ve como superintendente de grupo. La atiende {{name}}.',
+    readOnly: 'La ve como superin\u00adtendente de grupo. La atiende {{name}}.',
     call: 'Llamar al {{number}}',
     cannotCall: 'Este dispositivo no puede hacer llamadas.',
     stage: '{{stage}} ({{step}} de {{steps}})',
@@ -75,7 +75,7 @@ export const rv = {
     title: 'Quién puede verla',
     owner: 'Titular',
     holder: 'La tiene prestada',
-    overseer: 'Superintendente de grupo',
+    overseer: 'Superin\u00adtendente de grupo',
     asOfSync: 'Según la última sincronización de este teléfono.',
   },
   history: {
@@ -91,7 +91,7 @@ export const rv = {
     deleteTitle: '¿Eliminar esta visita?',
     deleteMessage: 'La visita ({{day}}) se elimina para todos.',
   },
-  notes: {title: 'Notas del superintendente', delete: 'Eliminar nota', deleteTitle: '¿Eliminar esta nota?'},
+  notes: {title: 'Notas del superin\u00adtendente', delete: 'Eliminar nota', deleteTitle: '¿Eliminar esta nota?'},
   gone: {
     title: 'Esta revisita ya no está aquí',
     message: 'Se eliminó, o pasó a otra persona.',

@@ -42,6 +42,6 @@ export const safety = {
     eraseLabel: 'Borrar {{name}}',
     eraseTitle: '¿Borrar {{name}}?',
     eraseMessage:
-      'Se perderán los cambios que no haya enviado. Sus fichas se quitan de él en su próxima conexión, y siguen en sus otros dispositivos. No se puede deshacer.',
+      'Se perderán los cambios que ese dispositivo no haya enviado. Sus fichas se quitan de él en su próxima conexión, y siguen en sus otros dispositivos. No se puede deshacer.',
   },
 } as const;

@@ -63,7 +63,7 @@ export const sheet = {
   stage: {
     initial: 'primera conversación, primer contacto, nuevo, nueva',
     interested: 'interesado, interesada, revisita',
-    regular_discussion: 'conversación regular, conversaciones',
+    regular_discussion: 'conversación regular, conversaciones regulares, conversaciones',
     study_offered: 'estudio ofrecido, ofrecido',
     bible_study: 'curso, estudio, estudio bíblico, estudiante',
   },

@@ -28,7 +28,7 @@ export const sync = {
         'El servidor es más antiguo que esta app. Pida a su encargado que lo actualice. Mientras tanto, sus cambios están a salvo en este teléfono.',
     },
   },
-  title: 'Sincronización',
+  title: 'Sincronizar',
   now: 'Sincronizar ahora',
   state: {
     synced: 'Todo lo de este teléfono está guardado en el servidor.',
@@ -49,7 +49,7 @@ export const sync = {
     visit: {create: 'Visita anotada', update: 'Visita corregida', delete: 'Visita eliminada'},
     interventionNote: {create: 'Nota añadida', update: 'Nota cambiada', delete: 'Nota eliminada'},
     user: 'Cambio en sus datos',
-    availabilitySlot: 'Cambio en su disponibilidad',
+    availabilitySlot: 'Cambio en sus horarios libres',
     alert: 'Aviso leído',
   },
 } as const;

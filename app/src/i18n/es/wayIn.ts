@@ -35,17 +35,17 @@ export const wayIn = {
   joining: {
     title_one: '¿Añadir su revisita a esta cuenta?',
     title_other: '¿Añadir sus {{count}} revisitas a esta cuenta?',
-    private: 'Todo lo de este teléfono pasa a la cuenta de {{email}}. Ningún superintendente lo verá.',
+    private: 'Todo lo de este teléfono pasa a la cuenta de {{email}}. Ningún superin\u00adtendente lo verá.',
     pending:
-      'Todo lo de este teléfono pasa a la cuenta de {{email}}. Esa cuenta pidió unirse a un grupo, cuyos superintendentes lo verán cuando se apruebe.',
+      'Todo lo de este teléfono pasa a la cuenta de {{email}}. Esa cuenta pidió unirse a un grupo, cuyos superin\u00adtendentes lo verán cuando se apruebe.',
     seen_one:
-      'Todo lo de este teléfono pasa a la cuenta de {{email}}. Lo verá el superintendente de su grupo: {{names}}.',
+      'Todo lo de este teléfono pasa a la cuenta de {{email}}. Lo verá el superin\u00adtendente de su grupo: {{names}}.',
     seen_other:
-      'Todo lo de este teléfono pasa a la cuenta de {{email}}. Lo verán los superintendentes de su grupo: {{names}}.',
+      'Todo lo de este teléfono pasa a la cuenta de {{email}}. Lo verán los superin\u00adtendentes de su grupo: {{names}}.',
     yes: 'Sí, entrar',
     no: 'No',
     invited:
-      'Todo lo de este teléfono pasa a la cuenta de {{email}}. Cuando se una al grupo, sus superintendentes lo verán.',
+      'Todo lo de este teléfono pasa a la cuenta de {{email}}. Cuando se una al grupo, sus superin\u00adtendentes lo verán.',
   },
   draft: 'Lo que había escrito',
 } as const;

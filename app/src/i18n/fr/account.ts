@@ -10,7 +10,7 @@ export const account = {
     email: 'Adresse e-mail',
     emailHint: 'Vous vous connectez avec un code à usage unique. Il n’y a pas de mot de passe.',
     joinCode: 'Code du groupe, si c’est votre première fois',
-    joinCodeHint: 'Demandez-le à l’administrateur de votre groupe. Il ne sert qu’une fois.',
+    joinCodeHint: 'Demandez-le à l’administrateur de votre groupe. Vous n’en aurez besoin qu’une fois.',
     sendCode: 'Recevoir un code',
     codeTitle: 'Saisissez votre code',
     code: 'Code à six chiffres',
@@ -37,7 +37,7 @@ export const account = {
     areaHint: 'Un quartier ou un village, pas votre adresse.',
     pinHint:
       'Il aide à trouver un partenaire près de chez vous. Il est gardé à un kilomètre près, et personne d’autre ne le voit.',
-    addLanguage: 'Ajouter une langue',
+    addLanguage: 'Autre langue',
     continue: 'Continuer',
   },
   setup: {
@@ -51,7 +51,7 @@ export const account = {
   profile: {
     title: 'Profil',
     edit: 'Modifier mes informations',
-    availability: 'Disponibilités',
+    availability: 'Moments libres',
     notSet: 'Non indiqué',
     group: 'Groupe',
     noGroup: 'Aucun',
@@ -76,7 +76,7 @@ export const account = {
     anyway: 'Se déconnecter quand même',
     others: 'Déconnecter mes autres appareils',
     othersTitle: 'Déconnecter vos autres appareils\u00a0?',
-    othersMessage: 'Celui-ci reste connecté. Vous pourrez encore effacer les autres ensuite.',
+    othersMessage: 'Celui-ci reste connecté. Vous pourrez encore effacer vos fiches sur les autres.',
     othersAction: 'Les déconnecter',
     othersDone: 'Vos autres appareils sont déconnectés.',
   },
@@ -84,7 +84,7 @@ export const account = {
     action: 'Supprimer mon compte et mes données',
     title: 'Supprimer le compte',
     goes: 'Ce qui est supprimé',
-    profile: 'Votre profil et vos disponibilités',
+    profile: 'Votre profil et vos moments libres',
     owned_single: 'Votre nouvelle visite, avec son historique et ses notes',
     owned_one: 'Vos {{count}} nouvelles visites, avec leur historique et leurs notes',
     owned_other: 'Vos {{count}} nouvelles visites, avec leur historique et leurs notes',
@@ -120,7 +120,7 @@ export const account = {
     },
     you: {
       title: 'À propos de vous',
-      text: 'Les membres du groupe voient votre nom et votre rôle, et les responsables voient le secteur de votre domicile. L’administrateur voit votre adresse e-mail tant que votre demande est en attente. Le repère de votre domicile et vos disponibilités restent à vous\u00a0: les autres voient seulement si vous conviendriez comme partenaire.',
+      text: 'Les membres du groupe voient votre nom et votre rôle, et les responsables voient le secteur de votre domicile. L’administrateur voit votre adresse e-mail tant que vous attendez d’entrer dans le groupe. Le repère de votre domicile et vos moments libres restent à vous\u00a0: les autres voient seulement si vous conviendriez comme partenaire.',
     },
     leaving: {
       title: 'Si vous partez',

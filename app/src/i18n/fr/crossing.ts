@@ -12,7 +12,7 @@ export const crossing = {
   keepMessage: 'Elle remplace le texte de la fiche.',
   keepAction: 'La garder',
   merge: 'Réunir les deux',
-  mergeHint: 'Voici les deux versions. Arrangez-les, puis validez.',
+  mergeHint: 'Voici les deux versions. Arrangez-les, puis enregistrez.',
   letGo: 'Écarter l’autre version',
   letGoTitle: 'Écarter l’autre version\u00a0?',
   letGoMessage: 'Elle est retirée pour tout le monde. Le texte de la fiche reste.',

@@ -38,13 +38,13 @@ export const device = {
   },
   notifications: {
     title: 'Notifications',
-    on: 'Ce téléphone vous signale vos nouveaux messages quand l’appli se synchronise. Il n’affiche jamais le nom d’une personne visitée.',
-    off: 'Ce téléphone peut vous rappeler les visites prévues et signaler vos nouveaux messages. Il n’affiche jamais le nom d’une personne visitée.',
+    on: 'Ce téléphone vous signale les nouveautés de l’onglet Messages quand l’appli se synchronise. Il n’affiche jamais le nom d’une personne visitée.',
+    off: 'Ce téléphone peut vous rappeler les visites prévues et signaler les nouveautés de l’onglet Messages. Il n’affiche jamais le nom d’une personne visitée.',
     refused:
-      'Les notifications sont désactivées dans les réglages du téléphone. Tout s’affiche quand même dans Messages.',
+      'Les notifications sont désactivées dans les réglages du téléphone. Tout s’affiche quand même dans l’onglet Messages.',
     turnOn: 'Activer les notifications',
     openSettings: 'Ouvrir les réglages',
-    open: 'Ouvrez Messages pour en savoir plus.',
+    open: 'Voyez l’onglet Messages de l’appli.',
     about: {
       transfer: 'Du nouveau sur un transfert',
       partner: 'Du nouveau sur une invitation',

@@ -34,7 +34,7 @@ export const group = {
     code: 'Code du groupe',
     codeHint: 'Huit lettres et chiffres, donnés par l’administrateur.',
     joinNotice:
-      'Après l’accord de l’administrateur, les responsables du groupe pourront lire toutes vos nouvelles visites. Les autres membres voient votre nom et si vous convenez comme partenaire. L’administrateur voit votre adresse e-mail avec la demande, et les responsables voient le secteur de votre domicile.',
+      'Après l’accord de l’administrateur, les responsables du groupe pourront lire toutes vos nouvelles visites. Les autres membres voient votre nom, et à quel point vous convenez comme partenaire. L’administrateur voit votre adresse e-mail avec la demande, et les responsables voient le secteur de votre domicile.',
     joinSubmit: 'Envoyer la demande',
     askedTitle: 'Demande envoyée',
     askedMessage: 'Vous serez dans le groupe après l’accord de l’administrateur. Vérifiez dans Profil, sous Groupe.',
@@ -79,7 +79,7 @@ export const group = {
       takes_other: '{{count}} nouvelles visites quittent le groupe avec cette personne.',
       takesNone: 'Aucune nouvelle visite en cours ne quitte le groupe avec cette personne.',
       message:
-        'Elle garde ses nouvelles visites, que les responsables ne verront plus. Ses transferts temporaires, donnés ou reçus, prennent fin, et ses demandes en cours sont annulées.',
+        'Cette personne garde ses nouvelles visites, que les responsables ne verront plus. Ses transferts temporaires, donnés ou reçus, prennent fin, et ses demandes en cours sont annulées.',
     },
     promote: {
       button: 'Nommer responsable',

@@ -4,7 +4,7 @@ export const inbox = {
     title: 'Aucun message',
     message: 'Vous verrez ici les transferts, les invitations et les alertes sur les nouvelles visites en sommeil.',
   },
-  section: {yourMove: 'À vous d’agir', news: 'Actualités', underWay: 'En cours'},
+  section: {yourMove: 'À vous d’agir', news: 'Nouveautés', underWay: 'En cours'},
   new: 'Nouveau',
   transfer: {sent: 'Transfert à {{name}}', received: 'Transfert proposé par {{name}}', suggested: 'Transfert suggéré'},
   lapse: {

@@ -1,6 +1,6 @@
 export const language = {
   title: 'Langue de l’appli',
-  system: 'Celle du téléphone',
+  system: 'Automatique',
   unchecked: 'Sauf l’anglais, ce sont des traductions automatiques qu’aucun locuteur natif n’a vérifiées.',
   restart: 'Fermez l’appli et rouvrez-la pour changer le sens de l’affichage.',
   unavailable: 'Cette langue n’est pas encore sur cet appareil. Réessayez avec une connexion.',

@@ -3,7 +3,7 @@ export const list = {
   view: {list: 'Liste', plan: 'Agenda', month: 'Mois'},
   add: 'Ajouter une nouvelle visite',
   addShort: 'Ajouter',
-  search: 'Rechercher',
+  search: 'Chercher',
   clearSearch: 'Effacer la recherche',
   found_one: '{{count}} nouvelle visite trouvée',
   found_other: '{{count}} nouvelles visites trouvées',

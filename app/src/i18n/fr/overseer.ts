@@ -14,9 +14,9 @@ export const overseer = {
   lapsedAll: 'Tout voir ({{count}})',
   lapsedNone: 'Aucune. Personne n’est resté 30 jours sans rencontre.',
   byMember: 'Nouvelles visites par membre',
-  byStage: 'Par progrès',
+  byStage: 'Par étape',
   concerns: {
-    title: 'À regarder',
+    title: 'À votre attention',
     none: 'Rien. Aucun fort intérêt n’est délaissé, aucun transfert n’est bloqué, et chaque secteur a une nouvelle visite active.',
   },
   pick: {

@@ -26,13 +26,13 @@ export const rv = {
   ticked: 'Oui',
   outcome: {met: 'Rencontre', not_home: 'Absent', declined: 'Refus'},
   form: {
-    newTitle: 'Nouvelle visite',
+    newTitle: 'Nouvelle fiche',
     editTitle: 'Modifier la fiche',
     locationHint: 'Pas d’adresse\u00a0? Décrivez la maison, ou placez un repère sous Plus de détails.',
     nearPin: 'Près de {{pin}}',
     more: 'Plus de détails',
     groupAreas: 'Secteurs de votre groupe',
-    gone: 'Vous ne pouvez plus modifier cette fiche. Si vous validez, votre texte est gardé sous «\u00a0Non enregistré\u00a0», sur l’écran Synchro.',
+    gone: 'Vous ne pouvez plus modifier cette fiche. Si vous enregistrez, votre texte est gardé sous «\u00a0Non enregistré\u00a0», sur l’écran Synchro.',
   },
   log: {
     title: 'Noter la visite',
@@ -40,7 +40,7 @@ export const rv = {
     introductionTitle: 'Noter la présentation',
     lastTopic: 'Dernière fois ({{day}})\u00a0: {{topic}}',
     alone: 'Personne',
-    introducing: 'Vous avez fait la visite avec {{name}}. En validant, vous lui transférez cette nouvelle visite.',
+    introducing: 'Vous avez fait la visite avec {{name}}. En enregistrant, vous lui transférez cette nouvelle visite.',
     lacks: {
       acceptance: 'Ce transfert n’attend plus de présentation. Ce sera enregistré comme une visite ordinaire.',
       meeting:

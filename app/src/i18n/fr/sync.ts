@@ -56,7 +56,7 @@ export const sync = {
     visit: {create: 'Visite notée', update: 'Visite corrigée', delete: 'Visite supprimée'},
     interventionNote: {create: 'Note ajoutée', update: 'Note modifiée', delete: 'Note supprimée'},
     user: 'Informations modifiées',
-    availabilitySlot: 'Disponibilités modifiées',
+    availabilitySlot: 'Moments libres modifiés',
     alert: 'Alerte lue',
   },
 } as const;

@@ -212,7 +212,7 @@ export const transfer = {
     yes: 'Oui',
     no: 'Non',
     unknown: 'Inconnu',
-    availabilityUnknown: 'disponibilités inconnues',
+    availabilityUnknown: 'moments libres inconnus',
     noPin: 'Cette fiche n’a pas de repère. La proximité compte donc 50\u00a0% pour tous.',
     noHomePin: 'La proximité compte 50\u00a0% pour qui n’a pas de repère du domicile.',
     noTimes: 'Cette fiche n’indique pas de meilleurs moments. La disponibilité compte donc 50\u00a0% pour tous.',
@@ -222,7 +222,7 @@ export const transfer = {
     inviteTitle: 'Inviter un partenaire',
     invited: {pending: 'Invitation sans réponse', accepted: 'Vient\u00a0: {{when}}'},
     inviteIntro:
-      '{{name}} reçoit votre nom, l’heure et votre message, et rien sur la personne visitée. Sa réponse arrive dans Messages.',
+      '{{name}} reçoit votre nom, l’heure et votre message, et rien sur la personne visitée. Sa réponse arrive dans l’onglet Messages.',
     when: 'Quand',
     chooseDay: 'Choisissez le nouveau jour.',
     moveIntro: 'On redemande à {{name}}, pour le nouveau moment.',

@@ -35,13 +35,13 @@ export const account = {
     nameHint: 'Como seu grupo conhece você.',
     areaHint: 'Um bairro ou povoado, não o seu endereço.',
     pinHint: 'Ajuda a achar companheiros por perto. É guardado com margem de um quilômetro, e ninguém mais vê.',
-    addLanguage: 'Adicionar idioma',
+    addLanguage: 'Outro idioma',
     continue: 'Continuar',
   },
   setup: {
     title: 'Seu grupo',
     question: 'Você está em um grupo?',
-    why: 'Em um grupo, você pode achar companheiros e transferir revisitas. Os superintendentes podem ver suas revisitas; os outros membros, não.',
+    why: 'Em um grupo, você pode achar companheiros e transferir revisitas. Os superin\u00adtendentes podem ver suas revisitas; os outros membros, não.',
     join: 'Entrar com um código',
     create: 'Criar um grupo',
     alone: 'Seguir sem grupo por enquanto',
@@ -73,7 +73,7 @@ export const account = {
     anyway: 'Sair mesmo assim',
     others: 'Desconectar meus outros aparelhos',
     othersTitle: 'Desconectar seus outros aparelhos?',
-    othersMessage: 'Este continua conectado. Você ainda pode apagar os outros depois.',
+    othersMessage: 'Este continua conectado. Você ainda pode apagar suas fichas dos outros depois.',
     othersAction: 'Desconectar',
     othersDone: 'Seus outros aparelhos foram desconectados.',
   },
@@ -108,19 +108,19 @@ export const account = {
     title: 'Privacidade',
     visits: {
       title: 'Suas revisitas',
-      text: 'Cada uma é vista por você, pelos superintendentes do seu grupo e pelo publicador que a recebeu emprestada. Ninguém mais do grupo vê. Cada revisita mostra essas pessoas em “Quem pode ver”.',
+      text: 'Cada uma é vista por você, pelos superin\u00adtendentes do seu grupo e pelo publicador que a recebeu emprestada. Ninguém mais do grupo vê. Cada revisita mostra essas pessoas em “Quem pode ver”.',
     },
     requests: {
       title: 'Transferências e companheiros',
-      text: 'Quem recebe seu pedido vê seu nome, as datas e a mensagem que você escrever. Numa transferência, só vê a ficha depois da apresentação na porta. Um companheiro nunca a vê.',
+      text: 'Quem recebe seu pedido vê seu nome, as datas e a mensagem que você escrever. Numa transferência, essa pessoa só vê a ficha depois da apresentação na porta. Um companheiro nunca a vê.',
     },
     you: {
       title: 'Sobre você',
-      text: 'Os membros do grupo veem seu nome e sua função, e os superintendentes veem a área onde você mora. O administrador vê seu e-mail enquanto você pede para entrar. O marcador da sua casa e seus horários livres são só seus: os outros só veem o quanto você combina como companheiro.',
+      text: 'Os membros do grupo veem seu nome e sua função, e os superin\u00adtendentes veem a área onde você mora. O administrador vê seu e-mail enquanto você pede para entrar. O marcador da sua casa e seus horários livres são só seus: os outros só veem o quanto você combina como companheiro.',
     },
     leaving: {
       title: 'Se você sair do grupo',
-      text: 'Suas revisitas saem com você, e os superintendentes deixam de vê-las. Você pode excluir uma revisita, ou a conta toda, quando quiser.',
+      text: 'Suas revisitas saem com você, e os superin\u00adtendentes deixam de vê-las. Você pode excluir uma revisita, ou a conta toda, quando quiser.',
     },
     limits: {
       title: 'O que o app não pode evitar',

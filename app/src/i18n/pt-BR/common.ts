@@ -11,7 +11,7 @@ export const common = {
   showMore: 'Ver mais ({{count}})',
   loading: 'Carregando',
   you: 'Você',
-  formerMember: 'Ex-membro',
+  formerMember: 'Ex-membro do grupo',
   didNotWork: 'Não deu certo',
   listSeparator: ', ',
   labelled: '{{label}}: {{value}}',

@@ -15,7 +15,7 @@ export const door = {
       none: 'Sem próxima visita',
       upcoming: 'Próxima vez · {{when}}',
       today: 'Próxima vez · {{when}}',
-      overdue: 'Atrasada · era {{when}}',
+      overdue: 'Atrasada · era para {{when}}',
     },
     whileArchived: 'Próxima vez · {{when}}, se for restaurada',
     more: 'Mais opções',

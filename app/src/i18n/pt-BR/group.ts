@@ -8,7 +8,7 @@ export const group = {
   },
   removed: {
     title: 'Removeram você do grupo',
-    message: 'Você fica com suas revisitas, e os superintendentes não as veem mais.',
+    message: 'Você fica com suas revisitas, e os superin\u00adtendentes não as veem mais.',
   },
   turnedDown: {title: 'Seu pedido não foi aceito', message: 'Você pode pedir de novo, ou seguir por conta própria.'},
   pending: {
@@ -25,20 +25,20 @@ export const group = {
   form: {
     name: 'Nome do grupo',
     createNotice:
-      'Você será o administrador e superintendente do grupo. Vai aprovar quem entra e poderá ler as revisitas de todos os membros.',
+      'Você será o administrador e superin\u00adtendente do grupo. Vai aprovar quem entra e poderá ler as revisitas de todos os membros.',
     createSubmit: 'Criar grupo',
     code: 'Código do grupo',
     codeHint: 'Oito letras e números, dados pelo administrador.',
     joinNotice:
-      'Quando o administrador aprovar, os superintendentes do grupo poderão ler todas as suas revisitas. Os outros membros veem seu nome e o quanto você combina como companheiro. O administrador vê seu e-mail no pedido, e os superintendentes veem a área onde você mora.',
+      'Quando o administrador aprovar, os superin\u00adtendentes do grupo poderão ler todas as suas revisitas. Os outros membros veem seu nome e o quanto você combina como companheiro. O administrador vê seu e-mail no pedido, e os superin\u00adtendentes veem a área onde você mora.',
     joinSubmit: 'Pedir para entrar',
     askedTitle: 'Pedido enviado',
     askedMessage: 'Você entra no grupo quando o administrador aprovar. Acompanhe em Perfil, em Grupo.',
   },
-  role: {admin: 'Administrador e superintendente', overseer: 'Superintendente', publisher: 'Publicador'},
+  role: {admin: 'Administrador e superin\u00adtendente', overseer: 'Superin\u00adtendente', publisher: 'Publicador'},
   sight: {
-    overseer: 'Como superintendente, você pode ler as revisitas de todos os membros.',
-    publisher: 'Os superintendentes podem ler suas revisitas. Os outros membros, não.',
+    overseer: 'Como superin\u00adtendente, você pode ler as revisitas de todos os membros.',
+    publisher: 'Os superin\u00adtendentes podem ler suas revisitas. Os outros membros, não.',
   },
   members: 'Membros ({{count}})',
   membersHint: 'Toque em um membro para mudar a função ou removê-lo.',
@@ -60,7 +60,7 @@ export const group = {
     approve: {
       button: 'Aprovar',
       title: 'Aprovar {{name}}?',
-      message: 'Essa pessoa verá os nomes dos membros, e os superintendentes verão as revisitas dela.',
+      message: 'Essa pessoa verá os nomes dos membros, e os superin\u00adtendentes verão as revisitas dela.',
     },
     decline: {
       button: 'Recusar',
@@ -74,17 +74,17 @@ export const group = {
       takes_other: '{{count}} revisitas saem do grupo com essa pessoa.',
       takesNone: 'Nenhuma revisita em andamento sai do grupo com essa pessoa.',
       message:
-        'Ela fica com as próprias revisitas, que os superintendentes deixam de ver. As transferências temporárias dela ou para ela terminam, e os pedidos em aberto são cancelados.',
+        'Essa pessoa fica com as próprias revisitas, que os superin\u00adtendentes deixam de ver. As transferências temporárias dela ou para ela terminam, e os pedidos em aberto são cancelados.',
     },
     promote: {
-      button: 'Tornar superintendente',
-      title: 'Tornar {{name}} superintendente?',
-      message: 'Poderá ler as revisitas de todos os membros, com todo o histórico.',
+      button: 'Tornar superin\u00adtendente',
+      title: 'Tornar {{name}} superin\u00adtendente?',
+      message: 'Essa pessoa poderá ler as revisitas de todos os membros, com todo o histórico.',
     },
     demote: {
-      button: 'Retirar função de superintendente',
+      button: 'Retirar função de superin\u00adtendente',
       title: 'Retirar a função de {{name}}?',
-      message: 'Continua no grupo e deixa de ver as revisitas dos outros.',
+      message: 'Essa pessoa continua no grupo e deixa de ver as revisitas dos outros.',
     },
   },
   leave: {
@@ -101,7 +101,7 @@ export const group = {
   },
   successor: {
     label: 'Quem assume o grupo?',
-    hint: 'Será administrador e superintendente, e poderá ler as revisitas de todos os membros.',
+    hint: 'Essa pessoa será administrador e superin\u00adtendente, e poderá ler as revisitas de todos os membros.',
     required: 'Escolha primeiro quem assume.',
   },
 } as const;

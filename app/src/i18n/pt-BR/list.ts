@@ -65,7 +65,7 @@ export const list = {
     meaning: {
       priority: 'O interesse, mais um ponto por dia desde a última visita, até {{limit}}',
       interest: 'Primeiro o maior interesse; depois, quem está há mais tempo sem visita',
-      nextVisit: 'Primeiro a próxima visita mais cedo; por último, as sem data',
+      nextVisit: 'Primeiro a visita marcada mais próxima; por último, as sem data',
       name: 'Em ordem alfabética',
     },
   },

@@ -21,7 +21,7 @@ export const overseer = {
   },
   pick: {
     cold: 'Interesse alto esfriando',
-    stalled: 'Transferências travadas',
+    stalled: 'Transfe\u00adrências travadas',
     uncovered: 'Áreas sem revisita ativa',
     studies: 'Estudos deste mês',
   },
@@ -76,6 +76,6 @@ export const overseer = {
     title: 'Nota de ajuda',
     correct: 'Corrigir nota',
     text: 'Nota sobre {{alias}}',
-    hint: 'Podem ler: o titular, quem estiver cuidando desta revisita e os superintendentes do grupo.',
+    hint: 'Podem ler: o titular, quem estiver cuidando desta revisita e os superin\u00adtendentes do grupo.',
   },
 } as const;

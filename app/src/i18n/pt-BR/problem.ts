@@ -72,7 +72,7 @@ export const problem = {
     archive: 'Só o titular pode arquivar ou restaurar uma revisita.',
     admin: 'Só o administrador do grupo pode fazer isso.',
     join_code: 'Só o administrador pode renovar o código do grupo.',
-    areas: 'Só os superintendentes podem mudar as áreas do grupo.',
+    areas: 'Só os superin\u00adtendentes podem mudar as áreas do grupo.',
     transfer: 'Só o titular pode transferir uma revisita.',
     transfer_step: 'Esta etapa da transferência não cabe a você.',
     find_partner: 'Só o titular, ou quem a recebeu emprestada, pode buscar companheiro para uma revisita.',
@@ -91,7 +91,7 @@ export const problem = {
   },
   stale_delete: 'Não foi excluído, pois algo foi adicionado ou alterado depois.',
   in_the_future: 'Uma visita não pode estar no futuro. Confira a data.',
-  in_the_past: 'Esse dia já passou. Escolha hoje ou um dia depois.',
+  in_the_past: 'Esse dia já passou. Escolha hoje ou uma data futura.',
   archived: 'Esta revisita está arquivada. O titular precisa restaurá-la primeiro.',
   unknown_join_code: 'Nenhum grupo tem este código. Confira com o administrador.',
   already_in_group: {
@@ -100,7 +100,7 @@ export const problem = {
   },
   paused: 'O servidor foi restaurado de um backup. Isto espera até o administrador confirmar os membros do grupo.',
   already_approved: 'Esta pessoa já foi aprovada e é membro.',
-  is_admin: 'O administrador é sempre superintendente. Para deixar a função, saia do grupo e indique um sucessor.',
+  is_admin: 'O administrador é sempre superin\u00adtendente. Para deixar a função, saia do grupo e indique um sucessor.',
   successor_needed: 'Escolha primeiro um membro para assumir o grupo.',
   not_a_member: {
     successor: 'Escolha outro membro atual para assumir o grupo.',

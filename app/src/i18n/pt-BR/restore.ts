@@ -37,13 +37,13 @@ export const restore = {
     unknown: 'Este celular não tem uma lista anterior. Confira abaixo cada membro e sua função.',
     differs: 'A última lista deste celular era diferente:',
     wasOut: 'Não estava no grupo',
-    wasPublisher: 'Não era superintendente',
-    wasOverseer: 'Era superintendente',
+    wasPublisher: 'Não era superin\u00adtendente',
+    wasOverseer: 'Era superin\u00adtendente',
     wasIn: 'Era membro. Passe o novo código do grupo.',
     button: 'Confirmar membros',
     askTitle: 'Confirmar estes membros?',
-    askMessage: 'Os superintendentes e quem tem empréstimos voltarão a ler revisitas de outros.',
+    askMessage: 'Os superin\u00adtendentes e quem tem empréstimos voltarão a ler revisitas de outros.',
     askDespite:
-      'Alguns ainda diferem da última lista deste celular. Os superintendentes e quem tem empréstimos voltarão a ler revisitas de outros.',
+      'Alguns ainda diferem da última lista deste celular. Os superin\u00adtendentes e quem tem empréstimos voltarão a ler revisitas de outros.',
   },
 } as const;

@@ -57,7 +57,7 @@ export const rv = {
     findPartner: 'Buscar companheiro',
     suggest: 'Sugerir transferência',
     addNote: 'Adicionar nota de ajuda',
-    readOnly: 'Você a vê como superintendente de grupo. {{name}} cuida dela.',
+    readOnly: 'Você a vê como superin\u00adtendente de grupo. {{name}} cuida dela.',
     call: 'Ligar para {{number}}',
     cannotCall: 'Este aparelho não faz ligações.',
     stage: '{{stage}} ({{step}} de {{steps}})',
@@ -73,7 +73,7 @@ export const rv = {
     title: 'Quem pode ver',
     owner: 'Titular',
     holder: 'Recebeu emprestada',
-    overseer: 'Superintendente de grupo',
+    overseer: 'Superin\u00adtendente de grupo',
     asOfSync: 'Conforme a última sincronização deste celular.',
   },
   history: {
@@ -89,7 +89,7 @@ export const rv = {
     deleteTitle: 'Excluir esta visita?',
     deleteMessage: 'A visita ({{day}}) é excluída para todos.',
   },
-  notes: {title: 'Notas do superintendente', delete: 'Excluir nota', deleteTitle: 'Excluir esta nota?'},
+  notes: {title: 'Notas do superin\u00adtendente', delete: 'Excluir nota', deleteTitle: 'Excluir esta nota?'},
   gone: {
     title: 'Esta revisita não está mais aqui',
     message: 'Ela foi excluída, ou passou para outra pessoa.',

@@ -88,7 +88,7 @@ export const transfer = {
   },
   confirm: {
     keep_one: 'Manter',
-    keep_other: 'Manter todas',
+    keep_other: 'Manter tudo',
     decline: {
       title_single: 'Recusar esta transferência?',
       title_one: 'Recusar as {{count}} transferências?',
@@ -185,9 +185,9 @@ export const transfer = {
       permanent_one: 'Depois de uma transferência permanente, você não vê mais esta revisita nem o histórico.',
       permanent_other: 'Depois de uma transferência permanente, você não vê mais estas revisitas nem o histórico.',
       permanentOverseer_one:
-        'Depois de uma transferência permanente, você ainda pode lê-la como superintendente, mas não alterá-la.',
+        'Depois de uma transferência permanente, você ainda pode lê-la como superin\u00adtendente, mas não alterá-la.',
       permanentOverseer_other:
-        'Depois de uma transferência permanente, você ainda pode lê-las como superintendente, mas não alterá-las.',
+        'Depois de uma transferência permanente, você ainda pode lê-las como superin\u00adtendente, mas não alterá-las.',
     },
     endsAt: 'Último dia',
     endsAtRange: 'Escolha um último dia entre amanhã e daqui a {{days}} dias.',

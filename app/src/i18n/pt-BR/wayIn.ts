@@ -37,16 +37,16 @@ export const wayIn = {
     title_single: 'Adicionar sua revisita a esta conta?',
     title_one: 'Adicionar suas {{count}} revisitas a esta conta?',
     title_other: 'Adicionar suas {{count}} revisitas a esta conta?',
-    private: 'Tudo neste celular vai para a conta de {{email}}. Nenhum superintendente vai ver.',
+    private: 'Tudo neste celular vai para a conta de {{email}}. Nenhum superin\u00adtendente vai ver.',
     pending:
-      'Tudo neste celular vai para a conta de {{email}}. Essa conta pediu para entrar em um grupo, e os superintendentes vão ver tudo após a aprovação.',
-    seen_one: 'Tudo neste celular vai para a conta de {{email}}. O superintendente do seu grupo vai ver: {{names}}.',
+      'Tudo neste celular vai para a conta de {{email}}. Essa conta pediu para entrar em um grupo, e os superin\u00adtendentes vão ver tudo após a aprovação.',
+    seen_one: 'Tudo neste celular vai para a conta de {{email}}. O superin\u00adtendente do seu grupo vai ver: {{names}}.',
     seen_other:
-      'Tudo neste celular vai para a conta de {{email}}. Os superintendentes do seu grupo vão ver: {{names}}.',
+      'Tudo neste celular vai para a conta de {{email}}. Os superin\u00adtendentes do seu grupo vão ver: {{names}}.',
     yes: 'Sim, entrar',
     no: 'Não',
     invited:
-      'Tudo neste celular vai para a conta de {{email}}. Quando você entrar no grupo, os superintendentes vão ver.',
+      'Tudo neste celular vai para a conta de {{email}}. Quando você entrar no grupo, os superin\u00adtendentes vão ver.',
   },
   draft: 'O que você tinha escrito',
 } as const;
