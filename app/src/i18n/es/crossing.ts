@@ -3,7 +3,7 @@ export const crossing = {
   onCard: 'Dos versiones por revisar',
   hint: 'Esto se cambió en dos teléfonos a la vez. No se ha perdido nada.',
   ofVisit: '{{field}} (visita: {{day}})',
-  ofNote: 'Nota del superin\u00adtendente',
+  ofNote: 'Nota del superintendente',
   standing: 'En la ficha',
   empty: '(vacío)',
   other: 'Otra versión ({{when}})',

@@ -44,7 +44,7 @@ export const device = {
       partner: 'Novedades de una invitación',
       lapse: 'Hay revisitas que necesitan atención',
       news: 'Novedades de su grupo',
-      note: 'Una nota de su superin\u00adtendente',
+      note: 'Una nota de su superintendente',
       join: 'Alguien pide unirse a su grupo',
     },
   },

@@ -6,7 +6,10 @@ export const group = {
     title: 'No está en ningún grupo',
     message: 'Sus revisitas son solo suyas. En un grupo puede traspasarlas y buscar compañeros.',
   },
-  removed: {title: 'Le quitaron del grupo', message: 'Conserva sus revisitas, y los superin\u00adtendentes ya no las ven.'},
+  removed: {
+    title: 'Le quitaron del grupo',
+    message: 'Conserva sus revisitas, y los superin\u00adtendentes ya no las ven.',
+  },
   turnedDown: {title: 'No se aceptó su solicitud', message: 'Puede pedirlo de nuevo, o seguir por su cuenta.'},
   pending: {
     title: 'Esperando aprobación',
@@ -57,7 +60,8 @@ export const group = {
     approve: {
       button: 'Aprobar',
       title: '¿Aprobar a {{name}}?',
-      message: 'Esta persona verá los nombres de los miembros, y los superin\u00adtendentes verán las revisitas que tenga.',
+      message:
+        'Esta persona verá los nombres de los miembros, y los superin\u00adtendentes verán las revisitas que tenga.',
     },
     decline: {
       button: 'Rechazar',

@@ -101,7 +101,8 @@ export const problem = {
   paused:
     'El servidor se restauró desde una copia. Esto espera a que el administrador confirme los miembros del grupo.',
   already_approved: 'Esta persona ya fue aprobada y es miembro.',
-  is_admin: 'El administrador siempre es superin\u00adtendente. Para dejar de serlo, salga del grupo y nombre a un sucesor.',
+  is_admin:
+    'El administrador siempre es superin\u00adtendente. Para dejar de serlo, salga del grupo y nombre a un sucesor.',
   successor_needed: 'Elija primero a un miembro que se encargue del grupo.',
   not_a_member: {
     successor: 'Elija a otro miembro actual para que se encargue del grupo.',

@@ -27,7 +27,8 @@ export const transfer = {
       sender_one: 'Pidió a {{to}} que la atienda. Si acepta, usted le presenta a la persona.',
       sender_other: 'Pidió a {{to}} que las atienda. Si acepta, usted le presenta a cada persona.',
       recipient_one: '{{from}} le pide que atienda una revisita. Si usted acepta, {{from}} le presentará a la persona.',
-      recipient_other: '{{from}} le pide que atienda estas revisitas. Si usted acepta, {{from}} le presentará a cada persona.',
+      recipient_other:
+        '{{from}} le pide que atienda estas revisitas. Si usted acepta, {{from}} le presentará a cada persona.',
       onlooker_one: '{{from}} pidió a {{to}} que la atienda. Si acepta, sigue la presentación.',
       onlooker_other: '{{from}} pidió a {{to}} que las atienda. Si acepta, siguen las presentaciones.',
     },
@@ -173,7 +174,8 @@ export const transfer = {
       permanent_one: 'Tras un traspaso permanente, ya no verá esta revisita ni su historial.',
       permanent_other: 'Tras un traspaso permanente, ya no verá estas revisitas ni su historial.',
       permanentOverseer_one: 'Tras un traspaso permanente, podrá leerla como superin\u00adtendente, pero no cambiarla.',
-      permanentOverseer_other: 'Tras un traspaso permanente, podrá leerlas como superin\u00adtendente, pero no cambiarlas.',
+      permanentOverseer_other:
+        'Tras un traspaso permanente, podrá leerlas como superin\u00adtendente, pero no cambiarlas.',
     },
     endsAt: 'Último día',
     endsAtRange: 'Elija un último día entre mañana y dentro de {{days}} días.',

@@ -3,7 +3,7 @@ export const crossing = {
   onCard: 'Duas versões para conferir',
   hint: 'Isto foi alterado em dois celulares ao mesmo tempo. Nada foi perdido.',
   ofVisit: '{{field}} (visita: {{day}})',
-  ofNote: 'Nota do superin\u00adtendente',
+  ofNote: 'Nota do superintendente',
   standing: 'Na ficha',
   empty: '(vazio)',
   other: 'Outra versão ({{when}})',

@@ -44,7 +44,7 @@ export const device = {
       partner: 'Novidade sobre um convite',
       lapse: 'Há revisitas que precisam de atenção',
       news: 'Novidades do seu grupo',
-      note: 'Uma nota do seu superin\u00adtendente',
+      note: 'Uma nota do seu superintendente',
       join: 'Alguém pede para entrar no seu grupo',
     },
   },

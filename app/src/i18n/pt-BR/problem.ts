@@ -100,7 +100,8 @@ export const problem = {
   },
   paused: 'O servidor foi restaurado de um backup. Isto espera até o administrador confirmar os membros do grupo.',
   already_approved: 'Esta pessoa já foi aprovada e é membro.',
-  is_admin: 'O administrador é sempre superin\u00adtendente. Para deixar a função, saia do grupo e indique um sucessor.',
+  is_admin:
+    'O administrador é sempre superin\u00adtendente. Para deixar a função, saia do grupo e indique um sucessor.',
   successor_needed: 'Escolha primeiro um membro para assumir o grupo.',
   not_a_member: {
     successor: 'Escolha outro membro atual para assumir o grupo.',

@@ -40,7 +40,8 @@ export const wayIn = {
     private: 'Tudo neste celular vai para a conta de {{email}}. Nenhum superin\u00adtendente vai ver.',
     pending:
       'Tudo neste celular vai para a conta de {{email}}. Essa conta pediu para entrar em um grupo, e os superin\u00adtendentes vão ver tudo após a aprovação.',
-    seen_one: 'Tudo neste celular vai para a conta de {{email}}. O superin\u00adtendente do seu grupo vai ver: {{names}}.',
+    seen_one:
+      'Tudo neste celular vai para a conta de {{email}}. O superin\u00adtendente do seu grupo vai ver: {{names}}.',
     seen_other:
       'Tudo neste celular vai para a conta de {{email}}. Os superin\u00adtendentes do seu grupo vão ver: {{names}}.',
     yes: 'Sim, entrar',
