@@ -100,7 +100,7 @@ export const account = {
     midTransfer: {
       title: '¿Cancelar sus traspasos y eliminar todo?',
       message: 'Estas se están traspasando y también se eliminarían: {{aliases}}. No se puede deshacer.',
-      action: 'Cancelar traspasos y eliminar',
+      action: 'Eliminar de todos modos',
     },
   },
   privacy: {

@@ -105,7 +105,7 @@ export const account = {
       title: 'Annuler vos transferts et tout supprimer\u00a0?',
       message:
         'Ces fiches sont en cours de transfert et seraient aussi supprimées\u00a0: {{aliases}}. C’est irréversible.',
-      action: 'Annuler les transferts et supprimer',
+      action: 'Supprimer quand même',
     },
   },
   privacy: {

@@ -101,7 +101,7 @@ export const account = {
     midTransfer: {
       title: 'Cancelar suas transferências e excluir tudo?',
       message: 'Estas estão sendo transferidas e também seriam excluídas: {{aliases}}. Não é possível desfazer.',
-      action: 'Cancelar transferências e excluir',
+      action: 'Excluir mesmo assim',
     },
   },
   privacy: {
