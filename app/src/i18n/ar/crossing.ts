@@ -13,10 +13,10 @@ export const crossing = {
   keepAction: 'اعتماد',
   merge: 'دمج النسختين',
   mergeHint: 'النسختان هنا. رتّبهما ثم احفظ.',
-  letGo: 'ترك النسخة الأخرى',
-  letGoTitle: 'ترك النسخة الأخرى؟',
+  letGo: 'حذف النسخة الأخرى',
+  letGoTitle: 'حذف النسخة الأخرى؟',
   letGoMessage: 'تُزال عند الجميع. ويبقى النص الذي في السجل.',
-  letGoAction: 'تركها',
+  letGoAction: 'حذفها',
   exported: 'نسخة أخرى من «{{field}}»: {{text}}',
   gone: 'سبق أن اختار أحدهم بين النسختين.',
   staleDelete: {

@@ -58,8 +58,8 @@ export const door = {
   next: {
     booked: 'الموعد: {{when}}',
     keep: 'إبقاء الموعد: {{when}}',
-    nextWeek: '{{weekday}} القادم',
-    nextWeekAt: '{{weekday}} القادم، {{time}}',
+    nextWeek: 'يوم {{weekday}} القادم',
+    nextWeekAt: 'يوم {{weekday}} القادم، {{time}}',
     twoWeeks: 'بعد أسبوعين',
     pick: 'اختر يومًا',
   },

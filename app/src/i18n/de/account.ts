@@ -37,7 +37,7 @@ export const account = {
     areaHint: 'Ein Ortsteil oder Dorf, nicht deine Adresse.',
     pinHint:
       'Hilft, Partner in der Nähe zu finden. Wird nur auf etwa einen Kilometer genau gespeichert, und niemand sonst sieht es.',
-    addLanguage: 'Sprache hinzufügen',
+    addLanguage: 'Hinzufügen',
     continue: 'Weiter',
   },
   setup: {
@@ -108,14 +108,14 @@ export const account = {
       title: 'Übergaben abbrechen und alles löschen?',
       message:
         'Diese werden gerade übergeben und würden auch gelöscht: {{aliases}}. Das lässt sich nicht rückgängig machen.',
-      action: 'Abbrechen und alles löschen',
+      action: 'Trotzdem alles löschen',
     },
   },
   privacy: {
     title: 'Datenschutz',
     visits: {
       title: 'Deine Rückbesuche',
-      text: 'Es sehen sie: du, die Aufseher deiner Gruppe und ein Verkündiger, der dich dort vertritt. Sonst niemand in der Gruppe. Bei jedem Rückbesuch stehen die Namen unter „Wer das sieht“.',
+      text: 'Außer dir sehen sie die Aufseher deiner Gruppe und ein Verkündiger, der dich dort vertritt. Sonst niemand in der Gruppe. Bei jedem Rückbesuch stehen die Namen unter „Wer das sieht“.',
     },
     requests: {
       title: 'Übergaben und Partner',

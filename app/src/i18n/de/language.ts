@@ -1,6 +1,6 @@
 export const language = {
   title: 'Sprache der App',
-  system: 'Wie auf dem Handy',
+  system: 'Automatisch',
   unchecked: 'Außer Englisch sind alle maschinell übersetzt und von keinem Mutter\u00adsprachler geprüft.',
   restart: 'Schließe die App und öffne sie neu, damit die Leserichtung wechselt.',
   unavailable: 'Diese Sprache ist noch nicht auf dem Gerät. Versuche es wieder, wenn du Verbindung hast.',

@@ -36,7 +36,7 @@ export const list = {
       dated: '{{place}} deiner Liste nach Termin: {{next}}.',
       undated: '{{place}} deiner Liste nach Termin: Es ist keiner geplant, daher hinter allen mit Termin.',
     },
-    name: '{{place}} deiner Liste nach Name.',
+    name: '{{place}} deiner Liste nach Namen.',
     sum: 'Priorität {{priority}}: {{level}} für Interesse + {{points}} für Wartetage.',
     sumCapped: 'Priorität {{priority}}: {{level}} für Interesse + {{points}}, der Höchstwert für Wartetage.',
     archived: 'Archiviert, daher nicht auf deiner Liste.',

@@ -1,6 +1,6 @@
 export const overseer = {
   title: 'Aufseher',
-  all: 'Alle Rückbesuche',
+  all: 'Alle Rück\u00adbesuche',
   empty: {
     title: 'Noch keine Rückbesuche in der Gruppe',
     message: 'Die Rückbesuche der Mitglieder erscheinen hier nach dem Abgleich ihrer Handys.',
@@ -47,7 +47,7 @@ export const overseer = {
   },
   forget: {
     ask: '{{name}} um Löschung bitten',
-    note: 'Diese Person möchte nicht gespeichert sein. Bitte lösche ihren Eintrag.',
+    note: 'Diese Person möchte, dass wir nichts über sie aufbewahren. Bitte lösche ihren Eintrag.',
     sent: 'Bitte an {{name}} gesendet.',
     asked: '{{name}} wurde gebeten, diesen Eintrag zu löschen.',
   },

@@ -119,7 +119,7 @@ export const rv = {
   week: {
     block: {
       morning: 'Vormittag',
-      afternoon: 'Nachmittag',
+      afternoon: 'Nach\u00admittag',
       evening: 'Abend',
     },
     on: {

@@ -63,7 +63,7 @@ export const common = {
   },
   status: {
     active: 'Активное',
-    dormant: 'Затихло',
+    dormant: 'Затихшее',
     inactive: 'Неактивное',
     archived: 'В архиве',
   },
