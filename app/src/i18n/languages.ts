@@ -7,5 +7,6 @@ export const TRANSLATIONS: Record<string, Language> = {
   fr: {name: 'Français', load: () => import('./fr')},
   de: {name: 'Deutsch', load: () => import('./de')},
   ru: {name: 'Русский', load: () => import('./ru')},
+  'zh-Hans': {name: '简体中文', load: () => import('./zh-Hans')},
   ar: {name: 'العربية', load: () => import('./ar')},
 };

@@ -7,5 +7,6 @@ export const MAIL_WORDS: Record<string, {subject: string; text: string}> = {
   "fr": {"subject":"Votre code de connexion à « Mes visites »","text":"Votre code de connexion est {{code}}.\n\nIl sert une seule fois, pendant {{minutes}} minutes.\nSi vous ne l’avez pas demandé, ignorez cet e-mail.\n"},
   "de": {"subject":"Dein Anmeldecode für „Rückbesuche“","text":"Dein Anmeldecode ist {{code}}.\n\nEr gilt einmal, für {{minutes}} Minuten.\nWenn du ihn nicht angefordert hast, kannst du diese E-Mail ignorieren.\n"},
   "ru": {"subject":"Код для входа в «Посещения»","text":"Ваш код для входа: {{code}}.\n\nОн одноразовый и действует {{minutes}} минут.\nЕсли вы его не запрашивали, не обращайте внимания на это письмо.\n"},
+  "zh-Hans": {"subject":"“续访”登录验证码","text":"你的登录验证码是 {{code}}。\n\n只能用一次，{{minutes}}分钟内有效。\n如果不是你申请的，请忽略这封邮件。\n"},
   "ar": {"subject":"رمز دخولك إلى «زيارات مكررة»","text":"رمز دخولك هو {{code}}.\n\nيصلح مرة واحدة، لمدة {{minutes}} دقائق.\nإن لم تطلبه، فتجاهل هذه الرسالة.\n"},
 };

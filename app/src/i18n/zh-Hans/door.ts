@@ -1,0 +1,73 @@
+export const door = {
+  undo: {
+    action: '撤销',
+    done: '已撤销',
+    archived: '已归档{{name}}',
+    deleted: '已删除{{name}}',
+    visitDeleted: '已删除探访',
+    noteDeleted: '已删除留言',
+  },
+  notHome: {
+    logged: '{{name}}：{{time}}不在家',
+  },
+  record: {
+    lastTime: '上次 · {{when}}',
+    notMet: '还没有交谈记录',
+    next: {
+      none: '未约下次探访',
+      upcoming: '下次 · {{when}}',
+      today: '下次 · {{when}}',
+      overdue: '已过期 · {{when}}',
+    },
+    whileArchived: '下次 · {{when}}（恢复后）',
+    more: '更多操作',
+    copyAddress: '复制地址',
+    copied: '已复制',
+    text: '发短信给 {{number}}',
+    cannotText: '这部设备不能发短信。',
+  },
+  pattern: {
+    morning_other: '{{weekday}}上午见到过{{count}}次',
+    afternoon_other: '{{weekday}}下午见到过{{count}}次',
+    evening_other: '{{weekday}}晚上见到过{{count}}次',
+    save: '存为合适时间',
+  },
+  log: {
+    title: '探访{{name}}',
+    now: '现在',
+    day: '探访日期：{{when}}',
+    study: '这次是圣经课程',
+    moveStage: '把进度改为圣经课程',
+    stillPlanned: '不填就仍是“{{topic}}”。',
+  },
+  next: {
+    booked: '已约好：{{when}}',
+    keep: '仍是{{when}}',
+    nextWeek: '下个{{weekday}}',
+    nextWeekAt: '下个{{weekday}} {{time}}',
+    twoWeeks: '两周后',
+    pick: '选择日期',
+  },
+  restore: {
+    title: '恢复{{name}}？',
+    message: '这个续访已归档。恢复之前，这次探访不会出现在计划和提醒中。',
+    keep: '保持归档',
+  },
+  namesake: {
+    listed: '{{name}}（{{place}}）已在你的列表中。',
+    archived: '{{name}}（{{place}}）已在你的归档中。',
+    declined: '{{name}}（{{place}}）{{day}}拒绝了，已归档。',
+    open: '打开{{name}}',
+  },
+  calendar: {
+    add: '加入日历',
+    event: '续访',
+  },
+  reminders: {
+    category: '提醒',
+    setting: '提醒我约好的探访',
+    call: '{{time}}有一个续访',
+    morning_other: '今天约了{{count}}个续访',
+    open: '打开应用看看是谁。',
+  },
+} as const;
