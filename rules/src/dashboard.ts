@@ -4,6 +4,7 @@ import {isGoingCold, stalledTransfer, type Watched} from './concerns.ts';
 import {quietSince, statusOn} from './dormancy.ts';
 import {NO_FILTER, passesFilter, type Filter} from './filter.ts';
 import {fold} from './fold.ts';
+import {engineOrder, type NameOrder} from './nameOrder.ts';
 import type {ReturnVisit, Visit} from './entities/index.ts';
 import type {Day, Instant, Interest, Member, ProgressStage, Status, WallClock} from './model.ts';
 import {holderAt} from './sight.ts';
@@ -73,7 +74,12 @@ export function matchesFilter(
         (!area || fold(rv.area ?? '') === fold(area));
 }
 
-function areasOf(rvs: ReturnVisit[], known: string[], today: Day): Pick<Dashboard, 'areas' | 'uncoveredAreas'> {
+function areasOf(
+  rvs: ReturnVisit[],
+  known: string[],
+  today: Day,
+  compareNames: NameOrder,
+): Pick<Dashboard, 'areas' | 'uncoveredAreas'> {
   const byKey = new Map<string, AreaFigures>();
   // Folding is slow, and thousands of RVs share a few spellings.
   const bySpelling = new Map<string, AreaFigures>();
@@ -98,7 +104,7 @@ function areasOf(rvs: ReturnVisit[], known: string[], today: Day): Pick<Dashboar
   byKey.delete('');
   const areas = [...byKey.values()]
     .filter(area => area.total > 0 || listed.has(area))
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort((a, b) => compareNames(a.name, b.name));
   return {areas, uncoveredAreas: areas.filter(area => area.active === 0 && listed.has(area))};
 }
 
@@ -107,6 +113,7 @@ export function dashboardOf(
   areas: readonly string[],
   members: readonly Member[],
   {today, now}: Moment,
+  compareNames: NameOrder = engineOrder,
 ): Dashboard {
   const rvs = records.map(({rv}) => rv);
   const byInterest = {25: 0, 50: 0, 75: 0, 100: 0};
@@ -142,8 +149,8 @@ export function dashboardOf(
     byStage,
     byMember: active
       .map(member => ({member, count: held.get(member.id) ?? 0}))
-      .sort((a, b) => b.count - a.count || a.member.displayName.localeCompare(b.member.displayName)),
+      .sort((a, b) => b.count - a.count || compareNames(a.member.displayName, b.member.displayName)),
     lapsed: lapsed.sort((a, b) => (order(a) < order(b) ? -1 : 1)),
-    ...areasOf(rvs, [...areas, ...active.map(member => member.homeArea ?? '')], today),
+    ...areasOf(rvs, [...areas, ...active.map(member => member.homeArea ?? '')], today, compareNames),
   };
 }

@@ -1,5 +1,6 @@
 import {addDays, dayOf, localDay} from './days.ts';
 import type {Day, InvitationEnding, PartnerRequest} from './model.ts';
+import {engineOrder, type NameOrder} from './nameOrder.ts';
 import type {Partner} from './protocol.ts';
 
 const WEIGHTS = {distance: 0.4, overlap: 0.4, language: 0.2};
@@ -28,16 +29,16 @@ function scored({userId, displayName, availabilityKnown, ...fit}: PartnerFit): P
   return {userId, displayName, score, parts, availabilityKnown};
 }
 
-export const rankPartners = (fits: readonly PartnerFit[]): Partner[] =>
-  fits
-    .map(scored)
-    .sort(
-      (a, b) =>
-        Number(b.availabilityKnown) - Number(a.availabilityKnown) ||
-        b.score - a.score ||
-        a.displayName.localeCompare(b.displayName) ||
-        a.userId.localeCompare(b.userId),
-    );
+export const bestPartnersFirst = (partners: readonly Partner[], compareNames: NameOrder = engineOrder): Partner[] =>
+  [...partners].sort(
+    (a, b) =>
+      Number(b.availabilityKnown) - Number(a.availabilityKnown) ||
+      b.score - a.score ||
+      compareNames(a.displayName, b.displayName) ||
+      a.userId.localeCompare(b.userId),
+  );
+
+export const rankPartners = (fits: readonly PartnerFit[]): Partner[] => bestPartnersFirst(fits.map(scored));
 
 /** How long an accepted invitation that names no day counts as still to come. */
 const UNDATED_DAYS = 14;

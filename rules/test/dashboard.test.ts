@@ -144,3 +144,10 @@ test('every count is the length of the list that it opens', () => {
     {seed: 1},
   );
 });
+
+test('orders areas and members as the user’s language does', () => {
+  const people = [member('Åsa'), member('Zack')];
+  const {areas, byMember} = dashboardOf([], ['Åby', 'Zinken'], people, moment, new Intl.Collator('sv').compare);
+  expect(areas.map(({name}) => name)).toEqual(['Zinken', 'Åby']);
+  expect(byMember.map(({member}) => member.id)).toEqual(['Zack', 'Åsa']);
+});

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {rankPartners} from '../src/index.ts';
+import {bestPartnersFirst, rankPartners} from '../src/index.ts';
 
 const fit = (userId, fields = {}) => ({
   userId,
@@ -29,6 +29,15 @@ test('lists a member with no availability last, however near they live', () => {
     fit('near', {distanceKm: 1, overlap: 1}),
   ]);
   expect(ranked.map(partner => partner.userId)).toEqual(['near', 'far', 'neighbour']);
+});
+
+test('breaks a tie by name, as the user’s language orders names', () => {
+  const ranked = rankPartners([fit('Åsa'), fit('Zack'), fit('Örjan', {overlap: 1})]);
+  expect(bestPartnersFirst(ranked, new Intl.Collator('sv').compare).map(({userId}) => userId)).toEqual([
+    'Örjan',
+    'Zack',
+    'Åsa',
+  ]);
 });
 
 test('gives one order for any shuffle, and discloses no distance', () => {

@@ -2,11 +2,15 @@
 import {directed, isolate, perLanguage, t, voice} from '../i18n';
 
 const numberFormat = perLanguage(({locale}) => new Intl.NumberFormat(locale, {maximumFractionDigits: 1}));
-const collator = perLanguage(({spoken}) => new Intl.Collator(spoken, {numeric: true}));
+
+export const nameOrderIn = (language: string): Intl.Collator['compare'] =>
+  new Intl.Collator(language, {numeric: true}).compare;
+
+const nameOrder = perLanguage(({spoken}) => nameOrderIn(spoken));
 
 export const formatNumber = (number: number): string => numberFormat().format(number);
 
-export const compareNames = (a: string, b: string): number => collator().compare(a, b);
+export const compareNames = (a: string, b: string): number => nameOrder()(a, b);
 
 export const spokenLanguage = (): string => voice.getState().spoken;
 

@@ -3,6 +3,7 @@ import {useField} from 'formik';
 import type {ReactElement} from 'react';
 import {useAccount} from '../../context/SessionContext';
 import {t} from '../../i18n';
+import {compareNames} from '../../utils/words';
 import {Choices} from '../controls/Choices';
 import {TextField} from './TextField';
 
@@ -11,7 +12,7 @@ const MOST_OFFERED = 8;
 /** An area, typed or picked from the group's list. Typing narrows the list. */
 export function AreaField({name, label, hint}: {name: string; label: string; hint?: string}): ReactElement {
   const [{value}, , {setValue}] = useField<string>(name);
-  const areas = useAccount().group?.areas ?? [];
+  const areas = [...(useAccount().group?.areas ?? [])].sort(compareNames);
   const typed = fold(value);
   const chosen = areas.find(area => fold(area) === typed);
   const first = areas.slice(0, MOST_OFFERED);

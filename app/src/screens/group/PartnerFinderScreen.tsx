@@ -1,3 +1,4 @@
+import {bestPartnersFirst} from '@rvt/rules';
 import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {OnlineButton} from '../../components/controls/OnlineButton';
@@ -14,6 +15,7 @@ import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';
 import {explain} from '../../services/explain';
 import {otherMembers} from '../../utils/people';
+import {compareNames} from '../../utils/words';
 
 export function PartnerFinderScreen({route}: ScreenOf<'PartnerFinder'>): ReactElement {
   const {rvId} = route.params;
@@ -46,7 +48,7 @@ export function PartnerFinderScreen({route}: ScreenOf<'PartnerFinder'>): ReactEl
               {bestTimes.length === 0 && ` ${t('transfer.partner.noTimes')}`}
             </Text>
           </Card>
-          {partners.data.map(partner => (
+          {bestPartnersFirst(partners.data, compareNames).map(partner => (
             <PartnerCard key={partner.userId} partner={partner} record={record} />
           ))}
         </>

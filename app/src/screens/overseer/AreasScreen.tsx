@@ -10,6 +10,7 @@ import {Cluster} from '../../components/layout/Cluster';
 import {useAccount, useSession} from '../../context/SessionContext';
 import {t} from '../../i18n';
 import {GAP, themedStyles} from '../../theme';
+import {compareNames} from '../../utils/words';
 
 export function AreasScreen(): ReactElement {
   const styles = useStyles();
@@ -48,7 +49,7 @@ export function AreasScreen(): ReactElement {
       </Card>
       {listed.length > 0 && (
         <Card icon="map" title={t('overseer.areas.listed', {count: listed.length})}>
-          {listed.map(area => (
+          {[...listed].sort(compareNames).map(area => (
             <Cluster key={area} testID="area" style={styles.area}>
               <Text>{area}</Text>
               <OnlineButton

@@ -1,0 +1,4 @@
+/** The order of names differs by language, so the app passes its user's. */
+export type NameOrder = (a: string, b: string) => number;
+
+export const engineOrder: NameOrder = (a, b) => a.localeCompare(b);
