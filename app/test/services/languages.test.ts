@@ -7,6 +7,7 @@ import {learn, speak, t, tPlain} from '../../src/i18n';
 import {en} from '../../src/i18n/en';
 import {TRANSLATIONS} from '../../src/i18n/languages';
 import {findHeadings} from '../../src/services/import/sheet/headings';
+import {createDateReader} from '../../src/services/import/sheet/dates';
 import {createValueReaders} from '../../src/services/import/sheet/values';
 import {formatDay, formatTime} from '../../src/utils/dates';
 import {ordinal} from '../../src/utils/ordinal';
@@ -110,6 +111,30 @@ test('Import reads what Export wrote in any other language', () => {
   }
 });
 
+test.each([
+  ['de', ['Vorname', 'Straße', 'Handy'], 'nicht angetroffen', '9. März 2026'],
+  ['ru', ['ФИО', 'Улица', 'Сотовый'], 'не открыли', '9 марта 2026 г.'],
+  ['ar', ['صاحب البيت', 'الشارع', 'الجوال'], 'غائب', '٩ مارس ٢٠٢٦'],
+])('after a switch to %s, Import reads a sheet written by hand', async (tag, headings, outcome, day) => {
+  learn(tag, await TRANSLATIONS[tag].load());
+  speak(tag, US);
+  const readers = createValueReaders();
+  expect(findHeadings([headings]).columns).toEqual(['alias', 'locationText', 'contact']);
+  expect(readers.outcome(outcome)).toBe('not_home');
+  expect(Object.values(createDateReader('2027-01-01')(day, true))).toContain('2026-03-09');
+});
+
+test.each(all)('Import reads best times as $tag words them', ({tag, words}) => {
+  learn(tag, words);
+  speak(tag, US);
+  const {bestTimes} = createValueReaders();
+  const afternoon = words.rv.week.block.afternoon;
+  expect(bestTimes(`${weekdayName(1, 'long')} ${afternoon}`)).toMatchObject([{weekday: 1, startMin: 720}]);
+  for (const weekend of words.sheet.weekend.split(/[,，、]/)) {
+    expect(bestTimes(`${weekend} ${afternoon}`)).toMatchObject([{weekday: 6}, {weekday: 0}]);
+  }
+});
+
 describe('with only the Intl that Hermes has', () => {
   const nodeIntl = Intl;
   beforeAll(async () => {
@@ -127,6 +152,17 @@ describe('with only the Intl that Hermes has', () => {
     });
     speak('uk', US);
     expect([1, 2, 11, 21].map(count => t('list.found', {count}))).toEqual(['it', '2 few', '11 many', '21 one']);
+  });
+
+  test.each([
+    ['ru', ['21 день назад', '2 дня назад', '3 дня назад', '11 дней назад']],
+    ['ar', ['قبل 21 يومًا', 'قبل يومين', 'قبل 3 أيام', 'قبل 11 يومًا']],
+  ])('%s has its plural forms', async (tag, expected) => {
+    // The folder was loaded before the polyfill, so its own import of the rules did nothing.
+    await import(`@formatjs/intl-pluralrules/locale-data/${tag}.js?again`);
+    learn(tag, await TRANSLATIONS[tag].load());
+    speak(tag, US);
+    expect([21, 2, 3, 11].map(count => tPlain('common.day.daysAgo', {count}))).toEqual(expected);
   });
 
   test('a tag with a region finds its language’s rules', () => {

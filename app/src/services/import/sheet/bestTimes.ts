@@ -5,7 +5,25 @@ import {fillers, listed, lookUp, plain, vocabulary, weekdayWords} from './words'
 
 type Span = Omit<TimeRange, 'weekday'>;
 
-const TOKEN = /(\d\d?):(\d\d) ?- ?(\d\d?):(\d\d)|[\p{L}\p{M}]+|[^\s,./&]/gu;
+/** Chinese puts no space between words, so each of its characters is a token. */
+const TOKEN = /(\d\d?):(\d\d) ?- ?(\d\d?):(\d\d)|[\u4e00-\u9fff]|[\p{L}\p{M}]+|[^\s,./&、]/gu;
+const LONGEST_PHRASE = 4;
+
+/** Each token, with the numbers of a span of time. A known phrase, such as "fin de semana" or "après-midi", is one. */
+function tokensOf(text: string, known: Set<string>): string[][] {
+  const pieces = [...text.matchAll(TOKEN)];
+  const tokens: string[][] = [];
+  for (let at = 0; at < pieces.length;) {
+    const words = pieces.slice(at, at + LONGEST_PHRASE).map(([word]) => word);
+    const phrase = (): string => words.join('').replaceAll('-', '');
+    while (words.length > 1 && (words[0] === '-' || words.at(-1) === '-' || !known.has(phrase()))) {
+      words.pop();
+    }
+    tokens.push(words.length > 1 ? [phrase()] : pieces[at]!);
+    at += words.length;
+  }
+  return tokens;
+}
 
 /** Reads "Mon 08:00-12:00; Sat 12:00-17:00", "Mon-Fri evenings" or "weekends". Undefined if a word is not known. */
 export function createTimesReader(): (cell: string) => TimeRange[] | undefined {
@@ -18,6 +36,7 @@ export function createTimesReader(): (cell: string) => TimeRange[] | undefined {
     DAY_BLOCKS,
     ({name}, options) => `${t(`rv.week.block.${name}`, options)},${t(`sheet.dayPart.${name}`, options)}`,
   );
+  const known = new Set([...weekdays.keys(), ...groups.keys(), ...blocks.keys(), ...until, ...skipped]);
 
   return cell => {
     const ranges: TimeRange[] = [];
@@ -35,7 +54,7 @@ export function createTimesReader(): (cell: string) => TimeRange[] | undefined {
       [days, spans] = [[], []];
     }
 
-    for (const [token, ...clock] of plain(cell.replaceAll('\n', ';')).matchAll(TOKEN)) {
+    for (const [token = '', ...clock] of tokensOf(plain(cell.replaceAll('\n', ';')), known)) {
       const [startHour, startMinute, endHour, endMinute] = clock.map(Number) as [number, number, number, number];
       const span = clock[0]
         ? {startMin: startHour * 60 + startMinute, endMin: endHour * 60 + endMinute}

@@ -52,11 +52,14 @@ export const fillers = (): Set<string> => new Set(listed(options => t('sheet.fil
 /** The names of months or weekdays, long and short, for the days given. */
 function calendarWords(part: 'month' | 'weekday', days: Date[], languages: string[]): Map<string, number> {
   const format = memoize((lng: string) =>
-    (['long', 'short'] as const).map(width => new Intl.DateTimeFormat(lng, {[part]: width, timeZone: 'UTC'})),
+    // Beside a day's number a month can take another form: "март", but "9 марта".
+    [{[part]: 'long'}, {[part]: 'short'}, ...(part === 'month' ? [{day: 'numeric', month: 'long'} as const] : [])].map(
+      fields => new Intl.DateTimeFormat(lng, {...fields, timeZone: 'UTC'}),
+    ),
   );
   const say = (index: number, {lng}: {lng: string}): string =>
     format(lng)
-      .map(each => each.format(days[index]))
+      .map(each => each.format(days[index]).replace(/^\d+\.?\s(\S+\s)?|\s\d+$/, ''))
       .join();
   return vocabulary([...days.keys()], say, [...languages, 'en-GB']);
 }
