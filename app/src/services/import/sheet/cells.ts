@@ -4,6 +4,8 @@ import {checkCells} from '../refusal';
 import {isoDateText, plainNumber, type NumberStyle} from './numberStyles';
 import {walkXml, type Attributes} from './xml';
 
+const LETTER_A = 65;
+
 export interface Lookups {
   strings: string[];
   styles: NumberStyle[];
@@ -54,8 +56,13 @@ function textOf(
   }
 }
 
-const columnOf = (address: string): number =>
-  [...address.replace(/\d+$/, '')].reduce((column, letter) => column * 26 + parseInt(letter, 36) - 9, 0);
+function columnOf(address: string): number {
+  let column = 0;
+  for (let at = 0; address.charCodeAt(at) >= LETTER_A; at++) {
+    column = column * 26 + address.charCodeAt(at) - LETTER_A + 1;
+  }
+  return column;
+}
 
 /** Every row is as wide as the widest. A row or cell that states no address follows the one before it. */
 export async function rowsIn(xml: string, lookups: Lookups): Promise<string[][]> {
