@@ -76,7 +76,7 @@ export const account = {
     anyway: '仍然退出',
     others: '退出其他设备',
     othersTitle: '退出其他设备？',
-    othersMessage: '这部设备保持登录。之后仍可清除其他设备的数据。',
+    othersMessage: '这部设备保持登录。之后仍可清除其他设备上的记录。',
     othersAction: '全部退出',
     othersDone: '其他设备已退出登录。',
   },
@@ -102,14 +102,14 @@ export const account = {
     midTransfer: {
       title: '取消转交并全部删除？',
       message: '这些续访正在转交，也会被删除：{{aliases}}。无法撤销。',
-      action: '取消转交并删除',
+      action: '仍然删除',
     },
   },
   privacy: {
     title: '隐私',
     visits: {
       title: '你的续访',
-      text: '只有你、小组监督和替你代管的传道员能看到，小组里其他人看不到。每个续访的“谁能看到”都列出了这些人。',
+      text: '你、小组监督和替你代管的传道员能看到，小组里其他人看不到。每个续访的“谁能看到”都列出了这些人。',
     },
     requests: {
       title: '转交和同伴',
@@ -125,7 +125,7 @@ export const account = {
     },
     limits: {
       title: '应用无法防止的事',
-      text: '服务器负责人能读取数据库和备份。一直离线的手机会保留原有数据，无法清除。锁屏密码只遮住画面，并不加密。打开地图时，地图公司会知道你看了哪些街道。',
+      text: '服务器负责人能读取数据库和备份。一直离线的手机会保留原有数据，无法清除。应用密码只遮住画面，并不加密。打开地图时，地图公司会知道你看了哪些街道。',
     },
   },
   moreLanguages: {

@@ -11,7 +11,7 @@ export const common = {
   showMore: '显示更多（{{count}}）',
   loading: '加载中',
   you: '你',
-  formerMember: '前成员',
+  formerMember: '前小组成员',
   didNotWork: '没有成功',
   listSeparator: '、',
   labelled: '{{label}}：{{value}}',
@@ -21,7 +21,7 @@ export const common = {
     message: '记录没有丢失。如果手机空间已满，请腾出空间再试。',
   },
   failure: {
-    unreachable: '可能没有网络，或服务器已停止。请稍后再试。',
+    unreachable: '可能没有网络，或服务器出了故障。请稍后再试。',
     refused: '服务器没有接受。',
     storage: '手机无法保存，可能空间已满。请腾出空间再试。',
     unexpected: '出了点问题，请再试一次。',
@@ -59,7 +59,7 @@ export const common = {
   },
   status: {
     active: '活跃',
-    dormant: '搁置',
+    dormant: '久未见面',
     inactive: '中断',
     archived: '已归档',
   },

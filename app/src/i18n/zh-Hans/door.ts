@@ -17,7 +17,7 @@ export const door = {
       none: '未约下次探访',
       upcoming: '下次 · {{when}}',
       today: '下次 · {{when}}',
-      overdue: '已过期 · {{when}}',
+      overdue: '已逾期 · {{when}}',
     },
     whileArchived: '下次 · {{when}}（恢复后）',
     more: '更多操作',

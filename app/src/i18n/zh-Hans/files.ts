@@ -11,7 +11,7 @@ export const files = {
     template: '获取空白表格',
     reading: '读取中…',
     preview: '预览',
-    new: '新的人',
+    new: '要添加的人',
     here: '已有的人',
     visits: '新的探访',
     deleted: '你删除过，不会导入',

@@ -2,7 +2,7 @@ export const inbox = {
   title: '消息',
   empty: {
     title: '没有消息',
-    message: '转交、同伴邀请和久未探访的提醒会显示在这里。',
+    message: '转交、同伴邀请和久未见面的提醒会显示在这里。',
   },
   section: {
     yourMove: '等你处理',
@@ -16,7 +16,7 @@ export const inbox = {
     suggested: '转交建议',
   },
   lapse: {
-    dormant_other: '{{count}}个搁置的续访',
+    dormant_other: '{{count}}个久未见面的续访',
     inactive_other: '{{count}}个中断的续访',
     mine_other: '已有{{count}}天没见到。',
     theirs_other: '已有{{count}}天没见到。由{{name}}照顾。',

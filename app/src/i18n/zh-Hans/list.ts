@@ -46,8 +46,8 @@ export const list = {
     due: {
       none: '未约下次探访',
       upcoming: '下次：{{when}}',
-      today: '约在{{when}}',
-      overdue: '已过期：{{when}}',
+      today: '已约：{{when}}',
+      overdue: '已逾期：{{when}}',
     },
     lentTo: '由{{name}}代管',
     heldFor: '替{{name}}代管',
@@ -65,7 +65,7 @@ export const list = {
     title: '排序',
     label: '按{{sort}}排序',
     name: {
-      priority: '优先',
+      priority: '优先分',
       interest: '兴趣',
       nextVisit: '下次探访',
       name: '名字',

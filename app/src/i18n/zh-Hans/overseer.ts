@@ -8,7 +8,7 @@ export const overseer = {
   byInterest: '按兴趣',
   level: '{{interest}}%\n{{word}}',
   byStatus: '按状态',
-  lapsed: '搁置和中断',
+  lapsed: '久未见面和中断',
   lapsedLine_other: '{{count}}天没见到',
   lapsedAll: '查看全部{{count}}个',
   lapsedNone: '没有。没有人满30天未见到。',
@@ -19,7 +19,7 @@ export const overseer = {
     none: '没有。兴趣高的人都有跟进，转交没有停滞，每个地区都有活跃的续访。',
   },
   pick: {
-    cold: '兴趣高，久未见到',
+    cold: '兴趣高，待跟进',
     stalled: '停滞的转交',
     uncovered: '没有活跃续访的地区',
     studies: '本月的圣经课程',

@@ -19,7 +19,7 @@ export const plan = {
   },
   section: {
     booked: '已约好',
-    overdue: '已过期',
+    overdue: '已逾期',
     suggested: '优先探访',
     visited: '已探访',
   },

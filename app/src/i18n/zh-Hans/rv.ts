@@ -66,7 +66,7 @@ export const rv = {
     stage: '{{stage}}（{{step}}/{{steps}}）',
     archive: '归档',
     restore: '恢复',
-    deleteTitle: '删除{{alias}}？',
+    deleteTitle: '删除{{alias}}的记录？',
     deleteMessage: '这个续访连同探访和笔记都会删除，所有人都看不到。想保留记录，请改用归档。',
     transferOpenTitle: '正在转交',
     cancelFirst: '请先取消转交，才能归档或删除这个续访。',

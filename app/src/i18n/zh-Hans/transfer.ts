@@ -24,7 +24,7 @@ export const transfer = {
       onlooker: '有人建议转交给{{to}}。{{from}}同意前不会改变。',
     },
     proposed: {
-      sender_other: '你已请{{to}}接手。对方接受后，由你介绍给住户。',
+      sender_other: '你已请{{to}}接手。对方接受后，由你把对方介绍给住户。',
       recipient_single: '{{from}}请你接手一个续访。你接受后，对方会把你介绍给住户。',
       recipient_other: '{{from}}请你接手这些续访。你接受后，对方会把你介绍给每位住户。',
       onlooker_other: '{{from}}已请{{to}}接手。接受后，下一步是介绍。',
@@ -150,7 +150,7 @@ export const transfer = {
     send_single: '发送',
     send_other: '发送（{{count}}）',
     intro: {
-      single: '请别人接手这个续访。对方接受后，由你介绍给{{alias}}，之后记录才会转过去。',
+      single: '请别人接手这个续访。对方接受后，由你把对方介绍给{{alias}}，之后记录才会转过去。',
       several: '请别人接手这些续访。每次上门介绍之后，那条记录才会转过去。',
     },
     suggestIntro: {
