@@ -8,8 +8,12 @@ test('the language follows the phone, is changed without losing typed text, and 
   await expect(page.getByTestId('send-code')).toHaveText(ARABIC);
   await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
   await expectNothingCutOff(page);
-  const loaded = await page.evaluate(() => performance.getEntries().map(({name}) => name));
-  expect(loaded.flatMap(name => /language-(.+)-\w+\.json/.exec(name)?.[1] ?? [])).toEqual(['ar']);
+  const loaded: PerformanceResourceTiming[] = await page.evaluate(() =>
+    performance.getEntries().map(each => each.toJSON()),
+  );
+  expect(loaded.flatMap(({name}) => /assets\/(?:language-)?(\w\w)-/.exec(name)?.[1] ?? [])).toEqual(['ar']);
+  // Arabic has the largest catalogue.
+  expect(loaded.reduce((sum, {encodedBodySize = 0}) => sum + encodedBodySize, 0)).toBeLessThan(350_000);
 
   await page.getByTestId('email').fill('ana@example.org');
   await picker.selectOption('en');

@@ -1,5 +1,6 @@
 import {createInstance, type TOptions} from 'i18next';
-import {en} from './en';
+import type {en} from './en';
+import {englishAtStart, loadEnglish} from './english';
 import type {Region} from './types';
 
 declare module 'i18next' {
@@ -45,7 +46,7 @@ const i18n = createInstance();
 void i18n.init({
   lng: 'en',
   fallbackLng: 'en',
-  resources: {en: {translation: en}},
+  resources: {en: {translation: englishAtStart}},
   initAsync: false,
   // React escapes what it shows, and a user's text must never be read as a template.
   interpolation: {escape: value => isolate(String(value)), skipOnVariables: true},
@@ -67,6 +68,8 @@ export const tPlain = ((key: string, options?: TOptions) =>
 export function learn(language: string, words: object): void {
   i18n.addResourceBundle(language, 'translation', {...words}, true, true);
 }
+
+export const learnEnglish = async (): Promise<void> => learn('en', await loadEnglish());
 
 export function speak(language: string, {code, uses24HourClock}: Region, spoken = language): void {
   const next: Voice = {

@@ -3,7 +3,7 @@ import type {Language} from './types';
 /** One line for each language besides English. The browser's build turns each into a file of its own. */
 export const TRANSLATIONS: Record<string, Language> = {
   es: {name: 'Español', load: () => import('./es')},
-  'pt-BR': {name: 'Português (Brasil)', load: () => import('./pt-BR')},
+  'pt-BR': {name: 'Português', load: () => import('./pt-BR')},
   fr: {name: 'Français', load: () => import('./fr')},
   de: {name: 'Deutsch', load: () => import('./de')},
   ru: {name: 'Русский', load: () => import('./ru')},

@@ -1,4 +1,5 @@
 import files from 'virtual:languages';
+import {learnEnglish} from '.';
 import type {Language} from './types';
 
 /** The words of each language that has been used here, for a start with no network. */
@@ -8,8 +9,8 @@ async function fetchWords(tag: string, url: string): Promise<object> {
     const older = await cache.keys();
     await cache.add(url).then(
       () => Promise.all(older.map(request => cache.delete(request))),
-      // After an update with no network, the last release's words serve.
-      () => undefined,
+      // After an update with no network, the last release's words serve, and English fills their gaps.
+      learnEnglish,
     );
   }
   const [kept] = await cache.matchAll();

@@ -1,6 +1,6 @@
 /** Which language the app speaks: the one that was chosen on this device, or else the phone's. */
 import {bestLanguage} from '@rvt/rules';
-import {learn, speak, voice} from '../i18n';
+import {learn, learnEnglish, speak, voice} from '../i18n';
 import {TRANSLATIONS} from '../i18n/languages';
 import {showLanguage} from './platform/direction';
 import {languageTags, region, uses24HourClock} from './platform/locale';
@@ -17,7 +17,9 @@ export async function switchLanguage(choice: string): Promise<void> {
   const wanted = choice === 'system' ? languageTags() : [choice];
   const language = bestLanguage(wanted, Object.keys(LANGUAGE_NAMES));
   latest = language;
-  if (language !== 'en' && language !== voice.getState().language) {
+  if (language === 'en') {
+    await learnEnglish();
+  } else if (language !== voice.getState().language) {
     learn(language, await TRANSLATIONS[language]!.load());
   }
   if (language === latest) {

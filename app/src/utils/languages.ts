@@ -1,10 +1,6 @@
 import ISO6391 from 'iso-639-1';
 import {perLanguage, t} from '../i18n';
-import {en} from '../i18n/en';
 import {compareNames} from './words';
-
-// Sign languages and a few widely spoken ones have no two-letter code.
-const MORE = Object.keys(en.account.moreLanguages) as (keyof typeof en.account.moreLanguages)[];
 
 /** Hermes cannot name languages, so each translation has its own list. */
 const names = perLanguage(
@@ -13,7 +9,8 @@ const names = perLanguage(
       ...ISO6391.getAllCodes().map(
         code => [code, t(`languageNames.${code}`, {defaultValue: ISO6391.getName(code)})] as const,
       ),
-      ...MORE.map(code => [code, t(`account.moreLanguages.${code}`)] as const),
+      // Sign languages and a few widely spoken ones have no two-letter code.
+      ...Object.entries(t('account.moreLanguages', {returnObjects: true})),
     ]),
 );
 

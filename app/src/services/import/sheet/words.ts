@@ -2,9 +2,10 @@
 import {asciiDigits, fold} from '@rvt/rules';
 import memoize from 'lodash/memoize';
 import {learn, t, voice} from '../../../i18n';
+import {en} from '../../../i18n/en';
 import {SHEET_WORDS} from './otherLanguages';
 
-Object.entries(SHEET_WORDS).forEach(([language, words]) => learn(language, words));
+Object.entries({en, ...SHEET_WORDS}).forEach(([language, words]) => learn(language, words));
 
 /** What people write by hand is in the app's language or in English. */
 const ownLanguages = (): string[] => [...new Set([voice.getState().language, 'en'])];
