@@ -83,7 +83,7 @@ describePostgres('two processes on a PostgreSQL database whose owner is not a su
     expect(await runCommand(['backup', file], env)).toMatchObject({status: 0});
     expect(await runCommand([], target)).toMatchObject({status: 1, stderr: expect.stringMatching(/^.*rv_member.*\n$/)});
     await queryAt(cluster.url, 'GRANT rv_member TO plain');
-    expect(await runCommand(['restore', file], target)).toMatchObject({status: 0, stderr: ''});
+    expect(await runCommand(['restore', '--move', file], target)).toMatchObject({status: 0, stderr: ''});
     const copy = await startCommand(target);
     expect(await rvIds(bearer(copy.url, ann.accessToken)).finally(copy.stop)).toEqual(await rvIds(ann));
   });

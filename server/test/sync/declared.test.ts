@@ -86,7 +86,9 @@ onEachEngine(world => {
     await dump(world.server().database, createWriteStream(file));
     const restored = await openTestDatabase(world.server().databaseUrl ? 'postgres' : 'embedded');
     const pullFrom = async database => {
-      const [{pull}] = await database.asMember(admin.id)(query => query('SELECT app.pull(NULL)::json AS pull'));
+      const [{pull}] = await database.asMember(admin.id)(query =>
+        query('SELECT app.pull(NULL, 1000000)::json AS pull'),
+      );
       return ENTITY_NAMES.map(entity => new Set(entity === 'user' ? [pull.me] : pull[`${entity}s`]));
     };
     try {
