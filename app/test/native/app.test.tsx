@@ -136,9 +136,10 @@ test('a visit is logged through the phone’s own picker and calendar', async ()
 
 test('each Inbox item is announced once, in no householder’s words, and a tap opens the Inbox', async () => {
   await signIn(DEMO_SIGN_IN.email);
-  const unread = unreadCount();
-  expect(unread).toBeGreaterThan(3);
-  await waitFor(() => expect(phone.raised).toHaveLength(unread));
+  // The dormant and the inactive are two items, and share one notification.
+  const announced = unreadCount() - 1;
+  expect(announced).toBeGreaterThan(3);
+  await waitFor(() => expect(phone.raised).toHaveLength(announced));
   expect(phone.timesAsked).toBe(1);
   for (const {rv} of records()) {
     expect(JSON.stringify(phone.raised)).not.toContain(rv.alias);
@@ -152,7 +153,7 @@ test('each Inbox item is announced once, in no householder’s words, and a tap 
   await act(phone.tap);
   await waitFor(() => expect(inboxTab()).toBeSelected());
   await waitFor(() => expect(phone.tray).toEqual([]));
-  expect(phone.raised).toHaveLength(unread);
+  expect(phone.raised).toHaveLength(announced);
 });
 
 test('a tap that starts the app opens the Inbox, however the phone delivers it', async () => {
