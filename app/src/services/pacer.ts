@@ -1,4 +1,5 @@
-const SLICE_MS = 25;
+/** Under the 50 ms at which a tap feels late. Each pause costs a browser 4 ms or more. */
+const SLICE_MS = 40;
 
 export const nextTurn = (): Promise<void> => new Promise(resolve => setTimeout(resolve));
 

@@ -26,13 +26,17 @@ export async function walkXml(xml: string, {open, text, close}: Visitor): Promis
   const path: string[] = [];
   const parser = new Parser();
   parser.on('openTag', (name, rawAttributes, decode) => {
-    const raw = rawAttributes();
-    const attributes: Attributes = {};
-    for (const key in raw) {
-      attributes[localName(key)] = decoded(raw[key]!, decode);
+    // Mended in place, since a sheet has a tag for every cell and few of them need it.
+    const attributes = rawAttributes();
+    for (const key in attributes) {
+      const value = attributes[key]!;
+      if (key.includes(':') || value.includes('&')) {
+        attributes[localName(key)] = decoded(value, decode);
+      }
     }
-    open?.(localName(name), attributes, path);
-    path.push(localName(name));
+    const local = localName(name);
+    open?.(local, attributes, path);
+    path.push(local);
   });
   parser.on('text', (raw, decode) => text?.(decoded(raw, decode), path));
   parser.on('cdata', raw => text?.(raw, path));
