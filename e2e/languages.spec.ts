@@ -22,6 +22,10 @@ test('the language follows the phone, is changed without losing typed text, and 
   await expect(page.getByTestId('email')).toHaveValue('ana@example.org');
   await page.reload();
   await expect(picker).toHaveValue('en');
+  const second = await page.context().newPage();
+  await second.goto(world.server.url);
+  await expect(second.getByRole('main')).toContainText('already open in another tab');
+  await second.close();
 
   await page.evaluate(() => navigator.serviceWorker.ready);
   await page.context().setOffline(true);

@@ -70,8 +70,17 @@ test('signing in with no connection says so and keeps the address', async ({worl
   await expect(page.getByTestId('email')).toHaveValue('ann@example.org');
 });
 
-test('an unfinished profile leads back to setup, and a finished one never does', async ({world}) => {
+test('an unfinished profile leads back to setup, and the browser’s Back undoes one step', async ({world}) => {
   const page = await world.newPhone();
+  const pressBack = async (depthAfter: number) => {
+    await page.goBack();
+    await page.waitForFunction(depth => history.state.depth === depth, depthAfter);
+  };
+  await page.getByTestId('email').fill('mistyped@example.org');
+  await page.getByTestId('send-code').click();
+  await page.getByTestId('code').waitFor();
+  await pressBack(0);
+  await expect(page.getByTestId('email')).toHaveValue('mistyped@example.org');
   await world.signIn(page, 'omar@example.org');
   await page.getByTestId('display-name').waitFor();
   await page.reload();
@@ -82,10 +91,24 @@ test('an unfinished profile leads back to setup, and a finished one never does',
   await page.getByTestId('save').click();
   await button(page, 'Join a group with a code').click();
   await page.getByTestId('join-code-input').waitFor();
-  await page.goBack();
-  await expect(shown(page, 'No return visits yet')).toBeVisible();
+  await pressBack(1);
+  await expect(shown(page, 'Are you in a group?')).toBeVisible();
+  await pressBack(1);
+  await expect(page.getByTestId('display-name')).toHaveValue('Omar');
+  await page.getByTestId('save').click();
+  await button(page, 'Go on alone for now').click();
+
+  await page.getByTestId('tab-profile').click();
+  await button(page, 'Sign out').click();
+  await pressBack(1);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.getByTestId('open-group').click();
   await page.reload();
   await expect(shown(page, 'No return visits yet')).toBeVisible();
+  // Nothing that was open before the reload stands between the list and the way out.
+  await page.waitForFunction(() => history.state.depth === 0);
+  await page.goBack();
+  expect(page.url()).toBe('about:blank');
 });
 
 test('the demo tells its sample address and code, and they work', async ({browser}) => {

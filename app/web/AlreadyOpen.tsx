@@ -6,9 +6,9 @@ import {t} from '../src/i18n';
 import {GAP, SchemeContext} from '../src/theme';
 import {PALETTES} from '../src/theme/colors';
 
-/** Follows the system's scheme, because the user's own choice is in the store that the other tab holds. */
-export function AlreadyOpen(): ReactElement {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+export function AlreadyOpen({appearance = 'system'}: {appearance?: unknown}): ReactElement {
+  const system = useColorScheme();
+  const scheme = (appearance === 'system' ? system : appearance) === 'dark' ? 'dark' : 'light';
   return (
     <SchemeContext value={scheme}>
       <View role="main" style={[styles.page, {backgroundColor: PALETTES[scheme].ground}]}>

@@ -1,6 +1,7 @@
 import {createRoot} from 'react-dom/client';
 import 'virtual:icon-font.css';
 import App from '../App';
+import {peekAtPreferences} from '../src/services';
 import {resumeLanguage} from '../src/services/language';
 import {AlreadyOpen} from './AlreadyOpen';
 import {askForTurn, takeTurn} from './turns';
@@ -29,9 +30,9 @@ void navigator.locks.request(STORE_LOCK, {ifAvailable: true}, async lock => {
   if (lock) {
     return runApp();
   }
-  // The choice of language is in the store, which belongs to the other tab.
-  await resumeLanguage('system');
-  root.render(<AlreadyOpen />);
+  const chosen = await peekAtPreferences().catch(() => undefined);
+  await resumeLanguage(chosen?.language);
+  root.render(<AlreadyOpen appearance={chosen?.appearance} />);
   askForTurn();
   return navigator.locks.request(STORE_LOCK, runApp);
 });

@@ -13,15 +13,23 @@ import {foreground} from './platform/foreground';
 import {keychain} from './platform/keychain';
 import {connected, fixedServerUrl} from './platform/network';
 import {newId} from './platform/newId';
+import {createDisk} from './storage/disk';
+import {PREFERENCES_KEY} from './storage/preferences';
 
 export {fixedServerUrl, newId};
+
+const storage = createAsyncStorage('return-visits');
+
+/** For a browser tab that may read the store but not open it, since another tab has. */
+export const peekAtPreferences = (): Promise<Record<string, unknown> | undefined> =>
+  createDisk(storage).get(PREFERENCES_KEY);
 
 const http = axios.create();
 // The sign-in email is written in this language.
 http.interceptors.request.use(request => (request.headers.set('Accept-Language', voice.getState().language), request));
 
 export const client: Client = createClient({
-  storage: createAsyncStorage('return-visits'),
+  storage,
   keychain,
   http,
   connected,

@@ -43,3 +43,10 @@ export interface Platform {
   /** Loads the stored choice of language, before a screen or a notification needs words. */
   resumeLanguage?: (choice: unknown) => Promise<void>;
 }
+
+/** The open screens, as the Back button sees them. */
+export interface Screens {
+  /** How many times Back can be pressed before it leaves the app. */
+  depth: () => number;
+  goBack: () => void;
+}

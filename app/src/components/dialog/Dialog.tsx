@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useCovered} from '../../context/CoveredContext';
+import {useBackButton} from '../../hooks/useBackButton';
 import {usePostponeUpdate} from '../../hooks/usePostponeUpdate';
 import {GAP, RADIUS, themedStyles} from '../../theme';
 import {Text} from '../display/Text';
@@ -17,8 +18,10 @@ export function Dialog({title, onClose, children}: Props): ReactElement | null {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
   usePostponeUpdate();
+  const covered = useCovered();
+  useBackButton(covered ? undefined : onClose);
   // A modal would stand in front of the lock.
-  if (useCovered()) {
+  if (covered) {
     return null;
   }
   return (

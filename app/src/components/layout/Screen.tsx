@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode, Ref} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useHardwareBack} from '../../hooks/useHardwareBack';
+import {useBackButton} from '../../hooks/useBackButton';
 import {t} from '../../i18n';
 import {GAP, MAX_WIDTH, themedStyles} from '../../theme';
 import {IconButton} from '../controls/IconButton';
@@ -47,7 +47,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const sides = {paddingLeft: insets.left, paddingRight: insets.right};
   const canGoBack = onBack !== undefined || (!inTab && navigation.canGoBack());
-  useHardwareBack(onBack);
+  useBackButton(onBack);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View role="banner" style={[styles.header, sides, {paddingTop: insets.top}]}>

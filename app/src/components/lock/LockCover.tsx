@@ -1,10 +1,10 @@
 import {useEffect, type ReactElement} from 'react';
-import {BackHandler, Keyboard, ScrollView, StyleSheet, View} from 'react-native';
+import {BackHandler, Keyboard, Platform, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useObservable} from '../../context/ClientContext';
 import {CoveredContext} from '../../context/CoveredContext';
 import {useSession} from '../../context/SessionContext';
-import {useHardwareBack} from '../../hooks/useHardwareBack';
+import {useBackButton} from '../../hooks/useBackButton';
 import {usePostponeUpdate} from '../../hooks/usePostponeUpdate';
 import {t} from '../../i18n';
 import {GAP, MAX_WIDTH, themedStyles} from '../../theme';
@@ -18,7 +18,7 @@ export function LockCover(): ReactElement {
   const {top, bottom} = useSafeAreaInsets();
   const {lock} = useSession();
   const {biometrics} = useObservable(lock);
-  useHardwareBack(BackHandler.exitApp);
+  useBackButton(Platform.OS === 'android' ? BackHandler.exitApp : undefined);
   // The user may be away reading the code that clears their PIN.
   usePostponeUpdate();
   useEffect(() => {

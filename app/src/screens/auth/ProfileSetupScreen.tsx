@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
 import {Button} from '../../components/controls/Button';
 import {EmptyState} from '../../components/display/EmptyState';
@@ -16,15 +17,17 @@ export function ProfileSetupScreen({navigation}: ScreenOf<'ProfileSetup'>): Reac
   const serverUrl = useServerUrl();
   const [invitation, setInvitation] = useInvitation();
   const [mayJoin] = useState(!hasGroup(account));
-  const [step, setStep] = useState<'details' | 'group' | 'over'>(account.me.displayName === '' ? 'details' : 'over');
-  // A browser's history can still hold this screen after setup.
+  const [step, setStep] = useState<'details' | 'group' | 'over'>('details');
+  const isOver = step === 'over' || (step === 'group' && hasGroup(account));
+  // The form that joins or creates a group stands over this screen, so that Back returns to the question.
+  const isInFront = useIsFocused();
   useEffect(() => {
-    if (step === 'over') {
+    if (isOver && isInFront) {
       navigation.replace('Tabs');
     }
-  }, [step, navigation]);
+  }, [isOver, isInFront, navigation]);
 
-  if (step === 'over') {
+  if (isOver) {
     return null;
   }
   if (mayJoin && invitation?.serverUrl === serverUrl) {
@@ -37,12 +40,9 @@ export function ProfileSetupScreen({navigation}: ScreenOf<'ProfileSetup'>): Reac
   if (step === 'details') {
     return <ProfileForm first onSaved={() => setStep('group')} />;
   }
-  const openGroupForm = (mode: 'create' | 'join'): void => {
-    navigation.replace('Tabs');
-    navigation.navigate('GroupForm', {mode});
-  };
+  const openGroupForm = (mode: 'create' | 'join'): void => navigation.navigate('GroupForm', {mode});
   return (
-    <Screen title={t('account.setup.title')} onBack={() => setStep('details')}>
+    <Screen title={t('account.setup.title')} onBack={isInFront ? () => setStep('details') : undefined}>
       <EmptyState icon="groups" title={t('account.setup.question')} message={t('account.setup.why')}>
         <Button title={t('account.setup.join')} onPress={() => openGroupForm('join')} />
         <Button kind="outline" title={t('account.setup.create')} onPress={() => openGroupForm('create')} />
