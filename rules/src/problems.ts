@@ -20,7 +20,7 @@ export const PROBLEMS = {
     pin: 'A pin needs both its latitude and its longitude.',
     code: 'The code has six digits.',
     join_code: 'A join code has eight letters and digits.',
-    end_date: 'A permanent transfer has no end date.',
+    end_date: 'A permanent transfer has no last day.',
     server_url: 'The server’s address must look like visits.example.org.',
     op: 'A phone cannot {{op}} this kind of record.',
     range: 'A value is out of range.',
@@ -72,19 +72,19 @@ export const PROBLEMS = {
   mail_failed: 'The email could not be sent. Check the address, or try again later.',
 
   not_found: {
-    record: 'This record no longer exists, or is not shared with you.',
+    record: 'This no longer exists, or is not shared with you.',
     address: 'There is nothing at this address.',
   },
   forbidden: {
     action: 'You are not allowed to do that.',
-    change: 'You can read this record, but this change is not yours to make.',
-    archive: 'Only its owner can archive or restore a return visit.',
+    change: 'You can read this, but the change is not yours to make.',
+    archive: 'Only its owner can archive or unarchive a return visit.',
     admin: "Only the group's admin can do this.",
     join_code: "Only the group's admin can renew its join code.",
     areas: "Only a group's overseers can change its areas.",
     transfer: 'Only its owner can transfer a return visit.',
     transfer_step: 'This step of the transfer is not yours to take.',
-    find_partner: 'Only its owner or holder can find a partner for a return visit.',
+    find_partner: 'Only its owner, or whoever has it on loan, can find a partner for a return visit.',
     answer: 'Only the person who was invited can answer.',
     withdraw: 'Only its sender can withdraw or move an invitation.',
   },
@@ -93,7 +93,7 @@ export const PROBLEMS = {
     visits: 'A return visit can hold up to {{limit, number}} visits. Delete an old one first.',
     notes: 'A return visit can hold up to {{limit, number}} notes. Delete an old one first.',
     areas: 'A group can list up to {{limit, number}} areas. Remove one first.',
-    crossed: 'A record can hold up to {{limit, number}} other versions of its text. Settle those first.',
+    crossed: 'Up to {{limit, number}} other versions of a text can be kept. Settle those first.',
     free_times: 'A week can hold up to {{limit, number}} free times. Remove one first.',
     transfers: 'You can propose up to {{limit, number}} transfers for one return visit.',
     invitations: 'You can send up to {{limit, number}} invitations for one return visit.',
@@ -101,7 +101,7 @@ export const PROBLEMS = {
   stale_delete: 'This was not deleted, because something has been added or changed since.',
   in_the_future: 'A visit cannot be in the future. Check its date.',
   in_the_past: 'That day has passed. Choose today or a later day.',
-  archived: 'This return visit is archived. Its owner must restore it first.',
+  archived: 'This return visit is archived. Its owner must unarchive it first.',
 
   unknown_join_code: 'No group has this code. Check it with the admin.',
   already_in_group: {
@@ -122,7 +122,7 @@ export const PROBLEMS = {
     suggestion: 'The owner has not approved this suggestion yet.',
   },
 
-  out_of_range: 'Choose an end date after today and at most {{limit}} days away.',
+  out_of_range: 'Choose a last day after today and at most {{limit}} days away.',
   transfer_open: {
     return_visit: 'This return visit has an open transfer. Cancel it or end the loan first.',
     account: 'Some of your return visits are being transferred. Finish those transfers, or agree to cancel them.',

@@ -1,7 +1,7 @@
 // Written by `npm run generate` from app/src/i18n.
 // prettier-ignore
 export const MAIL_WORDS: Record<string, {subject: string; text: string}> = {
-  "en": {"subject":"Your sign-in code for Return Visit Tracker","text":"Your sign-in code is {{code}}.\n\nIt works once, for {{minutes}} minutes.\nIf you did not ask for it, you can ignore this email.\n"},
+  "en": {"subject":"Your sign-in code for Return Visits","text":"Your sign-in code is {{code}}.\n\nIt works once, for {{minutes}} minutes.\nIf you did not ask for it, you can ignore this email.\n"},
   "es": {"subject":"Su código para entrar en Revisitas","text":"Su código para entrar es {{code}}.\n\nSirve una sola vez, durante {{minutes}} minutos.\nSi no lo pidió, puede ignorar este correo.\n"},
   "pt-BR": {"subject":"Seu código para entrar no app Revisitas","text":"Seu código para entrar é {{code}}.\n\nEle vale uma vez, por {{minutes}} minutos.\nSe você não pediu, pode ignorar este e-mail.\n"},
   "fr": {"subject":"Votre code de connexion à « Mes visites »","text":"Votre code de connexion est {{code}}.\n\nIl sert une seule fois, pendant {{minutes}} minutes.\nSi vous ne l’avez pas demandé, ignorez cet e-mail.\n"},

@@ -17,7 +17,7 @@ export const common = {
   labelled: '{{label}}: {{value}}',
   needsConnection: '{{title}} (يلزم اتصال)',
   unreadable: {
-    title: 'تعذّر فتح سجلاتك',
+    title: 'تعذّر فتح زياراتك المكررة',
     message: 'لم يضِع شيء. إن كانت ذاكرة الهاتف ممتلئة، فأفرغ بعض المساحة وحاول مجددًا.',
   },
   failure: {

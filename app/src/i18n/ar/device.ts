@@ -1,6 +1,6 @@
 export const device = {
   pin: {
-    label: 'الموقع',
+    label: 'الموقع على الخريطة',
     none: 'لا موقع بعد',
     remove: 'إزالة الموقع',
     locate: 'استعمل موقعي',

@@ -19,12 +19,12 @@ export const door = {
       today: 'المرة التالية · {{when}}',
       overdue: 'متأخرة منذ {{when}}',
     },
-    whileArchived: 'المرة التالية · {{when}}، بعد الاستعادة',
+    whileArchived: 'المرة التالية · {{when}}، بعد إلغاء الأرشفة',
     more: 'خيارات أخرى',
     copyAddress: 'نسخ العنوان',
     copied: 'تم النسخ',
     text: 'رسالة إلى {{number}}',
-    cannotText: 'هذا الجهاز لا يرسل رسائل نصية.',
+    cannotText: 'لا يمكن إرسال رسائل نصية من هنا.',
   },
   pattern: {
     morning_zero: 'صباح {{weekday}}: تم اللقاء {{count}} مرة',
@@ -64,8 +64,8 @@ export const door = {
     pick: 'اختر يومًا',
   },
   restore: {
-    title: 'استعادة {{name}}؟',
-    message: 'السجل مؤرشف، فلن تظهر هذه الزيارة في خطتك أو تذكيراتك حتى تستعيده.',
+    title: 'إلغاء أرشفة {{name}}؟',
+    message: 'ما دامت الزيارة المكررة مؤرشفة، لن تظهر هذه الزيارة في خطتك أو تذكيراتك.',
     keep: 'إبقاء في الأرشيف',
   },
   namesake: {

@@ -38,7 +38,7 @@ export const list = {
     },
     nextVisit: {
       dated: '{{place}} في قائمتك حسب الزيارة التالية: {{next}}.',
-      undated: '{{place}} في قائمتك حسب الزيارة التالية: لا موعد، لذا يأتي بعد من لهم موعد.',
+      undated: '{{place}} في قائمتك حسب الزيارة التالية: لا موعد.',
     },
     name: '{{place}} في قائمتك حسب الاسم.',
     sum: 'الأولوية {{priority}}: {{level}} للاهتمام + {{points}} لأيام الانتظار.',
@@ -58,7 +58,7 @@ export const list = {
     heldFor: 'مُعارة من {{name}}',
     match: {
       crossed: 'النسخة الأخرى: {{excerpt}}',
-      locationText: 'المكان: {{excerpt}}',
+      locationText: 'العنوان: {{excerpt}}',
       contact: 'الهاتف: {{excerpt}}',
       notes: 'ملاحظات: {{excerpt}}',
       nextTopic: 'المرة التالية: {{excerpt}}',

@@ -5,7 +5,7 @@ export const outside = {
   },
   permission: {
     NSFaceIDUsageDescription: 'يفتح Face ID التطبيق بدل رمز القفل.',
-    NSLocalNetworkUsageDescription: 'تُزامَن سجلاتك مع خادم فريقك الموجود على هذه الشبكة.',
+    NSLocalNetworkUsageDescription: 'تُزامَن زياراتك المكررة مع خادم فريقك الموجود على هذه الشبكة.',
     NSLocationWhenInUseUsageDescription: 'يُقرأ موقعك حين تطلب فقط، لتحديد مكان أو لعرض أقرب الزيارات المكررة أولًا.',
     NSPhotoLibraryUsageDescription: 'لا يستعمل هذا التطبيق صورك أبدًا.',
   },

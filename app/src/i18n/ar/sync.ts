@@ -45,7 +45,7 @@ export const sync = {
   },
   lastWorked: 'آخر مزامنة',
   never: 'لم تتم بعد',
-  waiting: 'بانتظار الإرسال',
+  waiting: 'تغييرات بالانتظار',
   change: {
     returnVisit: {
       create: 'زيارة مكررة جديدة',
@@ -54,7 +54,7 @@ export const sync = {
     },
     visit: {
       create: 'تسجيل زيارة',
-      update: 'تصحيح زيارة',
+      update: 'تعديل زيارة',
       delete: 'حذف زيارة',
     },
     interventionNote: {

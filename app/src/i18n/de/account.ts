@@ -1,12 +1,12 @@
 export const account = {
   signIn: {
     welcome: 'Keinen Rückbesuch mehr vergessen',
-    promise: 'Deine Einträge bleiben privat und sind auch ohne Empfang da.',
+    promise: 'Deine Rückbesuche bleiben privat und sind auch offline da.',
     ended:
-      'Du wurdest abgemeldet. Melde dich mit derselben E-Mail-Adresse an, dann werden deine offenen Änderungen gesendet.',
+      'Du wurdest abgemeldet. Melde dich mit derselben E-Mail-Adresse an, um deine wartenden Änderungen abzugleichen.',
     demo: 'Das ist eine Demo. Melde dich als {{email}} mit dem Code {{code}} an, um eine Beispielgruppe zu sehen.',
     server: 'Serveradresse',
-    serverHint: 'Füge hier deinen Einladungslink ein oder frag den Betreiber des Servers.',
+    serverHint: 'Füge hier deinen Beitrittslink ein oder frag den Betreiber des Servers.',
     email: 'E-Mail-Adresse',
     emailHint: 'Du meldest dich mit einem Einmalcode an. Es gibt kein Passwort.',
     joinCode: 'Gruppencode, falls du neu bist',
@@ -22,7 +22,7 @@ export const account = {
     verify: 'Anmelden',
     resend: 'Neuen Code senden',
     resent: 'Nimm den neuen Code, nicht den alten.',
-    changeEmail: 'Andere Adresse',
+    changeEmail: 'Andere E-Mail',
   },
   field: {
     displayName: 'Dein Name',
@@ -73,10 +73,10 @@ export const account = {
   signOut: {
     action: 'Abmelden',
     title: 'Abmelden?',
-    message: 'Deine Einträge werden von diesem Handy entfernt. Sie kommen zurück, wenn du dich wieder anmeldest.',
-    unsynced_one: '{{count}} Änderung ist noch nicht auf dem Server und geht verloren, wenn du dich jetzt abmeldest.',
+    message: 'Deine Rückbesuche werden von diesem Handy entfernt. Sie kommen zurück, wenn du dich wieder anmeldest.',
+    unsynced_one: '{{count}} Änderung wartet noch und geht verloren, wenn du dich jetzt abmeldest.',
     unsynced_other:
-      '{{count}} Änderungen sind noch nicht auf dem Server und gehen verloren, wenn du dich jetzt abmeldest.',
+      '{{count}} Änderungen warten noch und gehen verloren, wenn du dich jetzt abmeldest.',
     anyway: 'Trotzdem abmelden',
     others: 'Andere Geräte abmelden',
     othersTitle: 'Deine anderen Geräte abmelden?',
@@ -119,7 +119,7 @@ export const account = {
     },
     requests: {
       title: 'Übergaben und Partner',
-      text: 'Wen du fragst, der sieht deinen Namen, die Termine und deine Nachricht. Bei einer Übergabe sieht er den Eintrag erst, nachdem du ihn an der Tür vorgestellt hast. Ein Partner sieht ihn nie.',
+      text: 'Wen du fragst, der sieht deinen Namen, die Termine und deine Nachricht. Bei einer Übergabe sieht er den Rückbesuch erst, nachdem du ihn an der Tür vorgestellt hast. Ein Partner sieht ihn nie.',
     },
     you: {
       title: 'Über dich',

@@ -17,7 +17,7 @@ export const common = {
   labelled: '{{label}}: {{value}}',
   needsConnection: '{{title}} (nur mit Verbindung)',
   unreadable: {
-    title: 'Deine Einträge ließen sich nicht öffnen',
+    title: 'Deine Rückbesuche ließen sich nicht öffnen',
     message: 'Nichts ist verloren. Wenn der Speicher voll ist, schaffe Platz und versuche es noch einmal.',
   },
   failure: {

@@ -24,7 +24,7 @@ export const door = {
     copyAddress: 'Adresse kopieren',
     copied: 'Kopiert',
     text: 'SMS an {{number}}',
-    cannotText: 'Dieses Gerät kann keine SMS senden.',
+    cannotText: 'Von hier aus lassen sich keine SMS senden.',
   },
   pattern: {
     morning_one: '{{weekday}}, vormittags: {{count}}-mal angetroffen',
@@ -54,7 +54,7 @@ export const door = {
   restore: {
     title: '{{name}} zurückholen?',
     message:
-      'Der Eintrag ist archiviert. Dieser Besuch erscheint erst im Plan und in den Erinnerungen, wenn du ihn zurückholst.',
+      'Der Rückbesuch ist archiviert. Dieser Besuch erscheint erst im Plan und in den Erinnerungen, wenn du ihn zurückholst.',
     keep: 'Im Archiv lassen',
   },
   namesake: {

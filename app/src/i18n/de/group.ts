@@ -82,7 +82,7 @@ export const group = {
       takes_other: '{{count}} Rückbesuche verlassen damit die Gruppe.',
       takesNone: 'Kein laufender Rückbesuch verlässt damit die Gruppe.',
       message:
-        'Die Person behält ihre Rückbesuche, die Aufseher sehen sie nicht mehr. Ihre Vertretungen enden in beide Richtungen, und offene Anfragen entfallen.',
+        'Die Person behält ihre Rückbesuche, die Aufseher sehen sie nicht mehr. Ihre Vertretungen enden, und offene Übergaben und Einladungen entfallen.',
     },
     promote: {
       button: 'Zum Aufseher machen',
@@ -99,7 +99,7 @@ export const group = {
     button: 'Gruppe verlassen',
     title: 'Gruppe verlassen?',
     message:
-      'Du behältst deine Rückbesuche, und niemand sonst sieht sie. Vertretungen von dir und für dich enden, offene Anfragen entfallen.',
+      'Du behältst deine Rückbesuche, und niemand sonst sieht sie. Deine Vertretungen enden, offene Übergaben und Einladungen entfallen.',
     transferFirst_one: 'Du hast {{count}} Rückbesuch. Soll jemand von hier ihn weiterführen?',
     transferFirst_other: 'Du hast {{count}} Rückbesuche. Soll jemand von hier sie weiterführen?',
     unfinished_one: '{{count}} Übergabe ist noch offen. Wenn du jetzt gehst, wird sie abgebrochen.',

@@ -2,7 +2,7 @@ export const inbox = {
   title: 'Eingang',
   empty: {
     title: 'Nichts im Eingang',
-    message: 'Hier erscheinen Übergaben, Einladungen und Hinweise auf ruhende Rückbesuche.',
+    message: 'Hier erscheinen Übergaben, Einladungen und ruhende Rückbesuche.',
   },
   section: {
     yourMove: 'Wartet auf dich',
@@ -37,8 +37,8 @@ export const inbox = {
   },
   note: 'Notiz von {{name}}',
   forget: {
-    title: '{{name}} bittet dich, einen Eintrag zu löschen',
-    action: 'Eintrag löschen',
+    title: '{{name}} bittet dich, einen Rückbesuch zu löschen',
+    action: 'Rückbesuch löschen',
   },
   news: {
     approved: 'Du wurdest in {{group}} aufgenommen.',
@@ -56,19 +56,19 @@ export const inbox = {
     other_ended_loan_other: '{{name}} hat {{count}} Vertretungen früher beendet. Die Rückbesuche gingen zurück.',
     loan_cut_short_one: 'Eine Vertretung endete früher, weil die andere Person die Gruppe verlassen hat.',
     loan_cut_short_other: '{{count}} Vertretungen endeten früher, weil die andere Person die Gruppe verlassen hat.',
-    transfer_deleted_one: 'Eine Übergabe von {{name}} wurde abgebrochen und der Eintrag gelöscht.',
-    transfer_deleted_other: '{{count}} Übergaben von {{name}} wurden abgebrochen und die Einträge gelöscht.',
-    suggestion_deleted_one: '{{name}} hat einen Eintrag gelöscht, den du zur Übergabe vorgeschlagen hattest.',
-    suggestion_deleted_other: '{{name}} hat {{count}} Einträge gelöscht, die du zur Übergabe vorgeschlagen hattest.',
-    invitation_deleted_one: 'Eine Einladung von {{name}} wurde abgesagt und der Eintrag gelöscht.',
-    invitation_deleted_other: '{{count}} Einladungen von {{name}} wurden abgesagt und die Einträge gelöscht.',
-    deleted_as_asked_one: '{{name}} hat auf deine Bitte einen Eintrag gelöscht.',
-    deleted_as_asked_other: '{{name}} hat auf deine Bitte {{count}} Einträge gelöscht.',
+    transfer_deleted_one: 'Eine Übergabe von {{name}} wurde abgebrochen und der Rückbesuch gelöscht.',
+    transfer_deleted_other: '{{count}} Übergaben von {{name}} wurden abgebrochen und die Rückbesuche gelöscht.',
+    suggestion_deleted_one: '{{name}} hat einen Rückbesuch gelöscht, den du zur Übergabe vorgeschlagen hattest.',
+    suggestion_deleted_other: '{{name}} hat {{count}} Rückbesuche gelöscht, die du zur Übergabe vorgeschlagen hattest.',
+    invitation_deleted_one: 'Eine Einladung von {{name}} wurde abgesagt und der Rückbesuch gelöscht.',
+    invitation_deleted_other: '{{count}} Einladungen von {{name}} wurden abgesagt und die Rückbesuche gelöscht.',
+    deleted_as_asked_one: '{{name}} hat auf deine Bitte einen Rückbesuch gelöscht.',
+    deleted_as_asked_other: '{{name}} hat auf deine Bitte {{count}} Rückbesuche gelöscht.',
   },
   about: {
     group: 'Deine Gruppe',
     transfer: 'Übergabe',
     loan: 'Vertretung früher beendet',
-    deletion: 'Eintrag gelöscht',
+    deletion: 'Rückbesuch gelöscht',
   },
 } as const;

@@ -1,12 +1,12 @@
 export const install = {
-  description: 'Deine privaten Notizen zu Rückbesuchen, auch ohne Empfang.',
+  description: 'Deine Rückbesuche, privat und auch offline dabei.',
   offer: 'Lege die App auf deinen Start\u00adbildschirm.',
   install: 'Installieren',
   notNow: 'Nicht jetzt',
-  row: 'Auf diesem Gerät installieren',
+  row: 'Auf diesem Handy installieren',
   homeScreen: {
     title: 'Zuerst auf den Home-Bildschirm legen',
-    why: 'Safari löscht deine Einträge vielleicht nach einer Woche. Auf dem Home-Bildschirm bleiben sie.',
+    why: 'Safari löscht deine Rückbesuche vielleicht nach einer Woche. Auf dem Home-Bildschirm bleiben sie.',
     share: '1. Tippe auf „Teilen“. Das kann unter der Taste ⋯ stehen.',
     add: '2. Wähle „Zum Home-Bildschirm“.',
     open: '3. Öffne „Rückbesuche“ von dort.',

@@ -3,5 +3,5 @@ export const language = {
   system: 'Automatisch',
   unchecked: 'Außer Englisch sind alle maschinell übersetzt und von keinem Mutter\u00adsprachler geprüft.',
   restart: 'Schließe die App und öffne sie neu, damit die Leserichtung wechselt.',
-  unavailable: 'Diese Sprache ist noch nicht auf dem Gerät. Versuche es wieder, wenn du Verbindung hast.',
+  unavailable: 'Diese Sprache ist noch nicht auf dem Handy. Versuche es wieder, wenn du Verbindung hast.',
 } as const;

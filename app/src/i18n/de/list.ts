@@ -34,7 +34,7 @@ export const list = {
     },
     nextVisit: {
       dated: '{{place}} deiner Liste nach Termin: {{next}}.',
-      undated: '{{place}} deiner Liste nach Termin: Es ist keiner geplant, daher hinter allen mit Termin.',
+      undated: '{{place}} deiner Liste nach Termin: Es ist keiner geplant.',
     },
     name: '{{place}} deiner Liste nach Namen.',
     sum: 'Priorität {{priority}}: {{level}} für Interesse + {{points}} für Wartetage.',
@@ -54,7 +54,7 @@ export const list = {
     heldFor: 'Vertretung für {{name}}',
     match: {
       crossed: 'Andere Fassung: {{excerpt}}',
-      locationText: 'Ort: {{excerpt}}',
+      locationText: 'Adresse: {{excerpt}}',
       contact: 'Telefon: {{excerpt}}',
       notes: 'Notizen: {{excerpt}}',
       nextTopic: 'Nächstes Mal: {{excerpt}}',
@@ -97,7 +97,7 @@ export const list = {
   show: 'Zeigen',
   empty: {
     title: 'Noch keine Rückbesuche',
-    message: 'Trage jemanden ein, den du wieder besuchen möchtest. Das geht auch ohne Empfang.',
+    message: 'Trage jemanden ein, den du wieder besuchen möchtest. Das geht auch offline.',
     add: 'Rückbesuch anlegen',
     notLoaded: 'Deine Rückbesuche sind noch nicht da',
     notLoadedMessage: 'Sie erscheinen, sobald das Handy den Server erreicht. Neue kannst du schon jetzt anlegen.',

@@ -6,7 +6,7 @@ export const outside = {
   permission: {
     NSFaceIDUsageDescription: 'Face ID öffnet die App anstelle deiner PIN.',
     NSLocalNetworkUsageDescription:
-      'Deine Einträge werden mit dem Server deiner Gruppe in diesem Netzwerk abgeglichen.',
+      'Deine Rückbesuche werden mit dem Server deiner Gruppe in diesem Netzwerk abgeglichen.',
     NSLocationWhenInUseUsageDescription:
       'Dein Standort wird nur auf deinen Wunsch gelesen, um einen Ort zu markieren oder nahe Rückbesuche zuerst zu zeigen.',
     NSPhotoLibraryUsageDescription: 'Diese App nutzt deine Fotos nie.',

@@ -47,9 +47,9 @@ export const overseer = {
   },
   forget: {
     ask: '{{name}} um Löschung bitten',
-    note: 'Diese Person möchte, dass wir nichts über sie aufbewahren. Bitte lösche ihren Eintrag.',
+    note: 'Diese Person möchte, dass wir nichts über sie aufbewahren. Bitte lösche diesen Rückbesuch.',
     sent: 'Bitte an {{name}} gesendet.',
-    asked: '{{name}} wurde gebeten, diesen Eintrag zu löschen.',
+    asked: '{{name}} wurde gebeten, diesen Rückbesuch zu löschen.',
   },
   list: {
     interest: '{{interest}}\u00a0% Interesse',
@@ -74,8 +74,8 @@ export const overseer = {
   },
   note: {
     title: 'Notiz vom Aufseher',
-    correct: 'Notiz korrigieren',
+    correct: 'Notiz ändern',
     text: 'Notiz zu {{alias}}',
-    hint: 'Lesen können das der zuständige Verkündiger, seine Vertretung und die Aufseher der Gruppe.',
+    hint: 'Alle, die diesen Rückbesuch sehen, können die Notiz lesen.',
   },
 } as const;

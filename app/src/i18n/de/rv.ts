@@ -40,7 +40,7 @@ export const rv = {
   },
   log: {
     title: 'Besuch eintragen',
-    correctTitle: 'Besuch korrigieren',
+    correctTitle: 'Besuch ändern',
     introductionTitle: 'Vorstellung eintragen',
     lastTopic: 'Letztes Mal ({{day}}): {{topic}}',
     alone: 'Niemand',
@@ -65,13 +65,13 @@ export const rv = {
     addNote: 'Notiz als Aufseher',
     readOnly: 'Du siehst das als Gruppen\u00adaufseher. {{name}} kümmert sich darum.',
     call: '{{number}} anrufen',
-    cannotCall: 'Dieses Gerät kann nicht anrufen.',
+    cannotCall: 'Von hier aus kannst du nicht anrufen.',
     stage: '{{stage}} ({{step}} von {{steps}})',
     archive: 'Archivieren',
     restore: 'Zurückholen',
     deleteTitle: '{{alias}} löschen?',
     deleteMessage:
-      'Das entfernt den Rückbesuch mit Besuchen und Notizen für alle. Willst du den Eintrag behalten, archiviere ihn lieber.',
+      'Das entfernt den Rückbesuch mit Besuchen und Notizen für alle. Willst du ihn behalten, archiviere ihn lieber.',
     transferOpenTitle: 'Eine Übergabe läuft',
     cancelFirst: 'Brich zuerst die Übergabe ab. Dann kannst du den Rückbesuch archivieren oder löschen.',
     endLoanFirst: 'Beende zuerst die Vertretung. Dann kannst du den Rückbesuch archivieren oder löschen.',
@@ -91,7 +91,7 @@ export const rv = {
     with: 'Mit {{partner}}',
     withYou: 'Von {{name}}, mit dir',
     together: 'Von {{name}}, mit {{partner}}',
-    correct: 'Besuch korrigieren',
+    correct: 'Besuch ändern',
     delete: 'Besuch löschen',
     deleteTitle: 'Diesen Besuch löschen?',
     deleteMessage: 'Der Besuch ({{day}}) wird für alle entfernt.',
@@ -105,7 +105,7 @@ export const rv = {
     title: 'Dieser Rückbesuch ist nicht mehr da',
     message: 'Er wurde gelöscht oder übergeben.',
     handedTitle: 'An {{name}} übergeben',
-    handedMessage: 'Die Übergabe ist abgeschlossen. Der Eintrag ist nicht mehr auf diesem Handy.',
+    handedMessage: 'Der Rückbesuch ist nicht mehr auf diesem Handy.',
     toList: 'Zu meiner Liste',
   },
   pickDay: {
@@ -114,7 +114,7 @@ export const rv = {
     yesterday: 'Gestern',
     tomorrow: 'Morgen',
     inAWeek: 'In einer Woche',
-    inTwoWeeks: 'In zwei Wochen',
+    inTwoWeeks: 'In 2 Wochen',
   },
   week: {
     block: {

@@ -29,21 +29,21 @@ export const safety = {
   devices: {
     title: 'Deine Geräte',
     unnamed: 'Gerät ohne Namen',
-    current: 'Dieses Gerät',
+    current: 'Dieses Handy',
     lastSeen: 'Zuletzt aktiv: {{when}}',
     state: {
-      signedOut: 'Abgemeldet. Deine Einträge sind noch darauf, verborgen.',
+      signedOut: 'Abgemeldet. Deine Rückbesuche sind noch darauf, verborgen.',
       erasing: 'Die Daten werden bei der nächsten Verbindung gelöscht.',
       erased: 'Daten gelöscht',
     },
     signOutLabel: '{{name}} abmelden',
     signOutTitle: '{{name}} abmelden?',
     signOutMessage:
-      'Deine Einträge und offenen Änderungen bleiben verborgen darauf, bis du dich dort wieder anmeldest.',
+      'Deine Rückbesuche und wartenden Änderungen bleiben verborgen darauf, bis du dich dort wieder anmeldest.',
     erase: 'Daten löschen',
     eraseLabel: 'Daten auf {{name}} löschen',
     eraseTitle: 'Daten auf {{name}} löschen?',
     eraseMessage:
-      'Nicht gesendete Änderungen gehen verloren. Deine Einträge werden dort bei der nächsten Verbindung entfernt und bleiben auf deinen anderen Geräten. Das lässt sich nicht rückgängig machen.',
+      'Wartende Änderungen gehen verloren. Deine Rückbesuche werden dort bei der nächsten Verbindung entfernt und bleiben auf deinen anderen Geräten. Das lässt sich nicht rückgängig machen.',
   },
 } as const;

@@ -42,7 +42,7 @@ export const sync = {
   },
   lastWorked: 'Letzter Abgleich',
   never: 'Nie',
-  waiting: 'Wartet aufs Senden',
+  waiting: 'Wartende Änderungen',
   change: {
     returnVisit: {
       create: 'Neuer Rückbesuch',
@@ -51,7 +51,7 @@ export const sync = {
     },
     visit: {
       create: 'Besuch eingetragen',
-      update: 'Besuch korrigiert',
+      update: 'Besuch geändert',
       delete: 'Besuch gelöscht',
     },
     interventionNote: {

@@ -5,7 +5,7 @@ export const transfer = {
   temporary_one: 'Vertretung bis {{day}}',
   temporary_other: 'Vertretung für {{count}} Rückbesuche bis {{day}}',
   reason: 'Grund: {{reason}}',
-  yourMove: 'Du bist dran',
+  yourMove: 'Wartet auf dich',
   waitingFor: 'Wartet auf {{name}}',
   dueBack: 'Endet bald',
   endsYourSight_one: 'Nach der Vorstellung siehst du diesen Rückbesuch und seinen Verlauf nicht mehr.',
@@ -176,9 +176,9 @@ export const transfer = {
     send_other: 'Senden ({{count}})',
     intro: {
       single:
-        'Bitte jemanden, diesen Rückbesuch zu übernehmen. Nach der Zusage stellst du ihn bei {{alias}} vor. Erst dann wechselt der Eintrag.',
+        'Bitte jemanden, diesen Rückbesuch zu übernehmen. Nach der Zusage stellst du ihn bei {{alias}} vor. Erst dann wechselt der Rückbesuch.',
       several:
-        'Bitte jemanden, diese Rückbesuche zu übernehmen. Jeder Eintrag wechselt erst nach der Vorstellung an der Tür.',
+        'Bitte jemanden, diese Rückbesuche zu übernehmen. Jeder Rückbesuch wechselt erst nach der Vorstellung an der Tür.',
     },
     suggestIntro: {
       single: '{{owner}} entscheidet über die Übergabe von {{alias}}. Vorher wird niemand sonst gefragt.',

@@ -1,18 +1,18 @@
 export const wayIn = {
-  invited: 'Du bist in eine Gruppe auf {{host}} eingeladen.',
+  invited: 'Dieser Link führt zu einer Gruppe auf {{host}}.',
   inGroup: {
     title: 'Du hast schon eine Gruppe',
     message: 'Um einer anderen beizutreten, verlasse zuerst deine. Das geht im Profil unter „Gruppe“.',
   },
   otherServer: {
-    title: 'Diese Einladung gilt für einen anderen Server',
+    title: 'Dieser Beitrittslink gilt für einen anderen Server',
     message: 'Um der Gruppe auf {{host}} beizutreten, melde dich hier ab und öffne den Link noch einmal.',
   },
   asked: 'Deine Anfrage ist gesendet. Rückbesuche kannst du schon jetzt anlegen.',
   card: {
-    title: 'Jemanden einladen',
+    title: 'Mitglied hinzufügen',
     hint: 'Lass die Person das mit der Kamera scannen oder sende ihr den Link. Dabei ist sie erst, wenn du sie aufnimmst.',
-    qr: 'QR-Code des Einladungslinks',
+    qr: 'QR-Code des Beitrittslinks',
     share: 'Teilen',
     copy: 'Link kopieren',
     copied: 'Kopiert',
@@ -26,8 +26,8 @@ export const wayIn = {
     safari:
       'Safari löscht deine Rückbesuche vielleicht, wenn du diese Seite eine Woche nicht öffnest. Melde dich an, damit sie sicher sind.',
     signIn: 'Anmelden',
-    erase: 'Alle Einträge löschen',
-    eraseTitle: 'Einträge löschen',
+    erase: 'Alle Rückbesuche löschen',
+    eraseTitle: 'Alles löschen',
     eraseQuestion: 'Alles löschen?',
     eraseMessage: 'Deine Rückbesuche werden endgültig gelöscht. Es gibt keine Kopie, außer du hast sie exportiert.',
     eraseAction: 'Endgültig löschen',

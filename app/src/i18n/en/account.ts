@@ -1,11 +1,11 @@
 export const account = {
   signIn: {
     welcome: 'Never lose a return visit',
-    promise: 'Your records stay private, and work without a signal.',
-    ended: 'You were signed out. Sign in with the same email address, and your unsent changes will be sent.',
+    promise: 'Your return visits stay private, and work offline.',
+    ended: 'You were signed out. Sign in with the same email address to sync your pending changes.',
     demo: 'This is a demo. Sign in as {{email}} with the code {{code}} to see a sample group.',
     server: 'Server address',
-    serverHint: 'Paste your invitation link here, or ask whoever runs the server.',
+    serverHint: 'Paste your join link here, or ask whoever runs the server.',
     email: 'Email address',
     emailHint: 'You sign in with a one-time code. There is no password.',
     joinCode: 'Join code, if you are new here',
@@ -21,7 +21,7 @@ export const account = {
     verify: 'Sign in',
     resend: 'Send a new code',
     resent: 'Use the new code, not the old one.',
-    changeEmail: 'Use another address',
+    changeEmail: 'Use another email',
   },
   /** Named as the fields are, so that a change which was not saved can be shown field by field. */
   field: {displayName: 'Your name', homeArea: 'Home area', languages: 'Languages you speak', pin: 'Home pin'},
@@ -63,9 +63,9 @@ export const account = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message: 'Your records are removed from this phone. They come back when you sign in again.',
-    unsynced_one: '1 change has not reached the server, and will be lost if you sign out now.',
-    unsynced_other: '{{count}} changes have not reached the server, and will be lost if you sign out now.',
+    message: 'Your return visits leave this phone, and come back when you sign in again.',
+    unsynced_one: '1 change is pending, and will be lost if you sign out now.',
+    unsynced_other: '{{count}} changes are pending, and will be lost if you sign out now.',
     anyway: 'Sign out anyway',
     others: 'Sign out my other devices',
     othersTitle: 'Sign out your other devices?',
@@ -83,7 +83,7 @@ export const account = {
     groupEnds: 'Your group ends, since you are its last member.',
     unknown: 'This phone does not know yet what would be deleted',
     stays: 'What stays',
-    held: 'Return visits that you hold for others go back to them.',
+    held: 'Return visits on loan to you go back to their owners.',
     logged: 'Visits that you logged for others stay, without your name.',
     handOver: 'To keep a return visit going, transfer it to someone first.',
     chooseSuccessor: 'Choose someone to look after the group.',
@@ -103,11 +103,11 @@ export const account = {
     title: 'Privacy',
     visits: {
       title: 'Your return visits',
-      text: 'Each one is seen by you, by the overseers of your group, and by a publisher who holds it for you on loan. Nobody else in the group sees it. Every return visit names these people under “Who can see this”.',
+      text: 'Each one is seen by you, your group’s overseers, and whoever has it on loan. Nobody else in the group sees it. Each names these people under “Who can see this”.',
     },
     requests: {
       title: 'Transfers and partners',
-      text: 'Someone you ask sees your name, the dates and the message that you write for them. A transfer shows them the record only after you have introduced them at the door. A partner never sees it.',
+      text: 'Someone you ask sees your name, the dates and your message. A transfer shows them the return visit only after the introduction. A partner never sees it.',
     },
     you: {
       title: 'About you',

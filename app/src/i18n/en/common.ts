@@ -17,7 +17,7 @@ export const common = {
   labelled: '{{label}}: {{value}}',
   needsConnection: '{{title}} (needs a connection)',
   unreadable: {
-    title: 'Your records could not be opened',
+    title: 'Your return visits could not be opened',
     message: 'Nothing has been lost. If this phone’s storage is full, free some space and try again.',
   },
   failure: {
@@ -48,7 +48,7 @@ export const common = {
   interest: {'25': 'Low', '50': 'Medium', '75': 'High', '100': 'Very high'},
   status: {active: 'Active', dormant: 'Dormant', inactive: 'Inactive', archived: 'Archived'},
   stage: {
-    initial: 'First call',
+    initial: 'First visit',
     interested: 'Interested',
     regular_discussion: 'Regular discussion',
     study_offered: 'Study offered',

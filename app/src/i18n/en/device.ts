@@ -1,6 +1,6 @@
 export const device = {
   pin: {
-    label: 'Pin',
+    label: 'Map pin',
     none: 'No pin yet',
     remove: 'Remove pin',
     locate: 'Use my location',
@@ -41,7 +41,7 @@ export const device = {
     open: 'Open your Inbox to see it.',
     about: {
       transfer: 'News about a transfer',
-      partner: 'News about a partner request',
+      partner: 'News about a partner invitation',
       lapse: 'Return visits need attention',
       news: 'News from your group',
       note: 'A note from your overseer',

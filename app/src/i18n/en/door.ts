@@ -18,12 +18,12 @@ export const door = {
       today: 'Next time · {{when}}',
       overdue: 'Overdue since {{when}}',
     },
-    whileArchived: 'Next time · {{when}}, once restored',
+    whileArchived: 'Next time · {{when}}, once unarchived',
     more: 'More actions',
     copyAddress: 'Copy the address',
     copied: 'Copied',
     text: 'Text {{number}}',
-    cannotText: 'This device cannot send texts.',
+    cannotText: 'Texts cannot be sent from here.',
   },
   pattern: {
     morning_one: 'Met on {{count}} {{weekday}} morning',
@@ -51,8 +51,8 @@ export const door = {
     pick: 'Pick a day',
   },
   restore: {
-    title: 'Restore {{name}}?',
-    message: 'They are archived, so this visit will not be in your plan or reminders until you restore them.',
+    title: 'Unarchive {{name}}?',
+    message: 'While they are archived, this visit is not in your plan or reminders.',
     keep: 'Keep archived',
   },
   namesake: {

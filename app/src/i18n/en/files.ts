@@ -1,7 +1,7 @@
 export const files = {
   import: {
     title: 'Import',
-    intro: 'Bring in the people you already call on. You see a preview before anything is saved.',
+    intro: 'Bring in the people you already visit. You see a preview first.',
     sheets: 'A spreadsheet: xlsx, CSV or TSV',
     witnessWork: 'A WitnessWork backup',
     own: 'An export from this app',
@@ -47,8 +47,8 @@ export const files = {
     toList: 'Go to my list',
     undo: 'Undo import',
     undone: 'The import was undone',
-    spared_one: '{{count}} record stays, because it has been changed since.',
-    spared_other: '{{count}} records stay, because they have been changed since.',
+    spared_one: '{{count}} return visit stays, because it has changed since.',
+    spared_other: '{{count}} return visits stay, because they have changed since.',
   },
   /** These are saved in records. */
   written: {
@@ -90,7 +90,7 @@ export const files = {
     notUtf8: 'This file is not UTF-8 text. In your spreadsheet program choose Save As, then “CSV UTF-8” or xlsx.',
     oldWorkbook: 'This is an old Excel file, or it has a password. Save it as xlsx with no password.',
     brokenWorkbook: 'This is not an xlsx workbook, or it is damaged. Save it again as xlsx or “CSV UTF-8”.',
-    brokenJson: 'This backup is damaged or cut short. Export it again.',
+    brokenJson: 'This file is damaged or cut short. Export it again.',
     unknown: 'This is not a spreadsheet, a WitnessWork backup or an export from this app.',
     newer: 'This export comes from a newer version of the app. Update the app first.',
     quote:
@@ -99,12 +99,12 @@ export const files = {
   },
   export: {
     title: 'Export',
-    first: 'Export my records first',
+    first: 'Export my return visits first',
     holds_one: '{{count}} return visit of your own, with its visits.',
     holds_other: '{{count}} return visits of your own, with their visits.',
-    borrowed: 'Other people’s return visits are left out, also those lent to you.',
+    borrowed: 'Other people’s return visits are left out, even those on loan to you.',
     private: 'The file holds your private notes, with names and addresses. Anyone who gets it can read them.',
-    json: 'Export a backup (JSON)',
+    json: 'Export a full copy (JSON)',
     jsonNote: 'To keep, or to bring back into this app.',
     csv: 'Export a spreadsheet (CSV)',
     csvNote: 'For Excel, Numbers or Google Sheets.',

@@ -77,7 +77,7 @@ export const group = {
       takes_other: '{{count}} return visits leave the group’s care with them.',
       takesNone: 'No current return visit leaves the group’s care with them.',
       message:
-        'They keep their own return visits, which the overseers will no longer see. Temporary transfers to or from them end, and their open requests are cancelled.',
+        'They keep their return visits, which the overseers will no longer see. Their loans end, and their open transfers and invitations are cancelled.',
     },
     promote: {
       button: 'Make overseer',
@@ -94,7 +94,7 @@ export const group = {
     button: 'Leave group',
     title: 'Leave the group?',
     message:
-      'You keep your own return visits, and nobody else sees them. Temporary transfers to or from you end, and open requests are cancelled.',
+      'You keep your return visits, and nobody else sees them. Your loans end, and your open transfers and invitations are cancelled.',
     transferFirst_one: 'You have {{count}} return visit. Should someone here carry it on?',
     transferFirst_other: 'You have {{count}} return visits. Should someone here carry them on?',
     unfinished_one: '{{count}} transfer is not finished. Leaving now cancels it.',

@@ -1,12 +1,12 @@
 export const install = {
-  description: 'A private record of your return visits that works with no signal.',
+  description: 'Your return visits, private and with you offline.',
   offer: 'Keep this app on your home screen.',
   install: 'Install',
   notNow: 'Not now',
-  row: 'Install on this device',
+  row: 'Install on this phone',
   homeScreen: {
     title: 'First, add it to your Home Screen',
-    why: 'Safari may erase your records after a week. The Home Screen keeps them.',
+    why: 'Safari may erase your return visits after a week. The Home Screen keeps them.',
     share: '1. Tap Share. It may be under the ⋯ button.',
     add: '2. Choose “Add to Home Screen”.',
     open: '3. Open Return Visits from there.',

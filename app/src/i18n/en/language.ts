@@ -3,5 +3,5 @@ export const language = {
   system: 'As on this phone',
   unchecked: 'All but English are machine translations that no native speaker has checked.',
   restart: 'Close the app and open it again to turn its layout round.',
-  unavailable: 'That language is not on this device yet. Try again when you have a connection.',
+  unavailable: 'That language is not on this phone yet. Try again when you have a connection.',
 } as const;

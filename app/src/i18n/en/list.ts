@@ -33,7 +33,7 @@ export const list = {
     },
     nextVisit: {
       dated: '{{place}} on your list by next visit: {{next}}.',
-      undated: '{{place}} on your list by next visit: none is planned, so it follows those with a date.',
+      undated: '{{place}} on your list by next visit: none is booked.',
     },
     name: '{{place}} on your list by name.',
     sum: 'Priority {{priority}}: {{level}} for interest + {{points}} for days waited.',
@@ -49,12 +49,12 @@ export const list = {
       today: 'Due {{when}}',
       overdue: 'Overdue since {{when}}',
     },
-    lentTo: 'Lent to {{name}}',
+    lentTo: 'On loan to {{name}}',
     heldFor: 'On loan from {{name}}',
     match: {
       crossed: 'Other version: {{excerpt}}',
-      locationText: 'Location: {{excerpt}}',
-      contact: 'Contact: {{excerpt}}',
+      locationText: 'Address: {{excerpt}}',
+      contact: 'Phone: {{excerpt}}',
       notes: 'Notes: {{excerpt}}',
       nextTopic: 'Next time: {{excerpt}}',
       topic: 'Topic: {{excerpt}}',
@@ -91,7 +91,7 @@ export const list = {
   show: 'Show',
   empty: {
     title: 'No return visits yet',
-    message: 'Add someone you would like to call on again. It works with no signal too.',
+    message: 'Add someone you would like to visit again. It works offline too.',
     add: 'Add a return visit',
     notLoaded: 'Your return visits have not arrived yet',
     notLoadedMessage: 'They will appear when this phone reaches the server. You can add new ones meanwhile.',

@@ -12,8 +12,8 @@ export const month = {
   times_one: '{{count}} time',
   times_other: '{{count}} times',
   keptNote:
-    'People handed over or deleted still count, if this phone had their visits. A new phone, or a new sign-in, leaves them out.',
-  gone: 'Since handed over or deleted',
+    'People transferred or deleted still count, if this phone had their visits. A new phone, or a new sign-in, leaves them out.',
+  gone: 'Since transferred or deleted',
   drop: {
     action: 'Stop counting these',
     title: 'Stop counting these?',

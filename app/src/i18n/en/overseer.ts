@@ -14,7 +14,7 @@ export const overseer = {
   lapsedAll: 'See all {{count}}',
   lapsedNone: 'None. Nobody has gone 30 days without being met.',
   byMember: 'Return visits per member',
-  byStage: 'By stage',
+  byStage: 'By progress',
   concerns: {
     title: 'Needs you',
     none: 'Nothing. Nobody keen is going cold, no transfer has stalled, and every area has someone active.',
@@ -46,10 +46,10 @@ export const overseer = {
     lastVisit: 'Last visit: {{day}}',
   },
   forget: {
-    ask: 'Ask {{name}} to delete this record',
-    note: 'This person has asked to be forgotten. Please delete their record.',
+    ask: 'Ask {{name}} to delete this return visit',
+    note: 'This person has asked to be forgotten. Please delete their return visit.',
     sent: 'Request sent to {{name}}.',
-    asked: '{{name}} has been asked to delete this record.',
+    asked: '{{name}} has been asked to delete this return visit.',
   },
   list: {
     interest: '{{interest}}% interest',
@@ -74,8 +74,8 @@ export const overseer = {
   },
   note: {
     title: 'Intervention note',
-    correct: 'Correct note',
+    correct: 'Edit note',
     text: 'Note on {{alias}}',
-    hint: 'The owner, anyone who is looking after this return visit, and the group’s overseers can read this.',
+    hint: 'Everyone who can see this return visit can read the note.',
   },
 } as const;

@@ -41,8 +41,8 @@ export const restore = {
     wasIn: 'Was a member. Give them the new join code.',
     button: 'Confirm members',
     askTitle: 'Confirm these members?',
-    askMessage: 'Overseers and holders can then read other people’s return visits again.',
+    askMessage: 'Overseers, and members with a loan, can then read other people’s return visits again.',
     askDespite:
-      'Some still differ from what this phone last knew. Overseers and holders can then read other people’s return visits again.',
+      'Some still differ from what this phone last knew. Overseers, and members with a loan, can then read other people’s return visits again.',
   },
 } as const;

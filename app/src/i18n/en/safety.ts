@@ -9,7 +9,7 @@ export const safety = {
     turnOff: 'Turn off the lock',
     biometrics: 'Open with fingerprint or face',
     useBiometrics: 'Use fingerprint or face',
-    prompt: 'Open Return Visit Tracker',
+    prompt: 'Open Return Visits',
     enter: 'Enter your PIN',
     choose: 'Choose a new PIN',
     repeat: 'Enter it again',
@@ -28,20 +28,20 @@ export const safety = {
   devices: {
     title: 'Your devices',
     unnamed: 'Unnamed device',
-    current: 'This device',
+    current: 'This phone',
     lastSeen: 'Last seen {{when}}',
     state: {
-      signedOut: 'Signed out. It still holds your own records, hidden.',
+      signedOut: 'Signed out. It still holds your return visits, hidden.',
       erasing: 'Will be erased when it next connects.',
       erased: 'Erased',
     },
     signOutLabel: 'Sign out {{name}}',
     signOutTitle: 'Sign out {{name}}?',
-    signOutMessage: 'Your own records and unsent changes stay on it, hidden, until you sign in there again.',
+    signOutMessage: 'Your return visits and pending changes stay on it, hidden, until you sign in there again.',
     erase: 'Erase',
     eraseLabel: 'Erase {{name}}',
     eraseTitle: 'Erase {{name}}?',
     eraseMessage:
-      'Changes that it has not sent will be lost. Your records are removed from it when it next connects, and stay on your other devices. This cannot be undone.',
+      'Its pending changes will be lost. Your return visits leave it when it next connects, and stay on your other devices. This cannot be undone.',
   },
 } as const;

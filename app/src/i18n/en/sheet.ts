@@ -70,7 +70,7 @@ export const sheet = {
     declined: 'not interested, refused',
   },
   stage: {
-    initial: 'initial call, first visit, new',
+    initial: 'initial call, first call, new',
     interested: 'return visit',
     regular_discussion: 'regular, discussion',
     study_offered: 'offered',

@@ -36,10 +36,10 @@ export const sync = {
   },
   lastWorked: 'Last synced',
   never: 'Never',
-  waiting: 'Waiting to be sent',
+  waiting: 'Pending changes',
   change: {
     returnVisit: {create: 'New return visit', update: 'Change to a return visit', delete: 'Return visit deleted'},
-    visit: {create: 'Visit logged', update: 'Visit corrected', delete: 'Visit deleted'},
+    visit: {create: 'Visit logged', update: 'Visit changed', delete: 'Visit deleted'},
     interventionNote: {create: 'Note added', update: 'Note changed', delete: 'Note deleted'},
     user: 'Change to your details',
     availabilitySlot: 'Change to your availability',

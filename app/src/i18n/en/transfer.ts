@@ -2,10 +2,10 @@ export const transfer = {
   title: 'Transfer',
   permanent_one: 'Permanent transfer',
   permanent_other: 'Permanent transfer of {{count}} return visits',
-  temporary_one: 'Temporary transfer until {{day}}',
-  temporary_other: 'Temporary transfer of {{count}} return visits until {{day}}',
+  temporary_one: 'Loan until {{day}}',
+  temporary_other: 'Loan of {{count}} return visits until {{day}}',
   reason: 'Reason: {{reason}}',
-  yourMove: 'Your move',
+  yourMove: 'Waiting for you',
   waitingFor: 'Waiting for {{name}}',
   dueBack: 'Ending soon',
   endsYourSight_one: 'After the introduction you will no longer see this return visit or its history.',
@@ -35,12 +35,12 @@ export const transfer = {
     },
     accepted: {
       sender_one:
-        '{{to}} accepted. Call on the householder together, then log the introduction to complete the transfer.',
-      sender_other: '{{to}} accepted. Call on each householder together, then log that introduction.',
+        '{{to}} accepted. Visit the householder together, then log the introduction to complete the transfer.',
+      sender_other: '{{to}} accepted. Visit each householder together, then log that introduction.',
       recipient_one:
-        'You accepted. Arrange to call together with {{from}}. Once they log the introduction, the return visit appears in your list.',
+        'You accepted. Arrange to visit with {{from}}. Once they log the introduction, the return visit appears in your list.',
       recipient_other:
-        'You accepted. Arrange to call together with {{from}}. Each appears in your list once they log its introduction.',
+        'You accepted. Arrange to visit with {{from}}. Each appears in your list once they log its introduction.',
       onlooker_one: '{{to}} accepted. The transfer completes when {{from}} logs their introduction.',
       onlooker_other: '{{to}} accepted. Each transfer completes when {{from}} logs its introduction.',
     },
@@ -53,9 +53,9 @@ export const transfer = {
       onlooker_other: '{{to}} is looking after these for {{from}}.',
     },
     given: {
-      sender: 'You handed over to {{to}}.',
-      recipient: '{{from}} handed over to you.',
-      onlooker: '{{from}} handed over to {{to}}.',
+      sender: 'Transferred to {{to}}.',
+      recipient: 'Transferred to you by {{from}}.',
+      onlooker: 'Transferred from {{from}} to {{to}}.',
     },
     returned: {
       sender: 'The loan to {{to}} ended.',
@@ -142,8 +142,8 @@ export const transfer = {
   plan: {
     introductions: 'Introductions',
     introduce: 'Introductions with {{name}}',
-    handedOver_one: '{{count}} return visit handed over to {{name}}.',
-    handedOver_other: '{{count}} return visits handed over to {{name}}.',
+    handedOver_one: '{{count}} return visit transferred to {{name}}.',
+    handedOver_other: '{{count}} return visits transferred to {{name}}.',
     beIntroduced_one: '{{name}} is to introduce you to {{count}} householder.',
     beIntroduced_other: '{{name}} is to introduce you to {{count}} householders.',
     together: 'With a partner',
@@ -156,12 +156,12 @@ export const transfer = {
     send_other: 'Send ({{count}})',
     intro: {
       single:
-        'Ask someone to take this on. If they accept, you introduce them to {{alias}}, and only then does the record move.',
-      several: 'Ask someone to take these on. Each record moves only once you have introduced them at that door.',
+        'Ask someone to take this on. It moves only once they accept and you have introduced them to {{alias}}.',
+      several: 'Ask someone to take these on. Each moves only once you have introduced them at that door.',
     },
     suggestIntro: {
-      single: '{{owner}} decides whether to pass on {{alias}}. Nobody else is asked until they approve.',
-      several: '{{owner}} decides whether to pass these on. Nobody else is asked until they approve.',
+      single: '{{owner}} decides whether to transfer {{alias}}. Nobody else is asked until they approve.',
+      several: '{{owner}} decides whether to transfer these. Nobody else is asked until they approve.',
     },
     addMore: 'Add more return visits',
     which: 'Which return visits?',

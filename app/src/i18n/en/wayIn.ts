@@ -1,18 +1,18 @@
 export const wayIn = {
-  invited: 'You are invited to a group at {{host}}.',
+  invited: 'This link is for a group at {{host}}.',
   inGroup: {
     title: 'You already have a group',
     message: 'To join another, first leave yours. You can do that in Profile, under Group.',
   },
   otherServer: {
-    title: 'This invitation is for another server',
+    title: 'This join link is for another server',
     message: 'To join the group at {{host}}, sign out here and open the link again.',
   },
   asked: 'Your request to join is sent. You can add return visits while you wait.',
   card: {
-    title: 'Invite someone',
+    title: 'Add a member',
     hint: 'Let them point their camera at this, or send them the link. You approve them before they are in.',
-    qr: 'QR code of the invitation link',
+    qr: 'QR code of the join link',
     share: 'Share',
     copy: 'Copy link',
     copied: 'Copied',
@@ -25,8 +25,8 @@ export const wayIn = {
     risk: 'If this phone is lost or the app is removed, your return visits go with it. Sign in to keep a copy on a server, and to work with a group.',
     safari: 'Safari may erase your return visits if you do not open this page for a week. Sign in to keep them safe.',
     signIn: 'Sign in',
-    erase: 'Erase all my records',
-    eraseTitle: 'Erase my records',
+    erase: 'Erase all my return visits',
+    eraseTitle: 'Erase everything',
     eraseQuestion: 'Erase everything?',
     eraseMessage: 'Your return visits will be deleted for good. There is no other copy, unless you have exported them.',
     eraseAction: 'Erase for good',

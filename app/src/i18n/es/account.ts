@@ -1,11 +1,11 @@
 export const account = {
   signIn: {
     welcome: 'No pierda ninguna revisita',
-    promise: 'Sus fichas son privadas y funcionan sin señal.',
-    ended: 'Se cerró su sesión. Entre con el mismo correo y se enviarán sus cambios pendientes.',
+    promise: 'Sus revisitas son privadas y funcionan sin conexión.',
+    ended: 'Se cerró su sesión. Entre con el mismo correo para sincronizar sus cambios pendientes.',
     demo: 'Esto es una demostración. Entre como {{email}} con el código {{code}} para ver un grupo de ejemplo.',
     server: 'Dirección del servidor',
-    serverHint: 'Pegue aquí su enlace de invitación, o pregunte al encargado del servidor.',
+    serverHint: 'Pegue aquí su enlace para unirse, o pregunte al encargado del servidor.',
     email: 'Correo electrónico',
     emailHint: 'Se entra con un código de un solo uso. No hay contraseña.',
     joinCode: 'Código del grupo, si es su primera vez',
@@ -67,9 +67,9 @@ export const account = {
   signOut: {
     action: 'Cerrar sesión',
     title: '¿Cerrar sesión?',
-    message: 'Sus fichas se quitan de este teléfono. Volverán cuando entre de nuevo.',
-    unsynced_one: '{{count}} cambio no ha llegado al servidor y se perderá si cierra sesión ahora.',
-    unsynced_other: '{{count}} cambios no han llegado al servidor y se perderán si cierra sesión ahora.',
+    message: 'Sus revisitas se quitan de este teléfono. Volverán cuando entre de nuevo.',
+    unsynced_one: '{{count}} cambio está pendiente y se perderá si cierra sesión ahora.',
+    unsynced_other: '{{count}} cambios están pendientes y se perderán si cierra sesión ahora.',
     anyway: 'Cerrar de todos modos',
     others: 'Cerrar sesión en mis otros dispositivos',
     othersTitle: '¿Cerrar sesión en sus otros dispositivos?',
@@ -111,7 +111,7 @@ export const account = {
     },
     requests: {
       title: 'Traspasos y compañeros',
-      text: 'Quien recibe su petición ve su nombre, las fechas y el mensaje que usted le escriba. En un traspaso, esa persona no ve la ficha hasta después de la presentación en la puerta. Un compañero nunca la ve.',
+      text: 'Quien recibe su petición ve su nombre, las fechas y el mensaje que usted le escriba. En un traspaso, esa persona no ve la revisita hasta después de la presentación en la puerta. Un compañero nunca la ve.',
     },
     you: {
       title: 'Sobre usted',

@@ -17,7 +17,7 @@ export const common = {
   labelled: '{{label}}: {{value}}',
   needsConnection: '{{title}} (necesita conexión)',
   unreadable: {
-    title: 'No se pudieron abrir sus fichas',
+    title: 'No se pudieron abrir sus revisitas',
     message: 'No se ha perdido nada. Si el teléfono está lleno, libere espacio e inténtelo de nuevo.',
   },
   failure: {

@@ -1,6 +1,6 @@
 export const device = {
   pin: {
-    label: 'Marcador',
+    label: 'Marcador en el mapa',
     none: 'Aún sin marcador',
     remove: 'Quitar marcador',
     locate: 'Usar mi ubicación',

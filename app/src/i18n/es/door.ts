@@ -17,12 +17,12 @@ export const door = {
       today: 'Próxima vez · {{when}}',
       overdue: 'Atrasada · era para {{when}}',
     },
-    whileArchived: 'Próxima vez · {{when}}, si la restaura',
+    whileArchived: 'Próxima vez · {{when}}, si la desarchiva',
     more: 'Más opciones',
     copyAddress: 'Copiar la dirección',
     copied: 'Copiado',
     text: 'Enviar SMS al {{number}}',
-    cannotText: 'Este dispositivo no puede enviar SMS.',
+    cannotText: 'Desde aquí no se pueden enviar SMS.',
   },
   pattern: {
     morning_one: 'Hablaron {{count}} vez en {{weekday}} por la mañana',
@@ -50,8 +50,8 @@ export const door = {
     pick: 'Elegir un día',
   },
   restore: {
-    title: '¿Restaurar la ficha de {{name}}?',
-    message: 'Está archivada, así que esta visita no saldrá en su plan ni en los recordatorios hasta que la restaure.',
+    title: '¿Desarchivar a {{name}}?',
+    message: 'Está archivada, así que esta visita no saldrá en su plan ni en los recordatorios hasta que la desarchive.',
     keep: 'Dejar archivada',
   },
   namesake: {

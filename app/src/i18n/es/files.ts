@@ -1,7 +1,7 @@
 export const files = {
   import: {
     title: 'Importar',
-    intro: 'Traiga a las personas que ya visita. Verá una vista previa antes de guardar nada.',
+    intro: 'Traiga a las personas que ya visita. Verá una vista previa primero.',
     sheets: 'Una hoja de cálculo: xlsx, CSV o TSV',
     witnessWork: 'Una copia de WitnessWork',
     own: 'Un archivo exportado de esta app',
@@ -47,8 +47,8 @@ export const files = {
     toList: 'Ir a mi lista',
     undo: 'Deshacer importación',
     undone: 'Se deshizo la importación',
-    spared_one: 'Se conserva {{count}} ficha, porque cambió después.',
-    spared_other: 'Se conservan {{count}} fichas, porque cambiaron después.',
+    spared_one: 'Se conserva {{count}} revisita, porque cambió después.',
+    spared_other: 'Se conservan {{count}} revisitas, porque cambiaron después.',
   },
   written: {
     noName: 'Sin nombre',
@@ -89,7 +89,7 @@ export const files = {
     notUtf8: 'El archivo no es texto UTF-8. En su hoja de cálculo, elija Guardar como y luego “CSV UTF-8” o xlsx.',
     oldWorkbook: 'Es un archivo antiguo de Excel, o tiene contraseña. Guárdelo como xlsx sin contraseña.',
     brokenWorkbook: 'No es un libro xlsx, o está dañado. Guárdelo de nuevo como xlsx o “CSV UTF-8”.',
-    brokenJson: 'Esta copia está dañada o incompleta. Expórtela de nuevo.',
+    brokenJson: 'Este archivo está dañado o incompleto. Expórtelo de nuevo.',
     unknown: 'No es una hoja de cálculo, una copia de WitnessWork ni un archivo exportado de esta app.',
     newer: 'Este archivo viene de una versión más nueva de la app. Actualícela primero.',
     quote:
@@ -98,12 +98,12 @@ export const files = {
   },
   export: {
     title: 'Exportar',
-    first: 'Exportar antes mis fichas',
+    first: 'Exportar antes mis revisitas',
     holds_one: '{{count}} revisita suya, con sus visitas.',
     holds_other: '{{count}} revisitas suyas, con sus visitas.',
     borrowed: 'No se incluyen las revisitas de otros, ni siquiera las que le prestaron.',
     private: 'El archivo tiene sus notas privadas, con nombres y direcciones. Cualquiera que lo reciba puede leerlas.',
-    json: 'Exportar una copia (JSON)',
+    json: 'Exportar una copia completa (JSON)',
     jsonNote: 'Para guardarla, o para traerla de nuevo a esta app.',
     csv: 'Exportar una hoja (CSV)',
     csvNote: 'Para Excel, Numbers o Google Sheets.',

@@ -75,7 +75,7 @@ export const group = {
       takes_other: '{{count}} revisitas salen del grupo con esta persona.',
       takesNone: 'Ninguna revisita en curso sale del grupo con esta persona.',
       message:
-        'Esta persona conserva sus revisitas, y los superin\u00adtendentes dejan de verlas. Terminan sus traspasos temporales, dados o recibidos, y se cancelan sus peticiones pendientes.',
+        'Esta persona conserva sus revisitas, y los superin\u00adtendentes dejan de verlas. Terminan sus préstamos y se cancelan sus traspasos e invitaciones abiertos.',
     },
     promote: {
       button: 'Hacer superin\u00adtendente',
@@ -92,7 +92,7 @@ export const group = {
     button: 'Dejar el grupo',
     title: '¿Dejar el grupo?',
     message:
-      'Conserva sus revisitas, y nadie más las ve. Terminan sus traspasos temporales, dados o recibidos, y se cancelan las peticiones pendientes.',
+      'Conserva sus revisitas, y nadie más las ve. Terminan sus préstamos y se cancelan sus traspasos e invitaciones abiertos.',
     transferFirst_one: 'Tiene {{count}} revisita. ¿Debería atenderla alguien de aquí?',
     transferFirst_other: 'Tiene {{count}} revisitas. ¿Debería atenderlas alguien de aquí?',
     unfinished_one: 'Hay {{count}} traspaso sin terminar. Si se va ahora, se cancela.',

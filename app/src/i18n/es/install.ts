@@ -1,12 +1,12 @@
 export const install = {
-  description: 'Un registro privado de sus revisitas, que funciona sin señal.',
+  description: 'Sus revisitas, privadas y a mano sin conexión.',
   offer: 'Tenga esta app en su pantalla de inicio.',
   install: 'Instalar',
   notNow: 'Ahora no',
-  row: 'Instalar en este dispositivo',
+  row: 'Instalar en este teléfono',
   homeScreen: {
     title: 'Primero, añádala a su pantalla de inicio',
-    why: 'Safari puede borrar sus fichas al cabo de una semana. La pantalla de inicio las conserva.',
+    why: 'Safari puede borrar sus revisitas al cabo de una semana. La pantalla de inicio las conserva.',
     share: '1. Toque Compartir. Puede estar en el botón ⋯.',
     add: '2. Elija “Agregar a Inicio” o “Añadir a pantalla de inicio”.',
     open: '3. Abra Revisitas desde allí.',

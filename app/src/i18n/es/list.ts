@@ -30,7 +30,7 @@ export const list = {
     },
     nextVisit: {
       dated: '{{place}} de su lista por próxima visita: {{next}}.',
-      undated: '{{place}} de su lista por próxima visita: no hay ninguna, así que va después de las que tienen fecha.',
+      undated: '{{place}} de su lista por próxima visita: no hay ninguna.',
     },
     name: '{{place}} de su lista por nombre.',
     sum: 'Prioridad {{priority}}: {{level}} por el interés + {{points}} por los días de espera.',
@@ -50,8 +50,8 @@ export const list = {
     heldFor: 'Prestada por {{name}}',
     match: {
       crossed: 'Otra versión: {{excerpt}}',
-      locationText: 'Lugar: {{excerpt}}',
-      contact: 'Contacto: {{excerpt}}',
+      locationText: 'Dirección: {{excerpt}}',
+      contact: 'Teléfono: {{excerpt}}',
       notes: 'Notas: {{excerpt}}',
       nextTopic: 'Próxima vez: {{excerpt}}',
       topic: 'Tema: {{excerpt}}',
@@ -88,7 +88,7 @@ export const list = {
   show: 'Ver',
   empty: {
     title: 'Aún no hay revisitas',
-    message: 'Añada a alguien a quien quiera volver a visitar. También funciona sin señal.',
+    message: 'Añada a alguien a quien quiera volver a visitar. También funciona sin conexión.',
     add: 'Añadir una revisita',
     notLoaded: 'Sus revisitas aún no han llegado',
     notLoadedMessage: 'Aparecerán cuando el teléfono conecte con el servidor. Mientras tanto, puede añadir otras.',

@@ -5,7 +5,7 @@ export const outside = {
   },
   permission: {
     NSFaceIDUsageDescription: 'Face ID abre la app en lugar de su PIN.',
-    NSLocalNetworkUsageDescription: 'Sus fichas se sincronizan con el servidor de su grupo, que está en esta red.',
+    NSLocalNetworkUsageDescription: 'Sus revisitas se sincronizan con el servidor de su grupo, que está en esta red.',
     NSLocationWhenInUseUsageDescription:
       'Su ubicación solo se lee cuando usted lo pide, para poner un marcador o mostrar primero las revisitas más cercanas.',
     NSPhotoLibraryUsageDescription: 'Esta app nunca usa sus fotos.',

@@ -46,10 +46,10 @@ export const overseer = {
     lastVisit: 'Última visita: {{day}}',
   },
   forget: {
-    ask: 'Pedir a {{name}} que elimine esta ficha',
-    note: 'Esta persona pidió que no guardemos sus datos. Por favor, elimine su ficha.',
+    ask: 'Pedir a {{name}} que elimine esta revisita',
+    note: 'Esta persona pidió que no guardemos sus datos. Por favor, elimine su revisita.',
     sent: 'Petición enviada a {{name}}.',
-    asked: 'Se pidió a {{name}} que elimine esta ficha.',
+    asked: 'Se pidió a {{name}} que elimine esta revisita.',
   },
   list: {
     interest: '{{interest}}\u00a0% de interés',
@@ -74,8 +74,8 @@ export const overseer = {
   },
   note: {
     title: 'Nota de ayuda',
-    correct: 'Corregir nota',
+    correct: 'Editar nota',
     text: 'Nota sobre {{alias}}',
-    hint: 'Pueden leerla el titular, quien atienda esta revisita y los superin\u00adtendentes del grupo.',
+    hint: 'Puede leerla todo el que vea esta revisita.',
   },
 } as const;

@@ -19,7 +19,7 @@ export const rv = {
     partnerId: 'Compañero',
     isIntroduction: 'Presentación',
     isStudy: 'Curso bíblico',
-    asksToDelete: 'Pide eliminar la ficha',
+    asksToDelete: 'Pide eliminar la revisita',
     archived: 'Archivada',
     text: 'Nota',
   },
@@ -36,7 +36,7 @@ export const rv = {
   },
   log: {
     title: 'Anotar visita',
-    correctTitle: 'Corregir visita',
+    correctTitle: 'Editar visita',
     introductionTitle: 'Anotar presentación',
     lastTopic: 'Última vez ({{day}}): {{topic}}',
     alone: 'Nadie',
@@ -50,7 +50,7 @@ export const rv = {
       'Esta es una visita normal. Para traspasarla a {{name}}, vuelva atrás y toque “Anotar presentación”.',
     archiveTitle: '¿Archivar la ficha de {{alias}}?',
     archiveMessage:
-      'La persona no quiso. Si la archiva, sale de su lista y no recibirá recordatorios. Puede restaurarla después.',
+      'La persona no quiso. Si la archiva, sale de su lista y no recibirá recordatorios. Puede desarchivarla después.',
     keep: 'Dejar en mi lista',
   },
   detail: {
@@ -60,13 +60,13 @@ export const rv = {
     addNote: 'Añadir nota de ayuda',
     readOnly: 'La ve como superin\u00adtendente de grupo. La atiende {{name}}.',
     call: 'Llamar al {{number}}',
-    cannotCall: 'Este dispositivo no puede hacer llamadas.',
+    cannotCall: 'Desde aquí no se pueden hacer llamadas.',
     stage: '{{stage}} ({{step}} de {{steps}})',
     archive: 'Archivar',
-    restore: 'Restaurar',
+    restore: 'Desarchivar',
     deleteTitle: '¿Eliminar la ficha de {{alias}}?',
     deleteMessage:
-      'La revisita se elimina para todos, con sus visitas y notas. Si quiere conservar la ficha, archívela.',
+      'La revisita se elimina para todos, con sus visitas y notas. Si quiere conservarla, archívela.',
     transferOpenTitle: 'Hay un traspaso en curso',
     cancelFirst: 'Cancele primero el traspaso. Luego podrá archivar o eliminar esta revisita.',
     endLoanFirst: 'Termine primero el préstamo. Luego podrá archivar o eliminar esta revisita.',
@@ -86,7 +86,7 @@ export const rv = {
     with: 'Con {{partner}}',
     withYou: 'Por {{name}}, con usted',
     together: 'Por {{name}}, con {{partner}}',
-    correct: 'Corregir esta visita',
+    correct: 'Editar esta visita',
     delete: 'Eliminar esta visita',
     deleteTitle: '¿Eliminar esta visita?',
     deleteMessage: 'La visita ({{day}}) se elimina para todos.',
@@ -94,9 +94,9 @@ export const rv = {
   notes: {title: 'Notas del superin\u00adtendente', delete: 'Eliminar nota', deleteTitle: '¿Eliminar esta nota?'},
   gone: {
     title: 'Esta revisita ya no está aquí',
-    message: 'Se eliminó, o pasó a otra persona.',
+    message: 'Se eliminó, o se traspasó a otra persona.',
     handedTitle: 'Traspasada a {{name}}',
-    handedMessage: 'El traspaso se completó, y la ficha ya no está en este teléfono.',
+    handedMessage: 'La revisita ya no está en este teléfono.',
     toList: 'Ir a mi lista',
   },
   pickDay: {
@@ -105,7 +105,7 @@ export const rv = {
     yesterday: 'Ayer',
     tomorrow: 'Mañana',
     inAWeek: 'En una semana',
-    inTwoWeeks: 'En dos semanas',
+    inTwoWeeks: 'En 2 semanas',
   },
   week: {
     block: {morning: 'Mañana', afternoon: 'Tarde', evening: 'Noche'},

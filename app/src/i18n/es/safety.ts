@@ -28,20 +28,20 @@ export const safety = {
   devices: {
     title: 'Sus dispositivos',
     unnamed: 'Dispositivo sin nombre',
-    current: 'Este dispositivo',
+    current: 'Este teléfono',
     lastSeen: 'Última conexión: {{when}}',
     state: {
-      signedOut: 'Sesión cerrada. Aún tiene sus fichas, ocultas.',
+      signedOut: 'Sesión cerrada. Aún tiene sus revisitas, ocultas.',
       erasing: 'Se borrará en su próxima conexión.',
       erased: 'Borrado',
     },
     signOutLabel: 'Cerrar sesión en {{name}}',
     signOutTitle: '¿Cerrar sesión en {{name}}?',
-    signOutMessage: 'Sus fichas y los cambios sin enviar quedan allí, ocultos, hasta que vuelva a entrar en él.',
+    signOutMessage: 'Sus revisitas y los cambios pendientes quedan allí, ocultos, hasta que vuelva a entrar en él.',
     erase: 'Borrar',
     eraseLabel: 'Borrar {{name}}',
     eraseTitle: '¿Borrar {{name}}?',
     eraseMessage:
-      'Se perderán los cambios que ese dispositivo no haya enviado. Sus fichas se quitan de él en su próxima conexión, y siguen en sus otros dispositivos. No se puede deshacer.',
+      'Se perderán sus cambios pendientes. Sus revisitas se quitan de él en su próxima conexión, y siguen en sus otros dispositivos. No se puede deshacer.',
   },
 } as const;

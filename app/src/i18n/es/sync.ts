@@ -39,14 +39,14 @@ export const sync = {
   },
   lastWorked: 'Última sincronización',
   never: 'Nunca',
-  waiting: 'Pendiente de envío',
+  waiting: 'Cambios pendientes',
   otherTab: {
     title: 'La app ya está abierta en otra pestaña',
     message: 'Siga allí, o cierre esa pestaña y la app se abrirá aquí.',
   },
   change: {
     returnVisit: {create: 'Nueva revisita', update: 'Cambio en una revisita', delete: 'Revisita eliminada'},
-    visit: {create: 'Visita anotada', update: 'Visita corregida', delete: 'Visita eliminada'},
+    visit: {create: 'Visita anotada', update: 'Visita modificada', delete: 'Visita eliminada'},
     interventionNote: {create: 'Nota añadida', update: 'Nota cambiada', delete: 'Nota eliminada'},
     user: 'Cambio en sus datos',
     availabilitySlot: 'Cambio en sus horarios libres',

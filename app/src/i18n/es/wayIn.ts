@@ -1,18 +1,18 @@
 export const wayIn = {
-  invited: 'Le invitan a un grupo en {{host}}.',
+  invited: 'Este enlace es de un grupo en {{host}}.',
   inGroup: {
     title: 'Ya tiene un grupo',
     message: 'Para unirse a otro, deje primero el suyo. Puede hacerlo en Perfil, en Grupo.',
   },
   otherServer: {
-    title: 'Esta invitación es de otro servidor',
+    title: 'Este enlace es de otro servidor',
     message: 'Para unirse al grupo en {{host}}, cierre sesión aquí y abra el enlace de nuevo.',
   },
   asked: 'Su solicitud está enviada. Puede añadir revisitas mientras espera.',
   card: {
-    title: 'Invitar a alguien',
+    title: 'Añadir un miembro',
     hint: 'Pídale que apunte aquí su cámara, o envíele el enlace. No entra hasta que usted lo apruebe.',
-    qr: 'Código QR del enlace de invitación',
+    qr: 'Código QR del enlace para unirse',
     share: 'Compartir',
     copy: 'Copiar enlace',
     copied: 'Copiado',
@@ -24,8 +24,8 @@ export const wayIn = {
     title: 'No tiene cuenta',
     risk: 'Si pierde este teléfono o quita la app, pierde sus revisitas. Entre con una cuenta para tener una copia en un servidor y colaborar con un grupo.',
     signIn: 'Entrar',
-    erase: 'Borrar todas mis fichas',
-    eraseTitle: 'Borrar mis fichas',
+    erase: 'Borrar todas mis revisitas',
+    eraseTitle: 'Borrar todo',
     eraseQuestion: '¿Borrar todo?',
     eraseMessage: 'Sus revisitas se eliminarán para siempre. No hay otra copia, salvo que las haya exportado.',
     eraseAction: 'Borrar para siempre',

@@ -1,12 +1,12 @@
 export const account = {
   signIn: {
     welcome: 'N’oubliez aucune nouvelle visite',
-    promise: 'Vos fiches restent privées et s’ouvrent même sans réseau.',
+    promise: 'Vos nouvelles visites restent privées et s’ouvrent même hors connexion.',
     ended:
-      'Votre session est fermée. Connectez-vous avec la même adresse e-mail, et vos changements en attente seront envoyés.',
+      'Votre session est fermée. Connectez-vous avec la même adresse e-mail pour synchroniser vos changements en attente.',
     demo: 'Ceci est une démonstration. Connectez-vous avec {{email}} et le code {{code}} pour voir un exemple de groupe.',
     server: 'Adresse du serveur',
-    serverHint: 'Collez ici votre lien d’invitation, ou demandez à la personne qui gère le serveur.',
+    serverHint: 'Collez ici votre lien d’accès, ou demandez à la personne qui gère le serveur.',
     email: 'Adresse e-mail',
     emailHint: 'Vous vous connectez avec un code à usage unique. Il n’y a pas de mot de passe.',
     joinCode: 'Code du groupe, si c’est votre première fois',
@@ -22,7 +22,7 @@ export const account = {
     verify: 'Se connecter',
     resend: 'Renvoyer un code',
     resent: 'Utilisez le nouveau code, pas l’ancien.',
-    changeEmail: 'Changer d’adresse',
+    changeEmail: 'Changer d’e-mail',
   },
   field: {
     displayName: 'Votre nom',
@@ -69,10 +69,10 @@ export const account = {
   signOut: {
     action: 'Se déconnecter',
     title: 'Vous déconnecter\u00a0?',
-    message: 'Vos fiches sont retirées de ce téléphone. Elles reviendront à votre prochaine connexion.',
-    unsynced_one: '{{count}} changement n’est pas arrivé au serveur et sera perdu si vous vous déconnectez maintenant.',
+    message: 'Vos nouvelles visites sont retirées de ce téléphone. Elles reviendront à votre prochaine connexion.',
+    unsynced_one: '{{count}} changement est en attente et sera perdu si vous vous déconnectez maintenant.',
     unsynced_other:
-      '{{count}} changements ne sont pas arrivés au serveur et seront perdus si vous vous déconnectez maintenant.',
+      '{{count}} changements sont en attente et seront perdus si vous vous déconnectez maintenant.',
     anyway: 'Se déconnecter quand même',
     others: 'Déconnecter mes autres appareils',
     othersTitle: 'Déconnecter vos autres appareils\u00a0?',
@@ -112,11 +112,11 @@ export const account = {
     title: 'Vie privée',
     visits: {
       title: 'Vos nouvelles visites',
-      text: 'Chacune est vue par vous, par les responsables de votre groupe et par le proclamateur à qui vous la prêtez. Personne d’autre dans le groupe ne la voit. Chaque fiche les nomme sous «\u00a0Qui peut la voir\u00a0».',
+      text: 'Chacune est vue par vous, par les responsables de votre groupe et par le proclamateur à qui vous la prêtez. Personne d’autre dans le groupe ne la voit. Chacune les nomme sous «\u00a0Qui peut la voir\u00a0».',
     },
     requests: {
       title: 'Transferts et partenaires',
-      text: 'Celui qui reçoit votre demande voit votre nom, les dates et votre message. Lors d’un transfert, il ne voit la fiche qu’après la présentation à la porte. Un partenaire ne la voit jamais.',
+      text: 'Celui qui reçoit votre demande voit votre nom, les dates et votre message. Lors d’un transfert, il ne voit la nouvelle visite qu’après la présentation à la porte. Un partenaire ne la voit jamais.',
     },
     you: {
       title: 'À propos de vous',

@@ -17,7 +17,7 @@ export const common = {
   labelled: '{{label}}\u00a0: {{value}}',
   needsConnection: '{{title}} (connexion requise)',
   unreadable: {
-    title: 'Impossible d’ouvrir vos fiches',
+    title: 'Impossible d’ouvrir vos nouvelles visites',
     message: 'Rien n’est perdu. Si le téléphone est plein, libérez de la place et réessayez.',
   },
   failure: {

@@ -1,6 +1,6 @@
 export const device = {
   pin: {
-    label: 'Repère',
+    label: 'Repère sur la carte',
     none: 'Pas encore de repère',
     remove: 'Retirer le repère',
     locate: 'Utiliser ma position',

@@ -17,12 +17,12 @@ export const door = {
       today: 'Prochaine fois · {{when}}',
       overdue: 'En retard · prévue {{when}}',
     },
-    whileArchived: 'Prochaine fois · {{when}}, une fois restaurée',
+    whileArchived: 'Prochaine fois · {{when}}, une fois désarchivée',
     more: 'Plus d’actions',
     copyAddress: 'Copier l’adresse',
     copied: 'Copié',
     text: 'Envoyer un SMS au {{number}}',
-    cannotText: 'Cet appareil ne peut pas envoyer de SMS.',
+    cannotText: 'Impossible d’envoyer un SMS d’ici.',
   },
   pattern: {
     morning_one: '{{count}} rencontre le {{weekday}} matin',
@@ -50,9 +50,9 @@ export const door = {
     pick: 'Choisir un jour',
   },
   restore: {
-    title: 'Restaurer la fiche «\u00a0{{name}}\u00a0»\u00a0?',
+    title: 'Désarchiver «\u00a0{{name}}\u00a0»\u00a0?',
     message:
-      'Elle est archivée. Cette visite ne sera ni dans votre agenda ni dans vos rappels tant que vous ne la restaurez pas.',
+      'Elle est archivée. Cette visite ne sera ni dans votre agenda ni dans vos rappels tant que vous ne la désarchivez pas.',
     keep: 'Laisser archivée',
   },
   namesake: {

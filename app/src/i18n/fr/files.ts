@@ -47,8 +47,8 @@ export const files = {
     toList: 'Voir ma liste',
     undo: 'Annuler l’import',
     undone: 'L’import a été annulé',
-    spared_one: '{{count}} fiche reste, car elle a changé depuis.',
-    spared_other: '{{count}} fiches restent, car elles ont changé depuis.',
+    spared_one: '{{count}} nouvelle visite reste, car elle a changé depuis.',
+    spared_other: '{{count}} nouvelles visites restent, car elles ont changé depuis.',
   },
   written: {
     noName: 'Sans nom',
@@ -94,7 +94,7 @@ export const files = {
     oldWorkbook: 'C’est un ancien fichier Excel, ou il a un mot de passe. Enregistrez-le en xlsx sans mot de passe.',
     brokenWorkbook:
       'Ce n’est pas un classeur xlsx, ou il est abîmé. Enregistrez-le de nouveau en xlsx ou «\u00a0CSV UTF-8\u00a0».',
-    brokenJson: 'Cette sauvegarde est abîmée ou incomplète. Exportez-la de nouveau.',
+    brokenJson: 'Ce fichier est abîmé ou incomplet. Exportez-le de nouveau.',
     unknown: 'Ce n’est ni un tableau, ni une sauvegarde WitnessWork, ni un export de cette appli.',
     newer: 'Cet export vient d’une version plus récente de l’appli. Mettez-la d’abord à jour.',
     quote:
@@ -103,12 +103,12 @@ export const files = {
   },
   export: {
     title: 'Exporter',
-    first: 'Exporter d’abord mes fiches',
+    first: 'Exporter d’abord mes nouvelles visites',
     holds_one: '{{count}} nouvelle visite à vous, avec son historique.',
     holds_other: '{{count}} nouvelles visites à vous, avec leur historique.',
     borrowed: 'Les nouvelles visites des autres sont exclues, même celles qu’on vous prête.',
     private: 'Le fichier contient vos notes privées, avec noms et adresses. Quiconque l’obtient peut les lire.',
-    json: 'Exporter une sauvegarde (JSON)',
+    json: 'Exporter une copie complète (JSON)',
     jsonNote: 'À garder, ou à réimporter dans cette appli.',
     csv: 'Exporter un tableau (CSV)',
     csvNote: 'Pour Excel, Numbers ou Google Sheets.',

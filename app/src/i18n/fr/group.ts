@@ -79,7 +79,7 @@ export const group = {
       takes_other: '{{count}} nouvelles visites quittent le groupe avec cette personne.',
       takesNone: 'Aucune nouvelle visite en cours ne quitte le groupe avec cette personne.',
       message:
-        'Cette personne garde ses nouvelles visites, que les responsables ne verront plus. Ses transferts temporaires, donnés ou reçus, prennent fin, et ses demandes en cours sont annulées.',
+        'Cette personne garde ses nouvelles visites, que les responsables ne verront plus. Ses prêts prennent fin, et ses transferts et invitations en cours sont annulés.',
     },
     promote: {
       button: 'Nommer responsable',
@@ -96,7 +96,7 @@ export const group = {
     button: 'Quitter le groupe',
     title: 'Quitter le groupe\u00a0?',
     message:
-      'Vous gardez vos nouvelles visites, et personne d’autre ne les voit. Vos transferts temporaires, donnés ou reçus, prennent fin, et les demandes en cours sont annulées.',
+      'Vous gardez vos nouvelles visites, et personne d’autre ne les voit. Vos prêts prennent fin, et vos transferts et invitations en cours sont annulés.',
     transferFirst_one: 'Vous avez {{count}} nouvelle visite. Quelqu’un d’ici doit-il la reprendre\u00a0?',
     transferFirst_other: 'Vous avez {{count}} nouvelles visites. Quelqu’un d’ici doit-il les reprendre\u00a0?',
     unfinished_one: '{{count}} transfert n’est pas terminé. Partir maintenant l’annule.',

@@ -1,12 +1,12 @@
 export const install = {
-  description: 'Un carnet privé de vos nouvelles visites, qui marche sans réseau.',
+  description: 'Vos nouvelles visites, privées et disponibles hors connexion.',
   offer: 'Gardez cette appli sur votre écran d’accueil.',
   install: 'Installer',
   notNow: 'Plus tard',
-  row: 'Installer sur cet appareil',
+  row: 'Installer sur ce téléphone',
   homeScreen: {
     title: 'Ajoutez-la d’abord à l’écran d’accueil',
-    why: 'Safari peut effacer vos fiches après une semaine. L’écran d’accueil les conserve.',
+    why: 'Safari peut effacer vos nouvelles visites après une semaine. L’écran d’accueil les conserve.',
     share: '1. Touchez Partager, peut-être sous le bouton ⋯.',
     add: '2. Choisissez «\u00a0Sur l’écran d’accueil\u00a0».',
     open: '3. Ouvrez «\u00a0Mes visites\u00a0» depuis cet écran.',

@@ -32,7 +32,7 @@ export const list = {
     nextVisit: {
       dated: '{{place}} de votre liste par prochaine visite\u00a0: {{next}}.',
       undated:
-        '{{place}} de votre liste par prochaine visite\u00a0: rien n’est prévu, donc elle suit celles qui ont une date.',
+        '{{place}} de votre liste par prochaine visite\u00a0: rien n’est prévu.',
     },
     name: '{{place}} de votre liste par nom.',
     sum: 'Priorité {{priority}}\u00a0: {{level}} pour l’intérêt + {{points}} pour les jours d’attente.',
@@ -52,8 +52,8 @@ export const list = {
     heldFor: 'Prêtée par {{name}}',
     match: {
       crossed: 'Autre version\u00a0: {{excerpt}}',
-      locationText: 'Lieu\u00a0: {{excerpt}}',
-      contact: 'Contact\u00a0: {{excerpt}}',
+      locationText: 'Adresse\u00a0: {{excerpt}}',
+      contact: 'Téléphone\u00a0: {{excerpt}}',
       notes: 'Notes\u00a0: {{excerpt}}',
       nextTopic: 'Prochaine fois\u00a0: {{excerpt}}',
       topic: 'Sujet\u00a0: {{excerpt}}',
@@ -90,7 +90,7 @@ export const list = {
   show: 'Voir',
   empty: {
     title: 'Pas encore de nouvelle visite',
-    message: 'Ajoutez une personne que vous aimeriez revoir. Cela marche aussi sans réseau.',
+    message: 'Ajoutez une personne que vous aimeriez revoir. Cela marche aussi hors connexion.',
     add: 'Ajouter une nouvelle visite',
     notLoaded: 'Vos nouvelles visites ne sont pas encore arrivées',
     notLoadedMessage: 'Elles apparaîtront quand ce téléphone joindra le serveur. Vous pouvez en ajouter en attendant.',

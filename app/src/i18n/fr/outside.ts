@@ -6,7 +6,7 @@ export const outside = {
   permission: {
     NSFaceIDUsageDescription: 'Face ID ouvre l’appli à la place de votre PIN.',
     NSLocalNetworkUsageDescription:
-      'Vos fiches se synchronisent avec le serveur de votre groupe, qui est sur ce réseau.',
+      'Vos nouvelles visites se synchronisent avec le serveur de votre groupe, qui est sur ce réseau.',
     NSLocationWhenInUseUsageDescription:
       'Votre position n’est lue qu’à votre demande, pour placer un repère ou afficher d’abord les nouvelles visites les plus proches.',
     NSPhotoLibraryUsageDescription: 'Cette appli n’utilise jamais vos photos.',

@@ -14,7 +14,7 @@ export const overseer = {
   lapsedAll: 'Tout voir ({{count}})',
   lapsedNone: 'Aucune. Personne n’est resté 30 jours sans rencontre.',
   byMember: 'Nouvelles visites par membre',
-  byStage: 'Par étape',
+  byStage: 'Par progrès',
   concerns: {
     title: 'À votre attention',
     none: 'Rien. Aucun fort intérêt n’est délaissé, aucun transfert n’est bloqué, et chaque secteur a une nouvelle visite active.',
@@ -46,10 +46,10 @@ export const overseer = {
     lastVisit: 'Dernière visite\u00a0: {{day}}',
   },
   forget: {
-    ask: 'Demander à {{name}} de supprimer cette fiche',
-    note: 'Cette personne ne veut plus qu’on garde ses données. Merci de supprimer sa fiche.',
+    ask: 'Demander à {{name}} de supprimer cette nouvelle visite',
+    note: 'Cette personne ne veut plus qu’on garde ses données. Merci de supprimer cette nouvelle visite.',
     sent: 'Demande envoyée à {{name}}.',
-    asked: 'On a demandé à {{name}} de supprimer cette fiche.',
+    asked: 'On a demandé à {{name}} de supprimer cette nouvelle visite.',
   },
   list: {
     interest: '{{interest}}\u00a0% d’intérêt',
@@ -74,8 +74,8 @@ export const overseer = {
   },
   note: {
     title: 'Note de suivi',
-    correct: 'Corriger la note',
+    correct: 'Modifier la note',
     text: 'Note sur {{alias}}',
-    hint: 'Le titulaire, celui qui s’occupe de cette nouvelle visite et les responsables du groupe peuvent la lire.',
+    hint: 'Tous ceux qui voient cette nouvelle visite peuvent lire la note.',
   },
 } as const;

@@ -16,7 +16,7 @@ export const problem = {
     pin: 'Un repère a besoin d’une latitude et d’une longitude.',
     code: 'Le code a six chiffres.',
     join_code: 'Le code du groupe a huit lettres et chiffres.',
-    end_date: 'Un transfert définitif n’a pas de date de fin.',
+    end_date: 'Un transfert définitif n’a pas de dernier jour.',
     server_url: 'L’adresse du serveur doit ressembler à visits.example.org.',
     op: 'Un téléphone ne peut pas faire «\u00a0{{op}}\u00a0» sur ce type de donnée.',
     range: 'Une valeur est hors limites.',
@@ -63,13 +63,13 @@ export const problem = {
   code_expired: 'Ce code n’est plus valable. Demandez-en un autre.',
   mail_failed: 'L’e-mail n’a pas pu partir. Vérifiez l’adresse, ou réessayez plus tard.',
   not_found: {
-    record: 'Cette fiche n’existe plus, ou n’est pas partagée avec vous.',
+    record: 'Ceci n’existe plus, ou n’est pas partagé avec vous.',
     address: 'Il n’y a rien à cette adresse.',
   },
   forbidden: {
     action: 'Vous n’avez pas le droit de faire cela.',
-    change: 'Vous pouvez lire cette fiche, mais pas faire ce changement.',
-    archive: 'Seul son titulaire peut archiver ou restaurer une nouvelle visite.',
+    change: 'Vous pouvez lire ceci, mais pas faire ce changement.',
+    archive: 'Seul son titulaire peut archiver ou désarchiver une nouvelle visite.',
     admin: 'Seul l’administrateur du groupe peut faire cela.',
     join_code: 'Seul l’administrateur peut renouveler le code du groupe.',
     areas: 'Seuls les responsables peuvent modifier les secteurs du groupe.',
@@ -85,7 +85,7 @@ export const problem = {
     visits: 'Une fiche est limitée à {{limit, number}} visites. Supprimez-en d’abord une ancienne.',
     notes: 'Une fiche est limitée à {{limit, number}} notes. Supprimez-en d’abord une ancienne.',
     areas: 'Un groupe est limité à {{limit, number}} secteurs. Retirez-en un d’abord.',
-    crossed: 'Une fiche est limitée à {{limit, number}} autres versions de son texte. Réglez-les d’abord.',
+    crossed: 'Un texte est limité à {{limit, number}} autres versions. Réglez-les d’abord.',
     free_times: 'Une semaine est limitée à {{limit, number}} moments libres. Retirez-en un d’abord.',
     transfers: 'Vous pouvez proposer jusqu’à {{limit, number}} transferts pour une nouvelle visite.',
     invitations: 'Vous pouvez envoyer jusqu’à {{limit, number}} invitations pour une nouvelle visite.',
@@ -93,7 +93,7 @@ export const problem = {
   stale_delete: 'Ceci n’a pas été supprimé, car quelque chose a été ajouté ou modifié depuis.',
   in_the_future: 'Une visite ne peut pas être dans le futur. Vérifiez sa date.',
   in_the_past: 'Ce jour est passé. Choisissez aujourd’hui ou plus tard.',
-  archived: 'Cette nouvelle visite est archivée. Son titulaire doit d’abord la restaurer.',
+  archived: 'Cette nouvelle visite est archivée. Son titulaire doit d’abord la désarchiver.',
   unknown_join_code: 'Aucun groupe n’a ce code. Vérifiez-le auprès de l’administrateur.',
   already_in_group: {
     pending: 'Vous avez déjà demandé à rejoindre un groupe. Retirez d’abord cette demande.',
@@ -113,7 +113,7 @@ export const problem = {
     member: 'Approuvez d’abord cette personne.',
     suggestion: 'Le titulaire n’a pas encore approuvé cette suggestion.',
   },
-  out_of_range: 'Choisissez une date de fin après aujourd’hui, dans {{limit}} jours au plus.',
+  out_of_range: 'Choisissez un dernier jour après aujourd’hui, dans {{limit}} jours au plus.',
   transfer_open: {
     return_visit: 'Cette nouvelle visite a un transfert en cours. Annulez-le ou terminez d’abord le prêt.',
     account:

@@ -19,7 +19,7 @@ export const rv = {
     partnerId: 'Partenaire',
     isIntroduction: 'Présentation',
     isStudy: 'Cours biblique',
-    asksToDelete: 'Demande de supprimer la fiche',
+    asksToDelete: 'Demande de supprimer la nouvelle visite',
     archived: 'Archivée',
     text: 'Note',
   },
@@ -36,7 +36,7 @@ export const rv = {
   },
   log: {
     title: 'Noter la visite',
-    correctTitle: 'Corriger la visite',
+    correctTitle: 'Modifier la visite',
     introductionTitle: 'Noter la présentation',
     lastTopic: 'Dernière fois ({{day}})\u00a0: {{topic}}',
     alone: 'Personne',
@@ -51,7 +51,7 @@ export const rv = {
       'Ceci est une visite ordinaire. Pour transférer à {{name}}, revenez en arrière et touchez «\u00a0Noter la présentation\u00a0».',
     archiveTitle: 'Archiver la fiche «\u00a0{{alias}}\u00a0»\u00a0?',
     archiveMessage:
-      'Cette personne a refusé. Une fois archivée, sa fiche quitte votre liste, sans plus de rappels. Vous pourrez la restaurer.',
+      'Cette personne a refusé. Une fois archivée, elle quitte votre liste, sans plus de rappels. Vous pourrez la désarchiver.',
     keep: 'Garder dans ma liste',
   },
   detail: {
@@ -61,13 +61,13 @@ export const rv = {
     addNote: 'Ajouter une note de suivi',
     readOnly: 'Vous la voyez en tant que responsable de groupe. {{name}} s’en occupe.',
     call: 'Appeler le {{number}}',
-    cannotCall: 'Cet appareil ne peut pas téléphoner.',
+    cannotCall: 'Impossible de téléphoner d’ici.',
     stage: '{{stage}} ({{step}} sur {{steps}})',
     archive: 'Archiver',
-    restore: 'Restaurer',
+    restore: 'Désarchiver',
     deleteTitle: 'Supprimer la fiche «\u00a0{{alias}}\u00a0»\u00a0?',
     deleteMessage:
-      'La nouvelle visite est supprimée pour tout le monde, avec son historique et ses notes. Pour garder la fiche, archivez-la plutôt.',
+      'La nouvelle visite est supprimée pour tout le monde, avec son historique et ses notes. Pour la garder, archivez-la plutôt.',
     transferOpenTitle: 'Un transfert est en cours',
     cancelFirst: 'Annulez d’abord le transfert. Vous pourrez ensuite archiver ou supprimer cette fiche.',
     endLoanFirst: 'Terminez d’abord le prêt. Vous pourrez ensuite archiver ou supprimer cette fiche.',
@@ -87,7 +87,7 @@ export const rv = {
     with: 'Avec {{partner}}',
     withYou: 'Par {{name}}, avec vous',
     together: 'Par {{name}}, avec {{partner}}',
-    correct: 'Corriger cette visite',
+    correct: 'Modifier cette visite',
     delete: 'Supprimer cette visite',
     deleteTitle: 'Supprimer cette visite\u00a0?',
     deleteMessage: 'La visite ({{day}}) est supprimée pour tout le monde.',
@@ -95,9 +95,9 @@ export const rv = {
   notes: {title: 'Notes du responsable', delete: 'Supprimer la note', deleteTitle: 'Supprimer cette note\u00a0?'},
   gone: {
     title: 'Cette nouvelle visite n’est plus ici',
-    message: 'Elle a été supprimée, ou confiée à quelqu’un d’autre.',
+    message: 'Elle a été supprimée, ou transférée à quelqu’un d’autre.',
     handedTitle: 'Transférée à {{name}}',
-    handedMessage: 'Le transfert est terminé, et la fiche a quitté ce téléphone.',
+    handedMessage: 'La nouvelle visite a quitté ce téléphone.',
     toList: 'Voir ma liste',
   },
   pickDay: {
@@ -106,7 +106,7 @@ export const rv = {
     yesterday: 'Hier',
     tomorrow: 'Demain',
     inAWeek: 'Dans une semaine',
-    inTwoWeeks: 'Dans deux semaines',
+    inTwoWeeks: 'Dans 2 semaines',
   },
   week: {
     block: {morning: 'Matin', afternoon: 'Après-midi', evening: 'Soir'},

@@ -28,21 +28,21 @@ export const safety = {
   devices: {
     title: 'Vos appareils',
     unnamed: 'Appareil sans nom',
-    current: 'Cet appareil',
+    current: 'Ce téléphone',
     lastSeen: 'Dernière connexion\u00a0: {{when}}',
     state: {
-      signedOut: 'Déconnecté. Il contient encore vos fiches, masquées.',
+      signedOut: 'Déconnecté. Il contient encore vos nouvelles visites, masquées.',
       erasing: 'Sera effacé à sa prochaine connexion.',
       erased: 'Effacé',
     },
     signOutLabel: 'Déconnecter {{name}}',
     signOutTitle: 'Déconnecter {{name}}\u00a0?',
     signOutMessage:
-      'Vos fiches et vos changements non envoyés y restent, masqués, jusqu’à ce que vous vous y reconnectiez.',
+      'Vos nouvelles visites et vos changements en attente y restent, masqués, jusqu’à ce que vous vous y reconnectiez.',
     erase: 'Effacer',
     eraseLabel: 'Effacer {{name}}',
     eraseTitle: 'Effacer {{name}}\u00a0?',
     eraseMessage:
-      'Les changements qu’il n’a pas envoyés seront perdus. Vos fiches en seront retirées à sa prochaine connexion, et restent sur vos autres appareils. C’est irréversible.',
+      'Ses changements en attente seront perdus. Vos nouvelles visites en seront retirées à sa prochaine connexion, et restent sur vos autres appareils. C’est irréversible.',
   },
 } as const;

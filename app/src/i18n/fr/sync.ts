@@ -42,7 +42,7 @@ export const sync = {
   },
   lastWorked: 'Dernière synchro',
   never: 'Jamais',
-  waiting: 'En attente d’envoi',
+  waiting: 'Changements en attente',
   otherTab: {
     title: 'L’appli est déjà ouverte dans un autre onglet',
     message: 'Continuez là-bas, ou fermez cet autre onglet et l’appli s’ouvrira ici.',
@@ -53,7 +53,7 @@ export const sync = {
       update: 'Nouvelle visite modifiée',
       delete: 'Nouvelle visite supprimée',
     },
-    visit: {create: 'Visite notée', update: 'Visite corrigée', delete: 'Visite supprimée'},
+    visit: {create: 'Visite notée', update: 'Visite modifiée', delete: 'Visite supprimée'},
     interventionNote: {create: 'Note ajoutée', update: 'Note modifiée', delete: 'Note supprimée'},
     user: 'Informations modifiées',
     availabilitySlot: 'Moments libres modifiés',

@@ -3,9 +3,9 @@ export const transfer = {
   permanent_single: 'Transfert définitif',
   permanent_one: 'Transfert définitif de {{count}} nouvelles visites',
   permanent_other: 'Transfert définitif de {{count}} nouvelles visites',
-  temporary_single: 'Transfert temporaire. Dernier jour\u00a0: {{day}}',
-  temporary_one: 'Transfert temporaire de {{count}} nouvelles visites. Dernier jour\u00a0: {{day}}',
-  temporary_other: 'Transfert temporaire de {{count}} nouvelles visites. Dernier jour\u00a0: {{day}}',
+  temporary_single: 'Prêt. Dernier jour\u00a0: {{day}}',
+  temporary_one: 'Prêt de {{count}} nouvelles visites. Dernier jour\u00a0: {{day}}',
+  temporary_other: 'Prêt de {{count}} nouvelles visites. Dernier jour\u00a0: {{day}}',
   reason: 'Raison\u00a0: {{reason}}',
   yourMove: 'À vous d’agir',
   waitingFor: 'On attend {{name}}',
@@ -55,9 +55,9 @@ export const transfer = {
       onlooker_other: '{{to}} s’en occupe pour {{from}}.',
     },
     given: {
-      sender: 'Vous avez passé le relais à {{to}}.',
-      recipient: '{{from}} vous a passé le relais.',
-      onlooker: '{{from}} a passé le relais à {{to}}.',
+      sender: 'Transfert fait à {{to}}.',
+      recipient: 'Transfert reçu de {{from}}.',
+      onlooker: 'Transfert fait de {{from}} à {{to}}.',
     },
     returned: {
       sender: 'Le prêt à {{to}} a pris fin.',
@@ -162,13 +162,13 @@ export const transfer = {
     send_other: 'Envoyer ({{count}})',
     intro: {
       single:
-        'Demandez à quelqu’un de la reprendre. Si c’est oui, vous lui présentez {{alias}}, et alors seulement la fiche est transférée.',
+        'Demandez à quelqu’un de la reprendre. Si c’est oui, vous lui présentez {{alias}}, et alors seulement la nouvelle visite est transférée.',
       several:
-        'Demandez à quelqu’un de les reprendre. Chaque fiche n’est transférée qu’après la présentation à cette porte.',
+        'Demandez à quelqu’un de les reprendre. Chaque nouvelle visite n’est transférée qu’après la présentation à cette porte.',
     },
     suggestIntro: {
       single:
-        '{{owner}} décide de transférer ou non la fiche «\u00a0{{alias}}\u00a0». On ne demande à personne d’autre avant son accord.',
+        '{{owner}} décide de transférer ou non «\u00a0{{alias}}\u00a0». On ne demande à personne d’autre avant son accord.',
       several: '{{owner}} décide de les transférer ou non. On ne demande à personne d’autre avant son accord.',
     },
     addMore: 'En ajouter d’autres',

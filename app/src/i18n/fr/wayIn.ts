@@ -1,18 +1,18 @@
 export const wayIn = {
-  invited: 'On vous invite dans un groupe sur {{host}}.',
+  invited: 'Ce lien mène à un groupe sur {{host}}.',
   inGroup: {
     title: 'Vous avez déjà un groupe',
     message: 'Pour en rejoindre un autre, quittez d’abord le vôtre, dans Profil, sous Groupe.',
   },
   otherServer: {
-    title: 'Cette invitation concerne un autre serveur',
+    title: 'Ce lien concerne un autre serveur',
     message: 'Pour rejoindre le groupe sur {{host}}, déconnectez-vous ici et rouvrez le lien.',
   },
   asked: 'Votre demande est envoyée. Vous pouvez ajouter des nouvelles visites en attendant.',
   card: {
-    title: 'Inviter quelqu’un',
+    title: 'Ajouter un membre',
     hint: 'Faites-lui viser ce code avec son appareil photo, ou envoyez-lui le lien. Personne n’entre sans votre accord.',
-    qr: 'Code QR du lien d’invitation',
+    qr: 'Code QR du lien d’accès',
     share: 'Partager',
     copy: 'Copier le lien',
     copied: 'Copié',
@@ -24,8 +24,8 @@ export const wayIn = {
     title: 'Vous n’avez pas de compte',
     risk: 'Si vous perdez ce téléphone ou retirez l’appli, vous perdez vos nouvelles visites. Connectez-vous pour en garder une copie sur un serveur et collaborer avec un groupe.',
     signIn: 'Se connecter',
-    erase: 'Effacer toutes mes fiches',
-    eraseTitle: 'Effacer mes fiches',
+    erase: 'Effacer toutes mes nouvelles visites',
+    eraseTitle: 'Tout effacer',
     eraseQuestion: 'Tout effacer\u00a0?',
     eraseMessage:
       'Vos nouvelles visites seront supprimées pour de bon. Il n’y a pas d’autre copie, sauf si vous les avez exportées.',

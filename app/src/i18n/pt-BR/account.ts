@@ -1,11 +1,11 @@
 export const account = {
   signIn: {
     welcome: 'Nunca perca uma revisita',
-    promise: 'Suas fichas são particulares e funcionam sem sinal.',
-    ended: 'Sua sessão foi encerrada. Entre com o mesmo e-mail, e as alterações pendentes serão enviadas.',
+    promise: 'Suas revisitas são particulares e funcionam sem conexão.',
+    ended: 'Sua sessão foi encerrada. Entre com o mesmo e-mail para sincronizar as alterações pendentes.',
     demo: 'Esta é uma demonstração. Entre como {{email}} com o código {{code}} para ver um grupo de exemplo.',
     server: 'Endereço do servidor',
-    serverHint: 'Cole aqui o link do convite, ou pergunte a quem cuida do servidor.',
+    serverHint: 'Cole aqui o link de entrada, ou pergunte a quem cuida do servidor.',
     email: 'E-mail',
     emailHint: 'Você entra com um código de uso único. Não há senha.',
     joinCode: 'Código do grupo, se for sua primeira vez',
@@ -67,9 +67,9 @@ export const account = {
   signOut: {
     action: 'Sair da conta',
     title: 'Sair da conta?',
-    message: 'Suas fichas saem deste celular. Elas voltam quando você entrar de novo.',
-    unsynced_one: '{{count}} alteração não chegou ao servidor e será perdida se você sair agora.',
-    unsynced_other: '{{count}} alterações não chegaram ao servidor e serão perdidas se você sair agora.',
+    message: 'Suas revisitas saem deste celular. Elas voltam quando você entrar de novo.',
+    unsynced_one: '{{count}} alteração está pendente e será perdida se você sair agora.',
+    unsynced_other: '{{count}} alterações estão pendentes e serão perdidas se você sair agora.',
     anyway: 'Sair mesmo assim',
     others: 'Desconectar meus outros aparelhos',
     othersTitle: 'Desconectar seus outros aparelhos?',
@@ -112,7 +112,7 @@ export const account = {
     },
     requests: {
       title: 'Transferências e companheiros',
-      text: 'Quem recebe seu pedido vê seu nome, as datas e a mensagem que você escrever. Numa transferência, essa pessoa só vê a ficha depois da apresentação na porta. Um companheiro nunca a vê.',
+      text: 'Quem recebe seu pedido vê seu nome, as datas e a mensagem que você escrever. Numa transferência, essa pessoa só vê a revisita depois da apresentação na porta. Um companheiro nunca a vê.',
     },
     you: {
       title: 'Sobre você',

@@ -17,7 +17,7 @@ export const common = {
   labelled: '{{label}}: {{value}}',
   needsConnection: '{{title}} (precisa de conexão)',
   unreadable: {
-    title: 'Não foi possível abrir suas fichas',
+    title: 'Não foi possível abrir suas revisitas',
     message: 'Nada foi perdido. Se o celular estiver cheio, libere espaço e tente de novo.',
   },
   failure: {

@@ -1,6 +1,6 @@
 export const device = {
   pin: {
-    label: 'Marcador',
+    label: 'Marcador no mapa',
     none: 'Ainda sem marcador',
     remove: 'Remover marcador',
     locate: 'Usar minha localização',

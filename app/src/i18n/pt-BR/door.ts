@@ -17,12 +17,12 @@ export const door = {
       today: 'Próxima vez · {{when}}',
       overdue: 'Atrasada · era para {{when}}',
     },
-    whileArchived: 'Próxima vez · {{when}}, se for restaurada',
+    whileArchived: 'Próxima vez · {{when}}, se for desarquivada',
     more: 'Mais opções',
     copyAddress: 'Copiar o endereço',
     copied: 'Copiado',
     text: 'Enviar SMS para {{number}}',
-    cannotText: 'Este aparelho não envia SMS.',
+    cannotText: 'Não dá para enviar SMS daqui.',
   },
   pattern: {
     morning_one: 'Atendeu {{count}} vez: {{weekday}} de manhã',
@@ -50,8 +50,8 @@ export const door = {
     pick: 'Escolher um dia',
   },
   restore: {
-    title: 'Restaurar a ficha de {{name}}?',
-    message: 'Ela está arquivada, então esta visita só aparece na agenda e nos lembretes depois de restaurada.',
+    title: 'Desarquivar {{name}}?',
+    message: 'Ela está arquivada, então esta visita só aparece na agenda e nos lembretes depois de desarquivada.',
     keep: 'Deixar arquivada',
   },
   namesake: {

@@ -74,7 +74,7 @@ export const group = {
       takes_other: '{{count}} revisitas saem do grupo com essa pessoa.',
       takesNone: 'Nenhuma revisita em andamento sai do grupo com essa pessoa.',
       message:
-        'Essa pessoa fica com as próprias revisitas, que os superin\u00adtendentes deixam de ver. As transferências temporárias dela ou para ela terminam, e os pedidos em aberto são cancelados.',
+        'Essa pessoa fica com as próprias revisitas, que os superin\u00adtendentes deixam de ver. Os empréstimos dela terminam, e as transferências e os convites em aberto são cancelados.',
     },
     promote: {
       button: 'Tornar superin\u00adtendente',
@@ -91,7 +91,7 @@ export const group = {
     button: 'Sair do grupo',
     title: 'Sair do grupo?',
     message:
-      'Você fica com suas revisitas, e ninguém mais as vê. As transferências temporárias suas ou para você terminam, e os pedidos em aberto são cancelados.',
+      'Você fica com suas revisitas, e ninguém mais as vê. Seus empréstimos terminam, e as transferências e os convites em aberto são cancelados.',
     transferFirst_one: 'Você tem {{count}} revisita. Alguém daqui deve cuidar dela?',
     transferFirst_other: 'Você tem {{count}} revisitas. Alguém daqui deve cuidar delas?',
     unfinished_one: 'Há {{count}} transferência por concluir. Se você sair agora, ela será cancelada.',

@@ -1,12 +1,12 @@
 export const install = {
-  description: 'Um registro particular das suas revisitas, que funciona sem sinal.',
+  description: 'Suas revisitas, particulares e à mão sem conexão.',
   offer: 'Tenha este app na sua tela de início.',
   install: 'Instalar',
   notNow: 'Agora não',
-  row: 'Instalar neste aparelho',
+  row: 'Instalar neste celular',
   homeScreen: {
     title: 'Primeiro, adicione à Tela de Início',
-    why: 'O Safari pode apagar suas fichas depois de uma semana. A Tela de Início as mantém.',
+    why: 'O Safari pode apagar suas revisitas depois de uma semana. A Tela de Início as mantém.',
     share: '1. Toque em Compartilhar. Pode estar no botão ⋯.',
     add: '2. Escolha “Adicionar à Tela de Início”.',
     open: '3. Abra Revisitas por lá.',

@@ -3,5 +3,5 @@ export const language = {
   system: 'O do celular',
   unchecked: 'Fora o inglês, são traduções automáticas que nenhum falante nativo revisou.',
   restart: 'Feche o app e abra de novo para inverter o sentido da tela.',
-  unavailable: 'Esse idioma ainda não está neste aparelho. Tente quando tiver conexão.',
+  unavailable: 'Esse idioma ainda não está neste celular. Tente quando tiver conexão.',
 } as const;

@@ -30,7 +30,7 @@ export const list = {
     },
     nextVisit: {
       dated: '{{place}} da sua lista por próxima visita: {{next}}.',
-      undated: '{{place}} da sua lista por próxima visita: não há nenhuma, então vem depois das que têm data.',
+      undated: '{{place}} da sua lista por próxima visita: não há nenhuma.',
     },
     name: '{{place}} da sua lista por nome.',
     sum: 'Prioridade {{priority}}: {{level}} pelo interesse + {{points}} pelos dias de espera.',
@@ -50,8 +50,8 @@ export const list = {
     heldFor: 'Emprestada por {{name}}',
     match: {
       crossed: 'Outra versão: {{excerpt}}',
-      locationText: 'Local: {{excerpt}}',
-      contact: 'Contato: {{excerpt}}',
+      locationText: 'Endereço: {{excerpt}}',
+      contact: 'Telefone: {{excerpt}}',
       notes: 'Notas: {{excerpt}}',
       nextTopic: 'Próxima vez: {{excerpt}}',
       topic: 'Assunto: {{excerpt}}',
@@ -88,7 +88,7 @@ export const list = {
   show: 'Ver',
   empty: {
     title: 'Nenhuma revisita ainda',
-    message: 'Adicione alguém que você quer visitar de novo. Funciona até sem sinal.',
+    message: 'Adicione alguém que você quer visitar de novo. Funciona até sem conexão.',
     add: 'Adicionar revisita',
     notLoaded: 'Suas revisitas ainda não chegaram',
     notLoadedMessage:

@@ -5,7 +5,7 @@ export const outside = {
   },
   permission: {
     NSFaceIDUsageDescription: 'O Face ID abre o app no lugar do seu PIN.',
-    NSLocalNetworkUsageDescription: 'Suas fichas sincronizam com o servidor do seu grupo, que está nesta rede.',
+    NSLocalNetworkUsageDescription: 'Suas revisitas sincronizam com o servidor do seu grupo, que está nesta rede.',
     NSLocationWhenInUseUsageDescription:
       'Sua localização só é lida quando você pede, para pôr um marcador ou mostrar primeiro as revisitas mais próximas.',
     NSPhotoLibraryUsageDescription: 'Este app nunca usa suas fotos.',

@@ -46,10 +46,10 @@ export const overseer = {
     lastVisit: 'Última visita: {{day}}',
   },
   forget: {
-    ask: 'Pedir que {{name}} exclua esta ficha',
-    note: 'Esta pessoa pediu que não guardemos seus dados. Por favor, exclua a ficha dela.',
+    ask: 'Pedir que {{name}} exclua esta revisita',
+    note: 'Esta pessoa pediu que não guardemos seus dados. Por favor, exclua a revisita dela.',
     sent: 'Pedido enviado para {{name}}.',
-    asked: 'Foi pedido que {{name}} exclua esta ficha.',
+    asked: 'Foi pedido que {{name}} exclua esta revisita.',
   },
   list: {
     interest: '{{interest}}% de interesse',
@@ -74,8 +74,8 @@ export const overseer = {
   },
   note: {
     title: 'Nota de ajuda',
-    correct: 'Corrigir nota',
+    correct: 'Editar nota',
     text: 'Nota sobre {{alias}}',
-    hint: 'Podem ler: o titular, quem estiver cuidando desta revisita e os superin\u00adtendentes do grupo.',
+    hint: 'Todos que veem esta revisita podem ler a nota.',
   },
 } as const;

@@ -28,20 +28,20 @@ export const safety = {
   devices: {
     title: 'Seus aparelhos',
     unnamed: 'Aparelho sem nome',
-    current: 'Este aparelho',
+    current: 'Este celular',
     lastSeen: 'Última conexão: {{when}}',
     state: {
-      signedOut: 'Desconectado. Ainda tem suas fichas, ocultas.',
+      signedOut: 'Desconectado. Ainda tem suas revisitas, ocultas.',
       erasing: 'Será apagado na próxima conexão.',
       erased: 'Apagado',
     },
     signOutLabel: 'Desconectar {{name}}',
     signOutTitle: 'Desconectar {{name}}?',
-    signOutMessage: 'Suas fichas e as alterações não enviadas ficam nele, ocultas, até você entrar lá de novo.',
+    signOutMessage: 'Suas revisitas e as alterações pendentes ficam nele, ocultas, até você entrar lá de novo.',
     erase: 'Apagar',
     eraseLabel: 'Apagar {{name}}',
     eraseTitle: 'Apagar {{name}}?',
     eraseMessage:
-      'As alterações que ele não enviou serão perdidas. Suas fichas saem dele na próxima conexão e continuam nos outros aparelhos. Não é possível desfazer.',
+      'As alterações pendentes dele serão perdidas. Suas revisitas saem dele na próxima conexão e continuam nos outros aparelhos. Não é possível desfazer.',
   },
 } as const;

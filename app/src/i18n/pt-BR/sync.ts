@@ -39,14 +39,14 @@ export const sync = {
   },
   lastWorked: 'Última sincronização',
   never: 'Nunca',
-  waiting: 'Aguardando envio',
+  waiting: 'Alterações pendentes',
   otherTab: {
     title: 'O app já está aberto em outra aba',
     message: 'Continue lá, ou feche aquela aba e o app abre aqui.',
   },
   change: {
     returnVisit: {create: 'Nova revisita', update: 'Alteração em uma revisita', delete: 'Revisita excluída'},
-    visit: {create: 'Visita anotada', update: 'Visita corrigida', delete: 'Visita excluída'},
+    visit: {create: 'Visita anotada', update: 'Visita alterada', delete: 'Visita excluída'},
     interventionNote: {create: 'Nota adicionada', update: 'Nota alterada', delete: 'Nota excluída'},
     user: 'Alteração nos seus dados',
     availabilitySlot: 'Alteração nos horários livres',

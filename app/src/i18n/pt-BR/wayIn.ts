@@ -1,18 +1,18 @@
 export const wayIn = {
-  invited: 'Você tem um convite para um grupo em {{host}}.',
+  invited: 'Este link é de um grupo em {{host}}.',
   inGroup: {
     title: 'Você já tem um grupo',
     message: 'Para entrar em outro, saia primeiro do seu. Faça isso em Perfil, em Grupo.',
   },
   otherServer: {
-    title: 'Este convite é de outro servidor',
+    title: 'Este link é de outro servidor',
     message: 'Para entrar no grupo em {{host}}, saia da conta aqui e abra o link de novo.',
   },
   asked: 'Seu pedido foi enviado. Você pode adicionar revisitas enquanto espera.',
   card: {
-    title: 'Convidar alguém',
+    title: 'Adicionar membro',
     hint: 'Peça que a pessoa aponte a câmera para cá, ou envie o link. Ela só entra depois que você aprovar.',
-    qr: 'Código QR do link de convite',
+    qr: 'Código QR do link de entrada',
     share: 'Compartilhar',
     copy: 'Copiar link',
     copied: 'Copiado',
@@ -24,8 +24,8 @@ export const wayIn = {
     title: 'Você não tem conta',
     risk: 'Se você perder este celular ou remover o app, perde suas revisitas. Entre com uma conta para ter uma cópia em um servidor e trabalhar com um grupo.',
     signIn: 'Entrar',
-    erase: 'Apagar todas as minhas fichas',
-    eraseTitle: 'Apagar minhas fichas',
+    erase: 'Apagar todas as minhas revisitas',
+    eraseTitle: 'Apagar tudo',
     eraseQuestion: 'Apagar tudo?',
     eraseMessage:
       'Suas revisitas serão excluídas para sempre. Não há outra cópia, a menos que você as tenha exportado.',

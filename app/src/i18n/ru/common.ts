@@ -17,7 +17,7 @@ export const common = {
   labelled: '{{label}}: {{value}}',
   needsConnection: '{{title}} (нужна связь)',
   unreadable: {
-    title: 'Не удалось открыть записи',
+    title: 'Не удалось открыть посещения',
     message: 'Ничего не пропало. Если память телефона заполнена, освободите место и повторите.',
   },
   failure: {

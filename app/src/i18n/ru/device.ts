@@ -1,6 +1,6 @@
 export const device = {
   pin: {
-    label: 'Метка',
+    label: 'Метка на карте',
     none: 'Метки пока нет',
     remove: 'Убрать метку',
     locate: 'Я сейчас здесь',

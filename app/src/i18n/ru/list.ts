@@ -35,7 +35,7 @@ export const list = {
     },
     nextVisit: {
       dated: '{{place}} в списке по дате визита: {{next}}.',
-      undated: '{{place}} в списке по дате визита: он не назначен, поэтому после тех, у кого есть дата.',
+      undated: '{{place}} в списке по дате визита: он не назначен.',
     },
     name: '{{place}} в списке по имени.',
     sum: 'Приоритет {{priority}}: {{level}} за интерес + {{points}} за дни ожидания.',
@@ -55,7 +55,7 @@ export const list = {
     heldFor: 'На время, владелец: {{name}}',
     match: {
       crossed: 'Другая версия: {{excerpt}}',
-      locationText: 'Место: {{excerpt}}',
+      locationText: 'Адрес: {{excerpt}}',
       contact: 'Телефон: {{excerpt}}',
       notes: 'Заметки: {{excerpt}}',
       nextTopic: 'В следующий раз: {{excerpt}}',

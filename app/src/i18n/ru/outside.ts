@@ -5,7 +5,7 @@ export const outside = {
   },
   permission: {
     NSFaceIDUsageDescription: 'Face ID открывает приложение вместо ПИН-кода.',
-    NSLocalNetworkUsageDescription: 'Записи передаются на сервер вашей группы в этой сети.',
+    NSLocalNetworkUsageDescription: 'Посещения передаются на сервер вашей группы в этой сети.',
     NSLocationWhenInUseUsageDescription:
       'Геопозиция нужна только по вашей просьбе: поставить метку или показать ближайшие посещения.',
     NSPhotoLibraryUsageDescription: 'Приложение не использует ваши фото.',

@@ -39,7 +39,7 @@ export const sync = {
   },
   lastWorked: 'Последний обмен',
   never: 'Не было',
-  waiting: 'Ждёт отправки',
+  waiting: 'Изменения ждут отправки',
   change: {
     returnVisit: {
       create: 'Новое посещение',
@@ -48,7 +48,7 @@ export const sync = {
     },
     visit: {
       create: 'Визит записан',
-      update: 'Визит исправлен',
+      update: 'Визит изменён',
       delete: 'Визит удалён',
     },
     interventionNote: {

@@ -1,11 +1,11 @@
 export const account = {
   signIn: {
     welcome: '不再漏掉续访',
-    promise: '你的记录不会公开，没有信号也能用。',
-    ended: '你已退出登录。用同一个邮箱登录，未发送的修改就会发出。',
+    promise: '你的续访不会公开，离线也能用。',
+    ended: '你已退出登录。用同一个邮箱登录，待发送的修改就会同步。',
     demo: '这是演示版。用 {{email}} 和验证码 {{code}} 登录，可以查看示例小组。',
     server: '服务器地址',
-    serverHint: '在这里粘贴邀请链接，或询问服务器负责人。',
+    serverHint: '在这里粘贴加入链接，或询问服务器负责人。',
     email: '邮箱',
     emailHint: '用一次性验证码登录，不需要密码。',
     joinCode: '加入码（新用户填写）',
@@ -71,8 +71,8 @@ export const account = {
   signOut: {
     action: '退出登录',
     title: '退出登录？',
-    message: '记录会从这部手机移除，再次登录后就会回来。',
-    unsynced_other: '有{{count}}项修改还没传到服务器，现在退出就会丢失。',
+    message: '续访会从这部手机移除，再次登录后就会回来。',
+    unsynced_other: '有{{count}}项修改待发送，现在退出就会丢失。',
     anyway: '仍然退出',
     others: '退出其他设备',
     othersTitle: '退出其他设备？',
@@ -113,7 +113,7 @@ export const account = {
     },
     requests: {
       title: '转交和同伴',
-      text: '你邀请的人能看到你的名字、日期和留言。转交时，你上门介绍之后，对方才能看到记录。同伴始终看不到。',
+      text: '你邀请的人能看到你的名字、日期和留言。转交时，你上门介绍之后，对方才能看到续访。同伴始终看不到。',
     },
     you: {
       title: '关于你',

@@ -17,7 +17,7 @@ export const common = {
   labelled: '{{label}}：{{value}}',
   needsConnection: '{{title}}（需要联网）',
   unreadable: {
-    title: '无法打开你的记录',
+    title: '无法打开你的续访',
     message: '记录没有丢失。如果手机空间已满，请腾出空间再试。',
   },
   failure: {

@@ -1,6 +1,6 @@
 export const device = {
   pin: {
-    label: '位置',
+    label: '地图位置',
     none: '还没标记位置',
     remove: '移除位置',
     locate: '用我的位置',

@@ -19,12 +19,12 @@ export const door = {
       today: '下次 · {{when}}',
       overdue: '已逾期 · {{when}}',
     },
-    whileArchived: '下次 · {{when}}（恢复后）',
+    whileArchived: '下次 · {{when}}（取消归档后）',
     more: '更多操作',
     copyAddress: '复制地址',
     copied: '已复制',
     text: '发短信给 {{number}}',
-    cannotText: '这部设备不能发短信。',
+    cannotText: '这里不能发短信。',
   },
   pattern: {
     morning_other: '{{weekday}}上午见到过{{count}}次',
@@ -49,8 +49,8 @@ export const door = {
     pick: '选择日期',
   },
   restore: {
-    title: '恢复{{name}}？',
-    message: '这个续访已归档。恢复之前，这次探访不会出现在计划和提醒中。',
+    title: '取消归档{{name}}？',
+    message: '这个续访已归档。取消归档之前，这次探访不会出现在计划和提醒中。',
     keep: '保持归档',
   },
   namesake: {

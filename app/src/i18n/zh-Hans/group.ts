@@ -77,7 +77,7 @@ export const group = {
       title: '移出{{name}}？',
       takes_other: '{{count}}个续访会随对方离开小组。',
       takesNone: '没有进行中的续访会随对方离开小组。',
-      message: '对方保留自己的续访，监督不再能看到。相关的代管会结束，未完成的请求会取消。',
+      message: '对方保留自己的续访，监督不再能看到。相关的代管会结束，未完成的转交和邀请会取消。',
     },
     promote: {
       button: '设为监督',
@@ -93,7 +93,7 @@ export const group = {
   leave: {
     button: '离开小组',
     title: '离开小组？',
-    message: '你保留自己的续访，别人不再能看到。相关的代管会结束，未完成的请求会取消。',
+    message: '你保留自己的续访，别人不再能看到。相关的代管会结束，未完成的转交和邀请会取消。',
     transferFirst_other: '你有{{count}}个续访。要请小组里的人接手吗？',
     unfinished_other: '有{{count}}项转交还没完成，现在离开就会取消。',
     last: '你是唯一的成员，小组会解散。续访仍归你。',

@@ -2,7 +2,7 @@ export const inbox = {
   title: '消息',
   empty: {
     title: '没有消息',
-    message: '转交、同伴邀请和久未见面的提醒会显示在这里。',
+    message: '转交、同伴邀请和久未见面的续访会显示在这里。',
   },
   section: {
     yourMove: '等你处理',
@@ -33,8 +33,8 @@ export const inbox = {
   },
   note: '{{name}}的留言',
   forget: {
-    title: '{{name}}请你删除一条记录',
-    action: '删除记录',
+    title: '{{name}}请你删除一个续访',
+    action: '删除续访',
   },
   news: {
     approved: '你加入{{group}}的申请已获批准。',
@@ -44,19 +44,19 @@ export const inbox = {
     made_overseer: '你成为了{{group}}的监督。',
     stood_down: '你在{{group}}的监督角色被取消了。',
     made_admin: '你成为了{{group}}的管理员，同时也是监督。',
-    handed_over_other: '你把{{count}}个续访交给了{{name}}。',
+    handed_over_other: '你把{{count}}个续访转交给了{{name}}。',
     you_ended_loan_other: '你提前结束了{{count}}项代管，已通知{{name}}。',
     other_ended_loan_other: '{{name}}提前结束了{{count}}项代管，续访已归还。',
     loan_cut_short_other: '对方离开了小组，{{count}}项代管提前结束。',
-    transfer_deleted_other: '来自{{name}}的{{count}}项转交已取消，记录已删除。',
-    suggestion_deleted_other: '{{name}}删除了{{count}}条你建议转交的记录。',
-    invitation_deleted_other: '来自{{name}}的{{count}}个邀请已取消，记录已删除。',
-    deleted_as_asked_other: '{{name}}按你的请求删除了{{count}}条记录。',
+    transfer_deleted_other: '来自{{name}}的{{count}}项转交已取消，续访已删除。',
+    suggestion_deleted_other: '{{name}}删除了{{count}}个你建议转交的续访。',
+    invitation_deleted_other: '来自{{name}}的{{count}}个邀请已取消，续访已删除。',
+    deleted_as_asked_other: '{{name}}按你的请求删除了{{count}}个续访。',
   },
   about: {
     group: '你的小组',
     transfer: '转交',
     loan: '代管提前结束',
-    deletion: '记录已删除',
+    deletion: '续访已删除',
   },
 } as const;

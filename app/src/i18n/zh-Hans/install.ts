@@ -1,12 +1,12 @@
 export const install = {
-  description: '私人的续访记录，没有信号也能用。',
+  description: '你的续访，不会公开，离线也能用。',
   offer: '把这个应用放到主屏幕上。',
   install: '安装',
   notNow: '以后再说',
-  row: '安装到这部设备',
+  row: '安装到这部手机',
   homeScreen: {
     title: '请先添加到主屏幕',
-    why: 'Safari 可能在一周后清除你的记录。添加到主屏幕就能保留。',
+    why: 'Safari 可能在一周后清除你的续访。添加到主屏幕就能保留。',
     share: '1. 点“共享”，它可能在 ⋯ 按钮里。',
     add: '2. 选择“添加到主屏幕”。',
     open: '3. 从主屏幕打开“续访”。',

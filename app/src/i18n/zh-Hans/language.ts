@@ -3,5 +3,5 @@ export const language = {
   system: '跟随手机',
   unchecked: '除英语外都是机器翻译，未经母语人士校对。',
   restart: '请关闭应用再打开，以切换排版方向。',
-  unavailable: '这部设备还没有这种语言，请联网后再试。',
+  unavailable: '这部手机还没有这种语言，请联网后再试。',
 } as const;

@@ -33,7 +33,7 @@ export const list = {
     },
     nextVisit: {
       dated: '按下次探访排{{place}}：{{next}}。',
-      undated: '按下次探访排{{place}}：还没约，所以排在有日期的后面。',
+      undated: '按下次探访排{{place}}：还没约。',
     },
     name: '按名字排{{place}}。',
     sum: '优先分{{priority}}：兴趣{{level}} + 等待天数{{points}}。',
@@ -53,7 +53,7 @@ export const list = {
     heldFor: '替{{name}}代管',
     match: {
       crossed: '另一个版本：{{excerpt}}',
-      locationText: '地点：{{excerpt}}',
+      locationText: '地址：{{excerpt}}',
       contact: '电话：{{excerpt}}',
       notes: '笔记：{{excerpt}}',
       nextTopic: '下次：{{excerpt}}',
@@ -93,7 +93,7 @@ export const list = {
   show: '显示',
   empty: {
     title: '还没有续访',
-    message: '添加你想再次探访的人。没有信号也能用。',
+    message: '添加你想再次探访的人。离线也能用。',
     add: '添加续访',
     notLoaded: '你的续访还没加载',
     notLoadedMessage: '连上服务器后就会显示。现在也可以添加新的。',

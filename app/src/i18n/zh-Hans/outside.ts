@@ -5,7 +5,7 @@ export const outside = {
   },
   permission: {
     NSFaceIDUsageDescription: '用 Face ID 代替应用密码打开应用。',
-    NSLocalNetworkUsageDescription: '你的记录会跟这个网络上的小组服务器同步。',
+    NSLocalNetworkUsageDescription: '你的续访会跟这个网络上的小组服务器同步。',
     NSLocationWhenInUseUsageDescription: '只在你要求时读取位置，用来标记地点或把最近的续访排在前面。',
     NSPhotoLibraryUsageDescription: '本应用不会使用你的照片。',
   },

@@ -41,10 +41,10 @@ export const overseer = {
     lastVisit: '上次探访：{{day}}',
   },
   forget: {
-    ask: '请{{name}}删除这条记录',
-    note: '这个人要求不再保留资料，请删除相关记录。',
+    ask: '请{{name}}删除这个续访',
+    note: '这个人要求不再保留资料，请删除相关续访。',
     sent: '已向{{name}}发出请求。',
-    asked: '已请{{name}}删除这条记录。',
+    asked: '已请{{name}}删除这个续访。',
   },
   list: {
     interest: '兴趣{{interest}}%',
@@ -67,8 +67,8 @@ export const overseer = {
   },
   note: {
     title: '监督留言',
-    correct: '更正留言',
+    correct: '修改留言',
     text: '关于{{alias}}的留言',
-    hint: '负责的传道员、代管的人和小组监督都能看到。',
+    hint: '能看到这个续访的人都能看到留言。',
   },
 } as const;

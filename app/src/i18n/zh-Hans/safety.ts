@@ -26,19 +26,19 @@ export const safety = {
   devices: {
     title: '你的设备',
     unnamed: '未命名设备',
-    current: '这部设备',
+    current: '这部手机',
     lastSeen: '上次在线：{{when}}',
     state: {
-      signedOut: '已退出。你的记录还在上面，但已隐藏。',
+      signedOut: '已退出。你的续访还在上面，但已隐藏。',
       erasing: '下次联网时会清除。',
       erased: '已清除',
     },
     signOutLabel: '让{{name}}退出登录',
     signOutTitle: '让{{name}}退出登录？',
-    signOutMessage: '你的记录和未发送的修改会隐藏在那部设备上，直到你再次登录。',
+    signOutMessage: '你的续访和待发送的修改会隐藏在那部设备上，直到你再次登录。',
     erase: '清除',
     eraseLabel: '清除{{name}}上的记录',
     eraseTitle: '清除{{name}}上的记录？',
-    eraseMessage: '它未发送的修改会丢失。下次联网时会移除上面的记录，其他设备不受影响。无法撤销。',
+    eraseMessage: '它待发送的修改会丢失。下次联网时会移除上面的续访，其他设备不受影响。无法撤销。',
   },
 } as const;

@@ -35,7 +35,7 @@ export const sync = {
   },
   lastWorked: '上次同步',
   never: '从未',
-  waiting: '等待发送',
+  waiting: '待发送的修改',
   change: {
     returnVisit: {
       create: '新的续访',
@@ -44,7 +44,7 @@ export const sync = {
     },
     visit: {
       create: '记录探访',
-      update: '更正探访',
+      update: '修改探访',
       delete: '删除探访',
     },
     interventionNote: {

@@ -2,10 +2,10 @@ export const transfer = {
   title: '转交',
   permanent_single: '永久转交',
   permanent_other: '永久转交{{count}}个续访',
-  temporary_single: '暂时转交，到{{day}}为止',
-  temporary_other: '暂时转交{{count}}个续访，到{{day}}为止',
+  temporary_single: '代管，到{{day}}为止',
+  temporary_other: '代管{{count}}个续访，到{{day}}为止',
   reason: '原因：{{reason}}',
-  yourMove: '轮到你了',
+  yourMove: '等你处理',
   waitingFor: '等待{{name}}',
   dueBack: '即将结束',
   endsYourSight_single: '介绍之后，你就看不到这个续访和它的记录了。',
@@ -41,9 +41,9 @@ export const transfer = {
       onlooker_other: '{{to}}正在替{{from}}代管。',
     },
     given: {
-      sender: '你已交给{{to}}。',
-      recipient: '{{from}}已交给你。',
-      onlooker: '{{from}}已交给{{to}}。',
+      sender: '你已转交给{{to}}。',
+      recipient: '{{from}}已转交给你。',
+      onlooker: '{{from}}已转交给{{to}}。',
     },
     returned: {
       sender: '{{to}}的代管已结束。',
@@ -139,7 +139,7 @@ export const transfer = {
   plan: {
     introductions: '介绍',
     introduce: '跟{{name}}一起去介绍',
-    handedOver_other: '已把{{count}}个续访交给{{name}}。',
+    handedOver_other: '已把{{count}}个续访转交给{{name}}。',
     beIntroduced_other: '{{name}}会把你介绍给{{count}}位住户。',
     together: '跟同伴一起',
     goWith: '跟{{name}}一起去',
@@ -150,8 +150,8 @@ export const transfer = {
     send_single: '发送',
     send_other: '发送（{{count}}）',
     intro: {
-      single: '请别人接手这个续访。对方接受后，由你把对方介绍给{{alias}}，之后记录才会转过去。',
-      several: '请别人接手这些续访。每次上门介绍之后，那条记录才会转过去。',
+      single: '请别人接手这个续访。对方接受后，由你把对方介绍给{{alias}}，之后续访才会转过去。',
+      several: '请别人接手这些续访。每次上门介绍之后，那个续访才会转过去。',
     },
     suggestIntro: {
       single: '由{{owner}}决定是否转交{{alias}}。同意前不会询问别人。',

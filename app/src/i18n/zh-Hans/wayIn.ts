@@ -1,18 +1,18 @@
 export const wayIn = {
-  invited: '有人邀请你加入 {{host}} 上的小组。',
+  invited: '这是 {{host}} 上一个小组的链接。',
   inGroup: {
     title: '你已经有小组',
     message: '要加入别的小组，请先在“我的”里的“小组”离开现在的小组。',
   },
   otherServer: {
-    title: '这个邀请属于另一个服务器',
+    title: '这个加入链接属于另一个服务器',
     message: '要加入 {{host}} 上的小组，请先退出登录，再打开链接。',
   },
   asked: '申请已发出。等待时也可以添加续访。',
   card: {
-    title: '邀请别人',
+    title: '添加成员',
     hint: '让对方用相机扫一扫，或把链接发给对方。你批准后对方才会加入。',
-    qr: '邀请链接的二维码',
+    qr: '加入链接的二维码',
     share: '分享',
     copy: '复制链接',
     copied: '已复制',
@@ -25,8 +25,8 @@ export const wayIn = {
     risk: '手机丢失或应用被移除，续访也会丢失。登录后可以在服务器上留一份，还能跟小组合作。',
     safari: '一周不打开这个页面，Safari 可能会清除你的续访。登录后就能妥善保存。',
     signIn: '登录',
-    erase: '清除我的所有记录',
-    eraseTitle: '清除我的记录',
+    erase: '清除我的所有续访',
+    eraseTitle: '全部清除',
     eraseQuestion: '全部清除？',
     eraseMessage: '你的续访会永久删除。除非导出过，否则没有其他副本。',
     eraseAction: '永久清除',
