@@ -102,7 +102,7 @@ test('a plan outlives a mistaken visit, and one made after a visit stands on eve
   await page.getByTestId('nextVisitAt').click();
   await button(page, 'Today').click();
   await save(page);
-  await button(page.getByRole('dialog'), 'Restore').click();
+  await button(page.getByRole('dialog'), 'Unarchive').click();
   await expect
     .poll(() => ann.pull())
     .toMatchObject({returnVisits: [{status: 'active'}], visits: [{isStudy: true}, {isStudy: true}]});

@@ -71,7 +71,7 @@ test('someone joins with a code, waits, is approved, and is later removed', asyn
   await openGroup(dans);
   await button(dans, /^Ana/).click();
   await expectAccessible(dans);
-  await confirmed(dans, button(dans, 'Remove from group'), 'They keep their own return visits');
+  await confirmed(dans, button(dans, 'Remove from group'), 'They keep their return visits');
   await expect.poll(() => everythingStored(dans)).not.toContain('Rosamund');
   await syncNow(anas);
   await expect(shown(anas, 'You were removed from the group')).toBeVisible();

@@ -43,7 +43,7 @@ test('someone who is leaving hands ten return visits to one of two namesakes', a
     await button(anas.getByTestId('plan-introductions'), `Log introduction to Rosamund ${n}`).click();
     await anas.getByTestId('save').click();
   }
-  await expect(shown(anas, '2 return visits handed over to Ben (2)')).toBeVisible();
+  await expect(shown(anas, '2 return visits transferred to Ben (2)')).toBeVisible();
   await expectAccessible(anas);
   await syncNow(bens);
   await expect(bens.getByTestId('plan-awaited')).toContainText('8 householders');
@@ -103,7 +103,7 @@ test('an open record says that it was handed over, and who has it back after a l
   await Promise.all([openRv(anas, 'Rosamund'), openRv(dans, 'Piet')]);
   await give();
   await syncNow(anas);
-  await expect(shown(anas, 'Handed over to Dan')).toBeVisible();
+  await expect(shown(anas, 'Transferred to Dan')).toBeVisible();
 
   const rvId = await ana.addRv({alias: 'Olga'});
   const {id} = await ana.call('POST', '/transfers', {rvId, toId: dan.id, kind: 'permanent'});

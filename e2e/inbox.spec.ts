@@ -35,7 +35,7 @@ test('a question comes first, and the dormant are one item that is dealt with fr
 
   await page.context().setOffline(true);
   await page.getByTestId('open-dormant').click();
-  await button(page, 'Plan a visit to Rosamund').click();
+  await button(page, 'Book a visit to Rosamund').click();
   await button(page, 'Tomorrow').click();
   await page.getByTestId('not-home').nth(1).click();
   await button(page, 'Archive Piet').click();
@@ -66,17 +66,17 @@ test('the overseer sees what needs them, and has an archived householder forgott
   await button(page, /^All return visits/).click();
   await page.getByRole('searchbox').fill('5550142');
   await expect(page.getByTestId('group-rv')).toHaveText([/Olga/]);
-  await button(page, 'Ask Ana to delete this record').click();
-  await expect(shown(page, 'Ana has been asked to delete this record.')).toBeVisible();
+  await button(page, 'Ask Ana to delete this return visit').click();
+  await expect(shown(page, 'Ana has been asked to delete this return visit.')).toBeVisible();
   await expectAccessible(page);
   await expect.poll(async () => (await ana.pull()).interventionNotes).toHaveLength(1);
 
   const anas = await world.phoneOf(ana);
-  await button(await openInboxAt(anas, 'Dan asks you to delete a record'), 'Delete the record').click();
+  await button(await openInboxAt(anas, 'Dan asks you to delete a return visit'), 'Delete the return visit').click();
   await anas.getByTestId('confirm').click();
   await expect(inboxItem(anas, 'Olga')).toHaveCount(0);
   await syncNow(anas);
   await expect.poll(async () => (await ana.pull()).returnVisits, {timeout: 20_000}).toHaveLength(2);
   await goBack(page);
-  await openInboxAt(page, 'Ana deleted a record, as you asked.');
+  await openInboxAt(page, 'Ana deleted a return visit, as you asked.');
 });

@@ -109,7 +109,7 @@ test('search finds people by whatever the user remembers, and shows why', async 
     await search.fill(query);
     await expectListed(page, names);
   }
-  await expect(cardOf(page, 'Mr Okafor')).toContainText('Location: The blue gate');
+  await expect(cardOf(page, 'Mr Okafor')).toContainText('Address: The blue gate');
   await expect(cardOf(page, '李明')).toContainText('Notes: …twice at the Blue Gate after six');
   await expect(page.getByRole('status')).toHaveText('2 return visits found');
 
@@ -187,7 +187,7 @@ test('a lent RV is on both lists and says who has it, until the loan ends', asyn
   await ben.call('POST', `/transfers/${loan.id}/accept`);
   await anna.logVisit(rvId, 0, {isIntroduction: true, partnerId: ben.id});
   const [owner, holder] = [await world.phoneOf(anna), await world.phoneOf(ben)];
-  await expect(cardOf(owner, 'Rosa')).toContainText('Lent to Ben');
+  await expect(cardOf(owner, 'Rosa')).toContainText('On loan to Ben');
   await expect(cardOf(holder, 'Rosa')).toContainText('On loan from Anna');
   await level(holder, 'Rosa', 100).tap();
   await expect.poll(async () => (await anna.pull()).returnVisits[0].interest).toBe(100);
@@ -197,7 +197,7 @@ test('a lent RV is on both lists and says who has it, until the loan ends', asyn
     await page.clock.setFixedTime(`${world.server.day(3)}T00:00Z`);
   }
   await expect(shown(holder, 'No return visits yet')).toBeVisible();
-  await expect(cardOf(owner, 'Rosa')).not.toContainText('Lent to');
+  await expect(cardOf(owner, 'Rosa')).not.toContainText('On loan to');
 });
 
 test('a list that has not arrived is not called empty', async ({world}) => {

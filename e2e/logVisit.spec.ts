@@ -4,7 +4,7 @@ import {button, cardOf, expect, expectAccessible, shown, test} from './support/i
 
 async function correctLatest(page: Page): Promise<void> {
   await page.getByTestId('visit').first().click();
-  await button(page, 'Correct this visit').click();
+  await button(page, 'Edit this visit').click();
 }
 
 test('a visit shows the last topic, settles the visit that was due, and carries its changes', async ({world}) => {
@@ -111,7 +111,7 @@ test('an introduction says what it lacks, and its changes arrive before the hand
   await openRv(page, 'Rosa');
   await page.context().setOffline(true);
   await button(page, 'Log visit').click();
-  await expect(shown(page, 'To hand over to Bea, go back')).toBeVisible();
+  await expect(shown(page, 'To transfer to Bea, go back')).toBeVisible();
   await goBack(page);
   await button(page, 'Log introduction').click();
   await page.getByTestId('outcome').selectOption('not_home');
@@ -128,7 +128,7 @@ test('an introduction says what it lacks, and its changes arrive before the hand
   await save(page);
   await page.context().setOffline(false);
 
-  await expect(shown(page, 'Handed over to Bea')).toBeVisible();
+  await expect(shown(page, 'Transferred to Bea')).toBeVisible();
   const {returnVisits, visits} = await bea.pull();
   expect(returnVisits).toMatchObject([{ownerId: bea.id, interest: 100}]);
   expect(visits.map(visit => visit.isIntroduction).sort()).toEqual([false, true]);

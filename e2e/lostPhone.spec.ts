@@ -51,7 +51,7 @@ test('a device is signed out from another, stays listed, and is then erased', as
   expect(await everythingStored(lost)).toContain('Maria');
 
   await button(row, /^Erase/).click();
-  await expect(home.getByRole('dialog')).toContainText('Changes that it has not sent will be lost');
+  await expect(home.getByRole('dialog')).toContainText('Its pending changes will be lost');
   await home.getByTestId('confirm').click();
   await expect(row).toContainText('Will be erased');
   const told = lost.waitForResponse('**/auth/device/erased');

@@ -74,7 +74,7 @@ test('offline, each count opens its list, and a note reaches the owner later', a
   await expect.poll(async () => (await ana.pull()).interventionNotes).toHaveLength(1);
   await expect(await openInboxAt(await world.phoneOf(ana), 'Note from Dan')).toContainText('Shall we go together?');
 
-  await button(page, 'Correct note').click();
+  await button(page, 'Edit note').click();
   await page.getByTestId('note-text').fill('Shall we go on Friday?');
   await page.getByTestId('save').click();
   await expect
@@ -118,7 +118,7 @@ test('long names fit a small dark phone with large text', async ({world}) => {
   await ana.call('POST', '/transfers', {rvId, toId: dan.id, kind: 'temporary', endsAt: world.server.day(9)});
   const page = await world.phoneOf(dan, {...SMALL_PHONE_LARGE_TEXT, colorScheme: 'dark'});
   for (const [target, landmark] of [
-    [page.getByTestId('tab-inbox'), 'Your move'],
+    [page.getByTestId('tab-inbox'), 'Waiting for you'],
     [page.getByTestId('tab-overseer'), 'By interest'],
     [page.getByTestId('tab-profile'), dan.email],
     [page.getByTestId('open-group'), 'Join code'],

@@ -129,7 +129,7 @@ test("a month's studies are one tap away, and outlast a hand-over and a deletion
   await page.getByTestId('studies-chart').getByRole('button').nth(4).tap();
   await expect(studies).toHaveAccessibleName('Bible studies 3');
   await studies.tap();
-  await expect(page.getByTestId('month-people')).toContainText(/Colin.*Since handed over or deleted2/);
+  await expect(page.getByTestId('month-people')).toContainText(/Colin.*Since transferred or deleted2/);
   await button(page, 'Stop counting these').tap();
   await page.getByTestId('confirm').tap();
   await page.getByTestId('back').tap();

@@ -153,7 +153,7 @@ test('signing out warns of changes that wait, which the Sync screen lists', asyn
   await page.getByTestId('interest-100').click();
   await page.getByTestId('tab-profile').click();
   await button(page, 'Sign out').click();
-  await expect(page.getByRole('dialog')).toContainText('1 change has not reached the server');
+  await expect(page.getByRole('dialog')).toContainText('1 change is pending');
   await button(page, 'Cancel').click();
 
   await button(page, '1 pending').click();
@@ -165,7 +165,7 @@ test('signing out warns of changes that wait, which the Sync screen lists', asyn
   await goBack(page);
 
   await button(page, 'Sign out').click();
-  await expect(page.getByRole('dialog')).toContainText('They come back when you sign in again');
+  await expect(page.getByRole('dialog')).toContainText('come back when you sign in again');
   await page.getByTestId('confirm').click();
   await expect(page.getByTestId('email')).toBeVisible();
   expect((await ann.pull()).returnVisits).toMatchObject([{interest: 100}]);

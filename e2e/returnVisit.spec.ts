@@ -156,7 +156,7 @@ test('text typed for a return visit that has gone is kept under Not saved', asyn
   await button(page, '1 not saved').click();
   await expect(page.getByTestId('not-saved')).toContainText(/Rosa.*What you talked about: Why we grow old/);
   await expectAccessible(page);
-  await button(page, 'Dismiss').click();
+  await button(page, 'Discard').click();
   await page.getByTestId('confirm').click();
   await expect(shown(page, 'Everything on this phone is saved')).toBeVisible();
 });
@@ -177,7 +177,7 @@ test('archiving and deleting wait for an open transfer, and deleting asks first'
   await button(page, 'Transfer').waitFor();
   await fromRecordMenu(page, 'Archive');
   await onServer(ann).toMatchObject([{status: 'archived'}]);
-  await fromRecordMenu(page, 'Restore');
+  await fromRecordMenu(page, 'Unarchive');
   await onServer(ann).toMatchObject([{status: 'active'}]);
 
   await fromRecordMenu(page, 'Delete');
@@ -254,7 +254,7 @@ test('at 320 dp with text at 200%, long text wraps and every action can be reach
   await page.getByTestId('more').click();
   await page.getByTestId('nextVisitAt').click();
   await look();
-  await button(page, 'In two weeks').click();
+  await button(page, 'In 2 weeks').click();
   await save(page);
   await expect(page.getByTestId('visit')).toHaveCount(2);
   await fromRecordMenu(page, 'Archive');

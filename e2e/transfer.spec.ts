@@ -52,7 +52,7 @@ test('Acceptance 8: Introduction required', async ({world}) => {
   await expect(bens.locator('body')).not.toContainText('Rosamund');
 
   await syncNow(anas);
-  await expect(anas.getByTestId('transfer')).toContainText('Your move');
+  await expect(anas.getByTestId('transfer')).toContainText('Waiting for you');
   await button(anas, 'Log introduction').click();
   await anas.getByTestId('save').click();
   await expect.poll(async () => (await ben.pull()).transfers[0].state).toBe('completed');
@@ -116,7 +116,7 @@ test('each person learns of the other’s refusal, cancellation or early return'
   await propose();
   const [anas, bens] = await Promise.all([world.phoneOf(ana), world.phoneOf(ben)]);
   await expect(anas.getByTestId('tab-inbox')).toHaveAccessibleName('Inbox');
-  await button(await openInboxAt(bens, 'Your move'), 'Decline').click();
+  await button(await openInboxAt(bens, 'Waiting for you'), 'Decline').click();
   await expect(inboxItem(bens, 'You declined')).toBeVisible();
   await syncNow(anas);
   await expect(anas.getByTestId('tab-inbox')).toHaveAccessibleName('Inbox, 1 unread');
@@ -124,7 +124,7 @@ test('each person learns of the other’s refusal, cancellation or early return'
   await expect(anas.getByTestId('tab-inbox')).toHaveAccessibleName('Inbox');
 
   await propose();
-  const stale = await openInboxAt(bens, 'Your move');
+  const stale = await openInboxAt(bens, 'Waiting for you');
   await button(await openInboxAt(anas, 'Waiting for Ben'), 'Cancel transfer').click();
   await anas.getByTestId('confirm').click();
   await expect(inboxItem(anas, 'was cancelled')).toBeVisible();

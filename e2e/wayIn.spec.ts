@@ -78,7 +78,7 @@ test('ten taps lead from an invitation to a saved record, with the request to jo
   const first = await world.newPhone(SMALL_PHONE_LARGE_TEXT);
   await first.goto('about:blank');
   await first.goto(link);
-  await expect(shown(first, 'You are invited')).toBeVisible();
+  await expect(shown(first, 'This link is for a group')).toBeVisible();
   await expect(shown(first, 'Email address')).toBeInViewport();
   const before = finger(first);
   await before.type('email', 'newcomer@example.org');

@@ -75,8 +75,7 @@ export const account = {
     title: 'Abmelden?',
     message: 'Deine Rückbesuche werden von diesem Handy entfernt. Sie kommen zurück, wenn du dich wieder anmeldest.',
     unsynced_one: '{{count}} Änderung wartet noch und geht verloren, wenn du dich jetzt abmeldest.',
-    unsynced_other:
-      '{{count}} Änderungen warten noch und gehen verloren, wenn du dich jetzt abmeldest.',
+    unsynced_other: '{{count}} Änderungen warten noch und gehen verloren, wenn du dich jetzt abmeldest.',
     anyway: 'Trotzdem abmelden',
     others: 'Andere Geräte abmelden',
     othersTitle: 'Deine anderen Geräte abmelden?',

@@ -26,7 +26,7 @@ export const overseer = {
     studies: 'Studien in diesem Monat',
   },
   meaning: {
-    cold: '75\u00a0% oder 100\u00a0%, seit drei Wochen nicht angetroffen und kein baldiger Termin. Öffne einen Eintrag für eine Notiz oder um eine Übergabe vorzuschlagen.',
+    cold: '75\u00a0% oder 100\u00a0%, seit drei Wochen nicht angetroffen und kein baldiger Termin. Öffne einen Rückbesuch für eine Notiz oder um eine Übergabe vorzuschlagen.',
     stalled: 'Eine Woche ohne Antwort oder zwei ohne Vorstellung. Sprich mit dem, der dran ist.',
     uncovered: 'Gebiete der Liste und Wohngegenden der Mitglieder ohne aktiven Rückbesuch.',
     studies: 'Personen, mit denen jemand aus der Gruppe in diesem Monat die Bibel studiert hat.',

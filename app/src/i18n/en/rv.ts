@@ -49,8 +49,7 @@ export const rv = {
     },
     notIntroduction: 'This is an ordinary visit. To transfer to {{name}}, go back and tap “Log introduction”.',
     archiveTitle: 'Archive {{alias}}?',
-    archiveMessage:
-      'They declined. Once archived, they leave your list and reminders. You can unarchive them later.',
+    archiveMessage: 'They declined. Once archived, they leave your list and reminders. You can unarchive them later.',
     keep: 'Keep on my list',
   },
   detail: {

@@ -155,8 +155,7 @@ export const transfer = {
     send_one: 'Send',
     send_other: 'Send ({{count}})',
     intro: {
-      single:
-        'Ask someone to take this on. It moves only once they accept and you have introduced them to {{alias}}.',
+      single: 'Ask someone to take this on. It moves only once they accept and you have introduced them to {{alias}}.',
       several: 'Ask someone to take these on. Each moves only once you have introduced them at that door.',
     },
     suggestIntro: {

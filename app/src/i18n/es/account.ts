@@ -73,7 +73,7 @@ export const account = {
     anyway: 'Cerrar de todos modos',
     others: 'Cerrar sesión en mis otros dispositivos',
     othersTitle: '¿Cerrar sesión en sus otros dispositivos?',
-    othersMessage: 'En este seguirá abierta. Después aún podrá borrar sus fichas de los otros.',
+    othersMessage: 'En este seguirá abierta. Después aún podrá borrar sus revisitas de los otros.',
     othersAction: 'Cerrar sesiones',
     othersDone: 'Se cerró la sesión en sus otros dispositivos.',
   },

@@ -22,7 +22,7 @@ export const crossing = {
   staleDelete: {
     title: '¿Eliminar de todos modos?',
     banner: 'Algo que usted eliminó ha cambiado. Toque para verlo.',
-    returnVisit: 'Eliminó la ficha de {{alias}}, pero esto es nuevo desde que la vio:',
+    returnVisit: 'Eliminó la revisita de {{alias}}, pero esto es nuevo desde que la vio:',
     visit: 'Eliminó una visita a {{alias}}, pero esto es nuevo desde que la vio:',
     interventionNote: 'Eliminó una nota sobre {{alias}}, pero esto es nuevo desde que la vio:',
     unspecified: 'Alguien hizo un cambio o una petición desde otro teléfono.',

@@ -2,8 +2,8 @@ export const door = {
   undo: {
     action: 'Deshacer',
     done: 'Deshecho',
-    archived: '{{name}}: ficha archivada',
-    deleted: '{{name}}: ficha eliminada',
+    archived: '{{name}}: revisita archivada',
+    deleted: '{{name}}: revisita eliminada',
     visitDeleted: 'Visita eliminada',
     noteDeleted: 'Nota eliminada',
   },
@@ -51,13 +51,14 @@ export const door = {
   },
   restore: {
     title: '¿Desarchivar a {{name}}?',
-    message: 'Está archivada, así que esta visita no saldrá en su plan ni en los recordatorios hasta que la desarchive.',
+    message:
+      'Está archivada, así que esta visita no saldrá en su plan ni en los recordatorios hasta que la desarchive.',
     keep: 'Dejar archivada',
   },
   namesake: {
     listed: '{{name}}, {{place}}, ya está en su lista.',
-    archived: '{{name}}, {{place}}, ya está entre sus fichas archivadas.',
-    declined: '{{name}}, {{place}}, no quiso ({{day}}) y su ficha se archivó.',
+    archived: '{{name}}, {{place}}, ya está entre sus revisitas archivadas.',
+    declined: '{{name}}, {{place}}, no quiso ({{day}}) y su revisita se archivó.',
     open: 'Ver a {{name}}',
   },
   calendar: {add: 'Añadir al calendario', event: 'Revisita'},

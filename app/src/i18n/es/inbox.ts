@@ -20,7 +20,7 @@ export const inbox = {
     open: 'Abrir la lista',
     plan: 'Programar visita',
     planFor: 'Programar una visita a {{name}}',
-    archiveName: 'Archivar la ficha de {{name}}',
+    archiveName: 'Archivar la revisita de {{name}}',
     nobody: 'No queda nadie en esta lista',
     nobodyMessage: 'Las personas salen de ella al hablar con ellas o archivarlas.',
   },

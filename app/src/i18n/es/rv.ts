@@ -48,7 +48,7 @@ export const rv = {
     },
     notIntroduction:
       'Esta es una visita normal. Para traspasarla a {{name}}, vuelva atrás y toque “Anotar presentación”.',
-    archiveTitle: '¿Archivar la ficha de {{alias}}?',
+    archiveTitle: '¿Archivar la revisita de {{alias}}?',
     archiveMessage:
       'La persona no quiso. Si la archiva, sale de su lista y no recibirá recordatorios. Puede desarchivarla después.',
     keep: 'Dejar en mi lista',
@@ -64,9 +64,8 @@ export const rv = {
     stage: '{{stage}} ({{step}} de {{steps}})',
     archive: 'Archivar',
     restore: 'Desarchivar',
-    deleteTitle: '¿Eliminar la ficha de {{alias}}?',
-    deleteMessage:
-      'La revisita se elimina para todos, con sus visitas y notas. Si quiere conservarla, archívela.',
+    deleteTitle: '¿Eliminar la revisita de {{alias}}?',
+    deleteMessage: 'La revisita se elimina para todos, con sus visitas y notas. Si quiere conservarla, archívela.',
     transferOpenTitle: 'Hay un traspaso en curso',
     cancelFirst: 'Cancele primero el traspaso. Luego podrá archivar o eliminar esta revisita.',
     endLoanFirst: 'Termine primero el préstamo. Luego podrá archivar o eliminar esta revisita.',

@@ -151,7 +151,8 @@ export const transfer = {
     send_one: 'Enviar',
     send_other: 'Enviar ({{count}})',
     intro: {
-      single: 'Pida a alguien que la atienda. Si acepta, usted le presenta a {{alias}}, y solo entonces pasa la revisita.',
+      single:
+        'Pida a alguien que la atienda. Si acepta, usted le presenta a {{alias}}, y solo entonces pasa la revisita.',
       several: 'Pida a alguien que las atienda. Cada revisita pasa solo después de la presentación en esa puerta.',
     },
     suggestIntro: {

@@ -71,12 +71,11 @@ export const account = {
     title: 'Vous déconnecter\u00a0?',
     message: 'Vos nouvelles visites sont retirées de ce téléphone. Elles reviendront à votre prochaine connexion.',
     unsynced_one: '{{count}} changement est en attente et sera perdu si vous vous déconnectez maintenant.',
-    unsynced_other:
-      '{{count}} changements sont en attente et seront perdus si vous vous déconnectez maintenant.',
+    unsynced_other: '{{count}} changements sont en attente et seront perdus si vous vous déconnectez maintenant.',
     anyway: 'Se déconnecter quand même',
     others: 'Déconnecter mes autres appareils',
     othersTitle: 'Déconnecter vos autres appareils\u00a0?',
-    othersMessage: 'Celui-ci reste connecté. Vous pourrez encore effacer vos fiches sur les autres.',
+    othersMessage: 'Celui-ci reste connecté. Vous pourrez encore effacer vos nouvelles visites sur les autres.',
     othersAction: 'Les déconnecter',
     othersDone: 'Vos autres appareils sont déconnectés.',
   },
@@ -104,7 +103,7 @@ export const account = {
     midTransfer: {
       title: 'Annuler vos transferts et tout supprimer\u00a0?',
       message:
-        'Ces fiches sont en cours de transfert et seraient aussi supprimées\u00a0: {{aliases}}. C’est irréversible.',
+        'Ces nouvelles visites sont en cours de transfert et seraient aussi supprimées\u00a0: {{aliases}}. C’est irréversible.',
       action: 'Supprimer quand même',
     },
   },

@@ -22,7 +22,7 @@ export const crossing = {
   staleDelete: {
     title: 'Supprimer quand même\u00a0?',
     banner: 'Un élément que vous avez supprimé a changé. Touchez pour voir.',
-    returnVisit: 'Vous avez supprimé la fiche «\u00a0{{alias}}\u00a0», mais il y a du nouveau\u00a0:',
+    returnVisit: 'Vous avez supprimé «\u00a0{{alias}}\u00a0», mais il y a du nouveau\u00a0:',
     visit: 'Vous avez supprimé une visite chez {{alias}}, mais il y a du nouveau\u00a0:',
     interventionNote: 'Vous avez supprimé une note sur {{alias}}, mais il y a du nouveau\u00a0:',
     unspecified: 'Quelqu’un a fait un changement ou une demande depuis un autre téléphone.',

@@ -2,8 +2,8 @@ export const door = {
   undo: {
     action: 'Annuler',
     done: 'Annulé',
-    archived: '{{name}}\u00a0: fiche archivée',
-    deleted: '{{name}}\u00a0: fiche supprimée',
+    archived: '{{name}}\u00a0: nouvelle visite archivée',
+    deleted: '{{name}}\u00a0: nouvelle visite supprimée',
     visitDeleted: 'Visite supprimée',
     noteDeleted: 'Note supprimée',
   },
@@ -58,7 +58,7 @@ export const door = {
   namesake: {
     listed: '{{name}}, {{place}}, est déjà dans votre liste.',
     archived: '{{name}}, {{place}}, est déjà dans vos archives.',
-    declined: '{{name}}, {{place}}, a refusé ({{day}}) et sa fiche a été archivée.',
+    declined: '{{name}}, {{place}}, a refusé ({{day}}) et sa nouvelle visite a été archivée.',
     open: 'Voir {{name}}',
   },
   calendar: {add: 'Ajouter au calendrier', event: 'Nouvelle visite'},

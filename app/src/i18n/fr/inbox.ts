@@ -25,13 +25,18 @@ export const inbox = {
     open: 'Ouvrir la liste',
     plan: 'Prévoir une visite',
     planFor: 'Prévoir une visite chez {{name}}',
-    archiveName: 'Archiver la fiche «\u00a0{{name}}\u00a0»',
+    archiveName: 'Archiver «\u00a0{{name}}\u00a0»',
     nobody: 'Plus personne dans cette liste',
     nobodyMessage: 'Une personne en sort quand elle est rencontrée ou archivée.',
   },
   note: 'Note écrite par {{name}}',
   forget: {title: '{{name}} vous demande de supprimer une nouvelle visite', action: 'Supprimer la nouvelle visite'},
-  about: {group: 'Votre groupe', transfer: 'Transfert', loan: 'Prêt terminé plus tôt', deletion: 'Nouvelle visite supprimée'},
+  about: {
+    group: 'Votre groupe',
+    transfer: 'Transfert',
+    loan: 'Prêt terminé plus tôt',
+    deletion: 'Nouvelle visite supprimée',
+  },
   news: {
     approved: 'Votre demande pour rejoindre «\u00a0{{group}}\u00a0» a été approuvée.',
     turned_down: 'Votre demande pour rejoindre «\u00a0{{group}}\u00a0» n’a pas été acceptée.',
@@ -55,13 +60,16 @@ export const inbox = {
     loan_cut_short_one: '{{count}} prêts ont pris fin plus tôt, car l’autre personne a quitté le groupe.',
     loan_cut_short_other: '{{count}} prêts ont pris fin plus tôt, car l’autre personne a quitté le groupe.',
     transfer_deleted_single: 'Un transfert proposé par {{name}} a été annulé, et la nouvelle visite supprimée.',
-    transfer_deleted_one: '{{count}} transferts proposés par {{name}} ont été annulés, et les nouvelles visites supprimées.',
-    transfer_deleted_other: '{{count}} transferts proposés par {{name}} ont été annulés, et les nouvelles visites supprimées.',
+    transfer_deleted_one:
+      '{{count}} transferts proposés par {{name}} ont été annulés, et les nouvelles visites supprimées.',
+    transfer_deleted_other:
+      '{{count}} transferts proposés par {{name}} ont été annulés, et les nouvelles visites supprimées.',
     suggestion_deleted_single: '{{name}} a supprimé une nouvelle visite que vous aviez suggéré de transférer.',
     suggestion_deleted_one: '{{name}} a supprimé {{count}} nouvelles visites que vous aviez suggéré de transférer.',
     suggestion_deleted_other: '{{name}} a supprimé {{count}} nouvelles visites que vous aviez suggéré de transférer.',
     invitation_deleted_single: 'Une invitation envoyée par {{name}} a été annulée, et la nouvelle visite supprimée.',
-    invitation_deleted_one: '{{count}} invitations envoyées par {{name}} ont été annulées, et les nouvelles visites supprimées.',
+    invitation_deleted_one:
+      '{{count}} invitations envoyées par {{name}} ont été annulées, et les nouvelles visites supprimées.',
     invitation_deleted_other:
       '{{count}} invitations envoyées par {{name}} ont été annulées, et les nouvelles visites supprimées.',
     deleted_as_asked_single: '{{name}} a supprimé une nouvelle visite, comme vous l’aviez demandé.',

@@ -26,7 +26,7 @@ export const overseer = {
     studies: 'Cours ce mois-ci',
   },
   meaning: {
-    cold: '75\u00a0% ou 100\u00a0%, sans rencontre depuis trois semaines ni visite prévue bientôt. Ouvrez une fiche pour ajouter une note ou suggérer un transfert.',
+    cold: '75\u00a0% ou 100\u00a0%, sans rencontre depuis trois semaines ni visite prévue bientôt. Ouvrez une nouvelle visite pour ajouter une note ou suggérer un transfert.',
     stalled: 'Une semaine sans réponse, ou deux sans présentation. Parlez-en à celui qui doit agir.',
     uncovered: 'Secteurs de la liste, et secteurs où habitent les membres, sans nouvelle visite active.',
     studies: 'Personnes à qui un membre du groupe a donné un cours biblique ce mois-ci.',

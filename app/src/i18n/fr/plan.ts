@@ -12,7 +12,7 @@ export const plan = {
     denied:
       'L’appli n’a pas accès à votre position. Vous pouvez l’autoriser dans les réglages. Votre position ne quitte jamais ce téléphone.',
     unavailable: 'Votre position est introuvable. Vérifiez que la localisation est activée, puis réessayez.',
-    noPins: 'Personne ici n’a encore de repère. Ajoutez-en un avec Modifier, sur sa fiche.',
+    noPins: 'Personne ici n’a encore de repère. Ajoutez-en un avec Modifier, sur sa nouvelle visite.',
   },
   distance: {metres: '{{distance}} m', km: '{{distance}} km', miles: '{{distance}} mi'},
   section: {booked: 'Prévues', overdue: 'En retard', suggested: 'En tête de liste', visited: 'Faites'},
@@ -34,7 +34,7 @@ export const plan = {
   anotherDayFor: 'Un autre jour pour {{name}}',
   empty: {
     title: 'Personne ce jour-là',
-    none: 'Donnez une date de prochaine visite à une fiche, et elle apparaîtra ici.',
+    none: 'Donnez une date de prochaine visite à une nouvelle visite, et elle apparaîtra ici.',
     otherDays: 'Le nombre sous un jour indique combien de visites y sont prévues.',
     inArea: 'Essayez un autre secteur, ou tous les secteurs.',
   },

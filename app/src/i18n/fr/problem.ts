@@ -55,7 +55,7 @@ export const problem = {
   unavailable: 'Le serveur ne joint pas sa base de données. Réessayez dans un instant.',
   no_room: {
     disk: 'Le disque du serveur est plein. Demandez à la personne qui le gère de faire de la place.',
-    account: 'Votre compte a atteint sa limite de {{megabytes}} Mo. Supprimez d’anciennes fiches.',
+    account: 'Votre compte a atteint sa limite de {{megabytes}} Mo. Supprimez d’anciennes nouvelles visites.',
   },
   server_error: 'Un problème est survenu sur le serveur.',
   not_signed_in: 'Connectez-vous pour continuer.',
@@ -82,8 +82,8 @@ export const problem = {
   },
   limit_reached: {
     return_visits: 'Vous pouvez avoir jusqu’à {{limit, number}} nouvelles visites. Supprimez-en d’abord une ancienne.',
-    visits: 'Une fiche est limitée à {{limit, number}} visites. Supprimez-en d’abord une ancienne.',
-    notes: 'Une fiche est limitée à {{limit, number}} notes. Supprimez-en d’abord une ancienne.',
+    visits: 'Une nouvelle visite est limitée à {{limit, number}} visites. Supprimez-en d’abord une ancienne.',
+    notes: 'Une nouvelle visite est limitée à {{limit, number}} notes. Supprimez-en d’abord une ancienne.',
     areas: 'Un groupe est limité à {{limit, number}} secteurs. Retirez-en un d’abord.',
     crossed: 'Un texte est limité à {{limit, number}} autres versions. Réglez-les d’abord.',
     free_times: 'Une semaine est limitée à {{limit, number}} moments libres. Retirez-en un d’abord.',

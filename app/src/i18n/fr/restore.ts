@@ -9,7 +9,8 @@ export const restore = {
   backup: 'Il est revenu à une sauvegarde. Ce téléphone lui envoie ce qui manque.',
   backupAt: 'Date de la sauvegarde',
   paused: 'Tant que {{name}} n’a pas confirmé les membres, chacun ne voit que ses propres nouvelles visites.',
-  waiting: 'Ce que vous avez écrit sur les fiches des autres est en sécurité sur ce téléphone, et partira ensuite.',
+  waiting:
+    'Ce que vous avez écrit sur les nouvelles visites des autres est en sécurité sur ce téléphone, et partira ensuite.',
   otherAdmin: 'Avant la restauration, l’administrateur était {{name}}. Prévenez la personne qui gère le serveur.',
   wasAdmin: 'Avant la restauration, vous étiez l’administrateur. Prévenez la personne qui gère le serveur.',
   lostGroup:

@@ -8,6 +8,6 @@ export const room = {
   account: {
     banner: 'Votre compte est plein. Vos changements attendent sur ce téléphone.',
     state:
-      'Votre compte est plein. Supprimez d’anciennes fiches. D’ici là, vos changements sont en sécurité sur ce téléphone.',
+      'Votre compte est plein. Supprimez d’anciennes nouvelles visites. D’ici là, vos changements sont en sécurité sur ce téléphone.',
   },
 } as const;

@@ -26,13 +26,13 @@ export const rv = {
   ticked: 'Oui',
   outcome: {met: 'Rencontre', not_home: 'Absent', declined: 'Refus'},
   form: {
-    newTitle: 'Nouvelle fiche',
-    editTitle: 'Modifier la fiche',
+    newTitle: 'Nouvelle visite',
+    editTitle: 'Modifier la nouvelle visite',
     locationHint: 'Pas d’adresse\u00a0? Décrivez la maison, ou placez un repère sous Plus de détails.',
     nearPin: 'Près de {{pin}}',
     more: 'Plus de détails',
     groupAreas: 'Secteurs de votre groupe',
-    gone: 'Vous ne pouvez plus modifier cette fiche. Si vous enregistrez, votre texte est gardé sous «\u00a0Non enregistré\u00a0», sur l’écran Synchro.',
+    gone: 'Vous ne pouvez plus modifier cette nouvelle visite. Si vous enregistrez, votre texte est gardé sous «\u00a0Non enregistré\u00a0», sur l’écran Synchro.',
   },
   log: {
     title: 'Noter la visite',
@@ -49,7 +49,7 @@ export const rv = {
     },
     notIntroduction:
       'Ceci est une visite ordinaire. Pour transférer à {{name}}, revenez en arrière et touchez «\u00a0Noter la présentation\u00a0».',
-    archiveTitle: 'Archiver la fiche «\u00a0{{alias}}\u00a0»\u00a0?',
+    archiveTitle: 'Archiver «\u00a0{{alias}}\u00a0»\u00a0?',
     archiveMessage:
       'Cette personne a refusé. Une fois archivée, elle quitte votre liste, sans plus de rappels. Vous pourrez la désarchiver.',
     keep: 'Garder dans ma liste',
@@ -65,12 +65,12 @@ export const rv = {
     stage: '{{stage}} ({{step}} sur {{steps}})',
     archive: 'Archiver',
     restore: 'Désarchiver',
-    deleteTitle: 'Supprimer la fiche «\u00a0{{alias}}\u00a0»\u00a0?',
+    deleteTitle: 'Supprimer «\u00a0{{alias}}\u00a0»\u00a0?',
     deleteMessage:
       'La nouvelle visite est supprimée pour tout le monde, avec son historique et ses notes. Pour la garder, archivez-la plutôt.',
     transferOpenTitle: 'Un transfert est en cours',
-    cancelFirst: 'Annulez d’abord le transfert. Vous pourrez ensuite archiver ou supprimer cette fiche.',
-    endLoanFirst: 'Terminez d’abord le prêt. Vous pourrez ensuite archiver ou supprimer cette fiche.',
+    cancelFirst: 'Annulez d’abord le transfert. Vous pourrez ensuite archiver ou supprimer cette nouvelle visite.',
+    endLoanFirst: 'Terminez d’abord le prêt. Vous pourrez ensuite archiver ou supprimer cette nouvelle visite.',
   },
   viewers: {
     title: 'Qui peut la voir',

@@ -197,9 +197,9 @@ export const transfer = {
     chooseRecipient: 'Choisissez qui prend le relais.',
     reason: 'Raison',
     reasonHint:
-      'Le destinataire lit ceci même s’il refuse\u00a0: n’écrivez rien sur la personne visitée. Tous ceux qui voient la fiche peuvent aussi le lire.',
+      'Le destinataire lit ceci même s’il refuse\u00a0: n’écrivez rien sur la personne visitée. Tous ceux qui voient la nouvelle visite peuvent aussi le lire.',
     suggestReasonHint:
-      'Ceci est pour {{owner}}. Ceux qui voient la fiche peuvent le lire, mais jamais la personne que vous suggérez.',
+      'Ceci est pour {{owner}}. Ceux qui voient la nouvelle visite peuvent le lire, mais jamais la personne que vous suggérez.',
   },
   partner: {
     title: 'Trouver un partenaire',
@@ -213,9 +213,10 @@ export const transfer = {
     no: 'Non',
     unknown: 'Inconnu',
     availabilityUnknown: 'moments libres inconnus',
-    noPin: 'Cette fiche n’a pas de repère. La proximité compte donc 50\u00a0% pour tous.',
+    noPin: 'Cette nouvelle visite n’a pas de repère. La proximité compte donc 50\u00a0% pour tous.',
     noHomePin: 'La proximité compte 50\u00a0% pour qui n’a pas de repère du domicile.',
-    noTimes: 'Cette fiche n’indique pas de meilleurs moments. La disponibilité compte donc 50\u00a0% pour tous.',
+    noTimes:
+      'Cette nouvelle visite n’indique pas de meilleurs moments. La disponibilité compte donc 50\u00a0% pour tous.',
     failed: 'Impossible de chercher des partenaires',
     invite: 'Inviter',
     inviteAgain: 'Réinviter',
@@ -227,6 +228,7 @@ export const transfer = {
     chooseDay: 'Choisissez le nouveau jour.',
     moveIntro: 'On redemande à {{name}}, pour le nouveau moment.',
     message: 'Message',
-    messageHint: '{{name}} lit ceci, comme tous ceux qui voient la fiche. N’écrivez rien sur la personne visitée.',
+    messageHint:
+      '{{name}} lit ceci, comme tous ceux qui voient la nouvelle visite. N’écrivez rien sur la personne visitée.',
   },
 } as const;

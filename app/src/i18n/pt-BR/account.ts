@@ -73,7 +73,7 @@ export const account = {
     anyway: 'Sair mesmo assim',
     others: 'Desconectar meus outros aparelhos',
     othersTitle: 'Desconectar seus outros aparelhos?',
-    othersMessage: 'Este continua conectado. Você ainda pode apagar suas fichas dos outros depois.',
+    othersMessage: 'Este continua conectado. Você ainda pode apagar suas revisitas dos outros depois.',
     othersAction: 'Desconectar',
     othersDone: 'Seus outros aparelhos foram desconectados.',
   },

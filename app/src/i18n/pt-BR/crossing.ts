@@ -22,7 +22,7 @@ export const crossing = {
   staleDelete: {
     title: 'Excluir mesmo assim?',
     banner: 'Algo que você excluiu foi alterado. Toque para ver.',
-    returnVisit: 'Você excluiu a ficha de {{alias}}, mas isto é novo desde que você a viu:',
+    returnVisit: 'Você excluiu a revisita de {{alias}}, mas isto é novo desde que você a viu:',
     visit: 'Você excluiu uma visita a {{alias}}, mas isto é novo desde que você a viu:',
     interventionNote: 'Você excluiu uma nota sobre {{alias}}, mas isto é novo desde que você a viu:',
     unspecified: 'Alguém fez uma alteração ou um pedido em outro celular.',

@@ -2,8 +2,8 @@ export const door = {
   undo: {
     action: 'Desfazer',
     done: 'Desfeito',
-    archived: '{{name}}: ficha arquivada',
-    deleted: '{{name}}: ficha excluída',
+    archived: '{{name}}: revisita arquivada',
+    deleted: '{{name}}: revisita excluída',
     visitDeleted: 'Visita excluída',
     noteDeleted: 'Nota excluída',
   },
@@ -56,8 +56,8 @@ export const door = {
   },
   namesake: {
     listed: '{{name}}, {{place}}, já está na sua lista.',
-    archived: '{{name}}, {{place}}, já está nas suas fichas arquivadas.',
-    declined: '{{name}}, {{place}}, recusou ({{day}}) e a ficha foi arquivada.',
+    archived: '{{name}}, {{place}}, já está nas suas revisitas arquivadas.',
+    declined: '{{name}}, {{place}}, recusou ({{day}}) e a revisita foi arquivada.',
     open: 'Ver {{name}}',
   },
   calendar: {add: 'Pôr no calendário', event: 'Revisita'},

@@ -23,7 +23,7 @@ export const inbox = {
     open: 'Abrir a lista',
     plan: 'Marcar visita',
     planFor: 'Marcar uma visita a {{name}}',
-    archiveName: 'Arquivar a ficha de {{name}}',
+    archiveName: 'Arquivar a revisita de {{name}}',
     nobody: 'Não resta ninguém nesta lista',
     nobodyMessage: 'As pessoas saem dela quando atendem ou são arquivadas.',
   },

@@ -47,7 +47,7 @@ export const rv = {
       date: 'A apresentação não pode ser antes do dia em que a transferência foi aceita. Será salva como visita comum.',
     },
     notIntroduction: 'Esta é uma visita comum. Para transferir para {{name}}, volte e toque em “Anotar apresentação”.',
-    archiveTitle: 'Arquivar a ficha de {{alias}}?',
+    archiveTitle: 'Arquivar a revisita de {{alias}}?',
     archiveMessage:
       'A pessoa recusou. Se arquivar, ela sai da sua lista e você não recebe lembretes. Dá para desarquivar depois.',
     keep: 'Manter na lista',
@@ -63,7 +63,7 @@ export const rv = {
     stage: '{{stage}} ({{step}} de {{steps}})',
     archive: 'Arquivar',
     restore: 'Desarquivar',
-    deleteTitle: 'Excluir a ficha de {{alias}}?',
+    deleteTitle: 'Excluir a revisita de {{alias}}?',
     deleteMessage: 'A revisita é excluída para todos, com as visitas e notas. Para mantê-la, arquive-a.',
     transferOpenTitle: 'Há uma transferência em aberto',
     cancelFirst: 'Cancele a transferência primeiro. Depois você pode arquivar ou excluir esta revisita.',

@@ -3,7 +3,7 @@ export const door = {
     action: 'Отменить',
     done: 'Отменено',
     archived: '{{name}}: в архиве',
-    deleted: '{{name}}: запись удалена',
+    deleted: '{{name}}: посещение удалено',
     visitDeleted: 'Визит удалён',
     noteDeleted: 'Заметка удалена',
   },

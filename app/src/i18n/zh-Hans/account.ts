@@ -76,7 +76,7 @@ export const account = {
     anyway: '仍然退出',
     others: '退出其他设备',
     othersTitle: '退出其他设备？',
-    othersMessage: '这部设备保持登录。之后仍可清除其他设备上的记录。',
+    othersMessage: '这部设备保持登录。之后仍可清除其他设备上的续访。',
     othersAction: '全部退出',
     othersDone: '其他设备已退出登录。',
   },

@@ -66,7 +66,7 @@ export const rv = {
     stage: '{{stage}}（{{step}}/{{steps}}）',
     archive: '归档',
     restore: '取消归档',
-    deleteTitle: '删除{{alias}}的记录？',
+    deleteTitle: '删除{{alias}}？',
     deleteMessage: '这个续访连同探访和笔记都会删除，所有人都看不到。想保留，请改用归档。',
     transferOpenTitle: '正在转交',
     cancelFirst: '请先取消转交，才能归档或删除这个续访。',

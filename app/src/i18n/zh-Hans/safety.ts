@@ -37,8 +37,8 @@ export const safety = {
     signOutTitle: '让{{name}}退出登录？',
     signOutMessage: '你的续访和待发送的修改会隐藏在那部设备上，直到你再次登录。',
     erase: '清除',
-    eraseLabel: '清除{{name}}上的记录',
-    eraseTitle: '清除{{name}}上的记录？',
+    eraseLabel: '清除{{name}}上的续访',
+    eraseTitle: '清除{{name}}上的续访？',
     eraseMessage: '它待发送的修改会丢失。下次联网时会移除上面的续访，其他设备不受影响。无法撤销。',
   },
 } as const;
