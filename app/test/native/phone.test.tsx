@@ -237,11 +237,11 @@ test('a link fills sign-in in, opened or pasted, and Android’s Back steps out 
   render(<Root />);
   await screen.findAllByTestId('rv-card');
   await open(`returnvisits://${other('G2Q5STBJ')}`);
-  await screen.findByText('This invitation is for another server');
+  await screen.findByText('This join link is for another server');
   await act(client.signOut);
 
   await open(`returnvisits://${other('G2Q5STBJ')}`);
-  await screen.findByText(/You are invited to a group at .?visits.example.org/);
+  await screen.findByText(/This link is for a group at .?visits.example.org/);
   expect(await valueOf('server')).toBe('https://visits.example.org');
   await type('server', 'elsewhere.example.org');
   await type('sign-in-join-code', `https://${other('H3R6TUCK')}`);
