@@ -9,11 +9,15 @@ interface TokenKeeper {
   identify?: () => Promise<Record<string, string>>;
 }
 
+const SIGN_OUT: Request = {method: 'POST', url: '/auth/sign-out', data: {}};
+
 const bearer = ({accessToken}: Tokens): Request['headers'] => ({Authorization: `Bearer ${accessToken}`});
 
 /** Ends a session that has only just begun. */
-export const signOutOf = (call: Call, tokens: Tokens): Promise<void> =>
-  call({method: 'POST', url: '/auth/sign-out', data: {}, headers: bearer(tokens)});
+export const signOutOf = (call: Call, tokens: Tokens): Promise<void> => call({...SIGN_OUT, headers: bearer(tokens)});
+
+/** The phone no longer has the tokens, so telling the server is a courtesy that need not be waited for. */
+export const tellOfSignOut = (signed: Call): void => void signed(SIGN_OUT).catch(() => undefined);
 
 /** Signs each request, and answers a 401 with one refresh, shared by every request that is waiting. */
 export function authorize(call: Call, initial: Tokens, {save, onRejected, identify}: TokenKeeper): Call {
