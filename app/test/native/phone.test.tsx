@@ -17,6 +17,7 @@ import NativeFetch from 'react-native-background-fetch/src/NativeBackgroundFetch
 import {getLocales, getTimeZone} from 'react-native-localize';
 import {client} from '../../src/services';
 import {switchLanguage} from '../../src/services/language';
+import {clock} from '../../src/services/platform/clock';
 import {spokenLanguage} from '../../src/utils/words';
 import {startDemoServer} from './demoServer';
 
@@ -205,7 +206,8 @@ test('the lock covers what a notification opens, and takes a face only after a p
 
   sensor.recognises = false;
   await setAppState('background');
-  const later = jest.spyOn(performance, 'now').mockReturnValue(performance.now() + 180_000);
+  // React's scheduler reads `performance.now` too, and the preset's mock of it cannot be restored.
+  const later = jest.spyOn(clock, 'steady').mockReturnValue(clock.steady() + 180_000);
   await setAppState('active');
   later.mockRestore();
   await act(phone.tap);
