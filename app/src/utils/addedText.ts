@@ -1,18 +1,16 @@
+import countBy from 'lodash/countBy';
+
+/** A word or a sign, with the space after it. Chinese has no spaces, so each of its characters is a word. */
+const WORD = /(?:(?:(?![\u4e00-\u9fff])[\p{L}\p{M}\p{N}])+|\S)\s*/gu;
+
 const linesOf = (text: string): string[] => text.split('\n').flatMap(line => line.trim() || []);
+const wordsOf = (line: string): string[] => line.match(WORD) ?? [];
 
-const splitsWord = (line: string, at: number): boolean => /^[\p{L}\p{M}\p{N}]{2}$/u.test(line.slice(at - 1, at + 1));
+/** Each word between its neighbours. Fewer than three in a row are too often the same by chance. */
+const triplesOf = (words: string[]): string[] =>
+  words.map((word, at) => [words[at - 1], word, words[at + 1]].map(each => each?.trim()).join('\n'));
 
-/** What was typed on either end of an old line, or undefined if the line is not that one. */
-function typedAround(old: string, line: string): string | undefined {
-  const start = line.indexOf(old);
-  const end = start + old.length;
-  if (start < 0 || (start > 0 && splitsWord(line, start)) || splitsWord(line, end)) {
-    return undefined;
-  }
-  return [line.slice(0, start).trim(), line.slice(end).trim()].filter(Boolean).join(' … ');
-}
-
-/** What was typed to make one text of another. It errs towards more: a line that was changed within counts whole. */
+/** What was typed to make one text of another. It errs towards more: a word or two beside an edit may come along. */
 export function addedText(before: string, after: string): string {
   const gone = linesOf(before);
   const fresh: string[] = [];
@@ -23,5 +21,13 @@ export function addedText(before: string, after: string): string {
       fresh.push(line);
     }
   }
-  return fresh.map(line => gone.map(old => typedAround(old, line)).find(Boolean) ?? line).join('\n');
+  const unused = countBy(gone.map(wordsOf).flatMap(triplesOf));
+
+  function typedIn(line: string): string {
+    const words = wordsOf(line);
+    const stood = triplesOf(words).map(triple => (unused[triple] ?? 0) > 0 && Boolean(unused[triple]!--));
+    const marked = words.map((word, at) => (stood[at - 1] || stood[at] || stood[at + 1] ? '\n' : word));
+    return linesOf(marked.join('')).join(' … ');
+  }
+  return fresh.map(typedIn).filter(Boolean).join('\n');
 }
