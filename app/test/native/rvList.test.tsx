@@ -14,7 +14,6 @@ import {createCell} from '../../src/services/observable';
 import {clock} from '../../src/services/platform/clock';
 import {createDisk} from '../../src/services/storage/disk';
 import {openFolder} from '../../src/services/storage/folders';
-import {openImportLog} from '../../src/services/storage/importLog';
 import {createPreferences} from '../../src/services/storage/preferences';
 import {createLocalActions} from '../../src/services/store/localActions';
 import {openStore} from '../../src/services/store/store';
@@ -24,22 +23,22 @@ jest.useFakeTimers();
 const Stack = createNativeStackNavigator();
 
 /** Thanh at 75% above Rosa at 50%, on a phone with no signal. */
-async function openList() {
+async function openList(phase = 'offline') {
   const storage = createAsyncStorage(randomUUID());
   const folder = await openFolder(createDisk(storage), 'anna ');
   const me = {id: randomUUID(), timeZone: clock.timeZone(), groupId: null};
-  const store = createLocalActions(openStore(folder, me), {clock, newId: randomUUID}, () => {});
+  const parts = openStore(folder, me);
+  const store = createLocalActions(parts, {clock, newId: randomUUID}, () => {});
   for (const [alias, interest] of Object.entries({Thanh: 75, Rosa: 50})) {
     const fields = {alias, interest, locationText: 'Riverside'};
     await store.write({op: 'create', entity: 'returnVisit', id: randomUUID(), fields});
   }
-  const sync = createCell({phase: 'offline', hasPulled: true});
+  const sync = createCell({phase, hasPulled: true});
   const session = {
     userId: me.id,
     store,
     sync,
     preferences: createPreferences(folder),
-    importLog: openImportLog(folder),
   };
   render(
     <ClientContext value={{preferences: createPreferences(folder)}}>
@@ -57,7 +56,7 @@ async function openList() {
     </ClientContext>,
   );
   await wait(100);
-  return {storage, ...session};
+  return {storage, parts, ...session};
 }
 
 /** In steps, so that each timer's render can start the next timer. */
@@ -134,14 +133,15 @@ test('places are spelt without Intl.PluralRules', () => {
   );
 });
 
-test('an import’s writes reach the list together, at its end', async () => {
-  const {store, importLog} = await openList();
-  importLog.show({work: 'saving', done: 0, total: 1});
-  const [, id] = store.getState().records.keys();
-  await act(() => store.write({op: 'update', entity: 'returnVisit', id, fields: {interest: 100}}));
-  await wait(1000);
-  expect(names()).toEqual(['Thanh', 'Rosa']);
-  importLog.show(null);
-  await wait(1000);
-  expect(names()).toEqual(['Rosa', 'Thanh']);
+test('the header stops saying "Synced" in the very frame of a write', async () => {
+  const {parts, store} = await openList('idle');
+  await act(async () => {
+    await parts.outbox.remove(parts.outbox.entries);
+    parts.publish();
+  });
+  await wait(100);
+  expect(screen.getByTestId('sync-indicator')).toHaveAccessibleName('Synced');
+  const fields = {alias: 'Piet', locationText: 'Hillside'};
+  await act(() => store.write({op: 'create', entity: 'returnVisit', id: randomUUID(), fields}));
+  expect(screen.getByTestId('sync-indicator')).toHaveAccessibleName(/pending/);
 });

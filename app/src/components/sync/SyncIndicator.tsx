@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
-import {useSession, useSyncStatus} from '../../context/SessionContext';
+import {useSession, useSnapshot, useSyncStatus} from '../../context/SessionContext';
 import {useDeferredSnapshot} from '../../hooks/useDeferredSnapshot';
 import {t} from '../../i18n';
 import {isPaused} from '../../services/restore/pause';
@@ -42,9 +42,10 @@ export const SyncIndicator = (): ReactElement => (useSession().alone ? <AloneInd
 
 function SyncState(): ReactElement {
   const navigation = useNavigation();
-  // A new count lays the header out again, which can wait until the tap that caused it is painted.
+  // A new count can wait until the tap that caused it is painted. "Synced" must go at once.
   const snapshot = useDeferredSnapshot();
-  const pending = changesMade(snapshot).length;
+  const anyPending = useSnapshot(latest => changesMade(latest).length > 0);
+  const pending = Math.max(changesMade(snapshot).length, Number(anyPending));
   const notSaved = snapshot.notSaved.length;
   const [icon, words, tone] = summarise(useSyncStatus(), pending, notSaved, snapshot);
   // Beside a large title the words would wrap it, and the list would jump as they change.
