@@ -56,6 +56,9 @@ export function keepShares(kept: KeptShares, leaving: readonly Countable[], user
   return shares.length === 0 ? kept : {...kept, ...Object.fromEntries(shares)};
 }
 
+/** RVs that should never have counted, such as a duplicate: in one figure of one month or, with neither, anywhere. */
+export type Uncounted = {keys: string[]} & ({month: Month; figure: Figure} | {month?: undefined; figure?: undefined});
+
 /** For RVs that should never have counted, such as a duplicate that was deleted. */
 export const dropKept = (kept: KeptShares, month: Month, figure: Figure): KeptShares =>
   Object.fromEntries(

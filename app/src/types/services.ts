@@ -13,6 +13,8 @@ import type {
   TransferAction,
   TransferProposal,
   TransfersProposal,
+  KeptShares,
+  Uncounted,
 } from '@rvt/rules';
 import type {FormDrafts} from './drafts';
 import type {ImportLog} from './imports';
@@ -57,6 +59,8 @@ export interface OnlineActions {
   invitePartner: (invitation: PartnerInvitation) => Promise<PartnerRequest>;
   answerPartnerRequest: (id: string, answer: 'accept' | 'decline' | 'back-out' | 'cancel') => Promise<PartnerRequest>;
   moveInvitation: (id: string, move: InvitationMove) => Promise<PartnerRequest>;
+  keptShares: () => Promise<KeptShares>;
+  stopCounting: (uncounted: Uncounted) => Promise<void>;
   /** Only a group's admin is ever told that they are. */
   areBackupsFailing: () => Promise<boolean>;
   signOutOtherDevices: () => Promise<void>;

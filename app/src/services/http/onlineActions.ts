@@ -1,4 +1,4 @@
-import type {Partner} from '@rvt/rules';
+import type {KeptShares, Partner} from '@rvt/rules';
 import type {OnlineActions} from '../../types/services';
 import {whatIsFull} from '../sync/noRoom';
 import type {Syncer} from '../sync/scheduler';
@@ -54,6 +54,9 @@ export function createOnlineActions(call: Call, sync: Syncer): OnlineActions {
     invitePartner: invitation => post('/partner-requests', invitation, 'id'),
     answerPartnerRequest: (id, answer) => post(`/partner-requests/${id}/${answer}`, {}, 'id'),
     moveInvitation: (id, move) => post(`/partner-requests/${id}/move`, move, 'id'),
+    keptShares: async () =>
+      (await ask<{shares: KeptShares}>({method: 'GET', url: '/me/shares', expect: 'shares'})).shares,
+    stopCounting: data => ask({method: 'POST', url: '/me/shares/drop', data}),
     areBackupsFailing: async () =>
       (await call<{failing: boolean}>({method: 'GET', url: '/backups', expect: 'failing'})).failing,
     signOutOtherDevices: () => call({method: 'POST', url: '/auth/sign-out-others', data: {}}),
