@@ -26,5 +26,7 @@ export const LIMITS = {
   languagesPerUser: 20,
   areasPerGroup: 200,
   transfersAtOnce: 500,
+  /** In one request. The server keeps more, so a phone's marks never push out each other. */
+  seenCards: 200,
   loanDays: 365,
 } as const;

@@ -111,20 +111,22 @@ export interface PartnerRequest extends Addressed {
 export type StandingNews =
   'approved' | 'turned_down' | 'removed' | 'group_ended' | 'made_overseer' | 'stood_down' | 'made_admin';
 export type TransferNews = 'handed_over' | 'you_ended_loan' | 'other_ended_loan' | 'loan_cut_short';
-export type DeletionNews = 'transfer_deleted' | 'suggestion_deleted' | 'invitation_deleted' | 'deleted_as_asked';
+export type DeletionNews = 'transfer_deleted' | 'suggestion_deleted' | 'invitation_deleted' | 'deleted_as_asked' | 'not_deleted';
 
 /** What happened to a user, where no other record of theirs says so. It holds nothing about any householder. */
 export interface News {
   id: string;
   userId: string;
-  /** The last three only go with a row that the user can read, and keep it in their Inbox. */
-  kind: StandingNews | TransferNews | DeletionNews | 'asked_to_join' | 'withdrawn' | 'note';
+  /** The last four are no Inbox items themselves. They keep another there, or carry its read mark. */
+  kind: StandingNews | TransferNews | DeletionNews | 'asked_to_join' | 'withdrawn' | 'note' | 'seen';
   /** With news of the user's own standing. */
   groupName: string | null;
   /** The other person in it. Null once that account is deleted. */
   otherId: string | null;
   /** The transfer, invitation or note that it tells of. */
   subjectId: string | null;
+  /** With `seen`: the key of an Inbox item that was read on one of the user's phones. */
+  card: string | null;
   readAt: Instant | null;
   createdAt: Instant;
 }

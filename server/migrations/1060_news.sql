@@ -1,8 +1,8 @@
 CREATE TYPE app.news_kind AS ENUM (
   'approved', 'turned_down', 'removed', 'group_ended', 'made_overseer', 'stood_down', 'made_admin',
   'handed_over', 'you_ended_loan', 'other_ended_loan', 'loan_cut_short',
-  'transfer_deleted', 'suggestion_deleted', 'invitation_deleted', 'deleted_as_asked',
-  'asked_to_join', 'withdrawn', 'note'
+  'transfer_deleted', 'suggestion_deleted', 'invitation_deleted', 'deleted_as_asked', 'not_deleted',
+  'asked_to_join', 'withdrawn', 'note', 'seen'
 );
 
 -- What happened to one person, where no row that they can read says so. It holds nothing about any householder.
@@ -16,6 +16,8 @@ CREATE TABLE news (
   other_id uuid REFERENCES users ON DELETE SET NULL,
   -- The transfer, invitation or note that it tells of.
   subject_id uuid,
+  -- With `seen`: the app's name for the Inbox card of a transfer or an invitation at one step.
+  card varchar(100),
   read_at timestamptz,
   created_at timestamptz NOT NULL DEFAULT app.now(),
   changed_at timestamptz NOT NULL DEFAULT app.now(),

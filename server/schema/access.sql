@@ -85,6 +85,17 @@ BEGIN
   RETURN rv;
 END $$;
 
+CREATE FUNCTION private.owned_return_visit(rv_id uuid) RETURNS return_visits
+LANGUAGE plpgsql AS $$
+DECLARE
+  rv return_visits := private.seen_return_visit(rv_id);
+BEGIN
+  IF rv.owner_id <> app.user_id() THEN
+    PERFORM app.refuse(403, 'forbidden.change');
+  END IF;
+  RETURN rv;
+END $$;
+
 -- Archiving and deleting are the owner's alone. A column grant cannot say so, since holders have the same role.
 CREATE FUNCTION private.guard_putting_away() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
@@ -139,9 +150,7 @@ GRANT SELECT, DELETE ON visits TO rv_member;
 CREATE FUNCTION private.guard_putting_back() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-  IF (private.seen_return_visit(NEW.rv_id)).owner_id <> app.user_id() THEN
-    PERFORM app.refuse(403, 'forbidden.change');
-  END IF;
+  PERFORM private.owned_return_visit(NEW.rv_id);
   NEW.publisher_id := NULL;
   NEW.claimant_id := coalesce((SELECT id FROM users WHERE id = NEW.claimant_id), private.unknown_author());
   RETURN NEW;
@@ -420,7 +429,7 @@ GRANT SELECT ON app.wire_groups, app.wire_transfers, app.wire_partner_requests, 
 GRANT EXECUTE ON FUNCTION
   app.take_turn, app.account_state, app.tended_lately, app.let_go_under_tended, app.members, app.delete_account,
   app.create_group, app.join_group, app.renew_join_code, app.act_on_member, app.leave_group,
-  app.backups_failing, app.restores, app.confirm_members, app.claim_visits,
+  app.backups_failing, app.restores, app.confirm_members, app.claim_visits, app.keep_return_visit, app.mark_seen,
   app.propose_transfer, app.propose_transfers, app.act_on_transfer,
   app.partner_fits, app.invite_partner, app.answer_partner_request, app.back_out_of_invitation,
   app.withdraw_invitation, app.move_invitation

@@ -66,6 +66,13 @@ BEGIN
     NEW.to_name := (SELECT display_name FROM users WHERE id = NEW.to_id);
   END IF;
   NEW.revision := app.new_revision();
+  RETURN NEW;
+END $$;
+
+-- Only a step dates them. An Inbox goes by that date, and a changed or deleted name must not bring a card back.
+CREATE FUNCTION private.date_step() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
   NEW.updated_at := app.now();
   RETURN NEW;
 END $$;

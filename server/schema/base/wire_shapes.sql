@@ -24,7 +24,7 @@ FROM partner_requests;
 
 CREATE VIEW app.wire_news WITH (security_invoker) AS
 SELECT id, user_id AS "userId", kind, group_name AS "groupName", other_id AS "otherId", subject_id AS "subjectId",
-  app.instant(read_at) AS "readAt", app.instant(created_at) AS "createdAt"
+  card, app.instant(read_at) AS "readAt", app.instant(created_at) AS "createdAt"
 FROM news;
 
 CREATE FUNCTION app.alert_message(kind app.alert_kind) RETURNS text LANGUAGE sql IMMUTABLE

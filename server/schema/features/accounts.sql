@@ -1,7 +1,6 @@
 CREATE TRIGGER draw_revision BEFORE UPDATE ON users FOR EACH ROW EXECUTE FUNCTION private.draw_revision();
 
--- A new name shows on what was sent in the user's group and is still there. Whoever is gone keeps the name they knew.
--- What is over is left alone: an Inbox dates it by its last change, and would bring it back as news.
+-- A new name shows on what is under way in the user's group. Whoever is gone keeps the name they knew.
 CREATE FUNCTION private.follow_name() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN

@@ -2,6 +2,7 @@
 
 CREATE TRIGGER derive BEFORE INSERT OR UPDATE ON partner_requests FOR EACH ROW
 EXECUTE FUNCTION private.derive_addressed();
+CREATE TRIGGER date_step BEFORE UPDATE OF state ON partner_requests FOR EACH ROW EXECUTE FUNCTION private.date_step();
 CREATE TRIGGER touch_return_visit AFTER INSERT OR UPDATE ON partner_requests FOR EACH ROW
 EXECUTE FUNCTION private.touch_return_visit();
 

@@ -14,3 +14,16 @@ WHEN (app.is_direct_write()) EXECUTE FUNCTION private.keep_deleted();
 CREATE TRIGGER limit_notes AFTER INSERT ON intervention_notes FOR EACH ROW EXECUTE FUNCTION private.limit_notes();
 CREATE TRIGGER touch_return_visit AFTER INSERT OR UPDATE OR DELETE ON intervention_notes FOR EACH ROW
 EXECUTE FUNCTION private.touch_return_visit();
+
+-- The owner's no to a request to delete. The note stays, as an ordinary one.
+CREATE FUNCTION app.keep_return_visit(for_rv uuid) RETURNS void
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  caller users := private.take_turn();
+  rv return_visits := private.owned_return_visit(for_rv);
+BEGIN
+  PERFORM private.tell(note.overseer_id, 'not_deleted', rv.group_id, caller.id, note.id)
+  FROM intervention_notes note JOIN users author ON author.id = note.overseer_id
+  WHERE rv_id = rv.id AND asks_to_delete AND author.role = 'overseer' AND author.id <> caller.id;
+  UPDATE intervention_notes SET asks_to_delete = false WHERE rv_id = rv.id AND asks_to_delete;
+END $$;

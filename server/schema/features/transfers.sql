@@ -1,4 +1,6 @@
 CREATE TRIGGER derive BEFORE INSERT OR UPDATE ON transfers FOR EACH ROW EXECUTE FUNCTION private.derive_addressed();
+CREATE TRIGGER date_step BEFORE UPDATE OF state, owner_approved_at ON transfers FOR EACH ROW
+EXECUTE FUNCTION private.date_step();
 CREATE TRIGGER touch_return_visit AFTER INSERT OR UPDATE ON transfers FOR EACH ROW
 EXECUTE FUNCTION private.touch_return_visit();
 

@@ -6,6 +6,15 @@ export async function returnVisitRoutes(app: FastifyInstance): Promise<void> {
     asMember(query => readRecord(query, 'return_visits', params.id)),
   );
 
+  app.post<ById>(
+    '/rvs/:id/keep',
+    {schema: {summary: "Decline an overseer's request to delete my return visit", params: byId}},
+    async ({asMember, params}, reply) => {
+      await asMember(query => query('SELECT app.keep_return_visit($1)', [params.id]));
+      return reply.code(204).send();
+    },
+  );
+
   app.delete<ById>(
     '/rvs/:id',
     {schema: {summary: 'Delete a return visit with its history', params: byId}},

@@ -120,6 +120,42 @@ onEachEngine(world => {
     expect(JSON.stringify(await world.sql('TABLE news'))).not.toContain(ann.id);
   });
 
+  test('a deleted account does not make old transfers and invitations new again', async () => {
+    const rvId = await ann.addRv();
+    await bob.step((await ann.propose(rvId, bob)).body, 'decline');
+    await bob.post(`/partner-requests/${(await ann.post('/partner-requests', {rvId, toId: bob.id})).body.id}/decline`);
+    const before = await ann.pull();
+    goToDay(60);
+    await bob.delete('/me');
+    const nameless = rows => rows.map(({updatedAt}) => ({toId: null, toName: null, updatedAt}));
+    expect(await ann.pull(before.cursor)).toMatchObject({
+      transfers: nameless(before.transfers),
+      partnerRequests: nameless(before.partnerRequests),
+    });
+  });
+
+  test('an owner can keep what they were asked to delete: the note stays, and the overseer is told once', async () => {
+    const rvId = await ann.addRv();
+    await admin.write('create', 'interventionNote', undefined, {rvId, text: 'Please', asksToDelete: true});
+    const {cursor} = await admin.pull();
+    goToDay(1);
+    const keep = async person => (await person.post(`/rvs/${rvId}/keep`)).status;
+    expect([await keep(bob), await keep(admin), await keep(ann), await keep(ann)]).toEqual([404, 403, 204, 204]);
+    expect((await admin.pull(cursor)).interventionNotes).toMatchObject([{text: 'Please', asksToDelete: false}]);
+    expect(await unread(admin)).toEqual([['not_deleted', ann.id]]);
+  });
+
+  test('a card seen on one phone reaches the others once, and is only ever ids', async () => {
+    const card = `transfer:${(await ann.propose(await ann.addRv(), bob)).body.id}:proposed`;
+    goToDay(1);
+    const {cursor} = await bob.pull();
+    goToDay(2);
+    const see = async (...cards) => (await bob.post('/news/read', {ids: [], cards})).status;
+    expect([await see(card, card), await see(card), await see('Rosamund at No. 3')]).toEqual([204, 204, 400]);
+    expect((await bob.pull(cursor)).news).toMatchObject([{kind: 'seen', card}, {kind: 'approved'}]);
+    expect(await newsOf(ann)).toMatchObject([{kind: 'approved'}]);
+  });
+
   test('news is forgotten 30 days after it is read, or after 400 unread, but an unread note never', async () => {
     await admin.onMember(ann, 'promote');
     await admin.write('create', 'interventionNote', undefined, {rvId: await ann.addRv(), text: 'Hello'});

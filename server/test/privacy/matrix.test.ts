@@ -311,6 +311,8 @@ describe.each(engines)('on the %s database', engine => {
         'admin',
         'overseer',
       ],
+      'keep_return_visit({rv lent})': ['owner'],
+      "mark_seen(ARRAY['card'])": SIGNED_IN,
       'partner_fits({rv lent})': ['owner', 'holder'],
       'partner_fits({rv expired})': ['owner'],
       'partner_fits({rv waiting})': [],

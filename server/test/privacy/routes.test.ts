@@ -31,6 +31,7 @@ const proposeAll = (as: Client, rvIds: string[], toId: string) =>
 const NAMING_A_RECORD: Record<string, Call[]> = {
   'GET /rvs/:id': [['return_visits', (as, id) => as.get(`/rvs/${id}`)]],
   'DELETE /rvs/:id': [['return_visits', (as, id) => as.delete(`/rvs/${id}`)]],
+  ...each('/rvs/:id', 'return_visits', ['keep']),
   'GET /rvs/:id/partners': [['return_visits', (as, id) => as.get(`/rvs/${id}/partners`)]],
   'POST /transfers': [
     ['return_visits', (as, rvId, {people}) => as.post('/transfers', {rvId, toId: people.fellow.id, kind: 'permanent'})],
