@@ -111,7 +111,8 @@ export interface PartnerRequest extends Addressed {
 export type StandingNews =
   'approved' | 'turned_down' | 'removed' | 'group_ended' | 'made_overseer' | 'stood_down' | 'made_admin';
 export type TransferNews = 'handed_over' | 'you_ended_loan' | 'other_ended_loan' | 'loan_cut_short';
-export type DeletionNews = 'transfer_deleted' | 'suggestion_deleted' | 'invitation_deleted' | 'deleted_as_asked' | 'not_deleted';
+export type DeletionNews =
+  'transfer_deleted' | 'suggestion_deleted' | 'invitation_deleted' | 'deleted_as_asked' | 'not_deleted';
 
 /** What happened to a user, where no other record of theirs says so. It holds nothing about any householder. */
 export interface News {

@@ -13,7 +13,7 @@ import {TransferStatus} from '../transfer/TransferStatus';
 import {DeleteAsAsked} from './DeleteAsAsked';
 import {LapseSummary} from './LapseSummary';
 
-const ICONS = {group: 'groups', transfer: 'swap-horiz', loan: 'swap-horiz', deletion: 'delete'} as const;
+const ICONS = {group: 'groups', transfer: 'swap-horiz', loan: 'swap-horiz', deletion: 'delete', kept: 'home'} as const;
 
 const ABOUT: Record<Happening, keyof typeof ICONS> = {
   approved: 'group',
@@ -31,6 +31,7 @@ const ABOUT: Record<Happening, keyof typeof ICONS> = {
   suggestion_deleted: 'deletion',
   invitation_deleted: 'deletion',
   deleted_as_asked: 'deletion',
+  not_deleted: 'kept',
 };
 
 export function contentOf(

@@ -112,11 +112,7 @@ export const inbox = {
     deleted_as_asked_few: 'حُذفت زيارات مكررة ({{count}}) عند {{name}}، كما طلبت.',
     deleted_as_asked_many: 'حُذفت زيارات مكررة ({{count}}) عند {{name}}، كما طلبت.',
     deleted_as_asked_other: 'حُذفت زيارات مكررة ({{count}}) عند {{name}}، كما طلبت.',
+    not_deleted: 'بقيت عند {{name}} زيارة مكررة كنت قد طلبت حذفها.',
   },
-  about: {
-    group: 'فريقك',
-    transfer: 'نقل',
-    loan: 'انتهت الإعارة باكرًا',
-    deletion: 'حُذفت زيارة مكررة',
-  },
+  about: {kept: 'لم تُحذف', group: 'فريقك', transfer: 'نقل', loan: 'انتهت الإعارة باكرًا', deletion: 'حُذفت زيارة مكررة'},
 } as const;

@@ -64,8 +64,10 @@ export const inbox = {
     invitation_deleted_other: '{{count}} Einladungen von {{name}} wurden abgesagt und die Rückbesuche gelöscht.',
     deleted_as_asked_one: '{{name}} hat auf deine Bitte einen Rückbesuch gelöscht.',
     deleted_as_asked_other: '{{name}} hat auf deine Bitte {{count}} Rückbesuche gelöscht.',
+    not_deleted: '{{name}} hat einen Rückbesuch behalten, um dessen Löschung du gebeten hattest.',
   },
   about: {
+    kept: 'Nicht gelöscht',
     group: 'Deine Gruppe',
     transfer: 'Übergabe',
     loan: 'Vertretung früher beendet',

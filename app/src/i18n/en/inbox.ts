@@ -51,6 +51,13 @@ export const inbox = {
     invitation_deleted_other: '{{count}} invitations from {{name}} were cancelled, and their return visits deleted.',
     deleted_as_asked_one: '{{name}} deleted a return visit, as you asked.',
     deleted_as_asked_other: '{{name}} deleted {{count}} return visits, as you asked.',
+    not_deleted: '{{name}} kept a return visit that you asked them to delete.',
   },
-  about: {group: 'Your group', transfer: 'Transfer', loan: 'Loan ended early', deletion: 'Return visit deleted'},
+  about: {
+    kept: 'Not deleted',
+    group: 'Your group',
+    transfer: 'Transfer',
+    loan: 'Loan ended early',
+    deletion: 'Return visit deleted',
+  },
 } as const;

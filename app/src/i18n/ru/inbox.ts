@@ -84,8 +84,10 @@ export const inbox = {
     deleted_as_asked_one: 'По вашей просьбе удалено посещений: {{count}} ({{name}}).',
     deleted_as_asked_few: 'По вашей просьбе удалено посещений: {{count}} ({{name}}).',
     deleted_as_asked_many: 'По вашей просьбе удалено посещений: {{count}} ({{name}}).',
+    not_deleted: 'Повторное посещение, которое вы просили удалить, решено оставить ({{name}}).',
   },
   about: {
+    kept: 'Не удалено',
     group: 'Ваша группа',
     transfer: 'Передача',
     loan: 'Досрочный возврат',

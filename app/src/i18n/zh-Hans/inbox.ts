@@ -52,11 +52,7 @@ export const inbox = {
     suggestion_deleted_other: '{{name}}删除了{{count}}个你建议转交的续访。',
     invitation_deleted_other: '来自{{name}}的{{count}}个邀请已取消，续访已删除。',
     deleted_as_asked_other: '{{name}}按你的请求删除了{{count}}个续访。',
+    not_deleted: '{{name}}保留了你请求删除的续访。',
   },
-  about: {
-    group: '你的小组',
-    transfer: '转交',
-    loan: '代管提前结束',
-    deletion: '续访已删除',
-  },
+  about: {kept: '未删除', group: '你的小组', transfer: '转交', loan: '代管提前结束', deletion: '续访已删除'},
 } as const;

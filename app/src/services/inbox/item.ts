@@ -7,7 +7,7 @@ export const INBOX_SECTIONS = ['yourMove', 'news', 'underWay'] as const;
 export type Lapse = 'dormant' | 'inactive';
 
 /** News that is a card of its own. */
-export type Happening = Exclude<News['kind'], 'asked_to_join' | 'withdrawn' | 'note'>;
+export type Happening = Exclude<News['kind'], 'asked_to_join' | 'withdrawn' | 'note' | 'seen'>;
 
 type Subject =
   | {kind: 'transfer'; transfers: [Transfer, ...Transfer[]]}

@@ -164,7 +164,7 @@ export function inboxItems(
   return joinBundles(
     joinProposals([
       ...joinItems(account, today),
-      ...newsItems(account, today, id => (id === null ? undefined : recordOf.get(id))),
+      ...newsItems(account, today, id => recordOf.get(id)),
       ...fromRecords.filter(item => !told.has(transferIdOf(item))),
     ])
       .map(item => (item.unread && (seen.has(item.key) || readAtOf(item)) ? {...item, unread: false} : item))
