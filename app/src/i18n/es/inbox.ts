@@ -26,8 +26,15 @@ export const inbox = {
   },
   note: 'Nota de {{name}}',
   forget: {title: '{{name}} le pide que elimine una revisita', action: 'Eliminar la revisita'},
-  about: {group: 'Su grupo', transfer: 'Traspaso', loan: 'Préstamo terminado antes', deletion: 'Revisita eliminada'},
+  about: {
+    kept: 'No se eliminó',
+    group: 'Su grupo',
+    transfer: 'Traspaso',
+    loan: 'Préstamo terminado antes',
+    deletion: 'Revisita eliminada',
+  },
   news: {
+    not_deleted: '{{name}} conservó una revisita que usted le pidió eliminar.',
     approved: 'Se aprobó su solicitud para unirse a {{group}}.',
     turned_down: 'No se aceptó su solicitud para unirse a {{group}}.',
     removed: 'Le quitaron de {{group}}. Conservó sus propias revisitas.',

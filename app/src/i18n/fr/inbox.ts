@@ -32,12 +32,14 @@ export const inbox = {
   note: 'Note écrite par {{name}}',
   forget: {title: '{{name}} vous demande de supprimer une nouvelle visite', action: 'Supprimer la nouvelle visite'},
   about: {
+    kept: 'Non supprimée',
     group: 'Votre groupe',
     transfer: 'Transfert',
     loan: 'Prêt terminé plus tôt',
     deletion: 'Nouvelle visite supprimée',
   },
   news: {
+    not_deleted: '{{name}} a gardé une nouvelle visite dont vous aviez demandé la suppression.',
     approved: 'Votre demande pour rejoindre «\u00a0{{group}}\u00a0» a été approuvée.',
     turned_down: 'Votre demande pour rejoindre «\u00a0{{group}}\u00a0» n’a pas été acceptée.',
     removed: 'On vous a fait sortir de «\u00a0{{group}}\u00a0». Vous avez gardé vos nouvelles visites.',

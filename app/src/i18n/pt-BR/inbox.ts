@@ -30,12 +30,14 @@ export const inbox = {
   note: 'Nota de {{name}}',
   forget: {title: '{{name}} pede que você exclua uma revisita', action: 'Excluir a revisita'},
   about: {
+    kept: 'Não foi excluída',
     group: 'Seu grupo',
     transfer: 'Transferência',
     loan: 'Empréstimo encerrado antes',
     deletion: 'Revisita excluída',
   },
   news: {
+    not_deleted: '{{name}} manteve uma revisita que você pediu para excluir.',
     approved: 'Seu pedido para entrar em {{group}} foi aprovado.',
     turned_down: 'Seu pedido para entrar em {{group}} não foi aceito.',
     removed: 'Removeram você de {{group}}. Suas revisitas ficaram com você.',
