@@ -5,9 +5,13 @@ import {invitationIn} from '../../src/services/invitation';
 import {wasSaved} from '../../src/utils/drafts';
 import {Phone, groupOf, newEmail, signedInPhone} from './support/phone';
 
+/** So that no test meets a midnight. */
+const NOON = '2031-03-10T12:00:00';
+
 let server;
 beforeAll(async () => (server = await startTestServer({rateLimits: false})));
 afterAll(() => server.close());
+beforeEach(() => clock.set(NOON));
 afterEach(clock.reset);
 
 const today = () => localDay(new Date());
@@ -116,7 +120,7 @@ test('a kill at any write of the join loses nothing and doubles nothing', async 
     expect(asTheUserSees(phone, month)).toEqual(before);
     await phone.client.signOut();
     expect(phone.everythingStored).not.toContain('About');
-    clock.reset();
+    clock.set(NOON);
   }
 }, 120_000);
 
@@ -134,6 +138,31 @@ test('records join those of an existing account', async () => {
   expect(asTheUserSees({snapshot: other.snapshot, session: phone.session}, month).records.slice(0, 3)).toEqual(
     before.records,
   );
+});
+
+test('an account that waits on the phone keeps its own settings and figures, and gains the rest', async () => {
+  const email = newEmail();
+  const phone = await signedInPhone(server, email);
+  async function use(settings) {
+    const id = await phone.addRv();
+    await phone.sync();
+    await phone.write('delete', 'returnVisit', id);
+    await phone.sync();
+    for (const [name, value] of Object.entries(settings)) {
+      await phone.session.preferences.set(name, value);
+    }
+  }
+  await use({listSort: 'name'});
+  await (await server.signIn(email)).post('/auth/sign-out-others');
+  await phone.sync();
+  await phone.launch();
+  await phone.client.startAlone();
+  await use({listSort: 'interest', listFilter: {levels: [100]}});
+
+  await signIn(phone, email);
+  await phone.sync();
+  expect(phone.session.preferences.getState()).toMatchObject({listSort: 'name', listFilter: {levels: [100]}});
+  expect(asTheUserSees(phone, monthOf(today())).figures).toContainEqual(['added', 2]);
 });
 
 test('a disk that fills up during the join leaves the phone as it was', async () => {

@@ -49,7 +49,7 @@ export async function buildScene(server: TestServer) {
     const person = (people[name] = await server.signIn(`${name.toLowerCase()}@example.org`));
     await granted(write(person, 'update', 'user', person.id, {displayName: name, homeLat: 43.21, homeLng: 5}));
   }
-  const {admin, overseer, owner, partner, pending, removed, stoodDown, formerOwner, otherAdmin} = people;
+  const {admin, overseer, owner, holder, partner, pending, removed, stoodDown, formerOwner, otherAdmin} = people;
   const manage = (member: Person, action: string) => granted(admin.post(`/groups/members/${member.id}/${action}`));
 
   await granted(otherAdmin.post('/groups', {name: 'Hillside'}));
@@ -59,7 +59,7 @@ export async function buildScene(server: TestServer) {
     await manage(people[name], 'approve');
   }
   await granted(pending.post('/groups/join', {joinCode}));
-  for (const member of [overseer, stoodDown, removed]) {
+  for (const member of [overseer, stoodDown, removed, holder]) {
     await manage(member, 'promote');
   }
   for (const person of [owner, partner]) {
@@ -85,6 +85,9 @@ export async function buildScene(server: TestServer) {
   }
   await addNote(overseer, 'takenAway');
   await addNote(overseer, 'lent');
+  // An author who goes on seeing the RV, but no longer as its overseer.
+  await addNote(holder, 'lent');
+  await manage(holder, 'demote');
 
   /** From the overseer it is a suggestion, and its reason is marked. */
   async function transfer(by: Person, rv: string, to: string, days: number | null, ...steps: string[]) {
@@ -103,6 +106,10 @@ export async function buildScene(server: TestServer) {
   await transfer(owner, 'plain', 'declinedBy', null, 'decline');
   await transfer(owner, 'plain', 'cancelledFor', null, 'accept', 'cancel');
   await transfer(owner, 'plain', 'formerHolder', 30, 'accept', 'introduce', 'return');
+  // An author who goes on seeing the RV, but no longer as its holder.
+  await transfer(owner, 'plain', 'admin', 30, 'accept', 'introduce');
+  await logVisit(admin, 'plain');
+  await granted(admin.post(`/transfers/${transfers.admin}/return`));
   await transfer(owner, 'plain', 'removed', 300, 'accept', 'introduce');
   await transfer(owner, 'lent', 'holder', 300, 'accept', 'introduce');
   await transfer(owner, 'expired', 'expiredHolder', 100, 'accept', 'introduce');
@@ -111,7 +118,7 @@ export async function buildScene(server: TestServer) {
   await transfer(overseer, 'forwarded', 'forwardedTo', null, 'approve');
   await transfer(overseer, 'inherited', 'owner', null, 'approve', 'accept', 'introduce');
   await logVisit(removed, 'plain');
-  await logVisit(people.holder, 'lent');
+  await logVisit(holder, 'lent');
   await logVisit(people.expiredHolder, 'expired');
 
   const invite = (to: Person) =>

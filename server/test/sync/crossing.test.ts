@@ -65,6 +65,17 @@ onEachEngine(world => {
     expect([row.contact, ...textsOn(row)]).toEqual([null, 'contact: 0770']);
   });
 
+  test('the same words in two fields are two texts, each kept and settled by itself', async () => {
+    const rv = await oldRv();
+    await send(ann, edit('returnVisit', rv, {notes: 'Late', nextTopic: 'Late'}, 800));
+    const {row} = await send(ann, edit('returnVisit', rv, {notes: 'Hope', nextTopic: 'Hope'}, 900));
+    expect(textsOn(row).sort()).toEqual(['nextTopic: Hope', 'notes: Hope']);
+
+    // Typing the kept text settles it, though its author never saw it.
+    const chosen = await send(ann, edit('returnVisit', row, {notes: 'Hope'}, 0));
+    expect(textsOn(chosen.row)).toEqual(['nextTopic: Hope']);
+  });
+
   test('a caller that sends no `saw` has seen what its notBefore covers, or else everything', async () => {
     const rv = await oldRv();
     await ann.editRv(rv.id, {notes: 'One'}, {updatedAt: secondsAgo(900)});
@@ -106,6 +117,7 @@ onEachEngine(world => {
       'a visit': rv => ann.logVisit(rv.id, 0),
       "an overseer's note": rv => admin.write('create', 'interventionNote', undefined, {rvId: rv.id, text: 'Go'}),
       "an overseer's suggestion": rv => admin.propose(rv.id, bob),
+      'an invitation': rv => ann.post('/partner-requests', {rvId: rv.id, toId: bob.id}),
     };
     test.each(Object.keys(WRITES))('is stale after %s, until it is made again', async name => {
       const rv = await oldRv();
@@ -128,6 +140,18 @@ onEachEngine(world => {
       const {row: visit} = await ann.logVisit(rv.id, 0);
       expect(await attempt(allSeenIn('returnVisit', row))).toBe('409 stale_delete');
       expect(await attempt(allSeenIn('returnVisit', row), allSeenIn('visit', visit))).toBe('200');
+    });
+
+    test('is stale when it had not seen a note, and is not for what was asked before it', async () => {
+      const rv = await oldRv();
+      const {row: note} = await admin.write('create', 'interventionNote', undefined, {rvId: rv.id, text: 'Go'});
+      await ann.post('/partner-requests', {rvId: rv.id, toId: bob.id});
+      await admin.propose(rv.id, bob);
+      clock.advance(HOUR);
+      const seen = allSeenIn('returnVisit', rv);
+      expect(outcome(await send(ann, deletion('returnVisit', rv, 0, seen)))).toBe('409 stale_delete');
+      seen.push(...allSeenIn('interventionNote', note));
+      expect(outcome(await send(ann, deletion('returnVisit', rv, 0, seen)))).toBe('200');
     });
 
     test('of a visit is stale once another phone has corrected it', async () => {
