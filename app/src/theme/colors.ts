@@ -13,6 +13,8 @@ const light = {
   text: '#333333',
   secondary: '#666666',
   border: '#e0e0e0',
+  /** The edge of a button, whose words already mark it out. */
+  edge: '#c4c4c4',
   /** The edge of a field, which needs 3:1. */
   outline: '#8a8a8a',
   error: '#c62828',
@@ -40,6 +42,7 @@ const dark: Colors = {
   text: '#e0e0e0',
   secondary: '#a8a8a8',
   border: '#383838',
+  edge: '#565656',
   outline: '#7a7a7a',
   error: '#ff8a80',
   errorSoft: '#451f1d',

@@ -10,7 +10,7 @@ export function controlsTheme(scheme: Scheme): CreateThemeOptions {
     mode: scheme,
     [`${scheme}Colors`]: {primary: colors.primary, background: colors.card, black: colors.text},
     components: {
-      Button: {radius: RADIUS, buttonStyle: {minHeight: TARGET, gap: 6, paddingHorizontal: 14}},
+      Button: {radius: RADIUS, buttonStyle: {minHeight: TARGET + 2, gap: 6, paddingHorizontal: 12}},
       Input: {
         renderErrorMessage: false,
         placeholderTextColor: colors.secondary,

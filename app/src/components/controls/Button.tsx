@@ -1,11 +1,11 @@
 import {Button as BaseButton} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
-import {TARGET, themedStyles, useColors} from '../../theme';
+import {themedStyles, useColors} from '../../theme';
 import {Icon, type IconName} from '../display/Icon';
 import {Text} from '../display/Text';
 
-const TONES = {primary: 'onPrimary', secondary: 'accent', outline: 'accent', danger: 'error', plain: 'accent'} as const;
+const TONES = {primary: 'onPrimary', outline: 'accent', danger: 'error', plain: 'accent'} as const;
 
 export interface ButtonProps {
   title: string;
@@ -50,16 +50,12 @@ export function Button({
   );
 }
 
-const useStyles = themedStyles(colors => {
-  const pill = {backgroundColor: colors.card, borderWidth: 1, borderRadius: TARGET / 2};
-  return {
-    container: {maxWidth: '100%', overflow: 'visible'},
-    grow: {flexGrow: 1},
-    primary: {minHeight: 52},
-    secondary: {minHeight: 52, backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline},
-    outline: {...pill, borderColor: colors.border},
-    danger: {...pill, borderColor: colors.error},
-    plain: {backgroundColor: 'transparent'},
-    title: {textAlign: 'center'},
-  };
-});
+const useStyles = themedStyles(colors => ({
+  container: {maxWidth: '100%', overflow: 'visible'},
+  grow: {flexGrow: 1},
+  primary: {},
+  outline: {backgroundColor: colors.card, borderWidth: 1, borderColor: colors.edge},
+  danger: {backgroundColor: colors.card, borderWidth: 1, borderColor: colors.error},
+  plain: {backgroundColor: 'transparent'},
+  title: {textAlign: 'center'},
+}));

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {GAP, PRESSED, TARGET} from '../../theme';
 import {onSpaceKey} from '../../utils/keyboard';
-import {Icon} from '../display/Icon';
+import {ControlIcon} from '../display/ControlIcon';
 import {Text} from '../display/Text';
 
 interface Props {
@@ -24,7 +24,7 @@ export function Checkbox({label, detail, checked, onChange, testID}: Props): Rea
       onPress={toggle}
       {...onSpaceKey(toggle)}
       style={({pressed}) => [styles.line, pressed && PRESSED]}>
-      <Icon name={checked ? 'check-box' : 'check-box-outline-blank'} size={26} />
+      <ControlIcon name={checked ? 'check-box' : 'check-box-outline-blank'} />
       <View style={styles.words}>
         <Text>{label}</Text>
         {detail !== undefined && (

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {Pressable} from 'react-native';
 import {PRESSED, RADIUS, TARGET, themedStyles, useHasLargeText} from '../../theme';
 import {onSpaceKey} from '../../utils/keyboard';
-import {Icon} from '../display/Icon';
+import {ControlIcon} from '../display/ControlIcon';
 import {Text} from '../display/Text';
 import {Cluster} from '../layout/Cluster';
 
@@ -53,7 +53,7 @@ export function Choices<Value extends string | number | null>({
               checked && styles.checked,
               pressed && PRESSED,
             ]}>
-            {checked && <Icon name="check" size={18} tone="onPrimary" />}
+            {checked && <ControlIcon name="check" size={18} tone="onPrimary" />}
             <Text tone={checked ? 'onPrimary' : 'text'}>{option.label}</Text>
           </Pressable>
         );

@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
 import {PRESSED, TARGET} from '../../theme';
-import {Icon, type IconName} from '../display/Icon';
+import {ControlIcon} from '../display/ControlIcon';
+import type {IconName} from '../display/Icon';
 
 interface Props {
   icon: IconName;
@@ -13,7 +14,7 @@ interface Props {
 export function IconButton({icon, label, ...props}: Props): ReactElement {
   return (
     <Pressable {...props} role="button" aria-label={label} style={({pressed}) => [styles.button, pressed && PRESSED]}>
-      <Icon name={icon} size={26} />
+      <ControlIcon name={icon} />
     </Pressable>
   );
 }

@@ -37,7 +37,6 @@ export function Select<Value extends string>({label, options, value, onChange, t
 
 const useStyles = themedStyles(colors => ({
   frame: {
-    paddingHorizontal: 6,
     borderWidth: 1,
     borderRadius: RADIUS,
     borderColor: colors.outline,
@@ -45,7 +44,10 @@ const useStyles = themedStyles(colors => ({
   },
   picker: {
     minHeight: TARGET,
+    paddingHorizontal: 6,
     borderWidth: 0,
+    borderRadius: RADIUS,
+    outlineColor: colors.accent,
     color: colors.text,
     backgroundColor: colors.card,
     fontFamily: 'System',

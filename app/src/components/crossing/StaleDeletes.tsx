@@ -42,7 +42,7 @@ function Question({refused: {change, rvId}}: {refused: RefusedChange}): ReactEle
           </Row>
         )}
       </ShowMore>
-      <Button testID="keep-record" kind="secondary" title={t('crossing.staleDelete.keep')} onPress={keep} />
+      <Button testID="keep-record" kind="outline" title={t('crossing.staleDelete.keep')} onPress={keep} />
       <Button testID="delete-anyway" kind="danger" title={t('crossing.staleDelete.delete')} onPress={remove} />
     </Card>
   );

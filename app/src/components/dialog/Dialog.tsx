@@ -4,8 +4,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useCovered} from '../../context/CoveredContext';
 import {useBackButton} from '../../hooks/useBackButton';
 import {usePostponeUpdate} from '../../hooks/usePostponeUpdate';
-import {GAP, RADIUS, themedStyles} from '../../theme';
+import {GAP, RADIUS, themedStyles, useHasLargeText} from '../../theme';
 import {Text} from '../display/Text';
+import {NEVER_FOCUSED, useReturnFocus} from '../layout/focus';
 
 interface Props {
   title: string;
@@ -17,7 +18,9 @@ interface Props {
 export function Dialog({title, onClose, children}: Props): ReactElement | null {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
+  const large = useHasLargeText();
   usePostponeUpdate();
+  useReturnFocus();
   const covered = useCovered();
   useBackButton(covered ? undefined : onClose);
   // A modal would stand in front of the lock.
@@ -27,8 +30,9 @@ export function Dialog({title, onClose, children}: Props): ReactElement | null {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <View style={[styles.centred, {paddingTop: top + GAP, paddingBottom: bottom + GAP}]}>
-          <View style={styles.dialog}>
+        <View style={[styles.centred, !large && styles.inset, {paddingTop: top + GAP, paddingBottom: bottom + GAP}]}>
+          {/* A browser's first focus lands here, so a long question opens at its top and Enter answers nothing. */}
+          <View tabIndex={-1} style={styles.dialog}>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               <Text variant="title" role="heading" aria-level={2}>
                 {title}
@@ -36,8 +40,7 @@ export function Dialog({title, onClose, children}: Props): ReactElement | null {
               {children}
             </ScrollView>
           </View>
-          {/* Last, so that a browser's first focus goes to the dialog's own controls. */}
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Pressable aria-hidden {...NEVER_FOCUSED} onPress={onClose} style={StyleSheet.absoluteFill} />
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -52,6 +55,7 @@ const useStyles = themedStyles(colors => ({
     justifyContent: 'center',
     paddingHorizontal: GAP,
   },
+  inset: {paddingHorizontal: 2 * GAP},
   dialog: {
     zIndex: 1,
     width: '100%',
@@ -59,6 +63,8 @@ const useStyles = themedStyles(colors => ({
     flexShrink: 1,
     borderRadius: RADIUS,
     backgroundColor: colors.dialog,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   content: {gap: GAP, padding: 16},
 }));

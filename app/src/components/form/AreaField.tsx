@@ -1,6 +1,7 @@
 import {fold} from '@rvt/rules';
 import {useField} from 'formik';
 import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useAccount} from '../../context/SessionContext';
 import {t} from '../../i18n';
 import {compareNames} from '../../utils/words';
@@ -20,7 +21,7 @@ export function AreaField({name, label, hint}: {name: string; label: string; hin
     ? [...new Set([...first, chosen])]
     : areas.filter(area => fold(area).includes(typed)).slice(0, MOST_OFFERED);
   return (
-    <>
+    <View style={styles.field}>
       <TextField name={name} testID={name} label={label} hint={hint} optional autoCapitalize="words" />
       {offered.length > 0 && (
         <Choices
@@ -30,6 +31,10 @@ export function AreaField({name, label, hint}: {name: string; label: string; hin
           onPress={area => void setValue(area === chosen ? '' : area)}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: {gap: 4, paddingBottom: 6},
+});

@@ -64,7 +64,7 @@ const useStyles = themedStyles(colors => ({
     paddingVertical: 2,
     borderWidth: 1,
     borderRadius: 8,
-    borderColor: colors.border,
+    borderColor: colors.edge,
     backgroundColor: colors.card,
   },
   tall: {minHeight: 68},

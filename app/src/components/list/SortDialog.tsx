@@ -6,7 +6,7 @@ import {GAP, PRESSED, themedStyles} from '../../theme';
 import {onSpaceKey} from '../../utils/keyboard';
 import {Button} from '../controls/Button';
 import {Dialog} from '../dialog/Dialog';
-import {Icon} from '../display/Icon';
+import {ControlIcon} from '../display/ControlIcon';
 import {Text} from '../display/Text';
 
 interface Props {
@@ -35,7 +35,7 @@ export function SortDialog({chosen, onChoose, onClose}: Props): ReactElement {
               onPress={choose}
               {...onSpaceKey(choose)}
               style={({pressed}) => [styles.option, checked && styles.checked, pressed && PRESSED]}>
-              <Icon name={checked ? 'radio-button-checked' : 'radio-button-unchecked'} />
+              <ControlIcon name={checked ? 'radio-button-checked' : 'radio-button-unchecked'} />
               <View style={styles.words}>
                 <Text variant="strong">{t(`list.sort.name.${sort}`)}</Text>
                 <Text variant="small" tone="secondary">

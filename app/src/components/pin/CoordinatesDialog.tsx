@@ -42,7 +42,7 @@ export function CoordinatesDialog({onSet, onCancel}: Props): ReactElement {
         />
       </FormikProvider>
       <Button title={t('device.pin.set')} onPress={form.submitForm} />
-      <Button kind="plain" title={t('common.cancel')} onPress={onCancel} />
+      <Button kind="outline" title={t('common.cancel')} onPress={onCancel} />
     </Dialog>
   );
 }

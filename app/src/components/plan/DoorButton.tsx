@@ -44,7 +44,7 @@ const useStyles = themedStyles(colors => ({
     paddingVertical: 4,
     borderWidth: 1,
     borderRadius: 8,
-    borderColor: colors.border,
+    borderColor: colors.edge,
   },
   done: {borderColor: colors.successSoft, backgroundColor: colors.successSoft},
   title: {fontSize: textSize(13), textAlign: 'center'},

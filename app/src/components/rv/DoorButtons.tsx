@@ -13,7 +13,7 @@ export function DoorButtons({rvId}: {rvId: string}): ReactElement {
       <Button
         grow
         testID="not-home"
-        kind="secondary"
+        kind="outline"
         icon="door-front"
         title={t('rv.outcome.not_home')}
         onPress={() => notHome(rvId)}
