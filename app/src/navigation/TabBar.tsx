@@ -6,7 +6,7 @@ import {Text} from '../components/display/Text';
 import {useUnreadCount} from '../context/InboxContext';
 import {useLanguage} from '../context/LanguageContext';
 import {t} from '../i18n';
-import {MAX_WIDTH, PRESSED, textSize, themedStyles, useTextScale} from '../theme';
+import {MAX_WIDTH, PRESSED, themedStyles, useLabelSize} from '../theme';
 import {onSpaceKey} from '../utils/keyboard';
 import type {TabParams} from './types';
 
@@ -17,15 +17,12 @@ const TABS = {
   Profile: {icon: 'person', word: 'profile'},
 } as const;
 
-/** Four labels still fit across 320 dp at this scale. */
-const LARGEST_LABEL_SCALE = 1.35;
-
 /** The stock bar has a fixed height, which cuts off large text. */
 export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   useLanguage();
   const unread = useUnreadCount();
-  const labelSize = {fontSize: textSize(13 * Math.min(1, LARGEST_LABEL_SCALE / useTextScale()))};
+  const labelSize = useLabelSize();
   return (
     <View role="navigation" style={[styles.bar, {paddingBottom: insets.bottom}]}>
       <View role="tablist" style={styles.tabs}>

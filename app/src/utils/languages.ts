@@ -1,6 +1,7 @@
 import ISO6391 from 'iso-639-1';
 import {perLanguage, t} from '../i18n';
-import {compareNames} from './words';
+import type {Account} from '../types';
+import {compareNames, spokenLanguage} from './words';
 
 /** Hermes cannot name languages, so each translation has its own list. */
 const names = perLanguage(
@@ -15,6 +16,9 @@ const names = perLanguage(
 );
 
 export const languageName = (code: string): string => names().get(code) ?? code;
+
+/** The language that a householder is taken to speak. Someone with no account has listed none. */
+export const usualLanguage = ({me}: Account): string => me.languages[0] ?? spokenLanguage();
 
 const allByName = perLanguage(() => [...names().keys()].sort((a, b) => compareNames(languageName(a), languageName(b))));
 

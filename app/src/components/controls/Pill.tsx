@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Pressable} from 'react-native';
-import {PRESSED, TARGET, textSize, themedStyles, useHasLargeText} from '../../theme';
+import {PRESSED, RADIUS, TARGET, textSize, themedStyles, useHasLargeText, useLabelSize} from '../../theme';
 import {Icon, type IconName} from '../display/Icon';
 import {Text} from '../display/Text';
 
@@ -9,6 +9,8 @@ interface Props {
   title?: string;
   /** For a screen reader, where the title is left out or says too little. */
   label?: string;
+  /** The title goes under the icon, where there is no room beside it. */
+  stacked?: boolean;
   filled?: boolean;
   /** It is a switch, which is on while filled. */
   toggles?: boolean;
@@ -17,9 +19,10 @@ interface Props {
 }
 
 /** An outlined control above a list, filled while it is narrowing or reordering it. */
-export function Pill({icon, label, title, filled = false, toggles, ...props}: Props): ReactElement {
+export function Pill({icon, label, title, stacked, filled = false, toggles, ...props}: Props): ReactElement {
   const styles = useStyles();
   const large = useHasLargeText();
+  const labelSize = useLabelSize();
   const tone = filled ? 'onPrimary' : 'accent';
   return (
     <Pressable
@@ -27,10 +30,16 @@ export function Pill({icon, label, title, filled = false, toggles, ...props}: Pr
       {...(toggles && {'aria-pressed': filled, accessibilityState: {selected: filled}})}
       role="button"
       aria-label={label}
-      style={({pressed}) => [styles.pill, !title && styles.round, filled && styles.filled, pressed && PRESSED]}>
-      {icon && <Icon name={icon} size={large ? 34 : 22} tone={tone} />}
+      style={({pressed}) => [
+        styles.pill,
+        stacked && styles.stacked,
+        !title && styles.round,
+        filled && styles.filled,
+        pressed && PRESSED,
+      ]}>
+      {icon && <Icon name={icon} size={large && !stacked ? 34 : 22} tone={tone} />}
       {title && (
-        <Text tone={tone} style={styles.title}>
+        <Text tone={tone} style={stacked ? labelSize : styles.title}>
           {title}
         </Text>
       )}
@@ -53,6 +62,7 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  stacked: {flexDirection: 'column', gap: 0, paddingHorizontal: 7, borderRadius: RADIUS},
   round: {paddingHorizontal: 0},
   filled: {borderColor: colors.primary, backgroundColor: colors.primary},
   title: {fontSize: textSize(15), paddingHorizontal: 1},

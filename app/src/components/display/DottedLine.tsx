@@ -15,7 +15,7 @@ export function DottedLine({parts}: {parts: readonly Part[]}): ReactElement {
     <View style={styles.line}>
       {parts.map(({text, stress}, index) => (
         <Text key={index} variant="small" tone={stress ?? 'secondary'} style={[styles.part, stress && styles.stressed]}>
-          {index < parts.length - 1 ? directed(`${isolate(text)} · `) : text}
+          {index < parts.length - 1 ? directed(`${isolate(text)}\u00a0· `) : text}
         </Text>
       ))}
     </View>

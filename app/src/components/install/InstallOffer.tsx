@@ -6,13 +6,12 @@ import {useFrozen} from '../../hooks/useFrozen';
 import {usePreference} from '../../hooks/usePreference';
 import {t} from '../../i18n';
 import {installPrompt} from '../../services/platform/install';
-import {GAP, themedStyles} from '../../theme';
+import {themedStyles} from '../../theme';
 import {Button} from '../controls/Button';
-import {Text} from '../display/Text';
-import {Cluster} from '../layout/Cluster';
+import {IconButton} from '../controls/IconButton';
 
 /** Asks once, when there is a record worth keeping. While `steady` it neither comes nor goes. */
-export function InstallOffer({steady = false}: {steady?: boolean}): ReactElement | null {
+export function InstallOffer({steady}: {steady: boolean}): ReactElement | null {
   const styles = useStyles();
   const prompt = useObservable(installPrompt);
   const hasRecords = useSnapshot(snapshot => snapshot.records.size > 0);
@@ -26,15 +25,15 @@ export function InstallOffer({steady = false}: {steady?: boolean}): ReactElement
   };
   return (
     <View testID="install-offer" style={styles.offer}>
-      <Text>{t('install.offer')}</Text>
-      <Cluster>
-        <Button kind="outline" icon="install-mobile" title={t('install.install')} onPress={install} />
-        <Button kind="plain" title={t('install.notNow')} onPress={() => setAnswered(true)} />
-      </Cluster>
+      <View style={styles.install}>
+        <Button kind="plain" icon="install-mobile" title={t('install.row')} onPress={install} />
+      </View>
+      <IconButton icon="close" label={t('install.notNow')} onPress={() => setAnswered(true)} />
     </View>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  offer: {alignItems: 'center', gap: 6, padding: GAP, backgroundColor: colors.accentSoft},
+  offer: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', backgroundColor: colors.accentSoft},
+  install: {flexShrink: 1},
 }));

@@ -4,7 +4,7 @@ import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBackButton} from '../../hooks/useBackButton';
 import {t} from '../../i18n';
-import {GAP, MAX_WIDTH, themedStyles} from '../../theme';
+import {GAP, LARGEST_TITLE_SCALE, MAX_WIDTH, themedStyles, useSizeUpTo} from '../../theme';
 import {IconButton} from '../controls/IconButton';
 import {Text} from '../display/Text';
 import {OfferedUndo} from '../undo/OfferedUndo';
@@ -47,6 +47,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const sides = {paddingLeft: insets.left, paddingRight: insets.right};
   const canGoBack = onBack !== undefined || (!inTab && navigation.canGoBack());
+  const titleSize = useSizeUpTo(20, LARGEST_TITLE_SCALE);
   useBackButton(onBack);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -65,8 +66,7 @@ export function Screen({
               variant="title"
               tone="accent"
               role="heading"
-              maxFontSizeMultiplier={2}
-              style={[styles.title, !canGoBack && styles.inset]}>
+              style={[styles.title, titleSize, !canGoBack && styles.inset]}>
               {title}
             </Text>
             <View style={styles.actions}>{actions}</View>

@@ -1,14 +1,16 @@
 import type {ReactElement, ReactNode} from 'react';
-import {InstallOffer} from '../install/InstallOffer';
-import {AloneLine} from '../sync/AloneIndicator';
 import {PullProgress} from '../sync/PullProgress';
 import {SyncBanner} from '../sync/SyncBanner';
 import {SyncIndicator} from '../sync/SyncIndicator';
 import {Screen, type ScreenProps} from './Screen';
 
-type Props = Pick<ScreenProps, 'title' | 'tabs' | 'scroll' | 'children'> & {steady?: boolean; action?: ReactNode};
+type Props = Pick<ScreenProps, 'title' | 'tabs' | 'scroll' | 'children'> & {
+  steady?: boolean;
+  action?: ReactNode;
+  offer?: ReactNode;
+};
 
-export function TabScreen({steady, action, ...props}: Props): ReactElement {
+export function TabScreen({steady, action, offer, ...props}: Props): ReactElement {
   const actions = (
     <>
       <SyncIndicator />
@@ -17,10 +19,9 @@ export function TabScreen({steady, action, ...props}: Props): ReactElement {
   );
   const banner = (
     <>
-      <AloneLine />
       <SyncBanner steady={steady} />
       <PullProgress steady={steady} />
-      <InstallOffer steady={steady} />
+      {offer}
     </>
   );
   return <Screen {...props} inTab actions={actions} banner={banner} />;

@@ -1,4 +1,4 @@
-import {NO_FILTER, type Filter} from '@rvt/rules';
+import type {Filter} from '@rvt/rules';
 import xor from 'lodash/xor';
 import {Fragment, type ReactElement} from 'react';
 import {t} from '../../i18n';
@@ -32,14 +32,6 @@ export function FilterDialog({filter, count, onChange, onClose}: Props): ReactEl
         </Fragment>
       ))}
       <Button testID="show-filtered" title={t('list.filter.show', {count})} onPress={onClose} />
-      <Button
-        kind="outline"
-        title={t('list.filter.clearLabel')}
-        onPress={() => {
-          onChange(NO_FILTER);
-          onClose();
-        }}
-      />
     </Dialog>
   );
 }

@@ -23,7 +23,7 @@ interface Props extends ListChoices {
   onSearchFocus: () => void;
 }
 
-/** The search box and two worded pills need this much, at the usual text size. */
+/** The search box and two pills with words beside their icons need this much, at the usual text size. */
 const WIDTH_FOR_WORDS = 350;
 
 export const ListToolbar = memo(function ListToolbar({
@@ -39,7 +39,8 @@ export const ListToolbar = memo(function ListToolbar({
   useLanguage();
   const [dialog, setDialog] = useState<'sort' | 'filter'>();
   const close = (): void => setDialog(undefined);
-  const worded = useWindowDimensions().width >= WIDTH_FOR_WORDS * useTextScale() && query === '';
+  const stacked = useWindowDimensions().width < WIDTH_FOR_WORDS * useTextScale();
+  const worded = query === '';
   const large = useHasLargeText();
   const sortName = t(`list.sort.name.${sort}`);
   const chosen = chosenLabels(filter);
@@ -52,6 +53,7 @@ export const ListToolbar = memo(function ListToolbar({
           testID="sort"
           icon="sort"
           label={t('list.sort.label', {sort: sortName})}
+          stacked={stacked}
           title={worded ? sortName : undefined}
           onPress={() => setDialog('sort')}
         />
@@ -59,6 +61,7 @@ export const ListToolbar = memo(function ListToolbar({
           testID="filter"
           icon="filter-alt"
           label={t('list.filter.title')}
+          stacked={stacked}
           title={worded ? t('list.filter.title') : undefined}
           filled={chosen.length > 0}
           onPress={() => setDialog('filter')}

@@ -67,14 +67,16 @@ export function ListView({choices, onChoose, frozen, touches}: Props): ReactElem
 
   return (
     <>
-      <ListToolbar
-        {...choices}
-        count={steadyRows.length}
-        total={found.length - archived}
-        hiddenArchived={mentionsArchived ? archived : 0}
-        onChange={choose}
-        onSearchFocus={onSearchFocus}
-      />
+      {(mine.length > 0 || choices.query !== '') && (
+        <ListToolbar
+          {...choices}
+          count={steadyRows.length}
+          total={found.length - archived}
+          hiddenArchived={mentionsArchived ? archived : 0}
+          onChange={choose}
+          onSearchFocus={onSearchFocus}
+        />
+      )}
       {steadyRows.length > 0 ? (
         <RvList
           rows={steadyRows}
@@ -107,5 +109,5 @@ export function ListView({choices, onChoose, frozen, touches}: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  empty: {flexGrow: 1, paddingHorizontal: GAP, paddingBottom: GAP},
+  empty: {flexGrow: 1, padding: GAP},
 });

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {TextInput, View} from 'react-native';
 import {t} from '../../i18n';
-import {TARGET, textSize, themedStyles, useColors} from '../../theme';
+import {TARGET, textSize, themedStyles, useColors, useHasLargeText} from '../../theme';
 import {IconButton} from '../controls/IconButton';
 import {Icon} from '../display/Icon';
 
@@ -14,9 +14,11 @@ interface Props {
 export function SearchBox({query, onChange, onFocus}: Props): ReactElement {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
+  // Large text needs the icon's room for the word.
+  const hasIcon = !useHasLargeText() && query === '';
   return (
     <View style={[styles.box, focused && styles.focused]}>
-      {query === '' && (
+      {hasIcon && (
         <View style={styles.icon}>
           <Icon name="search" size={20} tone="secondary" />
         </View>
@@ -39,7 +41,7 @@ export function SearchBox({query, onChange, onFocus}: Props): ReactElement {
         autoCorrect={false}
         spellCheck={false}
         enterKeyHint="search"
-        style={[styles.input, query === '' && styles.afterIcon]}
+        style={[styles.input, hasIcon && styles.afterIcon]}
       />
       {query !== '' && <IconButton icon="close" label={t('list.clearSearch')} onPress={() => onChange('')} />}
     </View>

@@ -5,7 +5,6 @@ import {installsByHand} from '../../services/platform/install';
 import {Button} from '../controls/Button';
 import {Notice} from '../display/Notice';
 import {Text} from '../display/Text';
-import {InstallRow} from '../install/InstallRow';
 import {Card} from '../layout/Card';
 
 export function AloneCard(): ReactElement {
@@ -15,7 +14,6 @@ export function AloneCard(): ReactElement {
       <Text>{t('wayIn.alone.risk')}</Text>
       {installsByHand && <Notice tone="warning" text={t('wayIn.alone.safari')} />}
       <Button testID="open-sign-in" icon="login" title={t('wayIn.alone.signIn')} onPress={() => navigate('SignIn')} />
-      <InstallRow />
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import {PROGRESS_STAGES, statusOn} from '@rvt/rules';
+import {fold, PROGRESS_STAGES, statusOn} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAccount} from '../../context/SessionContext';
@@ -6,7 +6,7 @@ import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import {GAP} from '../../theme';
 import type {RvRecord} from '../../types';
-import {languageName} from '../../utils/languages';
+import {languageName, usualLanguage} from '../../utils/languages';
 import {pinAt} from '../../utils/pins';
 import {describeTimes} from '../../utils/week';
 import {CopyButton} from '../controls/CopyButton';
@@ -19,7 +19,8 @@ import {StatusBadge} from './StatusBadge';
 
 /** Where and when to call. */
 export function RvFacts({record: {rv}}: {record: RvRecord}): ReactElement {
-  const usualLanguage = useAccount().me.languages[0];
+  const account = useAccount();
+  const addressNamesArea = rv.locationText.split(',').some(part => fold(part.trim()) === fold(rv.area ?? ''));
   const stage = t('rv.detail.stage', {
     stage: t(`common.stage.${rv.progressStage}`),
     step: PROGRESS_STAGES.indexOf(rv.progressStage) + 1,
@@ -35,10 +36,10 @@ export function RvFacts({record: {rv}}: {record: RvRecord}): ReactElement {
           <CopyButton text={rv.locationText} label={t('door.record.copyAddress')} />
         </View>
       </View>
-      <Fact icon="map" label={t('rv.field.area')} text={rv.area} />
+      {!addressNamesArea && <Fact icon="map" label={t('rv.field.area')} text={rv.area} />}
       {rv.contact ? <ContactLinks contact={rv.contact} /> : null}
       <Fact icon="schedule" label={t('rv.field.bestTimes')} text={describeTimes(rv.bestTimes).join('\n')} />
-      {rv.language !== usualLanguage && (
+      {rv.language !== usualLanguage(account) && (
         <Fact icon="translate" label={t('rv.field.language')} text={languageName(rv.language)} />
       )}
       <Cluster style={styles.ends}>

@@ -9,13 +9,13 @@ import {tPlain} from '../../i18n';
 import {newId} from '../../services';
 import type {Edit, RvRecord} from '../../types';
 import {changedFields} from '../../utils/changedFields';
+import {usualLanguage} from '../../utils/languages';
 import {pinAt} from '../../utils/pins';
-import {spokenLanguage} from '../../utils/words';
 import {useForm} from '../form/useForm';
 
 const schema = returnVisitFields.keys({topic: visitFields.extract('topic')});
 
-function valuesOf(record: RvRecord | undefined, usualLanguage: string) {
+function valuesOf(record: RvRecord | undefined, language: string) {
   const rv: Partial<ReturnVisit> = record?.rv ?? {};
   return {
     // The ids are drawn once, so that saving twice makes one record.
@@ -27,7 +27,7 @@ function valuesOf(record: RvRecord | undefined, usualLanguage: string) {
     lat: rv.lat ?? null,
     lng: rv.lng ?? null,
     contact: rv.contact ?? '',
-    language: rv.language ?? usualLanguage,
+    language: rv.language ?? language,
     bestTimes: rv.bestTimes ?? [],
     interest: rv.interest ?? DEFAULT_INTEREST,
     progressStage: rv.progressStage ?? 'initial',
@@ -79,9 +79,9 @@ export function withPin(values: RvValues, pin: Pin | null): RvValues {
 
 export function useRvForm(record: RvRecord | undefined, onSaved: (rvId: string) => void): FormikProps<RvValues> {
   const {store} = useSession();
-  const {languages} = useAccount().me;
+  const account = useAccount();
   const {offerToRestore} = useArchive();
-  const [initialValues] = useState(() => valuesOf(record, languages[0] ?? spokenLanguage()));
+  const [initialValues] = useState(() => valuesOf(record, usualLanguage(account)));
   return useForm<RvValues>({
     initialValues,
     schema,

@@ -7,6 +7,7 @@ import {t} from '../../i18n';
 import {fixedServerUrl} from '../../services';
 import {serverUrlFrom} from '../../services/http/serverUrl';
 import {hostOf, invitationIn, joinCodeIn, type Invitation} from '../../services/invitation';
+import {useHasLargeText} from '../../theme';
 import {Button} from '../controls/Button';
 import {EmptyState} from '../display/EmptyState';
 import {Notice} from '../display/Notice';
@@ -25,6 +26,8 @@ export function AddressStep({last, onSent}: {last?: Address; onSent: (address: A
   const config = useObservable(client.config);
   const {showFailure} = useDialogs();
   const [invitation, setInvitation] = useInvitation();
+  // In large text the welcome would push the ways in off the screen.
+  const large = useHasLargeText();
   const signedOut = auth.phase === 'signedOut' ? auth : undefined;
   const lastServerUrl = useServerUrl();
   const form = useForm<Required<Address>>({
@@ -77,7 +80,7 @@ export function AddressStep({last, onSent}: {last?: Address; onSent: (address: A
       submitTitle={t('account.signIn.sendCode')}
       submitTestID="send-code">
       {signedOut?.ended && <Notice tone="warning" text={t('account.signIn.ended')} />}
-      {signedOut?.ended === false && !invitation && (
+      {signedOut?.ended === false && !invitation && !large && (
         <EmptyState icon="door-front" title={t('account.signIn.welcome')} message={t('account.signIn.promise')} />
       )}
       {invited && <Notice tone="success" text={t('wayIn.invited', {host: hostOf(invitation.serverUrl)})} />}

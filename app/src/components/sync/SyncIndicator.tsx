@@ -1,16 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {Pressable, StyleSheet} from 'react-native';
 import {useSession, useSnapshot, useSyncStatus} from '../../context/SessionContext';
 import {useDeferredSnapshot} from '../../hooks/useDeferredSnapshot';
 import {t} from '../../i18n';
 import {isPaused} from '../../services/restore/pause';
-import {PRESSED, TARGET, useHasLargeText} from '../../theme';
 import type {Snapshot, SyncStatus} from '../../types';
 import {changesMade} from '../../utils/describeChange';
-import {Icon, type IconName} from '../display/Icon';
-import {Text, type Tone} from '../display/Text';
-import {AloneIndicator} from './AloneIndicator';
+import type {IconName} from '../display/Icon';
+import type {Tone} from '../display/Text';
+import {HeaderStatus} from './HeaderStatus';
 
 function summarise(
   {phase, behind, hasPulled, receiving}: SyncStatus,
@@ -38,7 +36,7 @@ function summarise(
     : ['cloud-download', t('sync.syncing'), 'secondary'];
 }
 
-export const SyncIndicator = (): ReactElement => (useSession().alone ? <AloneIndicator /> : <SyncState />);
+export const SyncIndicator = (): ReactElement => (useSession().alone ? <AloneState /> : <SyncState />);
 
 function SyncState(): ReactElement {
   const navigation = useNavigation();
@@ -48,33 +46,12 @@ function SyncState(): ReactElement {
   const pending = Math.max(changesMade(snapshot).length, Number(anyPending));
   const notSaved = snapshot.notSaved.length;
   const [icon, words, tone] = summarise(useSyncStatus(), pending, notSaved, snapshot);
-  // Beside a large title the words would wrap it, and the list would jump as they change.
-  const hasRoom = !useHasLargeText();
-  const count = notSaved || pending;
-  return (
-    <Pressable
-      testID="sync-indicator"
-      role="button"
-      aria-label={words}
-      onPress={() => navigation.navigate('Sync')}
-      style={({pressed}) => [styles.indicator, !hasRoom && styles.stacked, pressed && PRESSED]}>
-      <Icon name={icon} tone={tone} size={hasRoom || count > 0 ? undefined : 36} />
-      <Text variant="small" tone={tone} numberOfLines={1} maxFontSizeMultiplier={2}>
-        {hasRoom ? words : count || ''}
-      </Text>
-    </Pressable>
-  );
+  return <HeaderStatus icon={icon} words={words} tone={tone} onPress={() => navigation.navigate('Sync')} />;
 }
 
-const styles = StyleSheet.create({
-  indicator: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: 4,
-    minWidth: TARGET,
-    minHeight: TARGET,
-    paddingEnd: 10,
-  },
-  stacked: {flexDirection: 'column', justifyContent: 'center', gap: 0, paddingEnd: 0},
-});
+/** Leads to Profile, which says what that risks. */
+function AloneState(): ReactElement {
+  const navigation = useNavigation();
+  const openProfile = (): void => navigation.navigate('Tabs', {screen: 'Profile'}, {pop: true});
+  return <HeaderStatus icon="smartphone" words={t('wayIn.alone.header')} tone="secondary" onPress={openProfile} />;
+}

@@ -4,6 +4,7 @@ import {useState, type ReactElement} from 'react';
 import {Keyboard} from 'react-native';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
+import {useHasLargeText} from '../../theme';
 import {formatWhen} from '../../utils/dates';
 import {Button} from '../controls/Button';
 import {DayDialog} from '../form/DayDialog';
@@ -15,6 +16,7 @@ export function VisitedAtButton({isNew}: {isNew: boolean}): ReactElement {
   const today = useToday();
   const {values, initialValues, setFieldValue} = useFormikContext<VisitValues>();
   const [choosing, setChoosing] = useState(false);
+  const large = useHasLargeText();
   const isNow = isNew && values.visitedAt === initialValues.visitedAt;
   const when = isNow ? t('door.log.now') : formatWhen(values.visitedAt, today);
   const set = (visitedAt: string): void => void setFieldValue('visitedAt', visitedAt);
@@ -23,14 +25,16 @@ export function VisitedAtButton({isNew}: {isNew: boolean}): ReactElement {
     const backToNow = isNew && day === dayOf(initialValues.visitedAt) && minutesOf(chosenTime ?? day) === null;
     set(backToNow ? initialValues.visitedAt : onDay(day, chosenTime));
   };
+  const label = t('door.log.day', {when});
   return (
     <>
       <Button
         testID="visitedAt"
         kind="outline"
         icon="event"
-        title={when}
-        label={t('door.log.day', {when})}
+        // Away from the header, a bare "Now" reads as an order.
+        title={large ? label : when}
+        label={label}
         onPress={() => {
           Keyboard.dismiss();
           setChoosing(true);

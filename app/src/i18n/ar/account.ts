@@ -54,15 +54,12 @@ export const account = {
     group: 'الفريق',
     noGroup: 'لا يوجد',
     waiting: 'بانتظار الموافقة',
-    privacy: 'الخصوصية: من يرى ماذا',
     appearance: 'المظهر',
     scheme: {
       system: 'تلقائي',
       light: 'فاتح',
       dark: 'داكن',
     },
-    account: 'الحساب',
-    server: 'الخادم: {{url}}',
   },
   availability: {
     label: 'متى يكون لديك وقت عادةً؟',

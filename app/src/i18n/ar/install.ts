@@ -1,7 +1,5 @@
 export const install = {
   description: 'زياراتك المكررة، خاصة ومتاحة دون اتصال.',
-  offer: 'ضع هذا التطبيق على شاشتك الرئيسية.',
-  install: 'تثبيت',
   notNow: 'ليس الآن',
   row: 'تثبيت على هذا الهاتف',
   homeScreen: {

@@ -32,7 +32,6 @@ export const rv = {
   form: {
     newTitle: 'زيارة مكررة جديدة',
     editTitle: 'تعديل الزيارة المكررة',
-    locationHint: 'لا عنوان؟ صِف البيت، أو أضف موقعه تحت «تفاصيل أخرى».',
     nearPin: 'قرب {{pin}}',
     more: 'تفاصيل أخرى',
     groupAreas: 'مقاطعات فريقك',

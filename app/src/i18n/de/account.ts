@@ -56,15 +56,12 @@ export const account = {
     group: 'Gruppe',
     noGroup: 'Keine',
     waiting: 'Wartet auf Aufnahme',
-    privacy: 'Datenschutz: Wer sieht was?',
     appearance: 'Aussehen',
     scheme: {
       system: 'Automatisch',
       light: 'Hell',
       dark: 'Dunkel',
     },
-    account: 'Konto',
-    server: 'Server: {{url}}',
   },
   availability: {
     label: 'Wann hast du meistens Zeit?',

@@ -1,7 +1,5 @@
 export const install = {
   description: 'Deine Rückbesuche, privat und auch offline dabei.',
-  offer: 'Lege die App auf deinen Start\u00adbildschirm.',
-  install: 'Installieren',
   notNow: 'Nicht jetzt',
   row: 'Auf diesem Handy installieren',
   homeScreen: {

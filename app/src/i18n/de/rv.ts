@@ -32,7 +32,6 @@ export const rv = {
   form: {
     newTitle: 'Neuer Rückbesuch',
     editTitle: 'Rückbesuch ändern',
-    locationHint: 'Keine Adresse? Beschreibe das Haus oder markiere es unter „Mehr Angaben“.',
     nearPin: 'Nahe {{pin}}',
     more: 'Mehr Angaben',
     groupAreas: 'Gebiete deiner Gruppe',

@@ -50,11 +50,8 @@ export const account = {
     group: 'Group',
     noGroup: 'None',
     waiting: 'Waiting for approval',
-    privacy: 'Privacy: who sees what',
     appearance: 'Appearance',
     scheme: {system: 'Automatic', light: 'Light', dark: 'Dark'},
-    account: 'Account',
-    server: 'Server: {{url}}',
   },
   availability: {
     label: 'When are you usually free?',

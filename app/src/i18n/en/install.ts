@@ -1,7 +1,5 @@
 export const install = {
   description: 'Your return visits, private and with you offline.',
-  offer: 'Keep this app on your home screen.',
-  install: 'Install',
   notNow: 'Not now',
   row: 'Install on this phone',
   homeScreen: {

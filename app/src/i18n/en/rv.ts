@@ -29,7 +29,6 @@ export const rv = {
   form: {
     newTitle: 'New return visit',
     editTitle: 'Edit return visit',
-    locationHint: 'No address? Describe the house, or add a pin under More details.',
     nearPin: 'Near {{pin}}',
     more: 'More details',
     groupAreas: 'Your group’s areas',

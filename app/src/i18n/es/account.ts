@@ -54,11 +54,8 @@ export const account = {
     group: 'Grupo',
     noGroup: 'Ninguno',
     waiting: 'Esperando aprobación',
-    privacy: 'Privacidad: quién ve qué',
     appearance: 'Aspecto',
     scheme: {system: 'Automático', light: 'Claro', dark: 'Oscuro'},
-    account: 'Cuenta',
-    server: 'Servidor: {{url}}',
   },
   availability: {
     label: '¿Cuándo suele estar libre?',

@@ -1,7 +1,5 @@
 export const install = {
   description: 'Sus revisitas, privadas y a mano sin conexión.',
-  offer: 'Tenga esta app en su pantalla de inicio.',
-  install: 'Instalar',
   notNow: 'Ahora no',
   row: 'Instalar en este teléfono',
   homeScreen: {

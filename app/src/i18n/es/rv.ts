@@ -28,7 +28,6 @@ export const rv = {
   form: {
     newTitle: 'Nueva revisita',
     editTitle: 'Editar revisita',
-    locationHint: '¿No tiene la dirección? Describa la casa, o ponga un marcador en Más detalles.',
     nearPin: 'Cerca de {{pin}}',
     more: 'Más detalles',
     groupAreas: 'Zonas de su grupo',

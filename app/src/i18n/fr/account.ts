@@ -56,11 +56,8 @@ export const account = {
     group: 'Groupe',
     noGroup: 'Aucun',
     waiting: 'En attente d’accord',
-    privacy: 'Vie privée\u00a0: qui voit quoi',
     appearance: 'Apparence',
     scheme: {system: 'Automatique', light: 'Claire', dark: 'Sombre'},
-    account: 'Compte',
-    server: 'Serveur\u00a0: {{url}}',
   },
   availability: {
     label: 'Quand êtes-vous libre d’habitude\u00a0?',

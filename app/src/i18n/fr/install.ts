@@ -1,7 +1,5 @@
 export const install = {
   description: 'Vos nouvelles visites, privées et disponibles hors connexion.',
-  offer: 'Gardez cette appli sur votre écran d’accueil.',
-  install: 'Installer',
   notNow: 'Plus tard',
   row: 'Installer sur ce téléphone',
   homeScreen: {

@@ -28,7 +28,6 @@ export const rv = {
   form: {
     newTitle: 'Nouvelle visite',
     editTitle: 'Modifier la nouvelle visite',
-    locationHint: 'Pas d’adresse\u00a0? Décrivez la maison, ou placez un repère sous Plus de détails.',
     nearPin: 'Près de {{pin}}',
     more: 'Plus de détails',
     groupAreas: 'Secteurs de votre groupe',

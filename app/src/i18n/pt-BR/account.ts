@@ -54,11 +54,8 @@ export const account = {
     group: 'Grupo',
     noGroup: 'Nenhum',
     waiting: 'Aguardando aprovação',
-    privacy: 'Privacidade: quem vê o quê',
     appearance: 'Aparência',
     scheme: {system: 'Automática', light: 'Clara', dark: 'Escura'},
-    account: 'Conta',
-    server: 'Servidor: {{url}}',
   },
   availability: {
     label: 'Quando você costuma estar livre?',

@@ -1,7 +1,5 @@
 export const install = {
   description: 'Suas revisitas, particulares e à mão sem conexão.',
-  offer: 'Tenha este app na sua tela de início.',
-  install: 'Instalar',
   notNow: 'Agora não',
   row: 'Instalar neste celular',
   homeScreen: {

@@ -28,7 +28,6 @@ export const rv = {
   form: {
     newTitle: 'Nova revisita',
     editTitle: 'Editar revisita',
-    locationHint: 'Sem endereço? Descreva a casa, ou ponha um marcador em Mais detalhes.',
     nearPin: 'Perto de {{pin}}',
     more: 'Mais detalhes',
     groupAreas: 'Áreas do seu grupo',

@@ -54,15 +54,12 @@ export const account = {
     group: 'Группа',
     noGroup: 'Нет',
     waiting: 'Ждёт одобрения',
-    privacy: 'Кто что видит',
     appearance: 'Оформление',
     scheme: {
       system: 'Авто',
       light: 'Светлое',
       dark: 'Тёмное',
     },
-    account: 'Аккаунт',
-    server: 'Сервер: {{url}}',
   },
   availability: {
     label: 'Когда вы обычно свободны?',

@@ -54,15 +54,12 @@ export const account = {
     group: '小组',
     noGroup: '无',
     waiting: '等待批准',
-    privacy: '隐私：谁能看到什么',
     appearance: '外观',
     scheme: {
       system: '自动',
       light: '浅色',
       dark: '深色',
     },
-    account: '账号',
-    server: '服务器：{{url}}',
   },
   availability: {
     label: '你通常什么时候有空？',

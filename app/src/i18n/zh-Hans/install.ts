@@ -1,7 +1,5 @@
 export const install = {
   description: '你的续访，不会公开，离线也能用。',
-  offer: '把这个应用放到主屏幕上。',
-  install: '安装',
   notNow: '以后再说',
   row: '安装到这部手机',
   homeScreen: {

@@ -32,7 +32,6 @@ export const rv = {
   form: {
     newTitle: '新的续访',
     editTitle: '修改续访',
-    locationHint: '没有地址？可以描述房子，或在“更多资料”里标记位置。',
     nearPin: '{{pin}} 附近',
     more: '更多资料',
     groupAreas: '小组的地区',

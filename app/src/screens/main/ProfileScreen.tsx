@@ -5,18 +5,19 @@ import {Choices} from '../../components/controls/Choices';
 import {CrossedCard} from '../../components/crossing/CrossedCard';
 import {Fact} from '../../components/display/Fact';
 import {Text} from '../../components/display/Text';
-import {InstallRow} from '../../components/install/InstallRow';
 import {Card} from '../../components/layout/Card';
 import {Row} from '../../components/layout/Row';
 import {TabScreen} from '../../components/layout/TabScreen';
-import {AccountCard} from '../../components/profile/AccountCard';
+import {AccountButtons} from '../../components/profile/AccountButtons';
 import {AloneCard} from '../../components/profile/AloneCard';
-import {ImportExportCard} from '../../components/profile/ImportExportCard';
+import {ToolsCard} from '../../components/profile/ToolsCard';
 import {LanguageCard} from '../../components/profile/LanguageCard';
 import {NotificationSettings} from '../../components/profile/NotificationSettings';
+import {useServerUrl} from '../../context/ClientContext';
 import {useAccount, useSession} from '../../context/SessionContext';
 import {useAppearance} from '../../context/ThemeContext';
 import {t} from '../../i18n';
+import {fixedServerUrl} from '../../services';
 import type {Account} from '../../types';
 import {crossingsOn} from '../../utils/crossings';
 import {languageName} from '../../utils/languages';
@@ -31,12 +32,14 @@ const groupWords = ({me, group}: Account): string =>
 function MemberCards(): ReactElement {
   const {navigate} = useNavigation();
   const account = useAccount();
+  const serverUrl = useServerUrl();
   const {me} = account;
   const times = describeTimes(account.availabilitySlots);
   return (
     <>
       <Card title={me.displayName}>
         <Fact icon="mail-outline" label={t('account.signIn.email')} text={me.email} />
+        {fixedServerUrl === null && <Fact icon="dns" label={t('account.signIn.server')} text={serverUrl} />}
         <Fact icon="home" label={t('account.field.homeArea')} text={me.homeArea} />
         <Fact icon="translate" label={t('account.field.languages')} text={formatList(me.languages.map(languageName))} />
         <Button kind="outline" icon="edit" title={t('account.profile.edit')} onPress={() => navigate('ProfileForm')} />
@@ -62,13 +65,6 @@ function MemberCards(): ReactElement {
             </Text>
           )}
         </Row>
-        <Row
-          testID="open-privacy"
-          icon="lock"
-          label={t('account.profile.privacy')}
-          onPress={() => navigate('Privacy')}
-        />
-        <InstallRow />
       </Card>
     </>
   );
@@ -81,7 +77,7 @@ export function ProfileScreen(): ReactElement {
   return (
     <TabScreen title={t('account.profile.title')}>
       {alone ? <AloneCard /> : <MemberCards />}
-      <ImportExportCard />
+      <ToolsCard />
       <Card title={t('account.profile.appearance')} icon="dark-mode">
         <Choices
           label={t('account.profile.appearance')}
@@ -101,7 +97,7 @@ export function ProfileScreen(): ReactElement {
           onPress={() => navigate('Erase')}
         />
       ) : (
-        <AccountCard />
+        <AccountButtons />
       )}
     </TabScreen>
   );

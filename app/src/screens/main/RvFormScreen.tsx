@@ -35,13 +35,7 @@ export function RvFormScreen({navigation, route}: ScreenOf<'RvForm'>): ReactElem
       {gone && <Notice tone="warning" text={t('rv.form.gone')} />}
       <Card>
         <TextField name="alias" testID="alias" label={t('rv.field.alias')} autoCapitalize="words" />
-        <TextField
-          name="locationText"
-          testID="location-text"
-          label={t('rv.field.locationText')}
-          hint={t('rv.form.locationHint')}
-          multiline
-        />
+        <TextField name="locationText" testID="location-text" label={t('rv.field.locationText')} multiline />
         {!record && <NamesakeWarning entered={values} />}
         <TextField name="contact" testID="contact" label={t('rv.field.contact')} optional inputMode="tel" />
         <InterestField personName={values.alias} />
@@ -55,7 +49,9 @@ export function RvFormScreen({navigation, route}: ScreenOf<'RvForm'>): ReactElem
           from={record ? onDay(dayOf(values.visitedAt), initialValues.nextVisitAt) : values.visitedAt}
           booked={initialValues.nextVisitAt}
         />
-        <TextField name="nextTopic" testID="next-topic" label={t('rv.field.nextTopic')} optional />
+        {(record || values.nextVisitAt || values.nextTopic !== '') && (
+          <TextField name="nextTopic" testID="next-topic" label={t('rv.field.nextTopic')} optional />
+        )}
       </Card>
       <MoreFields title={t('rv.form.more')} open={record !== undefined}>
         <AreaField name="area" label={t('rv.field.area')} />

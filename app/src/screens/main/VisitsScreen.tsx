@@ -1,6 +1,7 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useEffect, useState, type ReactElement} from 'react';
+import {InstallOffer} from '../../components/install/InstallOffer';
 import {TabScreen} from '../../components/layout/TabScreen';
 import {ListView} from '../../components/list/ListView';
 import {useListChoices} from '../../components/list/useListChoices';
@@ -39,6 +40,7 @@ export function VisitsScreen({navigation, route}: BottomTabScreenProps<TabParams
       title={t(useHasLargeText() ? 'common.tab.visits' : 'list.title')}
       action={<AddButton />}
       tabs={<ViewTabs chosen={view} onChoose={setView} />}
+      offer={<InstallOffer steady={steady} />}
       scroll={false}
       steady={steady}>
       {view === 'list' ? (
