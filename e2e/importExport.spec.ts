@@ -39,10 +39,11 @@ test('pasted cells are previewed, matched by hand, imported and undone, in large
   await page
     .getByTestId('import-paste')
     .fill(
-      'Name\tDoor\tInterest\tLast visit\tEmail\nMaría\tBlue gate\t0.75\t03/04/2024\tm@example.org\nTom\t\tkeen\t\t',
+      'Name\tDoor\tInterest\tLast visit\tEmail\nMaría\tBlue gate\t0.75\t03/04/2024\tm@example.org\nTom\t\tkeen\t\t\nAl\t\tsoso\nBo\t\tsoso',
     );
   await button(page, 'Preview').click();
-  await expect(page.getByTestId('import-new')).toContainText('2');
+  await expect(page.getByTestId('import-new')).toContainText('4');
+  await expect(page.getByTestId('import-problems')).toContainText(/Problems \(2\).*Rows 4, 5“soso”/);
   await expect(page.getByTestId('import-problems')).toContainText('Row 3: Tom“keen” is not understood');
   await page.getByTestId('import-confirm').click();
   await expect(shown(page, 'First say which day is meant')).toBeVisible();
@@ -64,6 +65,7 @@ test('pasted cells are previewed, matched by hand, imported and undone, in large
   await page.reload();
   await open(page, 'import');
   await page.getByTestId('import-undo').click();
+  await page.getByTestId('confirm').click();
   await expect(shown(page, 'The import was undone')).toBeVisible();
   await expect.poll(async () => (await anna.pull()).returnVisits).toEqual([]);
 });

@@ -118,6 +118,7 @@ test.each([
   ['de', ['Vorname', 'Straße', 'Handy'], 'nicht angetroffen', '9. März 2026'],
   ['ru', ['ФИО', 'Улица', 'Сотовый'], 'не открыли', '9 марта 2026 г.'],
   ['ar', ['صاحب البيت', 'الشارع', 'الجوال'], 'غائب', '٩ مارس ٢٠٢٦'],
+  ['ar', ['صاحب البيت', 'الشارع', 'الجوال'], 'غائب', '9 آذار 2026'],
 ])('after a switch to %s, Import reads a sheet written by hand', async (tag, headings, outcome, day) => {
   learn(tag, await TRANSLATIONS[tag].load());
   speak(tag, US);
@@ -184,4 +185,14 @@ describe('with only the Intl that Hermes has', () => {
     speak('ar', {code: 'SA', uses24HourClock: true});
     expect(formatDay('2026-05-09', '2027-01-01')).toBe('9 مايو 2026');
   });
+});
+
+test.each([
+  ['9 كانون الثاني 2026', '2026-01-09'],
+  ['الاثنين ٩ تشرين الأول ٢٠٢٦', '2026-10-09'],
+  ['9 جويلية 2026', '2026-07-09'],
+])('Import reads %s, as the Levant or the Maghreb names the month', async (text, day) => {
+  learn('ar', await TRANSLATIONS.ar.load());
+  speak('ar', US);
+  expect(createDateReader('2027-01-01')(text, true).dayFirst).toBe(day);
 });

@@ -18,9 +18,18 @@ export function LastImportCard({run, justFinished}: {run: ImportRun; justFinishe
   const navigation = useNavigation();
   const session = useSession();
   const today = useToday();
-  const {tell, showFailure} = useDialogs();
+  const {confirm, tell, showFailure} = useDialogs();
 
   const undo = async (): Promise<void> => {
+    // Weeks later these are the user's list, and the file may be gone.
+    const question = {
+      title: t('files.import.undo'),
+      message: t('files.import.undoMessage'),
+      action: t('files.import.undo'),
+    };
+    if (!justFinished && !(await confirm({...question, destructive: true}))) {
+      return;
+    }
     const count = await undoImport(session);
     if (count !== undefined) {
       tell({title: t('files.import.undone'), message: count > 0 ? t('files.import.spared', {count}) : undefined});

@@ -1,9 +1,12 @@
+import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
 import truncate from 'lodash/truncate';
 import type {ReactElement, ReactNode} from 'react';
 import {t} from '../../i18n';
 import type {Preview} from '../../services/import/preview';
 import type {Problem} from '../../services/import/types';
+import {formatList} from '../../utils/words';
 import {ShowMore} from '../controls/ShowMore';
 import {Notice} from '../display/Notice';
 import {Text} from '../display/Text';
@@ -12,6 +15,7 @@ import {Row} from '../layout/Row';
 import {Figure} from './Figure';
 
 const EXAMPLES = 3;
+const MOST_ROWS_NAMED = 50;
 
 function placeOf({row, name: whole}: Problem): string {
   const name = truncate(whole, {length: 60});
@@ -20,10 +24,24 @@ function placeOf({row, name: whole}: Problem): string {
     : t(name ? 'files.where.namedRow' : 'files.where.row', {row, name});
 }
 
+/** A habit such as "Sat" for a date is one problem, however many rows have it. The commonest come first. */
+function alikeTogether(problems: Problem[]): {place: string; cause: string}[] {
+  const groups = groupBy(problems, ({row, name, cause}) => (row === undefined ? `${name} ${cause}` : cause));
+  return sortBy(Object.values(groups), group => -group.length).map(([first, ...others]) => {
+    const numbers = [first!, ...others].map(({row}) => `${row}`);
+    const rows = formatList(numbers.length > MOST_ROWS_NAMED ? [...numbers.slice(0, MOST_ROWS_NAMED), '…'] : numbers);
+    return {
+      place: others.length > 0 && first!.row ? t('files.where.rows', {rows}) : placeOf(first!),
+      cause: first!.cause,
+    };
+  });
+}
+
 /** `children` stand between the counts and the remarks. */
 export function PreviewCards({preview, children}: {preview: Preview; children: ReactNode}): ReactElement {
   const {counts, kept, people} = preview;
-  const [leftOut, problems] = partition(preview.problems, 'harmless');
+  const [leftOut, faults] = partition(preview.problems, 'harmless');
+  const problems = alikeTogether(faults);
   return (
     <>
       <Card testID="import-preview" icon="preview" title={t('files.import.preview')}>
@@ -44,9 +62,9 @@ export function PreviewCards({preview, children}: {preview: Preview; children: R
           testID="import-problems"
           icon="warning-amber"
           title={t('files.import.problems', {count: problems.length})}>
-          <ShowMore items={[...problems.entries()]}>
+          <ShowMore items={[...problems.entries()]} atFirst={EXAMPLES}>
             {([index, problem]) => (
-              <Row key={index} label={placeOf(problem)}>
+              <Row key={index} label={problem.place}>
                 <Text variant="small" tone="secondary">
                   {problem.cause}
                 </Text>

@@ -50,6 +50,7 @@ export const files = {
     visitsAdded: 'زيارات أُضيفت',
     toList: 'إلى قائمتي',
     undo: 'التراجع عن الاستيراد',
+    undoMessage: 'يُحذف ما أضافه من أشخاص وزيارات، إلا ما تغيّر بعد ذلك.',
     undone: 'تم التراجع عن الاستيراد',
     spared_zero: 'زيارات مكررة تبقى لأنها تغيّرت بعد ذلك: {{count}}.',
     spared_one: 'تبقى زيارة مكررة واحدة لأنها تغيّرت بعد ذلك.',
@@ -71,6 +72,7 @@ export const files = {
   },
   where: {
     row: 'الصف {{row}}',
+    rows: 'الصفوف {{rows}}',
     namedRow: 'الصف {{row}}: {{name}}',
     file: 'الملف',
   },

@@ -46,6 +46,7 @@ export const files = {
     visitsAdded: 'Neue Besuche',
     toList: 'Zu meiner Liste',
     undo: 'Import rückgängig',
+    undoMessage: 'Die importierten Personen und Besuche werden gelöscht, außer sie wurden inzwischen geändert.',
     undone: 'Der Import wurde rückgängig gemacht',
     spared_one: '{{count}} Rückbesuch bleibt, weil er inzwischen geändert wurde.',
     spared_other: '{{count}} Rückbesuche bleiben, weil sie inzwischen geändert wurden.',
@@ -63,6 +64,7 @@ export const files = {
   },
   where: {
     row: 'Zeile {{row}}',
+    rows: 'Zeilen {{rows}}',
     namedRow: 'Zeile {{row}}: {{name}}',
     file: 'Die Datei',
   },

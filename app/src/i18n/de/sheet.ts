@@ -72,6 +72,7 @@ export const sheet = {
   nothing: 'kein, keine, keiner, nie, unbekannt, offen',
   total: 'summe, gesamt, insgesamt, anzahl',
   filler: 'um, den, der, und, von, ab, uhr',
+  after: 'nach, ab',
   until: 'bis',
   weekdays: 'werktags, wochentags, unter der woche',
   weekend: 'wochenende, wochenenden',

@@ -46,6 +46,7 @@ export const files = {
     visitsAdded: 'Visits added',
     toList: 'Go to my list',
     undo: 'Undo import',
+    undoMessage: 'The people and visits that it added are deleted, except any that have changed since.',
     undone: 'The import was undone',
     spared_one: '{{count}} return visit stays, because it has changed since.',
     spared_other: '{{count}} return visits stay, because they have changed since.',
@@ -62,7 +63,7 @@ export const files = {
     by: 'Visit by',
     isIntroduction: 'Introduction',
   },
-  where: {row: 'Row {{row}}', namedRow: 'Row {{row}}: {{name}}', file: 'The file'},
+  where: {row: 'Row {{row}}', rows: 'Rows {{rows}}', namedRow: 'Row {{row}}: {{name}}', file: 'The file'},
   problem: {
     date: '“{{text}}” in “{{label}}” is not a date that can be read. It goes in the notes.',
     value: '“{{text}}” is not understood as “{{label}}”. It goes in the notes.',

@@ -37,7 +37,7 @@ export const sheet = {
     surname: 'last name, family name',
     locationText:
       'address or description, location, location text, description, where, street, street address, home address, address line, road, house, house number, house no, apartment, apt, flat, unit, city, town, state, county, zip, zip code, postcode, postal code, country',
-    area: 'territory, territory number, territory no, neighbourhood, neighborhood, district',
+    area: 'territory, territory number, territory no, terr, terr no, neighbourhood, neighborhood, district',
     contact:
       'phone number, phone no, telephone, telephone number, tel, tel no, mobile, mobile number, mobile phone, cell, cell phone, home phone, contact, contact number, whatsapp',
     language: 'lang, speaks',
@@ -46,7 +46,7 @@ export const sheet = {
     bestTimes: 'best time, best times to call, best time to call, best day, availability',
     nextVisitAt:
       'next visit date, next visit at, next call, next date, next, follow up, follow up date, return date, appointment',
-    nextTopic: 'topic for next time, next time, next question, follow up topic',
+    nextTopic: 'topic for next time, to talk about next time, next time, next question, follow up topic',
     notes: 'note, comments, comment, remarks, details, info',
     pin: 'pin, coordinates, gps, lat lng, lat long',
     lat: 'lat',
@@ -57,7 +57,8 @@ export const sheet = {
       'last visited, last visit date, last visit at, date of last visit, last call, last contact, last met, first visit, first call, first met, date met, visit',
     visitedAt: 'date, date of visit, date of the visit, date visited, visited, visited at, visited on',
     outcome: 'result, visit outcome',
-    topic: 'topic or publication, last topic, subject, discussed, publication, placement, literature',
+    topic:
+      'topic or publication, last topic, subject, discussed, talked about, what you talked about, what we talked about, scripture, publication, placement, literature',
     isStudy: 'bible study, is study',
     visitNotes: 'visit note, notes on this visit, conversation',
     company: 'partner, companion',
@@ -80,11 +81,12 @@ export const sheet = {
   otherYes: 'y, true, x, ✓, ✔',
   no: 'no, n, false',
   /** What people write where there is no date or choice. */
-  nothing: 'n/a, na, none, null, never, unknown, tbd, tbc',
+  nothing: 'n/a, na, none, null, never, unknown, tbd, tbc, any, any time',
   /** At the start of a last row that sums up the others. */
   total: 'total, totals, grand total, sum, count',
   /** Words inside a date or a time that add nothing to it. */
   filler: 'of, the, at, on, and, from, st, nd, rd, th',
+  after: 'after, from',
   until: 'to, until',
   weekdays: 'weekdays, weekday',
   weekend: 'weekends, weekend',

@@ -46,6 +46,7 @@ export const files = {
     visitsAdded: 'Visitas añadidas',
     toList: 'Ir a mi lista',
     undo: 'Deshacer importación',
+    undoMessage: 'Se eliminan las personas y visitas que añadió, salvo las que cambiaron después.',
     undone: 'Se deshizo la importación',
     spared_one: 'Se conserva {{count}} revisita, porque cambió después.',
     spared_other: 'Se conservan {{count}} revisitas, porque cambiaron después.',
@@ -61,7 +62,7 @@ export const files = {
     by: 'Visita hecha por',
     isIntroduction: 'Presentación',
   },
-  where: {row: 'Fila {{row}}', namedRow: 'Fila {{row}}: {{name}}', file: 'El archivo'},
+  where: {row: 'Fila {{row}}', rows: 'Filas {{rows}}', namedRow: 'Fila {{row}}: {{name}}', file: 'El archivo'},
   problem: {
     date: '“{{text}}” en “{{label}}” no se entiende como fecha. Pasa a las notas.',
     value: '“{{text}}” no se entiende como “{{label}}”. Pasa a las notas.',

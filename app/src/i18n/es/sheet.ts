@@ -73,6 +73,7 @@ export const sheet = {
   nothing: 'ninguno, ninguna, nada, nunca, desconocido, sin fecha, pendiente',
   total: 'totales, suma, total general',
   filler: 'de, del, el, la, las, los, por, en, y, desde',
+  after: 'después, desde',
   until: 'a, al, hasta',
   weekdays: 'entre semana, días laborables',
   weekend: 'fin de semana, fines de semana',

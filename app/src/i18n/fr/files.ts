@@ -46,6 +46,7 @@ export const files = {
     visitsAdded: 'Visites ajoutées',
     toList: 'Voir ma liste',
     undo: 'Annuler l’import',
+    undoMessage: 'Les personnes et les visites qu’il a ajoutées sont supprimées, sauf celles qui ont changé depuis.',
     undone: 'L’import a été annulé',
     spared_one: '{{count}} nouvelle visite reste, car elle a changé depuis.',
     spared_other: '{{count}} nouvelles visites restent, car elles ont changé depuis.',
@@ -61,7 +62,7 @@ export const files = {
     by: 'Visite faite par',
     isIntroduction: 'Présentation',
   },
-  where: {row: 'Ligne {{row}}', namedRow: 'Ligne {{row}}\u00a0: {{name}}', file: 'Le fichier'},
+  where: {row: 'Ligne {{row}}', rows: 'Lignes {{rows}}', namedRow: 'Ligne {{row}}\u00a0: {{name}}', file: 'Le fichier'},
   problem: {
     date: '«\u00a0{{text}}\u00a0» dans «\u00a0{{label}}\u00a0» n’est pas une date lisible. Cela va dans les notes.',
     value: '«\u00a0{{text}}\u00a0» n’est pas compris comme «\u00a0{{label}}\u00a0». Cela va dans les notes.',

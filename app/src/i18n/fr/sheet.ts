@@ -74,6 +74,7 @@ export const sheet = {
   nothing: 'aucun, aucune, néant, jamais, inconnu, sans date, à définir',
   total: 'totaux, somme, total général',
   filler: 'le, la, les, l, de, du, en, et, er, vers',
+  after: 'après, dès',
   until: 'à, au, jusqu’à, jusqu’au',
   weekdays: 'en semaine, semaine',
   weekend: 'week-end, week-ends, fin de semaine',

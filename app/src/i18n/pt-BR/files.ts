@@ -46,6 +46,7 @@ export const files = {
     visitsAdded: 'Visitas adicionadas',
     toList: 'Ir para minha lista',
     undo: 'Desfazer importação',
+    undoMessage: 'As pessoas e visitas que ela adicionou são excluídas, menos as alteradas depois.',
     undone: 'A importação foi desfeita',
     spared_one: '{{count}} revisita fica, pois foi alterada depois.',
     spared_other: '{{count}} revisitas ficam, pois foram alteradas depois.',
@@ -61,7 +62,7 @@ export const files = {
     by: 'Visita feita por',
     isIntroduction: 'Apresentação',
   },
-  where: {row: 'Linha {{row}}', namedRow: 'Linha {{row}}: {{name}}', file: 'O arquivo'},
+  where: {row: 'Linha {{row}}', rows: 'Linhas {{rows}}', namedRow: 'Linha {{row}}: {{name}}', file: 'O arquivo'},
   problem: {
     date: '“{{text}}” em “{{label}}” não foi entendido como data. Vai para as notas.',
     value: '“{{text}}” não foi entendido como “{{label}}”. Vai para as notas.',

@@ -73,6 +73,7 @@ export const sheet = {
   nothing: 'nenhum, nenhuma, nada, nunca, desconhecido, sem data, a combinar',
   total: 'totais, soma, total geral',
   filler: 'de, do, da, dia, na, no, nas, nos, aos, pela, em, e, das, feira, feiras',
+  after: 'depois, após',
   until: 'a, às, até',
   weekdays: 'dias úteis, durante a semana',
   weekend: 'fim de semana, fins de semana, final de semana, finais de semana',

@@ -47,6 +47,7 @@ export const files = {
     visitsAdded: 'Добавлено визитов',
     toList: 'К моему списку',
     undo: 'Отменить импорт',
+    undoMessage: 'Добавленные им люди и визиты будут удалены, кроме тех, что уже изменили.',
     undone: 'Импорт отменён',
     spared_one: '{{count}} посещение останется: его уже изменили.',
     spared_few: '{{count}} посещения останутся: их уже изменили.',
@@ -65,6 +66,7 @@ export const files = {
   },
   where: {
     row: 'Строка {{row}}',
+    rows: 'Строки {{rows}}',
     namedRow: 'Строка {{row}}: {{name}}',
     file: 'Файл',
   },

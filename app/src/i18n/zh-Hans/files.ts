@@ -45,6 +45,7 @@ export const files = {
     visitsAdded: '新增的探访',
     toList: '去我的列表',
     undo: '撤销导入',
+    undoMessage: '这次导入添加的人和探访将被删除，后来修改过的除外。',
     undone: '已撤销导入',
     spared_other: '有{{count}}个续访后来修改过，所以保留。',
   },
@@ -61,6 +62,7 @@ export const files = {
   },
   where: {
     row: '第{{row}}行',
+    rows: '第{{rows}}行',
     namedRow: '第{{row}}行：{{name}}',
     file: '文件',
   },

@@ -27,7 +27,7 @@ export const sheet = {
     id: '记录编号',
   },
   otherHeadings: {
-    alias: '姓名, 称呼, 昵称, 住户, 学生, 续访',
+    alias: '姓名, 名, 称呼, 昵称, 住户, 学生, 续访',
     surname: '姓',
     locationText: '住址, 地点, 街道, 门牌, 门牌号, 楼层, 房号, 城市, 邮编, 描述',
     area: '区域, 地区号码, 地区编号, 小区, 社区',
@@ -71,6 +71,7 @@ export const sheet = {
   nothing: '无, 没有, 未知, 待定',
   total: '合计, 总计, 总数',
   filler: '的, 和, 从',
+  after: '从',
   until: '至, 到',
   weekdays: '平日, 工作日',
   weekend: '周末',

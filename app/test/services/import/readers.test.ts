@@ -136,6 +136,10 @@ describe('a cell', () => {
     ['Interest', '3'],
     ['Language', 'Martian'],
     ['Best times', 'Mon after school'],
+    ['Best times', 'after Monday'],
+    ['Best times', 'until 5pm'],
+    ['Best times', 'Sat 5:30'],
+    ['Best times', 'Sat 2-4'],
     ['Latitude', '53.8'],
   ])('under %s that says %s is reported, and kept in the notes', async (heading, text) => {
     expect(await cell(heading, text)).toMatchObject({notes: `${heading}: ${text}`, visits: []});
@@ -154,6 +158,18 @@ describe('a cell', () => {
       [5, 1020, 1260],
       [6, 570, 660],
     ]);
+  });
+
+  test.each([
+    ['Sat 10:30', 630, 720],
+    ['Sat 10am', 600, 720],
+    ['Sat 2-4pm', 840, 960],
+    ['Sat 10 - 2 p.m.', 600, 840],
+    ['Sat 9.30am-11am', 570, 660],
+    ['Sat after 2pm', 840, 1260],
+    ['from 14:00 on Saturdays', 840, 1260],
+  ])('of best times that says %s is from minute %i to %i', async (text, startMin, endMin) => {
+    expect((await cell('Best times', text)).bestTimes).toEqual([{weekday: 6, startMin, endMin}]);
   });
 
   test('that merely begins with a quotation mark is pasted as it stands', async () => {
@@ -178,6 +194,30 @@ describe('a column of dates', () => {
 });
 
 describe('rows', () => {
+  test('of a sheet kept by hand leave nothing in the notes that has a place, or says nothing', async () => {
+    const headings = '#,Name,Terr.,Phone,Interest,Best time,Last call,What we talked about,Study?';
+    const file = `${headings}\n1,Ada,12,-,med,anytime,2026-05-01,Hope,Y\n2,Bo\n,OLD CALLS\n${headings}\n3,Cy`;
+    const rest = {locationText: 'No address', language: 'en'};
+    expect(await read(file)).toEqual([
+      {
+        ...rest,
+        alias: 'Ada',
+        area: '12',
+        interest: 50,
+        progressStage: 'bible_study',
+        visits: [{visitedAt: '2026-05-01', outcome: 'met', topic: 'Hope', isStudy: true}],
+      },
+      {...rest, alias: 'Bo', visits: []},
+      {...rest, alias: 'Cy', visits: []},
+    ]);
+    expect(await causes(file)).toEqual([expect.stringMatching(/^4: .*OLD CALLS/)]);
+  });
+
+  test('put a Chinese or Korean surname first', async () => {
+    const people = await read('姓,名\n王,小明\n김,민수\nWang,Mary');
+    expect(people.map(({alias}) => alias)).toEqual(['王小明', '김민수', 'Mary Wang']);
+  });
+
   test('are people, even with one name and no address', async () => {
     expect(await read('Name,Notes\nMaria,tall\nMaria,short')).toMatchObject([
       {alias: 'Maria', locationText: 'No address', notes: 'tall'},

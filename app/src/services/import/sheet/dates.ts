@@ -67,7 +67,11 @@ export function createDateReader(today: Day): (cell: string, past: boolean) => R
   }
 
   function readDay(text: string, past: boolean): Readings {
-    const tokens = (text.match(/\d+|\p{L}[\p{L}\p{M}]*/gu) ?? []).flatMap(
+    // A month can be two words, as "كانون الثاني" is.
+    const joined = text.replace(/(\p{L}+) +(?=(\p{L}+))/gu, (both, word, next) =>
+      months.has(word + next) ? word : both,
+    );
+    const tokens = (joined.match(/\d+|\p{L}[\p{L}\p{M}]*/gu) ?? []).flatMap(
       token =>
         MONTHS[lookUp(months, token) ?? -1] ??
         (skipped.has(token) || lookUp(weekdays, token) !== undefined ? [] : token),

@@ -21,8 +21,13 @@ export function textReader({columns}: Table): TextIn {
   };
 }
 
-export const nameIn = (row: Row, textIn: TextIn): string =>
-  [textIn(row, 'alias'), textIn(row, 'surname')].filter(Boolean).join(' ');
+/** Chinese, Japanese and Korean. */
+const SURNAME_FIRST = /^[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]+$/;
+
+export function nameIn(row: Row, textIn: TextIn): string {
+  const [given, surname] = [textIn(row, 'alias'), textIn(row, 'surname')];
+  return SURNAME_FIRST.test(surname + given) ? surname + given : [given, surname].filter(Boolean).join(' ');
+}
 
 /**
  * A row is a person, unless the sheet has a row for each visit. Then rows go together by their id, or else by name and

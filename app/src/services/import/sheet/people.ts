@@ -12,6 +12,7 @@ import type {Row, Table, TableColumn} from './table';
 import {nearestLevel, pinFrom, pinOf, type ValueReaders} from './values';
 
 const PERSON_TEXTS = ['locationText', 'area', 'contact', 'nextTopic', 'notes'] as const;
+const DASH = /^[-–—]$/;
 const OF_A_VISIT: (Column | null)[] = ['outcome', 'topic', 'isStudy', 'visitNotes', 'company'];
 
 export async function peopleIn(table: Table, dates: DateColumns, read: ValueReaders, {today}: Setting): Promise<Found> {
@@ -119,7 +120,8 @@ export async function peopleIn(table: Table, dates: DateColumns, read: ValueRead
 
     fields.alias ||= nameIn(row, textIn);
     for (const name of PERSON_TEXTS.filter(text => text !== 'notes' || !notesAreOfVisits)) {
-      const text = textIn(row, name);
+      // A dash stands for an empty cell, except in an export, where it is what was typed.
+      const text = !person.id && DASH.test(textIn(row, name)) ? '' : textIn(row, name);
       if (text && fields[name] && fields[name].toLowerCase() !== text.toLowerCase()) {
         keep({label: columnFor.get(name)!.heading, text});
       }
@@ -153,6 +155,9 @@ export async function peopleIn(table: Table, dates: DateColumns, read: ValueRead
       visits: [],
     };
     rows.forEach(row => addRow(person, row));
+    if (!columnFor.has('progressStage') && person.visits.some(({fields}) => fields.isStudy)) {
+      person.fields.progressStage = 'bible_study';
+    }
     people.push(person);
   });
   return {people, problems};

@@ -76,12 +76,16 @@ export async function tableOf(sheets: Sheet[], choices: SheetChoices, {isTotal}:
     first >= 0 &&
     headings.every((heading, index) => keyOf(heading) === keyOf(cells[index] ?? ''));
 
+  /** One cell right above the headings again. The preview lists it, since it may yet be a bare name. */
+  const titlesSection = ({number, cells}: Row): boolean =>
+    (found?.known ?? 0) > 2 && cells.filter(Boolean).length === 1 && repeatsHeadings(all[number] ?? []);
+
   const rows: Row[] = [];
   const problems: Problem[] = [];
   await eachPaced(all.entries(), ([index, raw]) => {
     const row = {number: index + 1, cells: raw.map(cell => cell && fromCell(cell))};
     if (row.cells.some(cell => !RULE.test(cell)) && !repeatsHeadings(row.cells)) {
-      if (index < headingRow) {
+      if (index < headingRow || titlesSection(row)) {
         problems.push(notAPerson(row));
       } else {
         rows.push(row);
@@ -91,6 +95,15 @@ export async function tableOf(sheets: Sheet[], choices: SheetChoices, {isTotal}:
   const last = rows.at(-1);
   if (last && isTotal(last.cells.find(Boolean)!)) {
     problems.push(notAPerson(rows.pop()!));
+  }
+
+  // A first column that only numbers the rows would put a line in everyone's notes.
+  if (
+    /^[#№]?$/.test(headings[0] ?? 'none') &&
+    rows.length > 2 &&
+    rows.every(({cells}, at) => cells[0] === `${at + 1}`)
+  ) {
+    rows.forEach(({cells}) => (cells[0] = ''));
   }
 
   const examples: string[] = [];

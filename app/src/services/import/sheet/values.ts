@@ -7,7 +7,7 @@ import minBy from 'lodash/minBy';
 import {t} from '../../../i18n';
 import {languageOptions} from '../../../utils/languages';
 import {createTimesReader} from './bestTimes';
-import {dictionary, keyOf, listed, plain, vocabulary} from './words';
+import {dictionary, keyOf, listed, lookUp, plain, vocabulary} from './words';
 
 type Reader<Value> = (cell: string) => Value | undefined;
 
@@ -61,7 +61,7 @@ function createLanguageReader(): Reader<string> {
 export function createValueReaders(): ValueReaders {
   const nothing = new Set(['', ...listed(options => t('sheet.nothing', options))]);
   const totals = new Set(listed(options => t('sheet.total', options)));
-  const level = byWord(vocabulary(INTEREST_LEVELS, (value, options) => t(`common.interest.${value}`, options)));
+  const levels = vocabulary(INTEREST_LEVELS, (value, options) => t(`common.interest.${value}`, options));
   return {
     isNothing: memoize((cell: string) => nothing.has(keyOf(cell))),
     isTotal: cell => totals.has(keyOf(cell).replace(/\d+$/, '')),
@@ -84,6 +84,6 @@ export function createValueReaders(): ValueReaders {
     ),
     language: createLanguageReader(),
     bestTimes: memoize(createTimesReader()),
-    percent: memoize((cell: string) => level(cell) ?? percentOf(cell)),
+    percent: memoize((cell: string) => lookUp(levels, keyOf(cell)) ?? percentOf(cell)),
   };
 }

@@ -65,11 +65,14 @@ function calendarWords(part: 'month' | 'weekday', days: Date[], languages: strin
   return vocabulary([...days.keys()], say, [...languages, 'en-GB']);
 }
 
+/** Arabic has other names for the months in the Levant and the Maghreb. */
+const REGIONS: Record<string, string[]> = {ar: ['SY', 'DZ', 'MA'].map(region => `ar-${region}-u-nu-arab`)};
+
 export const monthWords = (): Map<string, number> =>
   calendarWords(
     'month',
     Array.from({length: 12}, (_, month) => new Date(Date.UTC(2023, month))),
-    ownLanguages(),
+    ownLanguages().flatMap(language => [language, ...(REGIONS[language] ?? [])]),
   );
 
 /** The year 2023 began on a Sunday. */
