@@ -59,20 +59,24 @@ export function keepShares(kept: KeptShares, leaving: readonly Countable[], user
 /** RVs that should never have counted, such as a duplicate: in one figure of one month or, with neither, anywhere. */
 export type Uncounted = {keys: string[]} & ({month: Month; figure: Figure} | {month?: undefined; figure?: undefined});
 
-/** For RVs that should never have counted, such as a duplicate that was deleted. */
-export const dropKept = (kept: KeptShares, month: Month, figure: Figure): KeptShares =>
-  Object.fromEntries(
-    Object.entries(kept).map(([key, share]) => [
-      key,
-      share[month] ? {...share, [month]: {...share[month], [figure]: 0}} : share,
-    ]),
-  );
+export function dropKept(kept: KeptShares, {keys, month, figure}: Uncounted): KeptShares {
+  const left = {...kept};
+  for (const key of keys) {
+    const share = kept[key];
+    if (!month) {
+      delete left[key];
+    } else if (share?.[month]) {
+      left[key] = {...share, [month]: {...share[month], [figure]: 0}};
+    }
+  }
+  return left;
+}
 
 export interface Tally<Item> {
   total: number;
   people: {record: Item; count: number}[];
-  /** The part of the total that comes from RVs that have left. */
-  kept: number;
+  /** The keys of the RVs that have left, and still add to the total. */
+  kept: string[];
 }
 
 export type MonthTallies<Item> = Record<Figure, Tally<Item>>;
@@ -84,18 +88,16 @@ export function talliesOf<Item extends Countable>(
   userId: string,
   months: readonly Month[],
 ): MonthTallies<Item>[] {
-  const none = (): Tally<Item> => ({total: 0, people: [], kept: 0});
+  const none = (): Tally<Item> => ({total: 0, people: [], kept: []});
   const tallies = months.map(() => ({studies: none(), met: none(), added: none(), notHome: none()}));
-  const add = (share: Share, record?: Item): void =>
+  const add = (share: Share, listIn: (tally: Tally<Item>, count: number) => unknown): void =>
     tallies.forEach((figures, index) => {
       const counts = share[months[index] ?? ''];
       for (const figure of counts ? FIGURES : []) {
         const count = counts?.[figure] ?? 0;
-        figures[figure].total += count;
-        if (!record) {
-          figures[figure].kept += count;
-        } else if (count > 0) {
-          figures[figure].people.push({record, count});
+        if (count > 0) {
+          figures[figure].total += count;
+          listIn(figures[figure], count);
         }
       }
     });
@@ -104,8 +106,8 @@ export function talliesOf<Item extends Countable>(
   const earliest = [...months].sort()[0];
   for (const record of records) {
     gone.delete(keptKeyOf(record.rv.id));
-    add(shareOf(record, userId, earliest), record);
+    add(shareOf(record, userId, earliest), (tally, count) => tally.people.push({record, count}));
   }
-  gone.forEach(share => add(share));
+  gone.forEach((share, key) => add(share, tally => tally.kept.push(key)));
   return tallies;
 }

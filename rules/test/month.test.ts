@@ -95,5 +95,8 @@ test('what is kept is months and counts, is replaced when the RV leaves again, a
   const kept = keepShares({}, [rosa, record('never mine', [], {ownerId: 'other'})], ME);
   expect(kept).toEqual({'0123456789ab': {'2027-01': {studies: 1, met: 1}}});
   expect(totals([], keepShares(kept, [{...rosa, visits: []}], ME))[2].studies).toBe(0);
-  expect(totals([], dropKept(kept, '2027-01', 'studies'))[2]).toMatchObject({studies: 0, met: 1});
+  expect(totals([], dropKept(kept, {keys: ['0123456789ab'], month: '2027-01', figure: 'studies'}))[2]).toMatchObject({
+    studies: 0,
+    met: 1,
+  });
 });

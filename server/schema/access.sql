@@ -429,7 +429,7 @@ GRANT SELECT ON app.wire_groups, app.wire_transfers, app.wire_partner_requests, 
 GRANT EXECUTE ON FUNCTION
   app.take_turn, app.account_state, app.tended_lately, app.let_go_under_tended, app.members, app.delete_account,
   app.create_group, app.join_group, app.renew_join_code, app.act_on_member, app.leave_group,
-  app.backups_failing, app.restores, app.confirm_members, app.claim_visits, app.keep_return_visit, app.mark_seen,
+  app.backups_failing, app.restores, app.confirm_members, app.claim_visits, app.kept_shares, app.stop_counting, app.keep_return_visit, app.mark_seen,
   app.propose_transfer, app.propose_transfers, app.act_on_transfer,
   app.partner_fits, app.invite_partner, app.answer_partner_request, app.back_out_of_invitation,
   app.withdraw_invitation, app.move_invitation

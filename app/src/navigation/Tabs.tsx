@@ -5,6 +5,7 @@ import {useFollowInvitation} from '../hooks/useFollowInvitation';
 import {useInboxNotifications} from '../hooks/useInboxNotifications';
 import {useReminders} from '../hooks/useReminders';
 import {useReopenDrafts} from '../hooks/useReopenDrafts';
+import {useShareSync} from '../hooks/useShareSync';
 import {InboxScreen} from '../screens/main/InboxScreen';
 import {ProfileScreen} from '../screens/main/ProfileScreen';
 import {VisitsScreen} from '../screens/main/VisitsScreen';
@@ -23,6 +24,7 @@ export function Tabs(): ReactElement {
   const {me} = useAccount();
   useInboxNotifications();
   useReminders();
+  useShareSync(false);
   useReopenDrafts();
   useFollowInvitation();
   return (

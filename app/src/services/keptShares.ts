@@ -1,16 +1,48 @@
-/** A month's figures are reported, so they must outlast the RVs that they were counted from. */
-import {keepShares, keptKeyOf, type KeptShares} from '@rvt/rules';
-import omit from 'lodash/omit';
-import type {Preferences} from '../types/services';
+/**
+ * A month's figures are reported, so they must outlast the RVs that they were counted from. The server keeps those
+ * shares for every device. The phone works out its own too, for when it is offline or has no account.
+ */
+import {dropKept, keepShares, LIMITS, type KeptShares, type Uncounted} from '@rvt/rules';
+import chunk from 'lodash/chunk';
+import isEqual from 'lodash/isEqual';
+import type {Preferences, Session} from '../types/services';
 import type {Store} from './store/store';
 
 export const KEPT_SHARES = 'keptShares';
+/** What the server has yet to be told to stop counting. Unset until this phone has first asked it. */
+const UNCOUNTED = 'uncounted';
 
 const keptIn = (preferences: Preferences): KeptShares => (preferences.getState()[KEPT_SHARES] ?? {}) as KeptShares;
+const untoldIn = (preferences: Preferences): Uncounted[] => (preferences.getState()[UNCOUNTED] ?? []) as Uncounted[];
 
-/** For RVs that were taken back, and so should count nowhere. */
-export const forgetShares = (preferences: Preferences, rvIds: readonly string[]): Promise<void> =>
-  preferences.set(KEPT_SHARES, omit(keptIn(preferences), rvIds.map(keptKeyOf)));
+export const hasSharesToSync = (preferences: Preferences): boolean => !isEqual(preferences.getState()[UNCOUNTED], []);
+
+export async function stopCounting(preferences: Preferences, uncounted: Uncounted): Promise<void> {
+  const parts = chunk(uncounted.keys, LIMITS.changesPerBatch).map(keys => ({...uncounted, keys}));
+  await Promise.all([
+    preferences.set(UNCOUNTED, [...untoldIn(preferences), ...parts]),
+    preferences.set(KEPT_SHARES, dropKept(keptIn(preferences), uncounted)),
+  ]);
+}
+
+/** Brings this phone and the server to the same shares. */
+export async function syncShares({online, preferences}: Pick<Session, 'online' | 'preferences'>): Promise<void> {
+  for (const told of untoldIn(preferences)) {
+    await online.stopCounting(told);
+    await preferences.set(
+      UNCOUNTED,
+      untoldIn(preferences).filter(other => other !== told),
+    );
+  }
+  const theirs = await online.keptShares();
+  const agreed = untoldIn(preferences).reduce(dropKept, {...keptIn(preferences), ...theirs});
+  if (!isEqual(agreed, keptIn(preferences))) {
+    await preferences.set(KEPT_SHARES, agreed);
+  }
+  if (hasSharesToSync(preferences)) {
+    await preferences.set(UNCOUNTED, untoldIn(preferences));
+  }
+}
 
 /** Keeps what an RV added to the user's months whenever it leaves this phone. Returns the way to stop. */
 export function keepSharesOfLeavers(

@@ -1,8 +1,9 @@
 /** Phones whose edits, deletes and visits cross, with the real client against the real server. */
-import {addDays, fingerprintOf, searchRecords} from '@rvt/rules';
+import {addDays, fingerprintOf, keptKeyOf, monthOf, searchRecords, shareOf} from '@rvt/rules';
 import fc from 'fast-check';
 import {DAY, MINUTE, clock, startTestServer} from '../../../server/test/support';
 import {exportFile} from '../../src/services/export/exportFile';
+import {stopCounting, syncShares} from '../../src/services/keptShares';
 import {crossingsIn, mergeTexts, settling} from '../../src/utils/crossings';
 import {asNewRecord, deletesToAskAbout, newsFor} from '../../src/utils/notSaved';
 import {topicGivenBack} from '../../src/utils/usedTopic';
@@ -198,4 +199,49 @@ test('deleting a visit gives back the topic that it used up, and no other', asyn
 
   await first.editRv(id, {nextTopic: 'Hope'});
   expect(topicGivenBack(first.snapshot, mistake)).toEqual([]);
+});
+
+describe('a month’s figures', () => {
+  const today = () => new Date().toISOString().slice(0, 10);
+  async function sharesOn(phone) {
+    await phone.sync();
+    await syncShares(phone.session);
+    return phone.session.preferences.getState().keptShares;
+  }
+  async function logAMonth() {
+    for (const fields of [{isStudy: true}, {}, {outcome: 'not_home'}, {outcome: 'not_home'}, {outcome: 'declined'}]) {
+      await first.logVisit(id, {visitedAt: today(), ...fields});
+    }
+    await first.logVisit(id, {visitedAt: addDays(today(), -70)});
+    await first.sync();
+    return {[keptKeyOf(id)]: shareOf(recordOn(first), owner.id)};
+  }
+
+  test('are the same on a phone that never had the visits of someone deleted, until either stops counting', async () => {
+    const shares = await logAMonth();
+    await first.write('delete', 'returnVisit', id);
+    expect([await sharesOn(first), await sharesOn(second)]).toEqual([shares, shares]);
+    expect((await member.get('/me/shares')).body).toEqual({shares: {}});
+
+    const uncounted = {keys: [keptKeyOf(id)], month: monthOf(today()), figure: 'studies'};
+    expect((await member.post('/me/shares/drop', {keys: uncounted.keys})).status).toBe(204);
+    await stopCounting(second.session.preferences, uncounted);
+    await second.launch();
+    shares[keptKeyOf(id)][uncounted.month].studies = 0;
+    expect([await sharesOn(second), await sharesOn(first)]).toEqual([shares, shares]);
+  });
+
+  test('reach a new phone after a transfer, and tell nothing of what the new owner does', async () => {
+    const shares = await logAMonth();
+    const {body: transfer} = await owner.post('/transfers', {rvId: id, toId: member.id, kind: 'permanent'});
+    await member.post(`/transfers/${transfer.id}/accept`);
+    await first.logVisit(id, {visitedAt: today(), isIntroduction: true, partnerId: member.id});
+    await first.sync();
+    const theirs = await signedInPhone(server, member.email);
+    await theirs.logVisit(id, {outcome: 'not_home'});
+    await theirs.sync();
+    expect(await sharesOn(await signedInPhone(server, owner.email))).toEqual(shares);
+    await member.delete(`/rvs/${id}`);
+    expect((await owner.get('/me/shares')).body).toEqual({shares});
+  });
 });

@@ -2,6 +2,7 @@ import type {FastifyInstance} from 'fastify';
 import {backupRoutes} from './backups.ts';
 import {groupRoutes} from './groups.ts';
 import {meRoutes} from './me.ts';
+import {monthRoutes} from './months.ts';
 import {newsRoutes} from './news.ts';
 import {partnerRoutes} from './partners.ts';
 import {pullRoutes} from './pull.ts';
@@ -21,6 +22,7 @@ export async function memberRoutes(app: FastifyInstance): Promise<void> {
     partnerRoutes,
     newsRoutes,
     meRoutes,
+    monthRoutes,
     backupRoutes,
     restoreRoutes,
   ]) {

@@ -274,6 +274,8 @@ describe.each(engines)('on the %s database', engine => {
       'renew_join_code()': ADMINS,
       'backups_failing() failing WHERE failing': ADMINS,
       'restores()': SIGNED_IN,
+      'kept_shares() WHERE rv_key = right({rv inherited}, 12)': ['formerOwner'],
+      "stop_counting('{}')": SIGNED_IN,
       'confirm_members()': ADMINS,
       'claim_visits(ARRAY(SELECT id FROM visits))': [],
       "act_on_member({pending}, 'approve')": ['admin'],

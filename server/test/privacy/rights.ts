@@ -109,6 +109,7 @@ export function rightsIn(scene: () => Scene): Record<string, Rights> {
     'private.sessions': {},
     'private.sign_in_codes': {},
     'private.tenures': {},
+    'private.kept_shares': {},
     'private.sign_in_guesses': {},
     'private.join_code_guesses': {},
     'migrations.applied': {},

@@ -83,6 +83,9 @@ const NAMING_A_LIST = ['POST /sync/page', 'POST /sync/repair', 'POST /visits/cla
 /** No policy shows a device, so app/test/services/devices.test.ts compares another's id with a missing one. */
 const NAMING_A_DEVICE = ['DELETE /me/devices/:id'];
 
+/** app/test/services/crossing.test.ts asks for these, and drops another's. */
+const OF_OWN_SHARES = ['GET /me/shares', 'POST /me/shares/drop'];
+
 const OPEN_TO_ALL = [
   'GET /health',
   'GET /config',
@@ -142,6 +145,7 @@ describe.each(engines)('on the %s database', engine => {
       ...Object.keys({...NAMING_A_RECORD, ...NAMING_A_SUCCESSOR}),
       ...NAMING_A_LIST,
       ...NAMING_A_DEVICE,
+      ...OF_OWN_SHARES,
       ...NAMING_NOTHING,
       ...OPEN_TO_ALL,
     ];

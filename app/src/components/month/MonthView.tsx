@@ -1,10 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {addMonths, FIGURES, monthOf, type Month} from '@rvt/rules';
 import {memo, useMemo, useState, type ReactElement} from 'react';
 import {useLanguage} from '../../context/LanguageContext';
 import {useToday} from '../../context/TodayContext';
+import {useShareSync} from '../../hooks/useShareSync';
 import {t} from '../../i18n';
-import {Text} from '../display/Text';
 import {Card} from '../layout/Card';
 import {Cluster} from '../layout/Cluster';
 import {Row} from '../layout/Row';
@@ -24,6 +24,7 @@ function firstShown(month: Month, latest: Month): Month {
 export const MonthView = memo(function MonthView(): ReactElement {
   useLanguage();
   const navigation = useNavigation();
+  useShareSync(useIsFocused());
   const latest = monthOf(useToday());
   const [picked, setPicked] = useState(latest);
   // A change of zone can take the date back into the month before.
@@ -47,9 +48,6 @@ export const MonthView = memo(function MonthView(): ReactElement {
             onPress={() => navigation.navigate('MonthPeople', {month, figure})}
           />
         ))}
-        <Text variant="small" tone="secondary">
-          {t('month.keptNote')}
-        </Text>
       </Card>
       <StudiesChart
         bars={months.map((each, index) => ({month: each, count: tallies[index]?.studies.total ?? 0}))}

@@ -8,13 +8,10 @@ import type {RvRecord} from '../../types';
 
 const NONE: KeptShares = {};
 
-export const useKeptShares = (): [KeptShares, (kept: KeptShares) => void] =>
-  usePreference(useSession().preferences, KEPT_SHARES, NONE);
-
 /** The user's figures for each month. `months` must keep its identity between renders. */
 export function useTallies(months: readonly Month[]): MonthTallies<RvRecord>[] {
-  const {userId} = useSession();
+  const {userId, preferences} = useSession();
   const {records} = useDeferredSnapshot();
-  const [kept] = useKeptShares();
+  const [kept] = usePreference(preferences, KEPT_SHARES, NONE);
   return useMemo(() => talliesOf(records.values(), kept, userId, months), [records, kept, userId, months]);
 }

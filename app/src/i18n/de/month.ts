@@ -16,8 +16,6 @@ export const month = {
   total: '{{month}}: {{total}}',
   times_one: '{{count}}-mal',
   times_other: '{{count}}-mal',
-  keptNote:
-    'Übergebene oder gelöschte Personen zählen weiter, wenn ihre Besuche auf diesem Handy waren. Auf einem neuen Handy oder nach neuer Anmeldung fehlen sie.',
   gone: 'Inzwischen übergeben oder gelöscht',
   drop: {
     action: 'Nicht mehr zählen',

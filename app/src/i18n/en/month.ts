@@ -11,8 +11,6 @@ export const month = {
   total: '{{month}}: {{total}}',
   times_one: '{{count}} time',
   times_other: '{{count}} times',
-  keptNote:
-    'People transferred or deleted still count, if this phone had their visits. A new phone, or a new sign-in, leaves them out.',
   gone: 'Since transferred or deleted',
   drop: {
     action: 'Stop counting these',

@@ -16,8 +16,6 @@ export const month = {
   total: '{{month}}: {{total}}',
   times_one: '{{count}} vez',
   times_other: '{{count}} veces',
-  keptNote:
-    'Las personas traspasadas o eliminadas siguen contando, si este teléfono tenía sus visitas. En otro teléfono, o al entrar de nuevo, ya no cuentan.',
   gone: 'Ya traspasadas o eliminadas',
   drop: {
     action: 'Dejar de contarlas',

@@ -12,8 +12,6 @@ export const month = {
   total: '{{month}}\u00a0: {{total}}',
   times_one: '{{count}} fois',
   times_other: '{{count}} fois',
-  keptNote:
-    'Les personnes transférées ou supprimées comptent encore, si ce téléphone avait leurs visites. Sur un autre téléphone, ou après une reconnexion, elles ne comptent plus.',
   gone: 'Transférées ou supprimées depuis',
   drop: {
     action: 'Ne plus les compter',

@@ -11,8 +11,6 @@ export const month = {
   total: '{{month}}: {{total}}',
   times_one: '{{count}} vez',
   times_other: '{{count}} vezes',
-  keptNote:
-    'Pessoas transferidas ou excluídas ainda contam, se este celular tinha as visitas delas. Em outro celular, ou ao entrar de novo, ficam de fora.',
   gone: 'Já transferidas ou excluídas',
   drop: {
     action: 'Parar de contar',

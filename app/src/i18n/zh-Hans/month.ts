@@ -15,7 +15,6 @@ export const month = {
   },
   total: '{{month}}：{{total}}',
   times_other: '{{count}}次',
-  keptNote: '已转交或删除的人，只要这部手机有过他们的探访，仍会计入。换手机或重新登录后就不再计入。',
   gone: '已转交或删除',
   drop: {
     action: '不再计入',

@@ -1,4 +1,4 @@
-import {dropKept, sortRecords} from '@rvt/rules';
+import {sortRecords} from '@rvt/rules';
 import sumBy from 'lodash/sumBy';
 import {useMemo, type ReactElement} from 'react';
 import {Button} from '../../components/controls/Button';
@@ -7,12 +7,13 @@ import {Text} from '../../components/display/Text';
 import {Card} from '../../components/layout/Card';
 import {Row} from '../../components/layout/Row';
 import {Screen} from '../../components/layout/Screen';
-import {useKeptShares, useTallies} from '../../components/month/useTallies';
+import {useTallies} from '../../components/month/useTallies';
 import {useDialogs} from '../../context/DialogContext';
-import {useAccount} from '../../context/SessionContext';
+import {useAccount, useSession} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';
+import {stopCounting} from '../../services/keptShares';
 import {formatMonth} from '../../utils/dates';
 import {isMine, isOverseer} from '../../utils/people';
 import {formatNumber, spokenLanguage} from '../../utils/words';
@@ -22,10 +23,10 @@ export function MonthPeopleScreen({navigation, route}: ScreenOf<'MonthPeople'>):
   const {month, figure} = route.params;
   const account = useAccount();
   const today = useToday();
-  const {confirm} = useDialogs();
-  const [keptShares, setKeptShares] = useKeptShares();
+  const {confirm, showFailure} = useDialogs();
+  const {preferences} = useSession();
   const [figures] = useTallies(useMemo(() => [month], [month]));
-  const {total = 0, kept = 0, people = []} = figures?.[figure] ?? {};
+  const {total = 0, kept = [], people = []} = figures?.[figure] ?? {};
   // A loan can end while the phone is offline and still has the record.
   const inSight = people.filter(({record}) => isOverseer(account) || isMine(record.rv, account.me.id));
   const named = sortRecords(
@@ -36,10 +37,10 @@ export function MonthPeopleScreen({navigation, route}: ScreenOf<'MonthPeople'>):
   );
   const gone = total - sumBy(named, 'count');
 
-  const stopCounting = async (): Promise<void> => {
+  const drop = async (): Promise<void> => {
     const question = {title: t('month.drop.title'), message: t('month.drop.message'), action: t('month.drop.action')};
     if (await confirm({...question, destructive: true})) {
-      setKeptShares(dropKept(keptShares, month, figure));
+      await stopCounting(preferences, {keys: kept, month, figure}).catch(showFailure);
     }
   };
   return (
@@ -59,7 +60,7 @@ export function MonthPeopleScreen({navigation, route}: ScreenOf<'MonthPeople'>):
           )}
         </ShowMore>
         {gone > 0 && <Row testID="month-gone" label={t('month.gone')} figure={gone} />}
-        {kept > 0 && <Button kind="plain" title={t('month.drop.action')} onPress={stopCounting} />}
+        {kept.length > 0 && <Button kind="plain" title={t('month.drop.action')} onPress={drop} />}
       </Card>
     </Screen>
   );

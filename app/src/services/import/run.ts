@@ -1,12 +1,12 @@
 /** Writes an import, and takes it back. Both can be run again after a kill. */
-import {fulfils, type Instant} from '@rvt/rules';
+import {fulfils, keptKeyOf, type Instant} from '@rvt/rules';
 import chunk from 'lodash/chunk';
 import sumBy from 'lodash/sumBy';
 import type {Edit, RvRecord} from '../../types';
 import type {ImportBatch, ImportProgress, ImportRun} from '../../types/imports';
 import type {Session} from '../../types/services';
 import {rvFieldsOf} from '../export/ownFormat';
-import {forgetShares} from '../keptShares';
+import {stopCounting} from '../keptShares';
 import {eachPaced, nextTurn} from '../pacer';
 import {additionsFor, type Addition} from './additions';
 import type {FittedPerson} from './fit';
@@ -173,10 +173,8 @@ export const undoImport = (target: Target): Promise<number | undefined> =>
       await nextTurn();
       await store.write(...some);
     }
-    await forgetShares(
-      preferences,
-      people.map(({id}) => id),
-    );
+    const gone = people.filter(({id}) => !store.getState().records.has(id));
+    await stopCounting(preferences, {keys: gone.map(({id}) => keptKeyOf(id))});
     await importLog.save(null);
     return spared;
   });

@@ -4,6 +4,7 @@ import {startTestServer} from '../../../../server/test/support';
 import {exportFile} from '../../../src/services/export/exportFile';
 import {runImport, undoImport} from '../../../src/services/import/run';
 import {inboxItems, noticeIdOf} from '../../../src/services/inbox/items';
+import {syncShares} from '../../../src/services/keptShares';
 import {preview, witnessWork} from '../support/files';
 import {Phone, groupOf, newEmail, signedInPhone} from '../support/phone';
 
@@ -234,4 +235,15 @@ test('with no account, a file comes in, goes out and is undone, also after signi
   expect((await previewOn(alone, SHEET)).counts).toMatchObject({new: 0, here: 3, visits: 0});
   expect(await undoImport(alone.session)).toBe(0);
   expect(await synced(alone)).toEqual([]);
+});
+
+test('an import that is undone on one phone counts in no month on the other', async () => {
+  await importOn(phone, SHEET);
+  await phone.sync();
+  const other = await signedInPhone(server, phone.snapshot.account.me.email);
+  await undoImport(phone.session);
+  await syncShares(phone.session);
+  await other.sync();
+  await syncShares(other.session);
+  expect(Object.values(other.session.preferences.getState().keptShares)).toEqual([{}, {}, {}]);
 });
