@@ -15,6 +15,12 @@ const GRACE_MS = 5000;
 /** A longer backup goes on while the server answers. */
 const BACKUP_WAIT_MS = 5000;
 
+interface ServerParts extends AppParts {
+  backups?: BackupPlan;
+  /** Tests turn it off, and run the job when they mean to. */
+  hourly?: boolean;
+}
+
 export interface RunningServer {
   url: string;
   /** Lets requests and the job finish. The database stays open. */
@@ -40,8 +46,8 @@ function explainListenFailure({code, message}: NodeJS.ErrnoException, port: numb
 }
 
 /** Serves a migrated database. It listens only once the job has caught up. */
-export async function startServer(parts: AppParts & {backups?: BackupPlan}): Promise<RunningServer> {
-  const {database, settings, backups, log} = parts;
+export async function startServer(parts: ServerParts): Promise<RunningServer> {
+  const {database, settings, backups, log, hourly = true} = parts;
   const {host, port} = settings;
   /** A disk that is too full for the job is no reason not to serve. */
   const upkeep = (serving: boolean): Promise<void> =>
@@ -65,7 +71,7 @@ export async function startServer(parts: AppParts & {backups?: BackupPlan}): Pro
   });
 
   // Hourly, since midnight differs by time zone.
-  const schedule = new Cron('0 * * * *', {protect: true, timezone: 'UTC'}, () => {
+  const schedule = new Cron('0 * * * *', {paused: !hourly, protect: true, timezone: 'UTC'}, () => {
     work = work
       .then(() => upkeep(true))
       .catch(error => log(`The hourly job failed: ${describeError(error)}`))

@@ -4,7 +4,6 @@ import {clock, DAY, startTestServer, type Client, type Reply, type TestServerOpt
 
 export const LONG_AGO = '2001-03-01T12:00:00Z';
 
-/** The server's hourly job waits for the real clock, so in the past it runs only when a test asks. */
 export async function startInThePast(options: TestServerOptions) {
   clock.reset();
   const server = await startTestServer({rateLimits: false, ...options});

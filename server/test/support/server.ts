@@ -19,11 +19,13 @@ export interface TestServerOptions {
   /** Settings, as the environment would give them. */
   env?: Record<string, string>;
   webDir?: string;
+  /** Otherwise the job runs only at the start and at `runJob`, and never in the middle of a test. */
+  hourly?: boolean;
 }
 
 /** The real server in this process, on a free port and a fresh database. */
 export async function startTestServer(options: TestServerOptions = {}) {
-  const {engine = 'embedded', databaseUrl, poolSize, rateLimits, env, webDir} = options;
+  const {engine = 'embedded', databaseUrl, poolSize, rateLimits, env, webDir, hourly = false} = options;
   const settings = readSettings({PORT: '0', ...env});
   const outbox: {email: string; code: string}[] = [];
   const logs: string[] = [];
@@ -34,7 +36,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     ? {...(await openPostgres(databaseUrl, poolSize)), url: databaseUrl}
     : (options.database ?? (await openTestDatabase(engine, poolSize)));
   const {url, stop} = await migrate(database)
-    .then(() => startServer({settings, database, sendCode, log, webDir, rateLimits}))
+    .then(() => startServer({settings, database, sendCode, log, webDir, rateLimits, hourly}))
     .catch(async error => {
       await database.close();
       throw error;
