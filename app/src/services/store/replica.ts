@@ -93,9 +93,12 @@ export class Replica {
   /** An equal record is left as it is, so that it keeps its identity and costs no write. */
   put(id: string, record: RvRecord | undefined): void {
     const before = this.records.get(id);
-    if (before?.rv.revision === record?.rv.revision && isEqual(before, record)) {
-      return;
+    if (before?.rv.revision !== record?.rv.revision || !isEqual(before, record)) {
+      this.set(id, record);
     }
+  }
+
+  private set(id: string, record: RvRecord | undefined): void {
     if (record) {
       this.records.set(id, record);
     } else {
@@ -118,7 +121,7 @@ export class Replica {
       this.progress = {...this.progress, accountRevision: UNKNOWN_REVISION};
     } else {
       const record = applyToRecord(this.records.get(rvId), {...change, updatedAt: stamp}, this.account.me, false);
-      this.put(
+      this.set(
         rvId,
         record && {
           ...leavingTrail(record, change, stamp),
