@@ -49,9 +49,14 @@ test('someone who is leaving hands ten return visits to one of two namesakes', a
   await expect(bens.getByTestId('plan-awaited')).toContainText('8 householders');
   expect((await ben.pull()).returnVisits).toHaveLength(2);
 
+  await anas.getByTestId('tab-inbox').click();
+  await button(anas, 'Log introduction to Rosamund 2').click();
+  await anas.getByTestId('save').click();
+  await expect(shown(anas, 'Permanent transfer of 7 return visits')).toBeVisible();
+
   await openGroup(anas);
   await button(anas, 'Leave group').click();
-  await expect(anas.getByRole('dialog')).toContainText('8 transfers are not finished');
+  await expect(anas.getByRole('dialog')).toContainText('7 transfers are not finished');
   await openGroup(bens);
   await expect(shown(bens, 'the group sees you as Ben (2)')).toBeVisible();
 });

@@ -32,6 +32,7 @@ test('a question comes first, and the dormant are one item that is dealt with fr
   await page.getByTestId('inbox-item').last().scrollIntoViewIfNeeded();
   await expect(inboxItem(page, '3 dormant')).toBeVisible();
   await expect.poll(async () => (await ana.pull()).news.filter(({readAt}) => !readAt)).toEqual([]);
+  await expect.poll(async () => (await ana.pull()).news.filter(({card}) => card)).toHaveLength(2);
 
   await page.context().setOffline(true);
   await page.getByTestId('open-dormant').click();
@@ -44,7 +45,7 @@ test('a question comes first, and the dormant are one item that is dealt with fr
   await expectNothingCutOff(page);
   await expectAccessible(page);
   await goBack(page);
-  await expect(inboxItem(page, '2 dormant return visits')).toBeVisible();
+  await expect(inboxItem(page, '2 dormant return visits')).toContainText('New');
   await expect(page.getByTestId('tab-inbox')).toHaveAccessibleName('Inbox');
 });
 
@@ -64,6 +65,9 @@ test('the overseer sees what needs them, and has an archived householder forgott
   await goBack(page);
 
   await button(page, /^All return visits/).click();
+  await page.getByRole('searchbox').fill('footbridge');
+  await expect(page.getByTestId('group-rv')).toHaveCount(3);
+  await expect(page.getByTestId('ask-to-delete')).toHaveCount(0);
   await page.getByRole('searchbox').fill('5550142');
   await expect(page.getByTestId('group-rv')).toHaveText([/Olga/]);
   await button(page, 'Ask Ana to delete this return visit').click();
@@ -79,4 +83,10 @@ test('the overseer sees what needs them, and has an archived householder forgott
   await expect.poll(async () => (await ana.pull()).returnVisits, {timeout: 20_000}).toHaveLength(2);
   await goBack(page);
   await openInboxAt(page, 'Ana deleted a return visit, as you asked.');
+
+  const rvId = await ana.addRv({alias: 'Joyce'});
+  await dan.write('create', 'interventionNote', crypto.randomUUID(), {rvId, text: 'Please', asksToDelete: true});
+  await button(await openInboxAt(anas, 'Joyce'), 'Keep it').click();
+  await expect(inboxItem(anas, 'Joyce')).toContainText('Note from Dan');
+  await expect(await openInboxAt(page, 'Ana kept a return visit')).toContainText('Joyce');
 });

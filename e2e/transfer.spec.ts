@@ -105,7 +105,11 @@ test('a transfer that cannot be sent says why and keeps what was typed', async (
   await expect(page.getByLabel('Reason')).toHaveValue('Away for a week');
 
   await ana.call('POST', `/transfers/${other}/cancel`);
+  await page.route('**/transfers{,/batch}', route => route.fetch().then(() => route.abort()), {times: 1});
   await button(page, 'Send').click();
+  await expect(shown(page, 'You seem to be offline')).toBeVisible();
+  await button(page, 'Send').click();
+  await expect(page.getByTestId('toast')).toHaveText('Request sent to Ben.');
   await expect(page.getByTestId('transfer')).toContainText('Away for a week');
   const {transfers} = await ana.pull();
   expect(transfers.find(({state}) => state === 'proposed').endsAt).toBe(world.server.day(7));
@@ -116,7 +120,7 @@ test('each person learns of the other’s refusal, cancellation or early return'
   await propose();
   const [anas, bens] = await Promise.all([world.phoneOf(ana), world.phoneOf(ben)]);
   await expect(anas.getByTestId('tab-inbox')).toHaveAccessibleName('Inbox');
-  await button(await openInboxAt(bens, 'Waiting for you'), 'Decline').click();
+  await button(await openInboxAt(bens, 'asks you to take on'), 'Decline').click();
   await expect(inboxItem(bens, 'You declined')).toBeVisible();
   await syncNow(anas);
   await expect(anas.getByTestId('tab-inbox')).toHaveAccessibleName('Inbox, 1 unread');
@@ -124,7 +128,7 @@ test('each person learns of the other’s refusal, cancellation or early return'
   await expect(anas.getByTestId('tab-inbox')).toHaveAccessibleName('Inbox');
 
   await propose();
-  const stale = await openInboxAt(bens, 'Waiting for you');
+  const stale = await openInboxAt(bens, 'asks you to take on');
   await button(await openInboxAt(anas, 'Waiting for Ben'), 'Cancel transfer').click();
   await anas.getByTestId('confirm').click();
   await expect(inboxItem(anas, 'was cancelled')).toBeVisible();
@@ -132,6 +136,15 @@ test('each person learns of the other’s refusal, cancellation or early return'
   await button(bens.getByRole('dialog'), 'OK').click();
   await expect(inboxItem(bens, 'was cancelled')).toBeVisible();
   await expect(stale).toHaveCount(0);
+
+  await propose();
+  await bens.route('**/accept', route => route.fetch().then(() => route.abort()), {times: 1});
+  await button(await openInboxAt(bens, 'asks you to take on'), 'Accept').click();
+  await expect(bens.getByRole('dialog')).toContainText('No answer from the server');
+  await button(bens.getByRole('dialog'), 'OK').click();
+  await button(inboxItem(bens, 'You accepted'), 'Decline').click();
+  await bens.getByTestId('confirm').click();
+  await expect(bens.getByTestId('toast')).toHaveText('Answer sent to Ana.');
 
   await lend(30);
   await button(await openInboxAt(bens, 'looking after this for Ana'), 'End loan now').click();

@@ -2,7 +2,7 @@
 import {daysBetween, localDay} from './days.ts';
 import {quietSince} from './dormancy.ts';
 import {plannedVisit, type Planned} from './due.ts';
-import type {ReturnVisit} from './entities/index.ts';
+import type {InterventionNote, ReturnVisit} from './entities/index.ts';
 import type {Day, Transfer} from './model.ts';
 import {LIVE_STEPS, stepOf} from './transferSteps.ts';
 
@@ -16,16 +16,21 @@ const STALLED_AFTER_DAYS = {answer: 7, introduction: 14};
 export interface Watched extends Planned {
   rv: ReturnVisit;
   transfers: readonly Transfer[];
+  interventionNotes: readonly InterventionNote[];
 }
 
-/** A visit booked for the next three weeks means that someone has it in hand. */
+/**
+ * A visit booked for the next three weeks means that someone has it in hand.
+ * Nor is anyone sent to a person who asked to be forgotten.
+ */
 export function isGoingCold(record: Watched, today: Day): boolean {
   const {rv} = record;
   if (rv.interest < HIGH_INTEREST || rv.status === 'archived' || daysBetween(quietSince(rv), today) < COLD_AFTER_DAYS) {
     return false;
   }
   const planned = plannedVisit(record);
-  return planned === null || planned < today || daysBetween(today, planned) > COLD_AFTER_DAYS;
+  const inHand = planned !== null && planned >= today && daysBetween(today, planned) <= COLD_AFTER_DAYS;
+  return !inHand && !record.interventionNotes.some(note => note.asksToDelete);
 }
 
 export interface Stall {

@@ -4,8 +4,9 @@ import {addDays, dashboardOf, INTEREST_LEVELS, matchesFilter, PROGRESS_STAGES, S
 const moment = {today: '2027-03-10', now: '2027-03-10T12:00:00.000Z'};
 const member = (id, homeArea = '', membership = 'active') => ({id, displayName: id, homeArea, membership});
 const members = [member('ana'), member('ben'), member('cy')];
-const rv = (id, {quietDays = 0, visits = [], transfers = [], ...fields} = {}) => ({
+const rv = (id, {quietDays = 0, visits = [], transfers = [], interventionNotes = [], ...fields} = {}) => ({
   visits,
+  interventionNotes,
   transfers,
   rv: {
     id,
@@ -67,7 +68,7 @@ function idsIn(list, rvs) {
 }
 const ago = days => addDays(moment.today, -days);
 
-test('the keen go cold after three weeks, unless a visit is booked soon', () => {
+test('the keen go cold after three weeks, unless a visit is booked soon or they asked to be forgotten', () => {
   const keen = (id, fields = {}) => rv(id, {interest: 75, quietDays: 21, ...fields});
   const rvs = [
     keen('a'),
@@ -77,6 +78,7 @@ test('the keen go cold after three weeks, unless a visit is booked soon', () => 
     keen('e', {nextVisitAt: ago(1), interest: 100}),
     keen('f', {nextVisitAt: ago(-22)}),
     keen('g', {status: 'archived'}),
+    keen('h', {interventionNotes: [{asksToDelete: true}]}),
   ];
   expect(idsIn('cold', rvs)).toBe('eaf');
 });

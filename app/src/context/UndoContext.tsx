@@ -11,13 +11,20 @@ export interface UndoOffer {
 export interface Undo {
   /** Shows the toast on whichever screen is in front. There is one offer at a time. */
   offer: (offer: UndoOffer) => void;
+  /** The same toast without Undo, for a step whose result is out of view. */
+  report: (message: string) => void;
   withdraw: () => void;
 }
 
 export const UndoContext = createContext<Undo | null>(null);
 
 /** Apart from `UndoContext`, so that making an offer renders only the toast. */
-export const ShownOfferContext = createContext<{message: string; touchY: number; onUndo?: () => void} | null>(null);
+export const ShownOfferContext = createContext<{
+  message: string;
+  touchY: number;
+  onUndo?: () => void;
+  final?: boolean;
+} | null>(null);
 
 export function useUndo(): Undo {
   const undo = useContext(UndoContext);

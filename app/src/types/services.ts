@@ -40,6 +40,13 @@ export interface Sync extends Observable<SyncStatus> {
   now: () => Promise<void>;
 }
 
+export interface ReadMarks {
+  /** Of news. */
+  ids: string[];
+  /** The keys of Inbox items. */
+  cards: string[];
+}
+
 /** Each sends the queue first, and resolves once the store shows the result. */
 export interface OnlineActions {
   createGroup: (name: string) => Promise<Group>;
@@ -47,13 +54,15 @@ export interface OnlineActions {
   leaveGroup: (successorId?: string) => Promise<void>;
   confirmMembers: () => Promise<void>;
   /** Unlike the others, it leaves the store to the next sync. */
-  markRead: (newsIds: string[]) => Promise<void>;
+  markRead: (marks: ReadMarks) => Promise<void>;
+  keepReturnVisit: (rvId: string) => Promise<void>;
   renewJoinCode: () => Promise<Group>;
   changeAreas: (change: AreasChange) => Promise<Group>;
   actOnMember: (userId: string, action: MemberAction) => Promise<void>;
   proposeTransfer: (proposal: TransferProposal) => Promise<Transfer>;
   actOnTransfer: (id: string, action: TransferAction) => Promise<Transfer>;
-  proposeTransfers: (proposal: TransfersProposal) => Promise<{transfers: Transfer[]}>;
+  /** Also for one alone, since this route takes a repeat after a lost reply as the same proposal. */
+  proposeTransfers: (proposal: TransfersProposal) => Promise<Transfer[]>;
   actOnTransfers: (ids: string[], action: TransferAction) => Promise<{transfers: Transfer[]}>;
   findPartners: (rvId: string) => Promise<Partner[]>;
   invitePartner: (invitation: PartnerInvitation) => Promise<PartnerRequest>;

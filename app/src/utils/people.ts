@@ -1,4 +1,4 @@
-import {holderAt, type Member, type ReturnVisit} from '@rvt/rules';
+import {holderAt, type Member, type ReturnVisit, type Transfer} from '@rvt/rules';
 import {t} from '../i18n';
 import type {Account} from '../types';
 import {compareNames} from './words';
@@ -31,6 +31,16 @@ export function nameOf(account: Account, userId: string | null, knownAs?: string
     ? memberName(account, member)
     : (knownAs ?? t(userId && account.group?.paused ? 'restore.member' : 'common.formerMember'));
 }
+
+export const namesIn = (account: Account, transfer: Transfer): Record<'from' | 'to' | 'by', string> => ({
+  from: nameOf(account, transfer.fromId, transfer.fromName),
+  to: nameOf(account, transfer.toId, transfer.toName),
+  by: nameOf(account, transfer.suggestedBy),
+});
+
+/** Only a member of a working group knows who is in it. */
+export const hasLeft = ({me, group, members}: Account, userId: string | null): boolean =>
+  me.membership === 'active' && !group?.paused && !members.some(({id}) => id === userId);
 
 /** The group's active members other than the user, by name. */
 export const otherMembers = ({me, members}: Account): Member[] =>

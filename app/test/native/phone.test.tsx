@@ -148,7 +148,7 @@ describe('with no screen', () => {
     getTimeZone.mockReturnValue(usualZone);
 
     const toId = (await ask('GET', '/sync')).me.id;
-    const loan = await online.proposeTransfer({rvId: id, toId, kind: 'temporary', endsAt: addDays(day, 1)});
+    const [loan] = await online.proposeTransfers({rvIds: [id], toId, kind: 'temporary', endsAt: addDays(day, 1)});
     const {acceptedOn} = await ask('POST', `/transfers/${loan.id}/accept`, {});
     const introduction = {rvId: id, visitedAt: acceptedOn, outcome: 'met', isIntroduction: true, partnerId: toId};
     await store.write({op: 'create', entity: 'visit', id: crypto.randomUUID(), fields: introduction});

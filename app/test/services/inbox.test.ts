@@ -1,5 +1,7 @@
 import {addDays} from '@rvt/rules';
-import {inboxItems, noticeIdOf, SEEN_AT, SEEN_KEYS} from '../../src/services/inbox/items';
+import {inboxItems, noticeIdOf} from '../../src/services/inbox/items';
+import {SEEN_AT, SEEN_KEYS, unsentMarks} from '../../src/services/inbox/marks';
+import {underHeadings} from '../../src/services/inbox/sections';
 
 const TODAY = '2027-03-10';
 const NOON = `${TODAY}T12:00:00.000Z`;
@@ -182,4 +184,30 @@ test.each([
 ])('a withdrawal waits for %s, whose phone was off for months', (userId, scene) => {
   const later = readAt => ({today: addDays(TODAY, 90), news: [told('withdrawn', {subjectId: 'x', readAt})]});
   expect([summary(userId, scene, later(null)), summary(userId, scene, later(NOON))]).toEqual(['news!', '']);
+});
+
+test.each([
+  ['a transfer', transfer],
+  ['an invitation', request],
+])('%s that was read on one phone is read on the next, until its next step', (_, scene) => {
+  const seen = inboxOf('ben', scene({})).map(item => item.key);
+  const unsent = news => unsentMarks(inboxOf('ben', scene({}), {seen, news}), {news}, seen).cards;
+  const news = unsent([]).map(card => told('seen', {card, readAt: NOON}));
+  expect(summary('ben', scene({}), {news})).toBe('yourMove');
+  expect(summary('ben', scene({state: 'cancelled'}), {news})).toBe('news!');
+  expect(unsent(news)).toEqual([]);
+});
+
+test('a request to join that was read on one phone is read on the next', () => {
+  const others = [...members, {id: 'pat', membership: 'pending'}];
+  const news = [told('asked_to_join', {otherId: 'pat', readAt: NOON})];
+  expect(summary('dan', {}, {others, news})).toBe('yourMove');
+});
+
+test('what raised the badge leads the news, though it is under way or old', () => {
+  const loan = transfer({kind: 'temporary', state: 'completed', endsAt: TODAY, updatedAt: '2027-01-01T12:00:00.000Z'});
+  const items = inboxOf('ana', loan, {news: [told('approved', {groupName: 'Riverside', readAt: NOON})]});
+  const lines = fresh => underHeadings(items, new Set(fresh)).map(line => line.key);
+  expect(lines(['transfer:x:due'])).toEqual(['news', 'transfer:x:due', 'news:approved']);
+  expect(lines([])).toEqual(['news', 'news:approved', 'underWay', 'transfer:x:due']);
 });

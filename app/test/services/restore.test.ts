@@ -46,7 +46,7 @@ async function admit(admin, member) {
 async function lend(owner, rvId, holder) {
   const toId = holder.session.userId;
   const endsAt = addDays(new Date().toISOString(), 30);
-  const {id} = await owner.session.online.proposeTransfer({rvId, toId, kind: 'temporary', endsAt});
+  const [{id}] = await owner.session.online.proposeTransfers({rvIds: [rvId], toId, kind: 'temporary', endsAt});
   await holder.session.online.actOnTransfer(id, 'accept');
   await owner.logVisit(rvId, {partnerId: toId, isIntroduction: true});
   await sync(owner, holder);
@@ -251,7 +251,7 @@ describe.each(engines)('on the %s database', engine => {
     const toId = holder.session.userId;
     await lend(owner, running, holder);
     const endsAt = addDays(new Date().toISOString(), 30);
-    const {id} = await owner.session.online.proposeTransfer({rvId: accepted, toId, kind: 'temporary', endsAt});
+    const [{id}] = await owner.session.online.proposeTransfers({rvIds: [accepted], toId, kind: 'temporary', endsAt});
     await holder.session.online.actOnTransfer(id, 'accept');
     yield;
     await owner.logVisit(accepted, {partnerId: toId, isIntroduction: true});

@@ -306,7 +306,7 @@ describe('sight', () => {
 describe('an online action', () => {
   test('works on an RV made a moment ago, and resolves with the store up to date', async () => {
     const rvId = await phone.addRv();
-    const {id} = await phone.session.online.proposeTransfer({rvId, toId: member.id, kind: 'permanent'});
+    const [{id}] = await phone.session.online.proposeTransfers({rvIds: [rvId], toId: member.id, kind: 'permanent'});
     expect(phone.snapshot.records.get(rvId).transfers).toMatchObject([{id, state: 'proposed'}]);
     const recipient = await signedInPhone(server, member.email);
     await recipient.session.online.actOnTransfer(id, 'accept');
@@ -315,7 +315,7 @@ describe('an online action', () => {
 
   test('that comes too late brings the store up to date before it fails', async () => {
     const rvId = await phone.addRv();
-    const {id} = await phone.session.online.proposeTransfer({rvId, toId: member.id, kind: 'permanent'});
+    const [{id}] = await phone.session.online.proposeTransfers({rvIds: [rvId], toId: member.id, kind: 'permanent'});
     const recipient = await signedInPhone(server, member.email);
     await phone.session.online.actOnTransfer(id, 'cancel');
     await expect(recipient.session.online.actOnTransfer(id, 'accept')).rejects.toMatchObject({status: 409});

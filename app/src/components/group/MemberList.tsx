@@ -6,7 +6,6 @@ import {t} from '../../i18n';
 import {GAP, themedStyles} from '../../theme';
 import {isAdmin, memberName, namesakesOf, otherMembers} from '../../utils/people';
 import {Notice} from '../display/Notice';
-import {Text} from '../display/Text';
 import {Card} from '../layout/Card';
 import {Cluster} from '../layout/Cluster';
 import {Row} from '../layout/Row';
@@ -27,11 +26,6 @@ export function MemberList(): ReactElement {
   const myName = self && namesakesOf(account, self).length > 1 ? memberName(account, self) : undefined;
   return (
     <Card icon="people" title={t('group.members', {count: others.length + 1})}>
-      {admin && others.length > 0 && (
-        <Text variant="small" tone="secondary">
-          {t('group.membersHint')}
-        </Text>
-      )}
       <Row testID="member" label={t('group.you', {name: myName ?? me.displayName})} value={roleOf(me)} />
       {myName && <Notice text={t('group.namesake.yours', {name: myName})} />}
       {others.map(member => (

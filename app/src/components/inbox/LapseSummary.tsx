@@ -5,6 +5,7 @@ import {useAccount} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import type {Lapse} from '../../services/inbox/item';
+import {isMine} from '../../utils/people';
 import {Button} from '../controls/Button';
 import {Text} from '../display/Text';
 import {describeLapse} from './describeLapse';
@@ -16,12 +17,15 @@ export function LapseSummary({status, only}: {status: Lapse; only?: ReturnVisit}
   return (
     <>
       <Text>{only ? describeLapse(only, account, today) : t(`inbox.lapse.several.${status}`)}</Text>
-      <Button
-        testID={`open-${status}`}
-        kind="outline"
-        title={t('inbox.lapse.open')}
-        onPress={() => navigation.navigate('Lapsed', {status})}
-      />
+      {/* A list of another's one return visit would hold nothing more than this card. */}
+      {(!only || isMine(only, account.me.id)) && (
+        <Button
+          testID={`open-${status}`}
+          kind="outline"
+          title={t('inbox.lapse.open')}
+          onPress={() => navigation.navigate('Lapsed', {status})}
+        />
+      )}
     </>
   );
 }

@@ -4,7 +4,7 @@ import {t} from '../../i18n';
 import {partsOf, type Happening, type InboxItem} from '../../services/inbox/item';
 import type {Account} from '../../types';
 import {formatDay} from '../../utils/dates';
-import {nameOf} from '../../utils/people';
+import {nameOf, namesIn} from '../../utils/people';
 import type {IconName} from '../display/Icon';
 import {Text} from '../display/Text';
 import {JoinRequest} from '../group/JoinRequest';
@@ -44,13 +44,11 @@ export function contentOf(
     case 'transfer': {
       const [transfer] = item.transfers;
       const received = partyTo(transfer, account.me.id) === 'recipient';
-      const name = received
-        ? nameOf(account, transfer.fromId, transfer.fromName)
-        : nameOf(account, transfer.toId, transfer.toName);
+      const name = namesIn(account, transfer)[received ? 'from' : 'to'];
       return {
         icon: 'swap-horiz',
         title: t(`inbox.transfer.${received ? 'received' : transfer.ownerApprovedAt ? 'sent' : 'suggested'}`, {name}),
-        body: <TransferStatus transfers={item.transfers} forward="primary" />,
+        body: <TransferStatus transfers={item.transfers} on="inbox" />,
       };
     }
     case 'partner':
@@ -69,7 +67,7 @@ export function contentOf(
         body: (
           <>
             <Text>{item.note.text}</Text>
-            {waits && <DeleteAsAsked record={item.record} />}
+            {waits && <DeleteAsAsked record={item.record} askerId={item.note.overseerId} />}
           </>
         ),
       };

@@ -25,7 +25,7 @@ export function AskToDeleteButton({record: {rv, interventionNotes}}: {record: Rv
     const note = {entity: 'interventionNote', id: newId()} as const;
     const fields = {rvId: rv.id, text: t('overseer.forget.note'), asksToDelete: true};
     if (await write({...note, op: 'create', fields})) {
-      offer({message: t('overseer.forget.sent', {name}), undo: () => void write({...note, op: 'delete', fields: {}})});
+      offer({message: t('transfer.sent.request', {name}), undo: () => void write({...note, op: 'delete', fields: {}})});
     }
   };
   return (

@@ -11,7 +11,14 @@ import {Notice} from '../display/Notice';
 import {RvCard} from '../list/RvCard';
 import {AskToDeleteButton} from './AskToDeleteButton';
 
-export function GroupRow({record, query}: {record: RvRecord; query: string}): ReactElement {
+interface Props {
+  record: RvRecord;
+  query: string;
+  /** The search has found this one and no other, so a request to delete it cannot hit a namesake. */
+  singledOut: boolean;
+}
+
+export function GroupRow({record, query, singledOut}: Props): ReactElement {
   const account = useAccount();
   const stall = stalledTransfer(record, useToday());
   const {id} = account.me;
@@ -30,7 +37,7 @@ export function GroupRow({record, query}: {record: RvRecord; query: string}): Re
           })}
         />
       )}
-      {query.trim() !== '' && <AskToDeleteButton record={record} />}
+      {singledOut && <AskToDeleteButton record={record} />}
     </View>
   );
 }

@@ -4,9 +4,10 @@ import type {ReactElement} from 'react';
 import {useDialogs} from '../../context/DialogContext';
 import {useAccount, useSession} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
+import {useUndo} from '../../context/UndoContext';
 import {t} from '../../i18n';
 import {formatWhen} from '../../utils/dates';
-import {nameOf} from '../../utils/people';
+import {hasLeft, nameOf} from '../../utils/people';
 import {OnlineButton} from '../controls/OnlineButton';
 import {Text} from '../display/Text';
 import {Cluster} from '../layout/Cluster';
@@ -16,6 +17,7 @@ export function InvitationStatus({request}: {request: PartnerRequest}): ReactEle
   const navigation = useNavigation();
   const {userId, online} = useSession();
   const {confirm} = useDialogs();
+  const {report} = useUndo();
   const account = useAccount();
   const today = useToday();
   const {id, rvId, toId, proposedAt, movedFrom, message} = request;
@@ -24,6 +26,11 @@ export function InvitationStatus({request}: {request: PartnerRequest}): ReactEle
   const side = received ? 'received' : 'sent';
   const name = received ? nameOf(account, request.fromId, request.fromName) : nameOf(account, toId, request.toName);
   const stands = step === 'pending' || step === 'accepted';
+
+  const reply = async (answer: 'accept' | 'decline' | 'back-out'): Promise<void> => {
+    await online.answerPartnerRequest(id, answer);
+    report(t('transfer.sent.answer', {name}));
+  };
 
   const withdraw = async (): Promise<unknown> =>
     (await confirm({
@@ -39,11 +46,14 @@ export function InvitationStatus({request}: {request: PartnerRequest}): ReactEle
       title: t('transfer.invitation.backOutTitle', {name}),
       action: t('transfer.invitation.backOut'),
       destructive: true,
-    })) && online.answerPartnerRequest(id, 'back-out');
+    })) && reply('back-out');
 
   return (
     <>
       <Text>{t(`transfer.invitation.${side}.${step}`, {name})}</Text>
+      {step === 'ended' && !received && hasLeft(account, toId) && (
+        <Text tone="secondary">{t('transfer.left', {name})}</Text>
+      )}
       {proposedAt !== null && (
         <Text variant="strong">
           {t(step === 'pending' && movedFrom ? 'transfer.invitation.whenMoved' : 'transfer.invitation.when', {
@@ -61,7 +71,7 @@ export function InvitationStatus({request}: {request: PartnerRequest}): ReactEle
               grow
               kind={answer === 'accept' ? 'primary' : 'outline'}
               title={t(`transfer.action.${answer}`, {count: 1})}
-              onPress={() => online.answerPartnerRequest(id, answer)}
+              onPress={() => reply(answer)}
             />
           ))}
         </Cluster>

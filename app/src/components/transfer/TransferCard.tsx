@@ -2,7 +2,7 @@ import {LIVE_STEPS, stepOf} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
-import {isInView} from '../../services/inbox/items';
+import {isInView} from '../../services/inbox/requests';
 import type {RvRecord} from '../../types';
 import {Card} from '../layout/Card';
 import {TransferStatus} from './TransferStatus';
@@ -16,7 +16,7 @@ export function TransferCard({record}: {record: RvRecord}): ReactElement {
     <>
       {(live.length > 0 ? live : inView.slice(0, 1)).map(transfer => (
         <Card key={transfer.id} testID="transfer" icon="swap-horiz" title={t('transfer.title')}>
-          <TransferStatus transfers={[transfer]} forward="outline" />
+          <TransferStatus transfers={[transfer]} on="record" />
         </Card>
       ))}
     </>

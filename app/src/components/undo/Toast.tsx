@@ -18,17 +18,22 @@ interface Props {
   touchY: number;
   /** Absent once the action has been undone. */
   onUndo?: () => void;
+  /** It tells of something that cannot be undone. It has no action, so taps go through it. */
+  final?: boolean;
   role?: 'alert';
 }
 
 /** Stands at the foot of a screen, or at its head when the finger is down there and could hit Undo by mistake. */
-export function Toast({message, detail, touchY, onUndo, role}: Props): ReactElement {
+export function Toast({message, detail, touchY, onUndo, final, role}: Props): ReactElement {
   const styles = useStyles();
   const {height} = useWindowDimensions();
   const atTop = touchY > Math.max(height / 2, height - BOTTOM_ZONE * useTextScale());
   const large = useHasLargeText();
   return (
-    <View testID="toast" role={role} style={[styles.toast, atTop ? styles.top : styles.bottom, large && styles.tall]}>
+    <View
+      testID="toast"
+      role={role}
+      style={[styles.toast, atTop ? styles.top : styles.bottom, large && styles.tall, final && styles.final]}>
       <View style={styles.message}>
         <Text style={styles.words}>{message}</Text>
         {detail !== undefined && !large && (
@@ -45,7 +50,7 @@ export function Toast({message, detail, touchY, onUndo, role}: Props): ReactElem
           style={({pressed}) => [styles.undo, pressed && PRESSED]}>
           <Text style={styles.action}>{t('door.undo.action')}</Text>
         </Pressable>
-      ) : (
+      ) : final ? null : (
         <View style={styles.undo}>
           <Text style={styles.words}>{t('door.undo.done')}</Text>
         </View>
@@ -65,6 +70,7 @@ const useStyles = themedStyles(colors => ({
   },
   top: {top: 6},
   bottom: {bottom: 16},
+  final: {pointerEvents: 'none', paddingEnd: 14},
   tall: {flexDirection: 'column'},
   message: {
     flexGrow: 1,

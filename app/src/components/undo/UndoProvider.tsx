@@ -30,11 +30,16 @@ export function UndoProvider({children}: {children: ReactNode}): ReactElement {
       setShown({...toast, onUndo});
       AccessibilityInfo.announceForAccessibility(offered.message);
     }
-    return {offer, withdraw};
+    function report(message: string): void {
+      withdraw();
+      setShown({message, touchY: touchY.current, final: true});
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+    return {offer, report, withdraw};
   }, []);
 
   useEffect(() => {
-    const timer = shown ? setTimeout(undo.withdraw, toastDuration(!shown.onUndo)) : undefined;
+    const timer = shown ? setTimeout(undo.withdraw, toastDuration(!shown.onUndo && !shown.final)) : undefined;
     return () => clearTimeout(timer);
   }, [shown, undo]);
   useEffect(() => undo.withdraw, [undo]);

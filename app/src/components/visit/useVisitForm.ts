@@ -2,7 +2,9 @@ import {introductionLacks, isOpen, lastConversation, returnVisitFields, visitFie
 import type {FormikProps} from 'formik';
 import {useState} from 'react';
 import {useSession} from '../../context/SessionContext';
+import {useUndo} from '../../context/UndoContext';
 import {useArchive} from '../../hooks/useArchive';
+import {t} from '../../i18n';
 import type {Edit} from '../../types';
 import {changedFields} from '../../utils/changedFields';
 import {useForm} from '../form/useForm';
@@ -15,6 +17,7 @@ export function useVisitForm(context: VisitContext, onSaved: () => void): Formik
   const {rv} = record;
   const {store, userId} = useSession();
   const {offerToArchive, offerToRestore} = useArchive();
+  const {report} = useUndo();
   const [initialValues] = useState(() => valuesOf(context));
 
   async function log(values: VisitValues, initial: VisitValues): Promise<void> {
@@ -31,6 +34,9 @@ export function useVisitForm(context: VisitContext, onSaved: () => void): Formik
     };
     // A plan follows the visit at which it was made. But once an introduction lands, the RV may be another's to change.
     await (isIntroduction ? store.write(changed, logged) : store.write(logged, changed));
+    if (isIntroduction) {
+      report(t('transfer.introductionLogged'));
+    }
   }
 
   function correct(values: VisitValues, initial: VisitValues): Promise<void> {

@@ -12,6 +12,7 @@ export const common = {
   loading: 'جارٍ التحميل',
   you: 'أنت',
   formerMember: 'عضو سابق',
+  noAnswer: 'لا رد من الخادم',
   didNotWork: 'لم ينجح ذلك',
   listSeparator: '، ',
   labelled: '{{label}}: {{value}}',

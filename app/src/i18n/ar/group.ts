@@ -46,7 +46,6 @@ export const group = {
     publisher: 'يستطيع النظار قراءة زياراتك المكررة، أما باقي الأعضاء فلا.',
   },
   members: 'الأعضاء ({{count}})',
-  membersHint: 'اضغط على عضو لتغيير دوره أو إزالته.',
   you: '{{name}} (أنت)',
   namesake: {
     name: '{{name}} ({{number}})',

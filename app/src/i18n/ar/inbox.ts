@@ -54,6 +54,7 @@ export const inbox = {
   note: 'ملاحظة من {{name}}',
   forget: {
     title: 'طلب من {{name}} لحذف زيارة مكررة',
+    keep: 'إبقاؤها',
     action: 'حذف الزيارة المكررة',
   },
   news: {

@@ -12,6 +12,7 @@ export const common = {
   loading: 'Lädt',
   you: 'Du',
   formerMember: 'Früheres Mitglied',
+  noAnswer: 'Keine Antwort vom Server',
   didNotWork: 'Das hat nicht geklappt',
   listSeparator: ', ',
   labelled: '{{label}}: {{value}}',

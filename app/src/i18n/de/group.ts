@@ -48,7 +48,6 @@ export const group = {
     publisher: 'Die Aufseher können deine Rückbesuche lesen, andere Mitglieder nicht.',
   },
   members: 'Mitglieder ({{count}})',
-  membersHint: 'Tippe auf ein Mitglied, um seine Rolle zu ändern oder es zu entfernen.',
   you: '{{name}} (du)',
   namesake: {
     name: '{{name}} ({{number}})',

@@ -38,6 +38,7 @@ export const inbox = {
   note: 'Notiz von {{name}}',
   forget: {
     title: '{{name}} bittet dich, einen Rückbesuch zu löschen',
+    keep: 'Behalten',
     action: 'Rückbesuch löschen',
   },
   news: {

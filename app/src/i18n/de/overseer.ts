@@ -48,7 +48,6 @@ export const overseer = {
   forget: {
     ask: '{{name}} um Löschung bitten',
     note: 'Diese Person möchte, dass wir nichts über sie aufbewahren. Bitte lösche diesen Rückbesuch.',
-    sent: 'Bitte an {{name}} gesendet.',
     asked: '{{name}} wurde gebeten, diesen Rückbesuch zu löschen.',
   },
   list: {

@@ -12,6 +12,7 @@ export const common = {
   loading: 'Loading',
   you: 'You',
   formerMember: 'Former member',
+  noAnswer: 'No answer from the server',
   didNotWork: 'That did not work',
   listSeparator: ', ',
   labelled: '{{label}}: {{value}}',

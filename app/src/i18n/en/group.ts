@@ -44,7 +44,6 @@ export const group = {
     publisher: 'The overseers can read your return visits. Other members cannot.',
   },
   members: 'Members ({{count}})',
-  membersHint: 'Tap a member to change their role or remove them.',
   you: '{{name}} (you)',
   namesake: {
     name: '{{name}} ({{number}})',

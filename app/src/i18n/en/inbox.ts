@@ -25,7 +25,7 @@ export const inbox = {
     nobodyMessage: 'People leave it when they are met or archived.',
   },
   note: 'Note from {{name}}',
-  forget: {title: '{{name}} asks you to delete a return visit', action: 'Delete the return visit'},
+  forget: {title: '{{name}} asks you to delete a return visit', keep: 'Keep it', action: 'Delete the return visit'},
   /** Each says only what happened, so that it stays true. */
   news: {
     approved: 'Your request to join {{group}} was approved.',

@@ -48,7 +48,6 @@ export const overseer = {
   forget: {
     ask: 'Ask {{name}} to delete this return visit',
     note: 'This person has asked to be forgotten. Please delete their return visit.',
-    sent: 'Request sent to {{name}}.',
     asked: '{{name}} has been asked to delete this return visit.',
   },
   list: {

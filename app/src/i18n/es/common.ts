@@ -12,6 +12,7 @@ export const common = {
   loading: 'Cargando',
   you: 'Usted',
   formerMember: 'Exmiembro del grupo',
+  noAnswer: 'El servidor no responde',
   didNotWork: 'No se pudo hacer',
   listSeparator: ', ',
   labelled: '{{label}}: {{value}}',

@@ -41,7 +41,6 @@ export const group = {
     publisher: 'Los superin\u00adtendentes pueden leer sus revisitas. Los demás miembros, no.',
   },
   members: 'Miembros ({{count}})',
-  membersHint: 'Toque a un miembro para cambiar su función o quitarlo.',
   you: '{{name}} (usted)',
   namesake: {
     name: '{{name}} ({{number}})',

@@ -25,7 +25,7 @@ export const inbox = {
     nobodyMessage: 'Las personas salen de ella al hablar con ellas o archivarlas.',
   },
   note: 'Nota de {{name}}',
-  forget: {title: '{{name}} le pide que elimine una revisita', action: 'Eliminar la revisita'},
+  forget: {title: '{{name}} le pide que elimine una revisita', keep: 'Conservarla', action: 'Eliminar la revisita'},
   about: {
     kept: 'No se eliminó',
     group: 'Su grupo',

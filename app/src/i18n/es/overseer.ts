@@ -48,7 +48,6 @@ export const overseer = {
   forget: {
     ask: 'Pedir a {{name}} que elimine esta revisita',
     note: 'Esta persona pidió que no guardemos sus datos. Por favor, elimine su revisita.',
-    sent: 'Petición enviada a {{name}}.',
     asked: 'Se pidió a {{name}} que elimine esta revisita.',
   },
   list: {

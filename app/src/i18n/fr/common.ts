@@ -12,6 +12,7 @@ export const common = {
   loading: 'Chargement',
   you: 'Vous',
   formerMember: 'Ex-membre du groupe',
+  noAnswer: 'Pas de réponse du serveur',
   didNotWork: 'Cela n’a pas marché',
   listSeparator: ', ',
   labelled: '{{label}}\u00a0: {{value}}',

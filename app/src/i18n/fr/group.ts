@@ -45,7 +45,6 @@ export const group = {
     publisher: 'Les responsables peuvent lire vos nouvelles visites. Les autres membres ne le peuvent pas.',
   },
   members: 'Membres ({{count}})',
-  membersHint: 'Touchez un membre pour changer son rôle ou le retirer.',
   you: '{{name}} (vous)',
   namesake: {
     name: '{{name}} ({{number}})',

@@ -30,7 +30,11 @@ export const inbox = {
     nobodyMessage: 'Une personne en sort quand elle est rencontrée ou archivée.',
   },
   note: 'Note écrite par {{name}}',
-  forget: {title: '{{name}} vous demande de supprimer une nouvelle visite', action: 'Supprimer la nouvelle visite'},
+  forget: {
+    title: '{{name}} vous demande de supprimer une nouvelle visite',
+    keep: 'La garder',
+    action: 'Supprimer la nouvelle visite',
+  },
   about: {
     kept: 'Non supprimée',
     group: 'Votre groupe',

@@ -48,7 +48,6 @@ export const overseer = {
   forget: {
     ask: 'Demander à {{name}} de supprimer cette nouvelle visite',
     note: 'Cette personne ne veut plus qu’on garde ses données. Merci de supprimer cette nouvelle visite.',
-    sent: 'Demande envoyée à {{name}}.',
     asked: 'On a demandé à {{name}} de supprimer cette nouvelle visite.',
   },
   list: {

@@ -12,6 +12,7 @@ export const common = {
   loading: 'Carregando',
   you: 'Você',
   formerMember: 'Ex-membro do grupo',
+  noAnswer: 'O servidor não respondeu',
   didNotWork: 'Não deu certo',
   listSeparator: ', ',
   labelled: '{{label}}: {{value}}',

@@ -41,7 +41,6 @@ export const group = {
     publisher: 'Os superin\u00adtendentes podem ler suas revisitas. Os outros membros, não.',
   },
   members: 'Membros ({{count}})',
-  membersHint: 'Toque em um membro para mudar a função ou removê-lo.',
   you: '{{name}} (você)',
   namesake: {
     name: '{{name}} ({{number}})',

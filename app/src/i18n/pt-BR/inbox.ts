@@ -28,7 +28,7 @@ export const inbox = {
     nobodyMessage: 'As pessoas saem dela quando atendem ou são arquivadas.',
   },
   note: 'Nota de {{name}}',
-  forget: {title: '{{name}} pede que você exclua uma revisita', action: 'Excluir a revisita'},
+  forget: {title: '{{name}} pede que você exclua uma revisita', keep: 'Manter', action: 'Excluir a revisita'},
   about: {
     kept: 'Não foi excluída',
     group: 'Seu grupo',

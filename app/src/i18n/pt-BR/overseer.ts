@@ -48,7 +48,6 @@ export const overseer = {
   forget: {
     ask: 'Pedir que {{name}} exclua esta revisita',
     note: 'Esta pessoa pediu que não guardemos seus dados. Por favor, exclua a revisita dela.',
-    sent: 'Pedido enviado para {{name}}.',
     asked: 'Foi pedido que {{name}} exclua esta revisita.',
   },
   list: {

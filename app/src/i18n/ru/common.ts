@@ -12,6 +12,7 @@ export const common = {
   loading: 'Загрузка',
   you: 'Вы',
   formerMember: 'Бывший участник',
+  noAnswer: 'Сервер не ответил',
   didNotWork: 'Не получилось',
   listSeparator: ', ',
   labelled: '{{label}}: {{value}}',

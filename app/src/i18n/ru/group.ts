@@ -48,7 +48,6 @@ export const group = {
     publisher: 'Ваши посещения могут читать ответ\u00adственные, а другие участники — нет.',
   },
   members: 'Участники ({{count}})',
-  membersHint: 'Нажмите на участника, чтобы сменить роль или убрать его.',
   you: '{{name}} (вы)',
   namesake: {
     name: '{{name}} ({{number}})',

@@ -44,6 +44,7 @@ export const inbox = {
   note: 'Заметка, автор: {{name}}',
   forget: {
     title: '{{name}} просит удалить посещение',
+    keep: 'Оставить',
     action: 'Удалить посещение',
   },
   news: {

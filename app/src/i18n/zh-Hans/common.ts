@@ -12,6 +12,7 @@ export const common = {
   loading: '加载中',
   you: '你',
   formerMember: '前小组成员',
+  noAnswer: '服务器没有响应',
   didNotWork: '没有成功',
   listSeparator: '、',
   labelled: '{{label}}：{{value}}',

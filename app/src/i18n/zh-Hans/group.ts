@@ -46,7 +46,6 @@ export const group = {
     publisher: '监督能查看你的续访，其他成员不能。',
   },
   members: '成员（{{count}}）',
-  membersHint: '点一位成员，可以更改角色或移出小组。',
   you: '{{name}}（你）',
   namesake: {
     name: '{{name}}（{{number}}）',

@@ -34,6 +34,7 @@ export const inbox = {
   note: '{{name}}的留言',
   forget: {
     title: '{{name}}请你删除一个续访',
+    keep: '保留',
     action: '删除续访',
   },
   news: {

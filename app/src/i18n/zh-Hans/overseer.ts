@@ -43,7 +43,6 @@ export const overseer = {
   forget: {
     ask: '请{{name}}删除这个续访',
     note: '这个人要求不再保留资料，请删除相关续访。',
-    sent: '已向{{name}}发出请求。',
     asked: '已请{{name}}删除这个续访。',
   },
   list: {

@@ -17,6 +17,7 @@ import {RvGone} from '../../components/rv/RvGone';
 import {RvChoice} from '../../components/transfer/RvChoice';
 import {useAccount, useSession, useSnapshot} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
+import {useUndo} from '../../context/UndoContext';
 import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';
 import {isOverseer, nameOf, otherMembers} from '../../utils/people';
@@ -40,7 +41,9 @@ export function TransferFormScreen({navigation, route: {params}}: ScreenOf<'Tran
   const account = useAccount();
   const records = useSnapshot(snapshot => snapshot.records);
   const today = useToday();
-  const ownerId = rvId ? records.get(rvId)?.rv.ownerId : params.ownerId;
+  const {report} = useUndo();
+  const ownerId = (rvId ? records.get(rvId)?.rv.ownerId : params.ownerId) ?? null;
+  const suggesting = ownerId !== account.me.id;
   const [choosing, setChoosing] = useState(!rvId);
   const [min, max] = [addDays(today, 1), addDays(today, LIMITS.loanDays)];
 
@@ -70,11 +73,10 @@ export function TransferFormScreen({navigation, route: {params}}: ScreenOf<'Tran
       };
     },
     onSubmit: async values => {
-      const {rvIds, ...terms} = toInput(values);
-      await (rvIds.length === 1
-        ? online.proposeTransfer({rvId: rvIds[0]!, ...terms})
-        : online.proposeTransfers({rvIds, ...terms}));
-      if (rvId && rvIds.length === 1) {
+      const proposal = toInput(values);
+      await online.proposeTransfers(proposal);
+      report(t('transfer.sent.request', {name: nameOf(account, suggesting ? ownerId : proposal.toId)}));
+      if (rvId && proposal.rvIds.length === 1) {
         navigation.goBack();
       } else {
         navigation.popTo('Tabs', {screen: 'Inbox'});
@@ -94,7 +96,6 @@ export function TransferFormScreen({navigation, route: {params}}: ScreenOf<'Tran
     return <RvGone />;
   }
 
-  const suggesting = ownerId !== account.me.id;
   const title = t(suggesting ? 'transfer.form.suggestTitle' : 'transfer.title');
   const recipients = [...otherMembers(account), account.me]
     .filter(({id}) => id !== ownerId)

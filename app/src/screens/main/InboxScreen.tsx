@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy';
 import {useMemo, type ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {EmptyState} from '../../components/display/EmptyState';
@@ -6,27 +5,16 @@ import {Text} from '../../components/display/Text';
 import {InboxCard} from '../../components/inbox/InboxCard';
 import {TabScreen} from '../../components/layout/TabScreen';
 import {OncePulled} from '../../components/sync/OncePulled';
-import {useInboxItems, useMarkAsRead} from '../../context/InboxContext';
+import {useInboxItems} from '../../context/InboxContext';
+import {useMarkAsRead} from '../../hooks/useMarkAsRead';
 import {t} from '../../i18n';
-import {INBOX_SECTIONS, type InboxItem} from '../../services/inbox/item';
+import {underHeadings} from '../../services/inbox/sections';
 import {GAP} from '../../theme';
-
-type Line = InboxItem | {kind: 'heading'; key: InboxItem['section']};
-
-/** An introduction can wait for weeks, and must not bury a question. */
-const awaitsIntroduction = (item: InboxItem): boolean =>
-  item.kind === 'transfer' && item.transfers[0].state === 'accepted';
-
-const underHeadings = (items: InboxItem[]): Line[] =>
-  INBOX_SECTIONS.flatMap(key => {
-    const section = items.filter(item => item.section === key);
-    return section.length > 0 ? [{kind: 'heading', key}, ...sortBy(section, awaitsIntroduction)] : [];
-  });
 
 export function InboxScreen(): ReactElement {
   const items = useInboxItems();
   const fresh = useMarkAsRead(items);
-  const lines = useMemo(() => underHeadings(items), [items]);
+  const lines = useMemo(() => underHeadings(items, fresh), [items, fresh]);
   return (
     <TabScreen title={t('inbox.title')} scroll={false}>
       <FlatList

@@ -1,4 +1,3 @@
-import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import {introductionLacks, type Transfer} from '@rvt/rules';
 import {useState, type ReactElement} from 'react';
 import {Notice} from '../../components/display/Notice';
@@ -71,8 +70,6 @@ export function LogVisitScreen({navigation, route}: ScreenOf<'LogVisit'>): React
   const {record, gone} = useLastSeenRecord(rvId);
   // Read once, so a correction stays one even if another phone deletes the visit.
   const [visit] = useState(() => record?.visits.find(({id}) => id === visitId));
-  // The record and the Plan each show how an introduction went. Its card in the Inbox would only vanish.
-  const fromInbox = (): boolean => getFocusedRouteNameFromRoute(navigation.getState().routes.at(-2) ?? {}) === 'Inbox';
   return record ? (
     <VisitForm
       record={record}
@@ -80,7 +77,7 @@ export function LogVisitScreen({navigation, route}: ScreenOf<'LogVisit'>): React
       visit={visit}
       transfer={record.transfers.find(({id}) => id === transferId)}
       gone={gone}
-      onSaved={transferId && fromInbox() ? () => navigation.popTo('RvDetail', {rvId}) : navigation.goBack}
+      onSaved={navigation.goBack}
     />
   ) : (
     <RvGone />

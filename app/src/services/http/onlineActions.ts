@@ -1,4 +1,4 @@
-import type {KeptShares, Partner} from '@rvt/rules';
+import type {KeptShares, Partner, Transfer} from '@rvt/rules';
 import type {OnlineActions} from '../../types/services';
 import {whatIsFull} from '../sync/noRoom';
 import type {Syncer} from '../sync/scheduler';
@@ -24,6 +24,9 @@ export function createOnlineActions(call: Call, sync: Syncer): OnlineActions {
       // These refusals mean that the screen is out of date.
       if (isRefusal(error, 403, 404, 409)) {
         await sync.now();
+      } else {
+        // It may be only the reply that was lost.
+        void sync.now();
       }
       throw error;
     });
@@ -41,13 +44,15 @@ export function createOnlineActions(call: Call, sync: Syncer): OnlineActions {
     },
     leaveGroup: successorId => post('/groups/leave', {successorId}),
     confirmMembers: () => post('/groups/confirm', {}),
-    markRead: ids => call({method: 'POST', url: '/news/read', data: {ids}}),
+    markRead: data => call({method: 'POST', url: '/news/read', data}),
+    keepReturnVisit: rvId => post(`/rvs/${rvId}/keep`, {}),
     renewJoinCode: () => post('/groups/join-code', {}, 'id'),
     changeAreas: change => act({method: 'PATCH', url: '/groups/areas', data: change, expect: 'id'}),
     actOnMember: (userId, action) => post(`/groups/members/${userId}/${action}`, {}),
     proposeTransfer: proposal => post('/transfers', proposal, 'id'),
     actOnTransfer: (id, action) => post(`/transfers/${id}/${action}`, {}, 'id'),
-    proposeTransfers: proposal => post('/transfers/batch', proposal, 'transfers'),
+    proposeTransfers: async proposal =>
+      (await post<{transfers: Transfer[]}>('/transfers/batch', proposal, 'transfers')).transfers,
     actOnTransfers: (ids, action) => post(`/transfers/batch/${action}`, {ids}, 'transfers'),
     findPartners: async rvId =>
       (await ask<{partners: Partner[]}>({method: 'GET', url: `/rvs/${rvId}/partners`, expect: 'partners'})).partners,
