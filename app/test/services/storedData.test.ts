@@ -1,26 +1,16 @@
 /** The fixtures are a phone and a browser as release 1.0.0 left them. Later releases must go on opening them. */
-import {readFileSync} from 'node:fs';
 import {PROTOCOL, PROTOCOL_HEADER} from '@rvt/rules';
 import {clientFor, startTestServer} from '../../../server/test/support';
 import {explain} from '../../src/services/explain';
-import {Phone, answer, newEmail, noAnswer, signedInPhone, until} from './support/phone';
+import {Phone, answer, newEmail, signedInPhone, until} from './support/phone';
+import {byAlias, phoneWith, storeOf} from './support/stores';
 
 let server;
 beforeAll(async () => (server = await startTestServer()));
 afterAll(() => server.close());
 
-const fixtureText = name => readFileSync(new URL(`fixtures/${name}-1.0.0.json`, import.meta.url), 'utf8');
-const fixture = JSON.parse(fixtureText('phone'));
-
-const phoneWith = ({storage, keychain}, network = noAnswer) =>
-  Object.assign(new Phone({...server, url: 'https://visits.example.org'}), {
-    stored: new Map(Object.entries(storage).map(([key, value]) => [key, JSON.stringify(value)])),
-    secret: JSON.stringify(keychain),
-    network,
-  });
-
-const byAlias = ({snapshot}) =>
-  Object.fromEntries([...snapshot.records.values()].map(record => [record.rv.alias, record]));
+const fixture = storeOf('phone', '1.0.0');
+const browser = storeOf('browser', '1.0.0');
 
 const rosa = {
   locationText: 'Green door',
@@ -39,7 +29,7 @@ const rosa = {
 };
 
 test('a phone of release 1.0.0 opens whole, with no network', async () => {
-  const phone = await phoneWith(fixture).launch();
+  const phone = await phoneWith(server, fixture).launch();
   expect(phone.snapshot).toMatchObject({
     account: {
       me: {displayName: 'Dan', role: 'overseer', languages: ['en', 'es']},
@@ -73,7 +63,11 @@ test('a phone of release 1.0.0 opens whole, with no network', async () => {
 });
 
 test('today’s server takes its user’s records and its queue', async () => {
-  const phone = await phoneWith(fixture, (_route, send, request) => ((request.baseURL = server.url), send())).launch();
+  const phone = await phoneWith(
+    server,
+    fixture,
+    (_route, send, request) => ((request.baseURL = server.url), send()),
+  ).launch();
   await phone.sync();
   await until(phone.client, ({phase}) => phase === 'signedOut');
   await (await phone.signIn('dan@example.org')).sync();
@@ -88,7 +82,7 @@ test('today’s server takes its user’s records and its queue', async () => {
 });
 
 test('a browser of release 1.0.0 opens whole, with defaults for newer fields and no address in a key', async () => {
-  const phone = await phoneWith(JSON.parse(fixtureText('browser'))).launch();
+  const phone = await phoneWith(server, browser).launch();
   expect(phone.snapshot).toMatchObject({
     queue: [
       {fields: {alias: 'Thanh'}},
@@ -108,8 +102,8 @@ test('a browser of release 1.0.0 opens whole, with defaults for newer fields and
 });
 
 describe('the step to format 2', () => {
-  const hidden = JSON.parse(fixtureText('browser').replaceAll('dan@', 'ann@'));
-  const twoUsers = () => phoneWith({...fixture, storage: {...hidden.storage, ...fixture.storage}});
+  const hidden = JSON.parse(JSON.stringify(browser).replaceAll('dan@', 'ann@'));
+  const twoUsers = () => phoneWith(server, {...fixture, storage: {...hidden.storage, ...fixture.storage}});
   const size = phone => phone.everythingStored.length;
 
   /** All that is stored, with each folder named by its owner. */

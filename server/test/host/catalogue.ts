@@ -11,8 +11,9 @@ const CATALOGUE = `
   SELECT ROW('schema', nspname, ${rightsIn('nspacl')})::text AS line FROM schemas
   UNION ALL SELECT ROW('relation', oid::regclass, relkind, relrowsecurity, reloptions, ${rightsIn('relacl')},
     pg_get_viewdef(oid), pg_get_indexdef(oid))::text FROM relations
-  UNION ALL SELECT ROW('column', attrelid::regclass, attnum, attname, format_type(atttypid, atttypmod), attnotnull,
-    attidentity, attcollation::regcollation, pg_get_expr(adbin, adrelid), ${rightsIn('attacl')})::text
+  UNION ALL SELECT ROW('column', attrelid::regclass, rank() OVER (PARTITION BY attrelid ORDER BY attnum), attname,
+    format_type(atttypid, atttypmod), attnotnull, attidentity,
+    attcollation::regcollation, pg_get_expr(adbin, adrelid), ${rightsIn('attacl')})::text
   FROM pg_attribute LEFT JOIN pg_attrdef ON (adrelid, adnum) = (attrelid, attnum)
   WHERE attrelid IN (SELECT oid FROM relations) AND attnum > 0 AND NOT attisdropped
   UNION ALL SELECT ROW('type', oid::regtype, format_type(typbasetype, typtypmod), typdefault,

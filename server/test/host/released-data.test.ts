@@ -4,7 +4,7 @@ import path from 'node:path';
 import {jest} from '@jest/globals';
 import * as packageFiles from '../../src/package-files.ts';
 import {catalogueOf} from './catalogue.ts';
-import {describePostgres, scratchPaths} from './helpers.ts';
+import {describePostgres, scratchPaths, times} from './helpers.ts';
 
 const scratch = scratchPaths();
 
@@ -26,7 +26,8 @@ const {openDatabase} = await import('../../src/database/open.ts');
 const {create, write} = await import('../privacy/actions.ts');
 const {databaseOwnedBy, fixturesOf, HOSTED_ROLES, releases, runPostgresProgram, unpackFolder} =
   await import('../support/fixtures.ts');
-const {bearer, clock, openTestDatabase, queryAt, startCluster, startTestServer} = await import('../support/index.ts');
+const {bearer, clock, engines, openTestDatabase, queryAt, startCluster, startTestServer} =
+  await import('../support/index.ts');
 
 const byId = (_, value) => (value?.[0]?.id ? value.toSorted((a, b) => a.id.localeCompare(b.id)) : value);
 const sorted = (rows: object[]) => rows.map(row => JSON.stringify(row)).sort();
@@ -45,13 +46,28 @@ async function catalogueOfNew(database) {
   return catalogueOf(database.lookUp).finally(database.close);
 }
 
+const newCatalogues = {};
+let cluster;
+const open = (databaseUrl: string) => openDatabase({databaseUrl, dataDir: ''});
+const newUrl = () => databaseOwnedBy('tracker', cluster.url);
+
+beforeAll(async () => {
+  newCatalogues.embedded = await catalogueOfNew(await openTestDatabase('embedded'));
+  if (engines.includes('postgres')) {
+    cluster = await startCluster();
+    await queryAt(cluster.url, HOSTED_ROLES);
+    newCatalogues.postgres = await catalogueOfNew(await open(await newUrl()));
+  }
+});
+afterAll(() => cluster?.stop());
 afterEach(clock.reset);
 
 describe.each(releases())('what %s wrote', version => {
   const fixtures = fixturesOf(version);
   const phone = JSON.parse(readFileSync(fixtures.phone, 'utf8'), byId);
+  const {outsideBackups = {}} = JSON.parse(readFileSync(fixtures.phone, 'utf8'));
   const tables: Record<string, object[]> = {};
-  let header, newCatalogue;
+  let header;
 
   beforeAll(async () => {
     header = await verifyBackup(fixtures.backup);
@@ -62,7 +78,9 @@ describe.each(releases())('what %s wrote', version => {
 
   async function expectNothingLost(database) {
     await expectRows(database, tables);
-    expect(await catalogueOf(database.lookUp)).toEqual(newCatalogue);
+    expect(await catalogueOf(database.lookUp)).toEqual(
+      newCatalogues[database.pool.options.connectionString ? 'postgres' : 'embedded'],
+    );
     expect(await database.lookUp('SELECT FROM private.later')).toHaveLength(tables['public.users'].length);
     const holdersWithNoTenure = `SELECT id, holder_id FROM return_visits WHERE holder_id <> owner_id
       EXCEPT SELECT rv_id, user_id FROM private.tenures WHERE ended_at IS NULL`;
@@ -102,7 +120,17 @@ describe.each(releases())('what %s wrote', version => {
   }
 
   const expectToRestoreInto = database =>
-    expectToOpenWhole(database, () => restoreInto(database, fixtures.backup, header, {moved: true}));
+    expectToOpenWhole(database, async () => {
+      await restoreInto(database, fixtures.backup, header, {moved: true});
+      // The one row that a move adds.
+      await database.lookUp('DELETE FROM private.restores WHERE taken_at = $1', [header.takenAt]);
+    });
+
+  const expectToUpgrade = (database, processes: number) =>
+    expectToOpenWhole(database, async () => {
+      await Promise.all(times(processes, () => migrate(database)));
+      await expectRows(database, outsideBackups);
+    });
 
   test('has sessions and a loan, which a restore that is no move ends and pauses', async () => {
     const database = await openTestDatabase('embedded');
@@ -129,13 +157,11 @@ describe.each(releases())('what %s wrote', version => {
   });
 
   describe('on the embedded database', () => {
-    beforeAll(async () => void (newCatalogue = await catalogueOfNew(await openTestDatabase('embedded'))));
-
     test('its folder opens whole, and ends up like a new one', async () => {
       const dataDir = scratch();
       unpackFolder(fixtures.folder, dataDir);
       const database = await openDatabase({dataDir});
-      expect(await expectToOpenWhole(database, () => migrate(database))).toBe(phone.databaseId);
+      expect(await expectToUpgrade(database, 1)).toBe(phone.databaseId);
     });
 
     test('its backup restores whole', async () => {
@@ -144,22 +170,10 @@ describe.each(releases())('what %s wrote', version => {
   });
 
   describePostgres('on PostgreSQL, under an owner who is no superuser', () => {
-    let cluster;
-    const open = (databaseUrl: string) => openDatabase({databaseUrl, dataDir: ''});
-    const newUrl = () => databaseOwnedBy('tracker', cluster.url);
-
-    beforeAll(async () => {
-      cluster = await startCluster();
-      await queryAt(cluster.url, HOSTED_ROLES);
-      newCatalogue = await catalogueOfNew(await open(await newUrl()));
-    });
-    afterAll(() => cluster.stop());
-
     test('its dump opens whole when three processes start at once, and ends up like a new one', async () => {
       const url = await newUrl();
       runPostgresProgram('pg_restore', '--exit-on-error', '--dbname', url, fixtures.dump);
-      const database = await open(url);
-      await expectToOpenWhole(database, async () => void (await Promise.all([1, 2, 3].map(() => migrate(database)))));
+      await expectToUpgrade(await open(url), 3);
     });
 
     test('its backup restores whole', async () => {

@@ -1,17 +1,17 @@
 import {randomUUID} from 'node:crypto';
-import {readdirSync, readFileSync} from 'node:fs';
-import path from 'node:path';
+import {readFileSync} from 'node:fs';
 import {runInNewContext} from 'node:vm';
-import {clientFor, ROOT, rvIds, bearer, startCommand} from '../support/index.ts';
+import {exampleRequests, fixturesOf, releases} from '../support/fixtures.ts';
+import {clientFor, rvIds, bearer, startCommand} from '../support/index.ts';
 
-const FOLDER = path.join(ROOT, 'http');
 const REQUEST =
   /^(?<title>.+)\n(?:< \{%(?<before>.+)%\}\n)?(?<method>[A-Z]+) (?<url>\S+)\n(?<headers>(?:.+\n)*)(?<body>[^>]*)(?:> \{%(?<after>[^%]+))?/;
 
-const requests = readdirSync(FOLDER)
-  .filter(name => name.endsWith('.http'))
-  .flatMap(name => readFileSync(path.join(FOLDER, name), 'utf8').split(/^### /m).slice(1))
-  .map(text => REQUEST.exec(text).groups);
+const requestsIn = (file: string) =>
+  file
+    .split(/^### /m)
+    .slice(1)
+    .map(text => REQUEST.exec(text).groups);
 
 let demo, description;
 beforeAll(async () => {
@@ -30,7 +30,12 @@ test('the demo signs anyone in with 000000, and only its sample user has records
   expect(await rvIds(bearer(demo.url, other.body.accessToken))).toEqual([]);
 });
 
-test('every request in http/ works against the demo', async () => {
+test.each([
+  ['today’s', exampleRequests()],
+  ...releases().map(version => [`${version}’s`, readFileSync(fixturesOf(version).requests, 'utf8')]),
+])('every request in %s http/ works against the demo', async (_, file) => {
+  const requests = requestsIn(file.replaceAll('@example.net', `@${randomUUID()}.example.net`));
+  expect(requests.length).toBeGreaterThan(40);
   const variables = new Map([['baseUrl', demo.url]]);
   const dynamic = {$uuid: randomUUID, $isoTimestamp: () => new Date().toISOString()};
   const fill = text => text.replace(/\{\{(.+?)\}\}/g, (_, name) => dynamic[name]?.() ?? variables.get(name));
@@ -49,7 +54,9 @@ test('every request in http/ works against the demo', async () => {
 });
 
 test('every described route has a summary, and a request in http/', () => {
-  const shown = requests.map(({method, url}) => `${method} ${url.replace(/^\{\{baseUrl\}\}|\?.*/g, '')}`);
+  const shown = requestsIn(exampleRequests()).map(
+    ({method, url}) => `${method} ${url.replace(/^\{\{baseUrl\}\}|\?.*/g, '')}`,
+  );
   for (const [route, operations] of Object.entries(description.paths)) {
     for (const [method, {summary}] of Object.entries(operations)) {
       expect(summary).toBeTruthy();

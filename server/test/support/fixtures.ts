@@ -1,4 +1,4 @@
-/** What each release wrote, as scripts/write-server-fixtures.ts keeps it. */
+/** What each release wrote, as `npm run fixtures` keeps it. */
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readdirSync, readFileSync, realpathSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
@@ -14,9 +14,17 @@ export const fixturesOf = (version: string) => ({
   backup: path.join(FIXTURES, `${version}.backup`),
   folder: path.join(FIXTURES, `${version}.tar.br`),
   dump: path.join(FIXTURES, `${version}.pgdump`),
-  /** One signed-in phone's tokens, and what it pulled. */
+  /** One signed-in phone's tokens, what it pulled, and the rows that a backup leaves out. */
   phone: path.join(FIXTURES, `${version}.json`),
+  requests: path.join(FIXTURES, `${version}.http`),
 });
+
+/** Today's http/ folder, as one text. */
+export const exampleRequests = (): string =>
+  readdirSync(path.join(ROOT, 'http'))
+    .filter(name => name.endsWith('.http'))
+    .map(name => readFileSync(path.join(ROOT, 'http', name), 'utf8'))
+    .join('\n');
 
 /** The window spans the cluster's three databases, which are much alike. */
 export function packFolder(folder: string, file: string): void {
