@@ -51,7 +51,11 @@ const RULES = {
     value => listed(value).every(isPublicKey),
     'a public key from age-keygen (age1…), or several with commas between them',
   ],
-  SMTP_URL: [isUrl(/^smtps?:\/\/./), 'a URL like smtps://user:password@mail.example.org'],
+  SMTP_URL: [
+    // A bare sign would end the password early, and what is left may still read as a host and a port.
+    isUrl(/^smtps?:\/\/[^/?#]+\/?(\?\w[\w.]*=[^#]*)?$/),
+    'a URL like smtps://user:password@mail.example.org, with any # / ? in the password written as %23 %2F %3F',
+  ],
   MAIL_FROM: [value => /.@./.test(addressparser(value, {flatten: true})[0]?.address ?? ''), 'an email address'],
   SIGN_UP: [
     value => SIGN_UP_MODE.test(value) || listed(value).filter(Boolean).every(isEmail),

@@ -57,7 +57,7 @@ test('a signed-in phone opens whole, and sends what waited, for its hidden accou
   });
   expect(Object.keys(phone.session.preferences.getState()[KEPT_SHARES])).not.toEqual([]);
   const cora = {interest: 100, nextTopic: 'The Kingdom', notes: 'Speaks Polish', crossed: [{text: 'Works nights'}]};
-  expect(byAlias(phone)['Crossed Cora']).toMatchObject({rv: cora, transfers: [{state: 'suggested'}]});
+  expect(byAlias(phone)['Crossed Cora']).toMatchObject({rv: cora, transfers: [{state: 'proposed'}]});
 
   const {returnVisits, visits} = await syncAndAskAfresh(phone);
   expect(returnVisits.find(({alias}) => alias === 'Crossed Cora')).toMatchObject(cora);

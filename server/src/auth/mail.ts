@@ -16,6 +16,14 @@ export interface Mailer {
 
 const TIMEOUT_MS = 10_000;
 
+const CHECK_ADDRESS = 'Check the host and port in SMTP_URL: usually smtps:// with 465, or smtp:// with 587.';
+/** By nodemailer's error code. Any other is a failure to connect. */
+const ADVICE: Record<string, string> = {
+  EAUTH: 'The mail server refused the user or the password in SMTP_URL.',
+  EENVELOPE: 'The mail server refused MAIL_FROM, or the address that was typed.',
+  EMESSAGE: 'The mail server refused the message. Check that this account may send as MAIL_FROM.',
+};
+
 /** The language to write in, for a request's `Accept-Language`. */
 export function mailLanguage(header = ''): string {
   const wanted = header
@@ -47,7 +55,8 @@ export function createMailer(mail: Settings['mail'], log: Log): Mailer {
   const fail = (error: unknown): never => {
     // The mail server's own words are left out, since it may quote the message.
     const {code: kind, command, responseCode, message} = error as Record<string, string | undefined>;
-    log(`Mail failed: ${kind} at ${command}: ${responseCode ?? message?.replace(/\d{6}/g, '…')}`);
+    const answer = responseCode ?? message?.replace(/\d{6}/g, '…').trim();
+    log(`Mail failed (${kind} at ${command}: ${answer}). ${ADVICE[kind ?? ''] ?? CHECK_ADDRESS}`);
     throw new HttpError(503, 'mail_failed');
   };
   return {

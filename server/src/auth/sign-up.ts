@@ -37,9 +37,10 @@ export async function checkJoinCode(
 }
 
 export async function adviceOnFirstAccount(query: Query, {signUp}: Settings): Promise<string | undefined> {
-  const isShut = signUp !== 'open' && signUp.length === 0 && (await query('SELECT FROM users LIMIT 1')).length === 0;
-  return isShut
-    ? 'Nobody can sign in yet. Set SIGN_UP to your own email address and restart.\n' +
-        'Then sign in, create a group, and give its join code to the others.'
-    : undefined;
+  if (signUp === 'open' || (await query('SELECT FROM users LIMIT 1')).length > 0) {
+    return undefined;
+  }
+  return signUp.length === 0
+    ? 'Nobody can sign in yet. Set SIGN_UP to your own email address and restart.'
+    : `There are no accounts yet. Sign in as ${signUp.join(' or ')}, create a group, and invite the others.`;
 }

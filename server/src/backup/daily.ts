@@ -78,8 +78,19 @@ async function takeIfDue(database: Database, {folder, publicKeys}: BackupPlan, s
   return now;
 }
 
+/**
+ * The name from which backups are this database's own. Earlier ones may be all that is left of a lost database, in
+ * whose place the server has started afresh. A restored database takes them over.
+ */
+async function firstOwnName({lookUp}: Database): Promise<string> {
+  const [made] = await lookUp<{at: Date | null}>(
+    `SELECT min(run_on) AT TIME ZONE 'UTC' AS at FROM migrations.applied WHERE NOT EXISTS (SELECT FROM private.restores)`,
+  );
+  return made?.at ? nameAt(made.at) : '';
+}
+
 /** Removes only what has our kind of name and of content. Unless a fresh one is known of, the newest stays. */
-async function prune(folder: string, hasFresh: boolean): Promise<void> {
+async function prune(folder: string, firstOwn: string, hasFresh: boolean): Promise<void> {
   const backups: string[] = [];
   for (const entry of await readdir(folder, {withFileTypes: true}).catch(() => [])) {
     const ours = entry.isFile() && OUR_NAME.exec(entry.name);
@@ -91,7 +102,7 @@ async function prune(folder: string, hasFresh: boolean): Promise<void> {
   }
   const oldestKept = nameAt(Date.now() - KEPT_MS);
   for (const name of backups.sort().slice(0, hasFresh ? undefined : -1)) {
-    if (name < oldestKept) {
+    if (name >= firstOwn && name < oldestKept) {
       await rm(path.join(folder, name), {force: true});
     }
   }
@@ -114,7 +125,7 @@ export async function keepBackups(
       try {
         latest = await takeIfDue(database, plan, signal);
       } finally {
-        await prune(plan.folder, latest !== undefined);
+        await prune(plan.folder, await firstOwnName(database), latest !== undefined);
       }
     });
   } catch (error) {

@@ -6,6 +6,7 @@ import {openDatabase} from '../database/open.ts';
 import type {Query} from '../database/transactions.ts';
 import {OperatorError} from '../operator-error.ts';
 import type {Storage} from '../settings.ts';
+import {describeGroups} from './accounts.ts';
 import type {SecretKey} from './encryption.ts';
 import {tablesToCopy, type Header} from './format.ts';
 import {readBatches, verifyBackup, type Verified} from './read.ts';
@@ -79,7 +80,7 @@ export const restoreInto = (
   file: string,
   {migrations, takenAt, counted}: Header,
   {moved = false, secretKeys}: Restoring = {},
-): Promise<void> =>
+): Promise<unknown> =>
   migrate(database, {
     migrations,
     async work(query) {
@@ -98,12 +99,20 @@ export const restoreInto = (
     finish: query => followRestore(query, takenAt, moved),
   });
 
-export async function restore(storage: Storage, file: string, options: Restoring = {}): Promise<Verified> {
+export async function restore(
+  storage: Storage,
+  file: string,
+  options: Restoring = {},
+): Promise<Verified & {groups: string[]}> {
   const header = await verifyBackup(file, options.secretKeys);
   if (!areKnownMigrations(header.migrations)) {
     throw new OperatorError(`${file} was written by a later version of this program. Install that version.`);
   }
   const database = await openDatabase(storage);
-  await restoreInto(database, file, header, options).finally(database.close);
-  return header;
+  try {
+    await restoreInto(database, file, header, options);
+    return {...header, groups: await describeGroups(database.lookUp)};
+  } finally {
+    await database.close();
+  }
 }

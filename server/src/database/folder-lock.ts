@@ -59,7 +59,9 @@ async function claim(dataDir: string): Promise<FolderLock> {
   const holder = await reachHolder(dataDir);
   if (holder) {
     holder.destroy();
-    throw new OperatorError(`Another server is already using ${dataDir}. Stop it, or set another DATA_DIR.`);
+    throw new OperatorError(
+      `Another server is already using ${dataDir}. Stop it first: one process at a time can open that folder.`,
+    );
   }
   const socketFile = path.join(dataDir, SOCKET);
   await rm(socketFile, {force: true});

@@ -39,20 +39,22 @@ async function applyMigrations(query: Query, files: SqlFile[]): Promise<void> {
   }
 }
 
-async function bringUpToDate(query: Query, stopover?: Stopover): Promise<void> {
+async function bringUpToDate(query: Query, stopover?: Stopover): Promise<string | undefined> {
   await query(TAKE_TURN);
   const applied = await appliedMigrations(query);
   const installed = await installedLogic(query);
-  if (
-    !areKnownMigrations(applied) ||
-    (installed && installed.version.localeCompare(VERSION, 'en', {numeric: true}) > 0)
-  ) {
-    throw new OperatorError('The database was written by a later version of this program. Install that version.');
+  const written = installed?.version ?? (applied.length > 0 ? '1.0.0' : VERSION);
+  const isLater = written.localeCompare(VERSION, 'en', {numeric: true}) > 0;
+  if (isLater || !areKnownMigrations(applied)) {
+    const which = isLater ? `, ${written}` : '';
+    throw new OperatorError(
+      `The database was written by a later version of this program${which}. Install that version.`,
+    );
   }
   const pending = migrationFiles().filter(({name}) => !applied.includes(name));
   const schema = schemaFiles();
   if (pending.length === 0 && installed?.checksum === checksumOf(schema) && !stopover) {
-    return;
+    return undefined;
   }
 
   if (installed) {
@@ -67,12 +69,16 @@ async function bringUpToDate(query: Query, stopover?: Stopover): Promise<void> {
   );
   await installLogic(query, schema);
   await stopover?.finish?.(query);
+  return written === VERSION ? undefined : written;
 }
 
-/** Drops the logic, migrates the tables and applies today's logic, all or nothing. A second process waits its turn. */
-export async function migrate(database: Database, stopover?: Stopover): Promise<void> {
+/**
+ * Drops the logic, migrates the tables and applies today's logic, all or nothing. A second process waits its turn.
+ * Gives the version that it upgraded from, if any.
+ */
+export async function migrate(database: Database, stopover?: Stopover): Promise<string | undefined> {
   try {
-    await database.unrestricted(query => bringUpToDate(query, stopover));
+    return await database.unrestricted(query => bringUpToDate(query, stopover));
   } catch (error) {
     if (error instanceof OperatorError) {
       throw error;

@@ -1,4 +1,4 @@
-import {existsSync} from 'node:fs';
+import {existsSync, statSync} from 'node:fs';
 import path from 'node:path';
 import {OperatorError} from '../operator-error.ts';
 import type {Storage} from '../settings.ts';
@@ -14,7 +14,7 @@ export interface OpenDatabase extends Database {
 
 const folderIn = (dataDir: string): string => path.join(dataDir, 'database');
 
-export const hasEmbeddedDatabase = (dataDir: string): boolean => existsSync(folderIn(dataDir));
+const hasEmbeddedDatabase = (dataDir: string): boolean => existsSync(folderIn(dataDir));
 
 function requireRoomToOpen(dataDir: string): void {
   const [least, advised] = hasEmbeddedDatabase(dataDir) ? [1, 50] : [45, 100];
@@ -22,6 +22,14 @@ function requireRoomToOpen(dataDir: string): void {
   diskOf(dataDir).canSpare(0);
   if (freeBytes(dataDir) < least * MEGABYTE) {
     throw new OperatorError(`The disk of ${dataDir} is full. Free ${advised} MB on it, and try again.`);
+  }
+}
+
+/** Root can open anyone's database, and would leave files in it that its server cannot. */
+function requireOwner(dataDir: string): void {
+  const {uid} = statSync(folderIn(dataDir));
+  if (process.getuid?.() === 0 && uid !== 0) {
+    throw new OperatorError(`The database in ${dataDir} belongs to the user with id ${uid}. Run this as that user.`);
   }
 }
 
@@ -37,6 +45,7 @@ export async function openDatabase({databaseUrl, dataDir}: Storage): Promise<Ope
     return openPostgres(databaseUrl);
   }
   if (hasEmbeddedDatabase(dataDir)) {
+    requireOwner(dataDir);
     requireRoomToOpen(dataDir);
   }
   const lock = await lockFolder(dataDir);

@@ -1,7 +1,10 @@
-import {readdirSync, writeFileSync} from 'node:fs';
+import {chownSync, mkdirSync, readdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
+import {jest} from '@jest/globals';
 import {generateIdentity, identityToRecipient} from 'age-encryption';
+import {openDatabase} from '../../src/database/open.ts';
 import {bearer, runCommand, rvIds, saveRv, startCommand} from '../support/index.ts';
+import {startMailServer} from '../support/mailbox.ts';
 import {scratchPaths} from './helpers.ts';
 
 const scratch = scratchPaths();
@@ -16,12 +19,21 @@ test('--help and --version work whatever the settings', async () => {
 test.each([
   [['serv'], {}, 'Unknown command "serv"'],
   [['--port=80'], {}, 'Unknown option "port"'],
-  [['backup'], {}, 'Name one file'],
+  [['backup'], {}, 'Usage: return-visit-tracker backup FILE'],
   [[], {PORT: 'eighty'}, 'PORT must be'],
   [[], {BACKUP_PUBLIC_KEY: 'age1mistyped'}, 'BACKUP_PUBLIC_KEY must be'],
   [[], {DATA_DIR: 'package.json'}, 'DATA_DIR cannot be used'],
 ])('%j with %j stops with one line', async (args, env, cause) => {
   expect(await runCommand(args, env)).toEqual(oneLine(cause));
+});
+
+test('root is kept out of another user’s database', async () => {
+  const dataDir = scratch();
+  mkdirSync(path.join(dataDir, 'database'), {recursive: true});
+  chownSync(path.join(dataDir, 'database'), process.getuid() || 1000, -1);
+  const asRoot = jest.spyOn(process, 'getuid').mockReturnValue(0);
+  await expect(openDatabase({dataDir}).finally(() => asRoot.mockRestore())).rejects.toThrow('Run this as that user');
+  expect(readdirSync(dataDir)).toEqual(['database']);
 });
 
 describe('a server on the embedded database', () => {
@@ -69,10 +81,13 @@ describe('a server on the embedded database', () => {
     expect(await runCommand(['backup', file], env)).toEqual(oneLine('exists and is not a backup'));
   });
 
-  test('stops cleanly on SIGTERM, and comes back with its records and sessions', async () => {
+  test('stops cleanly on SIGTERM, comes back with its records and sessions, and tries its mail at once', async () => {
     const id = await saveRv(ann());
     expect(await server.stop('SIGTERM')).toMatchObject({status: 0, stderr: ''});
-    server = await startCommand(env);
+    const mail = await startMailServer();
+    mail.conduct.refuses = 'login';
+    server = await startCommand({...env, ...mail.env});
+    expect(await server.printed('(Mail failed.*)').finally(mail.close)).toContain('the password in SMTP_URL');
     expect(await rvIds(ann())).toContain(id);
   });
 

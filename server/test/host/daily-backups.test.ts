@@ -14,10 +14,12 @@ onEachEngine(world => {
   const hourly = (database = world.server().database, to = folder) =>
     keepBackups(database, {folder: to, publicKeys: []}, line => logs.push(line), new AbortController().signal);
   const days = () => readdirSync(folder).map(name => name.slice(0, 10));
+  const madeOn = (day: string) => world.sql('UPDATE migrations.applied SET run_on = $1', [day]);
 
   beforeEach(async () => {
     [folder, logs] = [scratch(), []];
     await world.sql('UPDATE private.backups SET taken_at = NULL, failing_from = NULL');
+    await madeOn('2019-01-01');
     clock.set('2030-03-01T09:00Z');
   });
   afterEach(clock.reset);
@@ -46,6 +48,19 @@ onEachEngine(world => {
     clock.advance(30 * DAY);
     await hourly();
     expect(readdirSync(folder)).toEqual([others[0], expect.stringMatching(/^2030-03-31/), others[1]]);
+  });
+
+  test('a database that starts afresh leaves the backups of a lost one, and a restored one takes them over', async () => {
+    await hourly();
+    await madeOn('2030-03-10');
+    for (const day of ['2030-03-10', '2030-03-20']) {
+      clock.set(`${day}T09:00Z`);
+      await hourly();
+    }
+    expect(days()).toEqual(['2030-03-01', '2030-03-20']);
+    await world.sql('INSERT INTO private.restores (taken_at, moved) VALUES (now(), false)');
+    await hourly();
+    expect(days()).toEqual(['2030-03-20']);
   });
 
   test('while backups fail the last one stays, and only the admin learns of it', async () => {

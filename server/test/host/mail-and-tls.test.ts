@@ -91,7 +91,7 @@ describe('behind a proxy', () => {
     smtp.conduct.refuses = 'mail';
     for (let tries = 0; tries < 6; tries++) {
       expect(await ask()).toMatchObject({status: 503, body: {error: {code: 'mail_failed'}}});
-      expect(server.logs.at(-1)).toBe('Mail failed: EMESSAGE at DATA: 450');
+      expect(server.logs.at(-1)).toMatch(/^Mail failed \(EMESSAGE at DATA: 450\)\. \D+MAIL_FROM\.$/);
     }
     expect((await server.anonymous.post('/auth/verify', {email, code})).status).toBe(200);
   });

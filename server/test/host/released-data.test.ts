@@ -29,7 +29,8 @@ const {databaseOwnedBy, fixturesOf, HOSTED_ROLES, releases, runPostgresProgram, 
 const {bearer, clock, engines, openTestDatabase, queryAt, startCluster, startTestServer} =
   await import('../support/index.ts');
 
-const byId = (_, value) => (value?.[0]?.id ? value.toSorted((a, b) => a.id.localeCompare(b.id)) : value);
+const byId = (_, value) =>
+  typeof value?.[0]?.id === 'string' ? value.toSorted((a, b) => a.id.localeCompare(b.id)) : value;
 const sorted = (rows: object[]) => rows.map(row => JSON.stringify(row)).sort();
 
 /** A table that has since gained columns is compared in those that it had. */
@@ -65,7 +66,7 @@ afterEach(clock.reset);
 describe.each(releases())('what %s wrote', version => {
   const fixtures = fixturesOf(version);
   const phone = JSON.parse(readFileSync(fixtures.phone, 'utf8'), byId);
-  const {outsideBackups = {}} = JSON.parse(readFileSync(fixtures.phone, 'utf8'));
+  const {outsideBackups = {}} = phone;
   const tables: Record<string, object[]> = {};
   let header;
 
@@ -128,7 +129,8 @@ describe.each(releases())('what %s wrote', version => {
 
   const expectToUpgrade = (database, processes: number) =>
     expectToOpenWhole(database, async () => {
-      await Promise.all(times(processes, () => migrate(database)));
+      const formerVersions = await Promise.all(times(processes, () => migrate(database)));
+      expect(formerVersions.filter(Boolean)).toEqual(version === packageFiles.VERSION ? [] : [version]);
       await expectRows(database, outsideBackups);
     });
 

@@ -87,6 +87,6 @@ describe.each(engines)('on the %s database', engine => {
 
   test('the logic of a later version is not replaced, even when its tables are the same', async () => {
     await database.lookUp(`UPDATE migrations.logic SET version = '10.0.0', checksum = 'other'`);
-    await expect(migrate(database)).rejects.toThrow('later version');
+    await expect(migrate(database)).rejects.toThrow('later version of this program, 10.0.0');
   });
 });

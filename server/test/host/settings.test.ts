@@ -23,6 +23,7 @@ test.each([
   [{HOST: 'localhost:3000'}, /^HOST must be/],
   [{DATABASE_URL: 'mysql://me:hunter2@db/x'}, /^DATABASE_URL must be/],
   [{...MAIL, SMTP_URL: 'me:hunter2@mail.example.org'}, /^SMTP_URL must be/],
+  ...[...'#/?'].map(sign => [{...MAIL, SMTP_URL: `smtps://me:25${sign}hunter2@mail.example.org`}, /written as %23/]),
   [{...MAIL, MAIL_FROM: ''}, /^MAIL_FROM must be set/],
   [{...MAIL, MAIL_FROM: 'Tracker'}, /^MAIL_FROM must be an email/],
   [{TLS_CERT_FILE: 'package.json'}, /^TLS_KEY_FILE must be set/],
@@ -47,6 +48,7 @@ test.each([
 
 test.each([
   [MAIL, {signUp: []}],
+  [{...MAIL, SMTP_URL: 'smtp://me@example.org:a%23b@mail.example.org:587/?name=a.example.org'}, {signUp: []}],
   [{SIGN_UP: 'invitation'}, {signUp: []}],
   [{...MAIL, SIGN_UP: 'Open'}, {signUp: 'open'}],
   [{SIGN_UP: 'Ann@Example.org\u200e, ben@example.org,'}, {signUp: ['ann@example.org', 'ben@example.org']}],

@@ -36,7 +36,11 @@ beforeEach(() => {
 afterAll(clock.reset);
 
 test('a server that nobody can get into says how to let the first person in', async () => {
-  expect([...adviceWhenEmpty, await advice()]).toEqual([expect.stringContaining('Set SIGN_UP'), undefined, undefined]);
+  expect([...adviceWhenEmpty, await advice()]).toEqual([
+    expect.stringContaining('Set SIGN_UP'),
+    expect.stringContaining(`Sign in as ${ANN}`),
+    undefined,
+  ]);
   expect((await network.get('/config')).body).toMatchObject({byInvitation: true});
 });
 

@@ -19,11 +19,12 @@ export const fixturesOf = (version: string) => ({
   requests: path.join(FIXTURES, `${version}.http`),
 });
 
-/** Today's http/ folder, as one text. */
+/** The requests of today's http/ folder, as one text. */
 export const exampleRequests = (): string =>
   readdirSync(path.join(ROOT, 'http'))
     .filter(name => name.endsWith('.http'))
     .map(name => readFileSync(path.join(ROOT, 'http', name), 'utf8'))
+    .map(text => text.slice(text.indexOf('### ')))
     .join('\n');
 
 /** The window spans the cluster's three databases, which are much alike. */

@@ -1,22 +1,16 @@
 import {once} from 'node:events';
 import {DEMO_SIGN_IN} from '@rvt/rules';
-import {adviceOnFirstAccount} from './auth/sign-up.ts';
-import {backUp, backupListener} from './backup/save.ts';
-import type {BackupPlan} from './backup/daily.ts';
-import type {Database} from './database/database.ts';
-import {migrate} from './database/migrate.ts';
-import {openDatabase} from './database/open.ts';
-import {seedDemo} from './demo/index.ts';
-import {WEB_DIR} from './package-files.ts';
-import {startServer} from './server.ts';
-import {
-  readBackupKeys,
-  readBackupPlan,
-  readDemoSettings,
-  readSettings,
-  readStorage,
-  type Settings,
-} from './settings.ts';
+import {createMailer} from '../auth/mail.ts';
+import {adviceOnFirstAccount} from '../auth/sign-up.ts';
+import {backupListener} from '../backup/save.ts';
+import type {BackupPlan} from '../backup/daily.ts';
+import type {Database} from '../database/database.ts';
+import {migrate} from '../database/migrate.ts';
+import {openDatabase} from '../database/open.ts';
+import {seedDemo} from '../demo/index.ts';
+import {VERSION, WEB_DIR} from '../package-files.ts';
+import {startServer} from '../server.ts';
+import {readBackupPlan, readDemoSettings, readSettings, readStorage, type Settings} from '../settings.ts';
 
 const log = console.log;
 
@@ -39,6 +33,10 @@ async function serveUntil(
   const server = await startServer({settings, database, backups, log, webDir: WEB_DIR});
   const advice = await adviceOnFirstAccount(database.lookUp, settings);
   log([`Return Visit Tracker is running at ${server.url}`, note, advice].filter(Boolean).join('\n'));
+  // A wrong mail setting shows in the log now, and not only when someone waits for a code.
+  createMailer(settings.mail, log)
+    .reach()
+    .catch(() => {});
   await stop;
   await server.stop();
 }
@@ -50,7 +48,10 @@ export async function serve(): Promise<void> {
   const stop = stopRequested();
   const database = await openDatabase(storage);
   try {
-    await migrate(database);
+    const former = await migrate(database);
+    if (former) {
+      log(`Upgraded the database from ${former} to ${VERSION}.`);
+    }
     database.lock?.answerWith(backupListener(database, log));
     const place = storage.databaseUrl ? 'the database at DATABASE_URL' : storage.dataDir;
     const codes = settings.mail ? 'sent by email' : 'printed here, since SMTP_URL is not set';
@@ -67,7 +68,7 @@ export async function serve(): Promise<void> {
 export async function demo(): Promise<void> {
   const settings = readDemoSettings(process.env, DEMO_SIGN_IN.email);
   const stop = stopRequested();
-  const {openInMemory} = await import('./database/embedded.ts');
+  const {openInMemory} = await import('../database/embedded.ts');
   const database = await openInMemory();
   try {
     await migrate(database);
@@ -77,14 +78,4 @@ export async function demo(): Promise<void> {
   } finally {
     await database.close();
   }
-}
-
-export async function backupTo(file: string): Promise<void> {
-  const publicKeys = readBackupKeys(process.env);
-  await backUp(readStorage(process.env), file, publicKeys);
-  log(
-    publicKeys.length > 0
-      ? `Saved an encrypted backup to ${file}.`
-      : `Saved a backup to ${file}. It holds everyone's records unencrypted, so keep it private.`,
-  );
 }
