@@ -13,7 +13,7 @@ import {
 import type {FastifyInstance} from 'fastify';
 import Joi from 'joi';
 import {HttpError} from '../http/errors.ts';
-import {callThenRead, readRecord} from './records.ts';
+import {callThenEnd, callThenRead, readRecord} from './records.ts';
 
 const SUMMARIES: Record<MemberAction, string> = {
   approve: 'Let in someone who asked to join',
@@ -83,20 +83,14 @@ export async function groupRoutes(app: FastifyInstance): Promise<void> {
         body: Joi.object({successorId: values.uuid.allow(null)}),
       },
     },
-    async ({asMember, body}, reply) => {
-      await asMember(query => query('SELECT app.leave_group($1)', [body.successorId]));
-      return reply.code(204).send();
-    },
+    async ({body}, reply) => callThenEnd(reply, 'app.leave_group($1)', [body.successorId]),
   );
 
   for (const action of MEMBER_ACTIONS) {
     app.post<{Params: {userId: string}}>(
       `/groups/members/:userId/${action}`,
       {schema: {summary: SUMMARIES[action], params: Joi.object({userId: values.uuid.required()})}},
-      async ({asMember, params}, reply) => {
-        await asMember(query => query('SELECT app.act_on_member($1, $2)', [params.userId, action]));
-        return reply.code(204).send();
-      },
+      async ({params}, reply) => callThenEnd(reply, 'app.act_on_member($1, $2)', [params.userId, action]),
     );
   }
 }

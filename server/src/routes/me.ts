@@ -2,7 +2,7 @@ import {values, type User} from '@rvt/rules';
 import type {FastifyInstance} from 'fastify';
 import Joi from 'joi';
 import type {Query} from '../database/transactions.ts';
-import {readRecord} from './records.ts';
+import {callThenEnd, readRecord} from './records.ts';
 
 export const readMe = (query: Query): Promise<User> => readRecord(query, 'users');
 
@@ -18,9 +18,7 @@ export async function meRoutes(app: FastifyInstance): Promise<void> {
         }),
       },
     },
-    async ({asMember, query: {cancelTransfers, successorId}}, reply) => {
-      await asMember(query => query('SELECT app.delete_account($1, $2)', [cancelTransfers, successorId || null]));
-      return reply.code(204).send();
-    },
+    async ({query: {cancelTransfers, successorId}}, reply) =>
+      callThenEnd(reply, 'app.delete_account($1, $2)', [cancelTransfers, successorId || null]),
   );
 }

@@ -1,6 +1,7 @@
 import {FIGURES, LIMITS, type Share, type Uncounted} from '@rvt/rules';
 import type {FastifyInstance} from 'fastify';
 import Joi from 'joi';
+import {callThenEnd} from './records.ts';
 
 const uncounted = Joi.object({
   keys: Joi.array().max(LIMITS.changesPerBatch).items(Joi.string().hex().length(12)).required(),
@@ -21,9 +22,7 @@ export async function monthRoutes(app: FastifyInstance): Promise<void> {
   app.post<{Body: Uncounted}>(
     '/me/shares/drop',
     {schema: {summary: 'Stop counting some of them', body: uncounted}},
-    async ({asMember, body: {keys, month = null, figure = null}}, reply) => {
-      await asMember(query => query('SELECT app.stop_counting($1, $2, $3)', [keys, month, figure]));
-      return reply.code(204).send();
-    },
+    async ({body: {keys, month = null, figure = null}}, reply) =>
+      callThenEnd(reply, 'app.stop_counting($1, $2, $3)', [keys, month, figure]),
   );
 }

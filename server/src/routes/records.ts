@@ -1,4 +1,5 @@
 import {values, type Group, type PartnerRequest, type ReturnVisit, type Transfer, type User} from '@rvt/rules';
+import type {FastifyReply} from 'fastify';
 import Joi from 'joi';
 import type {Query, Transaction} from '../database/transactions.ts';
 
@@ -38,4 +39,10 @@ export function callThenRead<V extends keyof Views>(
     const [written] = await query<{id: string}>(`SELECT ${call} AS id`, args);
     return readRecord(query, view, written?.id);
   });
+}
+
+/** Calls a SQL function that writes, and answers with 204. */
+export async function callThenEnd(reply: FastifyReply, call: string, args?: unknown[]): Promise<FastifyReply> {
+  await reply.request.asMember(query => query(`SELECT ${call}`, args));
+  return reply.code(204).send();
 }

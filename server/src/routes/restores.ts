@@ -1,6 +1,7 @@
 import {LIMITS, values, type Restore} from '@rvt/rules';
 import type {FastifyInstance} from 'fastify';
 import Joi from 'joi';
+import {callThenEnd} from './records.ts';
 
 const claim = Joi.object({ids: Joi.array().max(LIMITS.changesPerBatch).items(values.uuid).required()});
 
@@ -9,10 +10,9 @@ export async function restoreRoutes(app: FastifyInstance): Promise<void> {
     restores: await asMember(query => query<Restore>('SELECT * FROM app.restores()')),
   }));
 
-  app.post('/groups/confirm', {schema: {summary: 'Confirm the members after a restore'}}, async ({asMember}, reply) => {
-    await asMember(query => query('SELECT app.confirm_members()'));
-    return reply.code(204).send();
-  });
+  app.post('/groups/confirm', {schema: {summary: 'Confirm the members after a restore'}}, async (_request, reply) =>
+    callThenEnd(reply, 'app.confirm_members()'),
+  );
 
   app.post<{Body: {ids: string[]}}>(
     '/visits/claim',

@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import {byId, readRecord, type ById} from './records.ts';
+import {byId, callThenEnd, readRecord, type ById} from './records.ts';
 
 export async function returnVisitRoutes(app: FastifyInstance): Promise<void> {
   app.get<ById>('/rvs/:id', {schema: {summary: 'One return visit', params: byId}}, async ({asMember, params}) =>
@@ -9,10 +9,7 @@ export async function returnVisitRoutes(app: FastifyInstance): Promise<void> {
   app.post<ById>(
     '/rvs/:id/keep',
     {schema: {summary: "Decline an overseer's request to delete my return visit", params: byId}},
-    async ({asMember, params}, reply) => {
-      await asMember(query => query('SELECT app.keep_return_visit($1)', [params.id]));
-      return reply.code(204).send();
-    },
+    async ({params}, reply) => callThenEnd(reply, 'app.keep_return_visit($1)', [params.id]),
   );
 
   app.delete<ById>(
