@@ -14,8 +14,8 @@ export const addDays = (day: Day, days: number): Day =>
   dayOf(new Date((dayNumber(day) + days) * MS_PER_DAY).toISOString());
 
 export function isDay(text: string): boolean {
-  // Date.parse rolls 30 February into March, so the date must survive a round trip.
-  return /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && !Number.isNaN(dayNumber(text)) && addDays(text, 0) === text;
+  // Date.parse rolls 30 February into March, so the day of the month must survive it.
+  return /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
 }
 
 export const isWallClock = (text: string): boolean =>

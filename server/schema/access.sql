@@ -420,7 +420,7 @@ GRANT EXECUTE ON FUNCTION
   app.is_offered, app.sees_transfer, app.sees_transfer_to_another, app.is_invited, app.is_told,
   app.pull, app.read_page, app.rows_under, app.range_of, app.priority_of,
   app.set_areas, app.act_on_transfers, app.mark_read, app.alert_message,
-  app.push, app.apply_set, app.write, app.each, app.is_later, app.winning_fields,
+  app.push, app.changes_in, app.apply_set, app.write, app.each, app.is_later, app.stamps_of, app.winning_fields,
   app.fingerprint, app.unsettled, app.crossed_after, app.is_news, app.is_asked_about_since
 TO rv_member;
 GRANT SELECT ON app.wire_groups, app.wire_transfers, app.wire_partner_requests, app.wire_news TO rv_member;

@@ -31,13 +31,13 @@ BEGIN
   RETURN OLD;
 END $$;
 
+-- Its triggers are named to run first. Another refusal ahead of it would tell a deleted id from a hidden one.
 CREATE FUNCTION private.refuse_deleted() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-  IF EXISTS (SELECT FROM private.deleted_ids WHERE id = NEW.id AND table_name = TG_TABLE_NAME) THEN
-    PERFORM app.refuse_unseen();
-  END IF;
-  RETURN NEW;
+  PERFORM app.refuse_unseen() FROM private.deleted_ids
+  WHERE id = ANY (ARRAY(SELECT id FROM written)) AND table_name = TG_TABLE_NAME;
+  RETURN NULL;
 END $$;
 
 -- False for a row that goes along with its parent. Depth alone could be faked with a trigger on a temporary table.

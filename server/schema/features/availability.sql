@@ -8,7 +8,7 @@ BEGIN
   RETURN NULL;
 END $$;
 
-CREATE TRIGGER refuse_deleted BEFORE INSERT ON availability_slots FOR EACH ROW
+CREATE TRIGGER admit AFTER INSERT ON availability_slots REFERENCING NEW TABLE AS written
 EXECUTE FUNCTION private.refuse_deleted();
 CREATE TRIGGER keep_deleted BEFORE DELETE ON availability_slots FOR EACH ROW
 WHEN (app.is_direct_write()) EXECUTE FUNCTION private.keep_deleted();

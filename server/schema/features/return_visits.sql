@@ -5,18 +5,6 @@ DECLARE
   owner users;
   zone text;
 BEGIN
-  -- The job's timetable is nothing that a phone holds.
-  IF NEW.review_at IS DISTINCT FROM OLD.review_at AND NEW.status = OLD.status THEN
-    RETURN NEW;
-  END IF;
-  NEW.revision := app.new_revision();
-  NEW.changed_at := app.now();
-  IF (NEW.owner_id, NEW.holder_id, NEW.group_id, NEW.archived, NEW.last_met_at, NEW.created_on)
-    IS NOT DISTINCT FROM (OLD.owner_id, OLD.holder_id, OLD.group_id, OLD.archived, OLD.last_met_at, OLD.created_on)
-  THEN
-    RETURN NEW;
-  END IF;
-
   SELECT * INTO owner FROM users WHERE id = NEW.owner_id;
   zone := private.zone_of(owner);
   NEW.holder_id := coalesce(NEW.holder_id, NEW.owner_id);
@@ -27,9 +15,18 @@ BEGIN
   RETURN NEW;
 END $$;
 
-CREATE TRIGGER derive BEFORE INSERT OR UPDATE ON return_visits FOR EACH ROW
-EXECUTE FUNCTION private.derive_return_visit();
-CREATE TRIGGER refuse_deleted BEFORE INSERT ON return_visits FOR EACH ROW
+CREATE TRIGGER derive BEFORE INSERT ON return_visits FOR EACH ROW EXECUTE FUNCTION private.derive_return_visit();
+CREATE TRIGGER derive_again BEFORE UPDATE OF owner_id, holder_id, group_id, archived, last_met_at, created_on
+ON return_visits FOR EACH ROW WHEN (
+  (NEW.owner_id, NEW.holder_id, NEW.group_id, NEW.archived, NEW.last_met_at, NEW.created_on)
+  IS DISTINCT FROM (OLD.owner_id, OLD.holder_id, OLD.group_id, OLD.archived, OLD.last_met_at, OLD.created_on)
+) EXECUTE FUNCTION private.derive_return_visit();
+-- For a write that has drawn no revision itself. The job's timetable is nothing that a phone holds.
+-- Triggers run by name, and this one must see the row before it is derived.
+CREATE TRIGGER begin_revision BEFORE UPDATE ON return_visits FOR EACH ROW
+WHEN (NEW.revision = OLD.revision AND (NEW.review_at IS NOT DISTINCT FROM OLD.review_at OR NEW.status <> OLD.status))
+EXECUTE FUNCTION private.draw_revision();
+CREATE TRIGGER admit AFTER INSERT ON return_visits REFERENCING NEW TABLE AS written
 EXECUTE FUNCTION private.refuse_deleted();
 CREATE TRIGGER keep_deleted BEFORE DELETE ON return_visits FOR EACH ROW
 WHEN (app.is_direct_write()) EXECUTE FUNCTION private.keep_deleted();

@@ -40,11 +40,14 @@ DECLARE
   most int;
 BEGIN
   WITH dated AS (
-    UPDATE return_visits rv SET (last_visit_at, last_met_at) = (
-      SELECT max(visited_at), max(visited_at) FILTER (WHERE outcome = 'met') FROM visits WHERE rv_id = rv.id
-    )
-    WHERE id = ANY (ARRAY(SELECT rv_id FROM written))
-    RETURNING (SELECT count(*) FROM visits WHERE rv_id = rv.id) AS logged
+    UPDATE return_visits rv
+    SET last_visit_at = last_visit, last_met_at = last_met, revision = DEFAULT, changed_at = (SELECT app.now())
+    FROM (SELECT DISTINCT rv_id FROM written) touched, LATERAL (
+      SELECT max(visited_at), max(visited_at) FILTER (WHERE outcome = 'met'), count(*)
+      FROM visits WHERE rv_id = touched.rv_id
+    ) history (last_visit, last_met, logged)
+    WHERE rv.id = ANY (ARRAY[touched.rv_id])
+    RETURNING logged
   )
   SELECT max(logged) INTO most FROM dated;
 
@@ -54,14 +57,21 @@ BEGIN
   RETURN NULL;
 END $$;
 
-CREATE FUNCTION private.check_visit_date() RETURNS trigger
+CREATE FUNCTION private.check_visit_dates() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  today text := left(app.instant(app.now()), 10);
+  visit record;
 BEGIN
-  IF NEW.visited_at IS DISTINCT FROM OLD.visited_at
-    AND left(NEW.visited_at, 10)::date > (SELECT private.today_for(owner_id) + 1 FROM return_visits WHERE id = NEW.rv_id)
-  THEN
-    PERFORM app.refuse(400, 'in_the_future', 'visitedAt');
-  END IF;
+  -- No zone is more than a day behind UTC, so only a later date needs the owner's clock.
+  FOR visit IN SELECT id, rv_id, visited_at FROM written WHERE left(visited_at, 10) > today LOOP
+    IF TG_OP = 'UPDATE' THEN
+      CONTINUE WHEN EXISTS (SELECT FROM former WHERE id = visit.id AND visited_at = visit.visited_at);
+    END IF;
+    IF left(visit.visited_at, 10)::date > (SELECT private.today_for(owner_id) + 1 FROM return_visits WHERE id = visit.rv_id) THEN
+      PERFORM app.refuse(400, 'in_the_future', 'visitedAt');
+    END IF;
+  END LOOP;
   RETURN NULL;
 END $$;
 
@@ -79,13 +89,14 @@ END $$;
 
 CREATE TRIGGER check_company BEFORE INSERT OR UPDATE ON visits FOR EACH ROW
 WHEN (NEW.partner_id IS NOT NULL OR NEW.is_introduction) EXECUTE FUNCTION private.check_company();
-CREATE TRIGGER refuse_deleted BEFORE INSERT ON visits FOR EACH ROW
+CREATE TRIGGER admit AFTER INSERT ON visits REFERENCING NEW TABLE AS written
 EXECUTE FUNCTION private.refuse_deleted();
 CREATE TRIGGER keep_deleted BEFORE DELETE ON visits FOR EACH ROW
 WHEN (app.is_direct_write()) EXECUTE FUNCTION private.keep_deleted();
--- No zone is more than a day behind UTC, so only a later date needs the owner's clock.
-CREATE TRIGGER check_date AFTER INSERT OR UPDATE ON visits FOR EACH ROW
-WHEN (left(NEW.visited_at, 10) > left(app.instant(app.now()), 10)) EXECUTE FUNCTION private.check_visit_date();
+CREATE TRIGGER check_new_dates AFTER INSERT ON visits REFERENCING NEW TABLE AS written
+EXECUTE FUNCTION private.check_visit_dates();
+CREATE TRIGGER check_changed_dates AFTER UPDATE ON visits REFERENCING NEW TABLE AS written OLD TABLE AS former
+EXECUTE FUNCTION private.check_visit_dates();
 CREATE TRIGGER complete_introduction AFTER INSERT OR UPDATE ON visits FOR EACH ROW
 WHEN (NEW.is_introduction) EXECUTE FUNCTION private.complete_introduction();
 CREATE TRIGGER after_insert AFTER INSERT ON visits REFERENCING NEW TABLE AS written

@@ -2,7 +2,9 @@
 import {
   check,
   columnOf,
+  ENTITY_NAMES,
   FIELD_SCHEMAS,
+  fieldsOf,
   problem,
   values,
   type Change,
@@ -21,7 +23,14 @@ export interface StampedChange extends Seen {
   entity: Entity;
   id: string;
   fields: Record<string, unknown>;
+  names: string[];
   stamp: Instant;
+}
+
+/** When a batch came, and how far behind the phone's clock then was. In milliseconds. */
+interface Arrival {
+  now: number;
+  clockError: number;
 }
 
 const changeSchema = Joi.object<Change>({
@@ -40,8 +49,8 @@ const changeSchema = Joi.object<Change>({
   .label('A change');
 
 /** Moved by the phone's clock error, raised to what it is known to follow, and never in the future. */
-function stampOf({updatedAt, notBefore}: Change, sentAt: Instant, now: number): Instant {
-  const corrected = Date.parse(updatedAt) + now - Date.parse(sentAt);
+function stampOf({updatedAt, notBefore}: Change, {now, clockError}: Arrival): Instant {
+  const corrected = Date.parse(updatedAt) + clockError;
   return new Date(Math.min(now, Math.max(0, corrected, notBefore ? Date.parse(notBefore) : 0))).toISOString();
 }
 
@@ -51,15 +60,22 @@ function fallbackZoneFor(timeZone: string): string {
   return offset.replace(/[+-]/, sign => (sign === '+' ? '-' : '+'));
 }
 
+const COLUMNS = new Map(ENTITY_NAMES.flatMap(fieldsOf).map(({name}) => [name, columnOf(name)]));
+
 function asColumns(fields: Record<string, unknown>): Record<string, unknown> {
-  const columns = Object.fromEntries(Object.entries(fields).map(([name, value]) => [columnOf(name), value]));
-  return typeof fields.timeZone === 'string' ? {...columns, fallback_zone: fallbackZoneFor(fields.timeZone)} : columns;
+  const columns: Record<string, unknown> = {};
+  for (const name in fields) {
+    columns[COLUMNS.get(name)!] = fields[name];
+  }
+  if (typeof fields.timeZone === 'string') {
+    columns.fallback_zone = fallbackZoneFor(fields.timeZone);
+  }
+  return columns;
 }
 
 export function readChange(
   input: unknown,
-  sentAt: Instant,
-  now: number,
+  arrival: Arrival,
   seenBy: (change: Change) => Seen,
 ): StampedChange | Problem {
   const {value: change, problems} = check(changeSchema, input);
@@ -75,14 +91,15 @@ export function readChange(
     return refusal;
   }
   const {changeId, op, entity, id, fields} = change;
-  const stamp = stampOf(change, sentAt, now);
+  const columns = asColumns(fields);
   return {
     change_id: changeId.toLowerCase(),
     op,
     entity,
     id: id.toLowerCase(),
-    fields: asColumns(fields),
-    stamp,
+    fields: columns,
+    names: Object.keys(columns),
+    stamp: stampOf(change, arrival),
     ...seenBy(change),
   };
 }

@@ -16,8 +16,9 @@ export async function push(
   withRows: boolean,
 ): Promise<ChangeResult[]> {
   const now = Date.now();
+  const arrival = {now, clockError: now - Date.parse(sentAt)};
   const seenBy = readerOfSeen();
-  const read = changes.map(change => readChange(change, sentAt, now, seenBy));
+  const read = changes.map(change => readChange(change, arrival, seenBy));
 
   // A change that appears twice in one batch is a resend like any other.
   const distinct = new Map<string, StampedChange>();
@@ -26,10 +27,15 @@ export async function push(
       distinct.set(change.change_id, change);
     }
   }
-  const sets = setsFor([...distinct.values()]);
-  const batch = [...distinct.values()].map((change, place) => ({...change, place, set_number: sets[place]}));
+  const batch = [...distinct.values()];
+  const sets: StampedChange[][] = [];
+  setsFor(batch).forEach((set, place) => (sets[set] ??= []).push(batch[place]!));
   const [reply] = await asMember(query =>
-    query<{results: ChangeResult[] | null}>('SELECT app.push($1, $2) AS results', [JSON.stringify(batch), withRows]),
+    query<{results: ChangeResult[] | null}>('SELECT app.push($1, $2, $3) AS results', [
+      JSON.stringify(sets),
+      [...distinct.keys()],
+      withRows,
+    ]),
   );
   const results =
     reply!.results ?? batch.map(({change_id, stamp}): ChangeResult => ({changeId: change_id, status: 200, stamp}));
