@@ -46,7 +46,8 @@ test('a partner is invited without seeing the return visit, and the sender learn
   await anas.getByLabel('Message').fill('Meet at the bakery?');
   await expectAccessible(anas);
   await button(anas, 'Send').click();
-  await expect(anas.getByTestId('partner')).toContainText('Invited, no answer yet');
+  await expect(anas.getByTestId('partner')).toContainText('waiting for their answer');
+  await expect(anas.getByTestId('partner').getByRole('button')).toHaveText(['Change time', 'Withdraw']);
 
   const request = await openInboxAt(bens, 'Ana asks you to come along');
   await expect(request).toContainText('When: tomorrowMessage: Meet at the bakery?');

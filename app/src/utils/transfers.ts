@@ -1,4 +1,4 @@
-import {stepOf, type Day, type PartnerRequest, type Transfer} from '@rvt/rules';
+import {invitationStep, stepOf, type Day, type PartnerRequest, type Transfer} from '@rvt/rules';
 import type {RvRecord, Snapshot} from '../types';
 
 type Records = Pick<Snapshot, 'account' | 'records'>;
@@ -19,6 +19,12 @@ export const isIntroduced = (transfer: Transfer, record: RvRecord | undefined): 
       partnerId === transfer.toId &&
       (pending || createdAt >= transfer.createdAt),
   ) ?? false;
+
+/** One sender's invitations to an RV that are still to come. */
+export const standingInvitations = ({partnerRequests}: RvRecord, senderId: string, today: Day): PartnerRequest[] =>
+  partnerRequests.filter(
+    request => request.fromId === senderId && ['pending', 'accepted'].includes(invitationStep(request, today)),
+  );
 
 /** Those to or from the user, whether or not they see the RV. */
 function addressedIn<Row extends Transfer | PartnerRequest>(

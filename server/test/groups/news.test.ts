@@ -154,6 +154,11 @@ onEachEngine(world => {
     expect([await see(card, card), await see(card), await see('Rosamund at No. 3')]).toEqual([204, 204, 400]);
     expect((await bob.pull(cursor)).news).toMatchObject([{kind: 'seen', card}, {kind: 'approved'}]);
     expect(await newsOf(ann)).toMatchObject([{kind: 'approved'}]);
+
+    for (const batch of ['a', 'b', 'c']) {
+      await see(...Array.from({length: 200}, (_, n) => `${card}:${batch}${n}`));
+    }
+    expect((await newsOf(bob)).filter(({kind}) => kind === 'seen')).toHaveLength(500);
   });
 
   test('news is forgotten 30 days after it is read, or after 400 unread, but an unread note never', async () => {

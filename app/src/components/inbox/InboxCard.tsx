@@ -6,6 +6,7 @@ import {useAccount} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import type {InboxItem} from '../../services/inbox/item';
+import {useHasLargeText} from '../../theme';
 import {Badge} from '../display/Badge';
 import {Icon} from '../display/Icon';
 import {Text} from '../display/Text';
@@ -17,13 +18,14 @@ export const InboxCard = memo(function InboxCard({item, isNew}: {item: InboxItem
   useLanguage();
   const navigation = useNavigation();
   const {icon, title, body} = contentOf(item, useAccount(), useToday());
+  const large = useHasLargeText();
   const rv = item.record?.rv;
   return (
     <Card testID="inbox-item">
       <View style={styles.head}>
         <Icon name={icon} />
         <View style={styles.words}>
-          <Text variant="heading" role="heading" aria-level={3}>
+          <Text variant="heading" role="heading" aria-level={3} style={!large && styles.title}>
             {title}
           </Text>
           {isNew && <Badge tone="success" text={t('inbox.new')} />}
@@ -38,4 +40,5 @@ export const InboxCard = memo(function InboxCard({item, isNew}: {item: InboxItem
 const styles = StyleSheet.create({
   head: {flexDirection: 'row', alignItems: 'center', gap: 6},
   words: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 4},
+  title: {flex: 1},
 });

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {invitationStep, type Partner} from '@rvt/rules';
+import type {Partner} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useAccount} from '../../context/SessionContext';
@@ -7,13 +7,14 @@ import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import {GAP, themedStyles} from '../../theme';
 import type {RvRecord} from '../../types';
-import {formatWhen} from '../../utils/dates';
 import {nameOf} from '../../utils/people';
+import {standingInvitations} from '../../utils/transfers';
 import {OnlineButton} from '../controls/OnlineButton';
 import {Badge} from '../display/Badge';
 import {Text} from '../display/Text';
 import {Card} from '../layout/Card';
 import {Cluster} from '../layout/Cluster';
+import {InvitationStatus} from './InvitationStatus';
 
 const percent = (share: number): string => t('transfer.partner.percent', {percent: Math.round(100 * share)});
 
@@ -23,9 +24,7 @@ export function PartnerCard({partner, record}: {partner: Partner; record: RvReco
   const today = useToday();
   const {userId, displayName, score, parts, availabilityKnown} = partner;
   const account = useAccount();
-  const asked = record.partnerRequests.find(
-    request => request.toId === userId && ['pending', 'accepted'].includes(invitationStep(request, today)),
-  );
+  const asked = standingInvitations(record, account.me.id, today).find(({toId}) => toId === userId);
   const partWords = {
     distance: percent(parts.distance),
     overlap: availabilityKnown ? percent(parts.overlap) : t('transfer.partner.unknown'),
@@ -48,19 +47,16 @@ export function PartnerCard({partner, record}: {partner: Partner; record: RvReco
           </Cluster>
         ))}
       </View>
-      {asked?.state === 'pending' && <Badge tone="accent" text={t('transfer.partner.invited.pending')} />}
-      {asked?.state === 'accepted' && asked.proposedAt !== null && (
-        <Badge
-          tone="success"
-          text={t('transfer.partner.invited.accepted', {when: formatWhen(asked.proposedAt, today)})}
+      {asked ? (
+        <InvitationStatus request={asked} />
+      ) : (
+        <OnlineButton
+          kind="outline"
+          icon="send"
+          title={t('transfer.partner.invite')}
+          onPress={() => navigation.navigate('PartnerInvite', {rvId: record.rv.id, toId: userId})}
         />
       )}
-      <OnlineButton
-        kind="outline"
-        icon="send"
-        title={t(asked?.state === 'pending' ? 'transfer.partner.inviteAgain' : 'transfer.partner.invite')}
-        onPress={() => navigation.navigate('PartnerInvite', {rvId: record.rv.id, toId: userId})}
-      />
     </Card>
   );
 }

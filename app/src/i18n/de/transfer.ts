@@ -236,12 +236,7 @@ export const transfer = {
     noTimes: 'Dieser Rückbesuch hat keine besten Zeiten. Die Zeit zählt daher für alle 50\u00a0%.',
     failed: 'Die Suche hat nicht geklappt',
     invite: 'Einladen',
-    inviteAgain: 'Erneut einladen',
     inviteTitle: 'Partner einladen',
-    invited: {
-      pending: 'Eingeladen, noch keine Antwort',
-      accepted: 'Kommt mit: {{when}}',
-    },
     inviteIntro:
       '{{name}} bekommt deinen Namen, die Zeit und deine Nachricht, aber nichts über den Wohnungs\u00adinhaber. Die Antwort kommt in deinen Eingang.',
     when: 'Wann',

@@ -212,9 +212,7 @@ export const transfer = {
     noTimes: 'This return visit has no best times, so being free counts as 50% for everyone.',
     failed: 'Partners could not be found',
     invite: 'Invite',
-    inviteAgain: 'Invite again',
     inviteTitle: 'Invite a partner',
-    invited: {pending: 'Invited, no answer yet', accepted: 'Coming {{when}}'},
     inviteIntro:
       '{{name}} is sent your name, the time and your message, and nothing about the householder. Their answer comes to your Inbox.',
     when: 'When',

@@ -208,9 +208,7 @@ export const transfer = {
     noTimes: 'Esta revisita no tiene mejores horarios, así que estar libre cuenta un 50\u00a0% para todos.',
     failed: 'No se pudieron buscar compañeros',
     invite: 'Invitar',
-    inviteAgain: 'Invitar de nuevo',
     inviteTitle: 'Invitar a un compañero',
-    invited: {pending: 'Invitación sin respuesta', accepted: 'Viene: {{when}}'},
     inviteIntro:
       '{{name}} recibe su nombre, la hora y su mensaje, y nada sobre la persona visitada. La respuesta llega a Avisos.',
     when: 'Cuándo',

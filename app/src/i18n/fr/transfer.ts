@@ -222,9 +222,7 @@ export const transfer = {
       'Cette nouvelle visite n’indique pas de meilleurs moments. La disponibilité compte donc 50\u00a0% pour tous.',
     failed: 'Impossible de chercher des partenaires',
     invite: 'Inviter',
-    inviteAgain: 'Réinviter',
     inviteTitle: 'Inviter un partenaire',
-    invited: {pending: 'Invitation sans réponse', accepted: 'Vient\u00a0: {{when}}'},
     inviteIntro:
       '{{name}} reçoit votre nom, l’heure et votre message, et rien sur la personne visitée. Sa réponse arrive dans l’onglet Messages.',
     when: 'Quand',

@@ -219,9 +219,7 @@ export const transfer = {
     noTimes: 'Esta revisita não tem melhores horários, então estar livre conta 50% para todos.',
     failed: 'Não foi possível buscar companheiros',
     invite: 'Convidar',
-    inviteAgain: 'Convidar de novo',
     inviteTitle: 'Convidar companheiro',
-    invited: {pending: 'Convite sem resposta', accepted: 'Vai junto: {{when}}'},
     inviteIntro:
       '{{name}} recebe seu nome, o horário e sua mensagem, e nada sobre o morador. A resposta chega em Avisos.',
     when: 'Quando',

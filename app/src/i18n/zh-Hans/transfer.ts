@@ -201,12 +201,7 @@ export const transfer = {
     noTimes: '这个续访没有合适时间，所以每人的时间都按50%算。',
     failed: '无法查找同伴',
     invite: '邀请',
-    inviteAgain: '再次邀请',
     inviteTitle: '邀请同伴',
-    invited: {
-      pending: '已邀请，还没答复',
-      accepted: '{{when}}会来',
-    },
     inviteIntro: '{{name}}会收到你的名字、时间和留言，不含住户的资料。答复会出现在“消息”里。',
     when: '时间',
     chooseDay: '请选择新的日期。',

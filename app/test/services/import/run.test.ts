@@ -180,8 +180,8 @@ test('an export holds nothing that is borrowed, or seen as an overseer', async (
   await publisher.addRv({alias: 'Overseen'});
   const lent = await publisher.addRv({alias: 'Lent'});
   await publisher.sync();
-  const transfer = await publisher.session.online.proposeTransfer({
-    rvId: lent,
+  const [transfer] = await publisher.session.online.proposeTransfers({
+    rvIds: [lent],
     toId: admin.id,
     kind: 'temporary',
     endsAt: addDays(today, 9),
