@@ -46,6 +46,7 @@ test('a partner is invited without seeing the return visit, and the sender learn
   await anas.getByLabel('Message').fill('Meet at the bakery?');
   await expectAccessible(anas);
   await button(anas, 'Send').click();
+  await expect(anas.getByTestId('toast')).toHaveText('Request sent to Ben.');
   await expect(anas.getByTestId('partner')).toContainText('waiting for their answer');
   await expect(anas.getByTestId('partner').getByRole('button')).toHaveText(['Change time', 'Withdraw']);
 

@@ -9,6 +9,7 @@ import {Card} from '../../components/layout/Card';
 import {RvGone} from '../../components/rv/RvGone';
 import {useAccount, useRecord, useSession} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
+import {useUndo} from '../../context/UndoContext';
 import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';
 import {nameOf} from '../../utils/people';
@@ -21,6 +22,7 @@ interface Values {
 export function PartnerInviteScreen({navigation, route}: ScreenOf<'PartnerInvite'>): ReactElement {
   const {rvId, toId, requestId} = route.params;
   const {online} = useSession();
+  const {report} = useUndo();
   const name = nameOf(useAccount(), toId);
   const record = useRecord(rvId);
   const today = useToday();
@@ -45,6 +47,7 @@ export function PartnerInviteScreen({navigation, route}: ScreenOf<'PartnerInvite
       await (requestId && proposedAt
         ? online.moveInvitation(requestId, {proposedAt, message})
         : online.invitePartner(invitation));
+      report(t('transfer.sent.request', {name}));
       navigation.goBack();
     },
   });
