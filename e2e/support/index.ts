@@ -56,9 +56,23 @@ export async function syncNow(page: Page): Promise<void> {
 export const everythingStored = async (page: Page): Promise<string> =>
   JSON.stringify(await page.context().storageState({indexedDB: true}));
 
-export async function expectAccessible(page: Page): Promise<void> {
-  const {violations} = await new AxeBuilder({page}).setLegacyMode().analyze();
+export async function expectAccessible(page: Page, onlyRules?: string[]): Promise<void> {
+  // Describing each element that passes takes longer than the checks do.
+  const options = {resultTypes: ['violations' as const], ...(onlyRules && {runOnly: onlyRules})};
+  const {violations} = await new AxeBuilder({page}).setLegacyMode().options(options).analyze();
   expect(violations.flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`))).toEqual([]);
+}
+
+export async function expectLargeTargets(page: Page): Promise<void> {
+  const small = await page
+    .locator('[role=button], [role=radio], [role=checkbox], [role=tab], [role=link], input, select')
+    .filter({visible: true})
+    .evaluateAll(targets =>
+      (targets as HTMLElement[])
+        .filter(target => Math.min(target.offsetWidth, target.offsetHeight) < 48)
+        .map(target => target.ariaLabel ?? target.textContent),
+    );
+  expect(small).toEqual([]);
 }
 
 /** Fails on text that runs off the side of the screen or is clipped by its own box. */
