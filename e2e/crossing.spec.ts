@@ -49,6 +49,7 @@ test('text that crosses is kept until it is merged, and a delete that crosses is
   await page.context().setOffline(true);
   await page.getByTestId('merge').click();
   await expect(page.getByTestId('merged')).toHaveValue('Has a dog\nWorks nights\nSpeaks Polish');
+  await expectAccessible(page);
   await save(page);
   await expect(page.getByTestId('crossed')).toBeHidden();
   await reconnect(page);

@@ -46,6 +46,10 @@ test('five taps save a record with no account, and signing in later asks first',
   await expect(cardOf(page, 'Rosa')).toBeVisible();
   await button(page, 'Only on this phone').click();
   await expectAccessible(page);
+  await page.getByTestId('open-erase').click();
+  await expect(shown(page, 'There is no other copy')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Back').click();
   await page.getByTestId('open-sign-in').click();
   await world.signIn(page, ana.email);
   await expect(shown(page, 'overseer will see it: Olga')).toBeVisible();

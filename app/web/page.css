@@ -40,3 +40,8 @@ textarea {
   padding: 1em;
   font: 1.25em/1.4 sans-serif;
 }
+
+/* A title takes focus only so that a screen reader starts there. */
+h1:focus {
+  outline: none;
+}

@@ -6,7 +6,7 @@ import {Text} from '../components/display/Text';
 import {useUnreadCount} from '../context/InboxContext';
 import {useLanguage} from '../context/LanguageContext';
 import {t} from '../i18n';
-import {MAX_WIDTH, PRESSED, themedStyles, useLabelSize} from '../theme';
+import {MAX_WIDTH, PRESSED, themedStyles, useIsSideways, useLabelSize} from '../theme';
 import {onSpaceKey} from '../utils/keyboard';
 import type {TabParams} from './types';
 
@@ -23,9 +23,13 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactEle
   useLanguage();
   const unread = useUnreadCount();
   const labelSize = useLabelSize();
+  const sideways = useIsSideways();
+  const frame = sideways
+    ? [styles.rail, {paddingStart: Math.max(insets.left, insets.right), paddingTop: insets.top}]
+    : styles.bar;
   return (
-    <View role="navigation" style={[styles.bar, {paddingBottom: insets.bottom}]}>
-      <View role="tablist" style={styles.tabs}>
+    <View role="navigation" style={[frame, {paddingBottom: insets.bottom}]}>
+      <View role="tablist" style={sideways ? styles.railTabs : styles.tabs}>
         {state.routes.map((route, index) => {
           const {icon, word} = TABS[route.name as keyof TabParams];
           const selected = index === state.index;
@@ -45,15 +49,17 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactEle
               onPress={open}
               {...onSpaceKey(open)}
               style={({pressed}) => [styles.tab, pressed && PRESSED]}>
-              <Icon name={icon} size={26} tone={tone} />
+              <View style={styles.icon}>
+                <Icon name={icon} size={26} tone={tone} />
+                {count > 0 && (
+                  <Text variant="strong" tone="onPrimary" style={[styles.count, labelSize]}>
+                    {count}
+                  </Text>
+                )}
+              </View>
               <Text variant={selected ? 'strong' : 'body'} tone={tone} style={labelSize}>
                 {t(`common.tab.${word}`)}
               </Text>
-              {count > 0 && (
-                <Text variant="strong" tone="onPrimary" style={[styles.count, labelSize]}>
-                  {count}
-                </Text>
-              )}
             </Pressable>
           );
         })}
@@ -65,10 +71,13 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactEle
 const useStyles = themedStyles(colors => ({
   bar: {alignItems: 'center', backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border},
   tabs: {flexDirection: 'row', width: '100%', maxWidth: MAX_WIDTH},
+  rail: {backgroundColor: colors.card, borderEndWidth: 1, borderColor: colors.border},
+  railTabs: {flex: 1, minWidth: 80, paddingHorizontal: 6},
   tab: {flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: 58, paddingVertical: 4},
+  icon: {alignSelf: 'stretch', alignItems: 'center'},
   count: {
     position: 'absolute',
-    top: 2,
+    top: -5,
     start: '56%',
     minWidth: 20,
     paddingHorizontal: 5,

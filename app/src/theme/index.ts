@@ -1,5 +1,5 @@
 import {createContext, useContext} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {PALETTES, type Colors, type Scheme} from './colors';
 import {textSize, useTextScale} from './textSize';
 
@@ -15,6 +15,12 @@ export const useColors = (): Colors => PALETTES[useScheme()];
 
 /** From this size on, things that stood side by side need a line each. */
 export const useHasLargeText = (): boolean => useTextScale() >= 1.3;
+
+/** A phone on its side has width to spare and little height, so the bars stand beside things instead of above them. */
+export function useIsSideways(): boolean {
+  const {width, height} = useWindowDimensions();
+  return width >= 640 && height < 480;
+}
 
 /** Text in a bar stops growing at `mostScale`, to leave the screen to the page. A browser has no such prop. */
 export const useSizeUpTo = (points: number, mostScale: number): {fontSize: number} => ({

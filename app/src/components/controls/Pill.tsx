@@ -59,7 +59,7 @@ const useStyles = themedStyles(colors => ({
     paddingHorizontal: 12,
     borderWidth: 1,
     borderRadius: TARGET / 2,
-    borderColor: colors.border,
+    borderColor: colors.edge,
     backgroundColor: colors.card,
   },
   stacked: {flexDirection: 'column', gap: 0, paddingHorizontal: 7, borderRadius: RADIUS},

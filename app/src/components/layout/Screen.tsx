@@ -4,10 +4,19 @@ import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBackButton} from '../../hooks/useBackButton';
 import {t} from '../../i18n';
-import {GAP, LARGEST_TITLE_SCALE, MAX_WIDTH, themedStyles, useSizeUpTo} from '../../theme';
+import {
+  GAP,
+  LARGEST_TITLE_SCALE,
+  MAX_WIDTH,
+  themedStyles,
+  useHasLargeText,
+  useIsSideways,
+  useSizeUpTo,
+} from '../../theme';
 import {IconButton} from '../controls/IconButton';
 import {Text} from '../display/Text';
 import {OfferedUndo} from '../undo/OfferedUndo';
+import {useScreenFocus} from './focus';
 
 export interface ScreenProps {
   title: string;
@@ -45,53 +54,66 @@ export function Screen({
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const sides = {paddingLeft: insets.left, paddingRight: insets.right};
+  const sideways = useIsSideways();
+  const tabsInBar = !useHasLargeText() && sideways;
+  const side = Math.max(insets.left, insets.right);
+  const sides = {paddingStart: inTab && sideways ? 0 : side, paddingEnd: side};
+  const foot = {paddingBottom: inTab && !sideways ? 0 : insets.bottom};
+  const clear = {marginStart: sides.paddingStart, marginEnd: side, marginBottom: footer ? 0 : foot.paddingBottom};
+  const frame = useScreenFocus();
   const canGoBack = onBack !== undefined || (!inTab && navigation.canGoBack());
   const titleSize = useSizeUpTo(20, LARGEST_TITLE_SCALE);
   useBackButton(onBack);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View role="banner" style={[styles.header, sides, {paddingTop: insets.top}]}>
-        <View style={[styles.column, styles.bar]}>
-          {canGoBack && (
-            <IconButton
-              testID="back"
-              icon="arrow-back"
-              label={t('common.back')}
-              onPress={onBack ?? navigation.goBack}
-            />
-          )}
-          <View style={styles.titleAndActions}>
-            <Text
-              variant="title"
-              tone="accent"
-              role="heading"
-              style={[styles.title, titleSize, !canGoBack && styles.inset]}>
-              {title}
-            </Text>
-            <View style={styles.actions}>{actions}</View>
+      <View ref={frame} style={styles.fill}>
+        <View role="banner" style={[styles.header, sides, {paddingTop: insets.top}]}>
+          <View style={[styles.column, styles.bar]}>
+            {canGoBack && (
+              <IconButton
+                testID="back"
+                icon="arrow-back"
+                label={t('common.back')}
+                onPress={onBack ?? navigation.goBack}
+              />
+            )}
+            <View style={styles.titleAndActions}>
+              <Text
+                variant="title"
+                tone="accent"
+                role="heading"
+                style={[styles.title, titleSize, !canGoBack && styles.inset]}>
+                {title}
+              </Text>
+              {tabsInBar && tabs && <View style={styles.tabs}>{tabs}</View>}
+              <View style={styles.actions}>{actions}</View>
+            </View>
           </View>
+          {!tabsInBar && tabs}
         </View>
-        {tabs}
-      </View>
-      <View role="main" style={[styles.fill, sides, !inTab && {paddingBottom: insets.bottom}]}>
-        {banner}
-        <View style={styles.fill}>
-          {scroll ? (
-            <ScrollView
-              ref={scrollRef}
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.column, styles.content]}>
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.column, styles.fill]}>{children}</View>
+        <View role="main" style={styles.fill}>
+          <View style={sides}>{banner}</View>
+          <View style={[styles.fill, clear]}>
+            {scroll ? (
+              <ScrollView
+                ref={scrollRef}
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.column, styles.content]}>
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.column, styles.fill]}>{children}</View>
+            )}
+            {/* On a form it would cover a field, next to Save. */}
+            {!footer && <OfferedUndo />}
+          </View>
+          {footer && (
+            <View style={[styles.footer, sides, foot]}>
+              <View style={[styles.column, styles.content]}>{footer}</View>
+            </View>
           )}
-          {/* On a form it would cover a field, next to Save. */}
-          {!footer && <OfferedUndo />}
         </View>
-        {footer && <View style={[styles.column, styles.content]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -103,6 +125,8 @@ const useStyles = themedStyles(colors => ({
   column: {width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center'},
   content: {gap: GAP, padding: GAP},
   header: {backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.border},
+  footer: {backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border},
+  tabs: {width: '42%', alignSelf: 'flex-end', marginEnd: GAP},
   bar: {flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: 4},
   titleAndActions: {flex: 1, flexDirection: 'row', alignItems: 'center'},
   title: {flex: 1, paddingHorizontal: 4, paddingVertical: 6},

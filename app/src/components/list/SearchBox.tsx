@@ -55,7 +55,7 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     borderWidth: 1,
     borderRadius: TARGET,
-    borderColor: colors.border,
+    borderColor: colors.edge,
     backgroundColor: colors.card,
   },
   focused: {borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}`},
