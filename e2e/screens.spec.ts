@@ -75,7 +75,7 @@ async function tour(page: Page, check: () => Promise<void>): Promise<string[]> {
   await screen('Lapsed', id('open-dormant'));
   await tab('Overseer', 'tab-overseer');
   await screen('GroupRvs', named(/^Maria Silva/), () =>
-    screen('RvDetail', id('group-rv'), () => screen('NoteForm', named('Add intervention note'))),
+    screen('RvDetail', id('group-rv').getByRole('button'), () => screen('NoteForm', named('Add intervention note'))),
   );
   await screen('UncoveredAreas', id('uncovered'), () => screen('Areas', named('Edit the list of areas')));
   await tab('Profile', 'tab-profile');
