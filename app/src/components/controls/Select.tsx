@@ -46,6 +46,9 @@ const useStyles = themedStyles(colors => ({
     minHeight: TARGET,
     paddingHorizontal: 6,
     borderWidth: 0,
+    // A browser draws its arrow against the border, whatever the padding.
+    borderEndWidth: 8,
+    borderColor: 'transparent',
     borderRadius: RADIUS,
     outlineColor: colors.accent,
     color: colors.text,

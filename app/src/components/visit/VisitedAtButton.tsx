@@ -6,7 +6,7 @@ import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import {useHasLargeText} from '../../theme';
 import {formatWhen} from '../../utils/dates';
-import {Button} from '../controls/Button';
+import {Pill} from '../controls/Pill';
 import {DayDialog} from '../form/DayDialog';
 import {TimeSelect} from '../form/TimeSelect';
 import type {VisitValues} from './visitValues';
@@ -28,9 +28,8 @@ export function VisitedAtButton({isNew}: {isNew: boolean}): ReactElement {
   const label = t('door.log.day', {when});
   return (
     <>
-      <Button
+      <Pill
         testID="visitedAt"
-        kind="outline"
         icon="event"
         // Away from the header, a bare "Now" reads as an order.
         title={large ? label : when}
