@@ -6,7 +6,7 @@ import {Text} from '../components/display/Text';
 import {useUnreadCount} from '../context/InboxContext';
 import {useLanguage} from '../context/LanguageContext';
 import {t} from '../i18n';
-import {MAX_WIDTH, PRESSED, themedStyles, useIsSideways, useLabelSize} from '../theme';
+import {MAX_WIDTH, PRESSED, themedStyles, useLabelSize} from '../theme';
 import {onSpaceKey} from '../utils/keyboard';
 import type {TabParams} from './types';
 
@@ -18,12 +18,12 @@ const TABS = {
 } as const;
 
 /** The stock bar has a fixed height, which cuts off large text. */
-export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactElement {
+export function TabBar({state, descriptors, navigation, insets}: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   useLanguage();
   const unread = useUnreadCount();
   const labelSize = useLabelSize();
-  const sideways = useIsSideways();
+  const sideways = descriptors[state.routes[state.index]!.key]?.options.tabBarPosition === 'left';
   const frame = sideways
     ? [styles.rail, {paddingStart: Math.max(insets.left, insets.right), paddingTop: insets.top}]
     : styles.bar;
