@@ -10,9 +10,9 @@ export const isPaused = ({me, group}: Account): boolean => me.membership === 'ac
  */
 export const mustWait =
   (replica: Replica, keepsake: Keepsake) =>
-  (rvId: string | null, isNew: boolean): boolean =>
+  (rvId: string | null, isNew: () => boolean): boolean =>
     // What went to a database whose id the phone never learnt could not be missed after a restore.
     replica.progress.databaseId === null ||
     keepsake.state.account !== undefined ||
     (rvId !== null &&
-      (keepsake.remnants.has(rvId) || (isPaused(replica.account) && !isNew && !replica.records.has(rvId))));
+      (keepsake.remnants.has(rvId) || (isPaused(replica.account) && !replica.records.has(rvId) && !isNew())));

@@ -58,7 +58,7 @@ async function release({replica, outbox, keepsake}: Store, newId: NewId): Promis
   await keepsake.drop(due);
 }
 
-const refusedRepairs = ({outbox}: Store): Entry[] => outbox.inState('refused').filter(({resent}) => resent);
+const refusedRepairs = ({outbox}: Store): Entry[] => outbox.lineup.refused.filter(({resent}) => resent);
 
 /** The RV's owner may have put it back since, or lent it again. Each change gets that one more try. */
 async function retryInSight(store: Store, newId: NewId): Promise<void> {

@@ -30,9 +30,9 @@ function changeList<Row extends {id: string}>(rows: Row[], change: Change, blank
   }
   const after =
     op === 'create'
-      ? (before ?? withDefaults(entity, {...blank, ...fields, id}))
+      ? (before ?? withDefaults(entity, {id, ...blank, ...fields}))
       : {...settled(before!, change.saw), ...fields};
-  return [...others, {...after, ...mark} as unknown as Row];
+  return [...others, Object.assign({}, after, mark) as unknown as Row];
 }
 
 const blankRv = (change: Change, me: User): ReturnVisit =>

@@ -59,7 +59,8 @@ export function createLocalActions(
   /** Never earlier than a change that is still queued, so a clock that is set back cannot reorder them. */
   function nextTime(): Instant {
     const now = clock.now().toISOString();
-    return snapshot.getState().queue.reduce((latest, {updatedAt}) => (updatedAt > latest ? updatedAt : latest), now);
+    const {latestTime} = outbox.lineup;
+    return latestTime > now ? latestTime : now;
   }
 
   function draftsOf(edits: Edit[]): Draft[] {
@@ -149,7 +150,7 @@ export function createLocalActions(
       return {release, takeBack: () => publishing(outbox.remove(entries())).finally(release)};
     },
     dismissRefused: changeId =>
-      publishing(outbox.remove(outbox.inState('refused').filter(({change}) => change.changeId === changeId))),
+      publishing(outbox.remove(outbox.lineup.refused.filter(({change}) => change.changeId === changeId))),
     dismissRestore() {
       const {news} = keepsake.state;
       return publishing(keepsake.update({news: news && {...news, unread: false}}));

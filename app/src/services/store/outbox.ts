@@ -1,7 +1,10 @@
 /** Every change that the server has not taken, in order, each under a key of its own. */
 import type {Change, Problem} from '@rvt/rules';
+import once from 'lodash/once';
+import partition from 'lodash/partition';
 import type {About} from '../../types';
 import {valuesUnder, type Folder} from '../storage/folders';
+import {Lineup} from './lineup';
 
 const ENTRY_PREFIX = 'change/';
 
@@ -26,7 +29,8 @@ const keyOf = (entry: Entry): string => ENTRY_PREFIX + entry.position;
 const byPosition = (a: Entry, b: Entry): number => a.position - b.position;
 
 export class Outbox {
-  entries: readonly Entry[];
+  private all: readonly Entry[] = [];
+  private arranged?: Lineup;
   /** Shown already, but not on disk yet. These are not sent: the save may fail, and the user be told so. */
   private readonly unsaved = new Map<Entry, Promise<void>>();
   /** The ids of changes that the user may still take back. Not stored, so after a restart they are sent. */
@@ -35,10 +39,23 @@ export class Outbox {
 
   constructor(
     private readonly folder: Folder,
-    private readonly mustWait: (rvId: string | null, isNew: boolean) => boolean,
+    private readonly mustWait: (rvId: string | null, isNew: () => boolean) => boolean,
   ) {
     this.entries = valuesUnder<Entry>(folder, ENTRY_PREFIX).sort(byPosition);
     this.nextPosition = (this.entries.at(-1)?.position ?? 0) + 1;
+  }
+
+  get entries(): readonly Entry[] {
+    return this.all;
+  }
+
+  set entries(entries: readonly Entry[]) {
+    this.all = entries;
+    this.arranged = undefined;
+  }
+
+  get lineup(): Lineup {
+    return (this.arranged ??= new Lineup(this.all));
   }
 
   private write(entries: Entry[]): Promise<void> {
@@ -48,7 +65,8 @@ export class Outbox {
   /** The entries are there as soon as this returns, and are taken out again if the disk refuses them. */
   append(drafts: Draft[]): Promise<void> {
     const added = drafts.map(draft => ({position: this.nextPosition++, ...draft}));
-    this.entries = [...this.entries, ...added];
+    this.all = this.all.concat(added);
+    this.arranged?.add(added);
     const saving = this.write(added)
       .catch(async (error: unknown) => {
         this.forget(added);
@@ -75,14 +93,19 @@ export class Outbox {
 
   /** Each takes the place of the entry at its position, in one write to the same key. */
   async replace(entries: Entry[]): Promise<void> {
+    if (entries.length === 0) {
+      return;
+    }
     await this.write(entries);
     const replacements = new Map(entries.map(entry => [entry.position, entry]));
     this.entries = this.entries.map(entry => replacements.get(entry.position) ?? entry);
   }
 
   async remove(entries: Entry[]): Promise<void> {
-    await this.folder.remove(entries.map(keyOf));
-    this.forget(entries);
+    if (entries.length > 0) {
+      await this.folder.remove(entries.map(keyOf));
+      this.forget(entries);
+    }
   }
 
   private forget(entries: Entry[]): void {
@@ -90,17 +113,22 @@ export class Outbox {
     this.entries = this.entries.filter(entry => !positions.has(entry.position));
   }
 
-  inState(state: Entry['state']): Entry[] {
-    return this.entries.filter(entry => entry.state === state);
+  private readonly isSettled = (entry: Entry): boolean =>
+    !this.unsaved.has(entry) && !this.undoable.has(entry.change.changeId);
+
+  private testOfWaiting(): (entry: Entry) => boolean {
+    const created = once(() => new Set(this.all.flatMap(({change}) => (change.op === 'create' ? change.id : []))));
+    return ({rvId}) => this.mustWait(rvId, () => created().has(rvId!));
   }
 
   /** The queue, parted into what may go now and what waits after a restore. */
   queue(): {ready: Entry[]; waiting: Entry[]} {
-    const created = new Set(this.entries.filter(({change}) => change.op === 'create').map(({change}) => change.id));
-    const waits = ({rvId}: Entry): boolean => this.mustWait(rvId, rvId !== null && created.has(rvId));
-    const queued = this.inState('queued').filter(
-      entry => !this.unsaved.has(entry) && !this.undoable.has(entry.change.changeId),
-    );
-    return {ready: queued.filter(entry => !waits(entry)), waiting: queued.filter(waits)};
+    const [waiting, ready] = partition(this.lineup.queued.filter(this.isSettled), this.testOfWaiting());
+    return {ready, waiting};
+  }
+
+  hasReady(): boolean {
+    const waits = this.testOfWaiting();
+    return this.lineup.queued.some(entry => this.isSettled(entry) && !waits(entry));
   }
 }

@@ -7,7 +7,7 @@ import type {Entry} from './outbox';
 
 interface Parts {
   stored: RvRecord | undefined;
-  waiting: Entry[];
+  waiting: readonly Entry[];
   me: User;
 }
 

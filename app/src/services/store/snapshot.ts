@@ -1,11 +1,10 @@
 /** What the screens read: the replica with the waiting changes laid over it. */
-import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import type {Account, RvRecord, Snapshot} from '../../types';
 import {newsOf} from '../restore/news';
 import {applyToAccount} from './applyChange';
-import type {Entry} from './outbox';
+import type {Lineup} from './lineup';
 import {overlaid} from './overlay';
 import type {Replica} from './replica';
 import type {Store} from './store';
@@ -16,32 +15,26 @@ const keep = <Value>(before: Value | undefined, after: Value): Value =>
 const unlessSame = <Parts extends object>(before: Parts | undefined, after: Parts): Parts =>
   before && (Object.keys(after) as (keyof Parts)[]).every(part => before[part] === after[part]) ? before : after;
 
-function overlayAccount(stored: Account, waiting: Entry[], before?: Account): Account {
-  const account = waiting
-    .filter(({rvId}) => rvId === null)
-    .reduce((last, {change}) => applyToAccount(last, change), stored);
+function overlayAccount(stored: Account, {under}: Lineup, before?: Account): Account {
+  const account = (under.get(null) ?? []).reduce((last, {change}) => applyToAccount(last, change), stored);
   return unlessSame(before, mapValues(account, (part, name) => keep(before?.[name as keyof Account], part)) as Account);
 }
 
 function overlayRecords(
   replica: Replica,
-  waiting: Entry[],
+  {under}: Lineup,
   before: Snapshot['records'],
   only?: ReadonlySet<string | null>,
 ): Snapshot['records'] {
   const {me} = replica.account;
-  const underEach = groupBy(
-    waiting.filter(({rvId}) => rvId !== null && (!only || only.has(rvId))),
-    entry => entry.rvId!,
-  );
-
   let records: Map<string, RvRecord> | undefined;
-  for (const id of only ?? new Set([...before.keys(), ...replica.records.keys(), ...Object.keys(underEach)])) {
+  for (const id of only ?? new Set([...before.keys(), ...replica.records.keys(), ...under.keys()])) {
     if (id === null) {
       continue;
     }
     const stored = replica.records.get(id);
-    const record = underEach[id] ? overlaid({stored, waiting: underEach[id], me}, before.get(id)) : stored;
+    const waiting = under.get(id);
+    const record = waiting ? overlaid({stored, waiting, me}, before.get(id)) : stored;
     if (record !== before.get(id)) {
       records ??= new Map(before);
       if (record) {
@@ -60,18 +53,17 @@ export function snapshotOf(
   before?: Snapshot,
   only?: ReadonlySet<string | null>,
 ): Snapshot {
-  const waiting = outbox.inState('queued');
-  const queue = waiting.map(entry => entry.change);
-  const notSaved = outbox.entries.flatMap(({change, problem, rvId, about}) =>
+  const {lineup} = outbox;
+  const notSaved = lineup.refused.flatMap(({change, problem, rvId, about}) =>
     problem ? [{change, problem, rvId, about}] : [],
   );
-  const records = overlayRecords(replica, waiting, before?.records ?? new Map(), only);
+  const records = overlayRecords(replica, lineup, before?.records ?? new Map(), only);
   // An edit changes the news of a restore only by deleting what came back.
   const isSameNews = before && only && before.restore.back.length === 0;
   return unlessSame(before, {
-    account: overlayAccount(replica.account, waiting, before?.account),
+    account: overlayAccount(replica.account, lineup, before?.account),
     records,
-    queue: keep(before?.queue, queue),
+    queue: keep(before?.queue, lineup.changes),
     notSaved: keep(before?.notSaved, notSaved),
     restore: isSameNews ? before.restore : keep(before?.restore, newsOf(keepsake, records, replica.account.me.id)),
   });

@@ -30,14 +30,16 @@ function firstBatch(entries: Entry[], room: number): Entry[] {
   return tooMany < 0 ? most : most.slice(0, tooMany);
 }
 
-/** A create has no earlier value to beat, and its stamp is the record's age. */
-const after = (lastStamp: Instant | null, change: Change): Change =>
-  change.op !== 'create' && lastStamp && lastStamp > (change.notBefore ?? '')
-    ? {...change, notBefore: lastStamp}
-    : change;
-
-/** Its `notBefore` is on the server's clock already, and must not be corrected for the phone's. */
-const asFirstStamped = (change: Change): Change => ({...change, updatedAt: '1970-01-01T00:00:00.000Z'});
+/** Sets the two times from which the server stamps a change. */
+function timed({change, resent, dated}: Entry, lastStamp: Instant | null): Change {
+  if (resent) {
+    // Its `notBefore` is its first stamp. That is on the server's clock already, and must not be corrected.
+    return {...change, updatedAt: '1970-01-01T00:00:00.000Z'};
+  }
+  // A create has no earlier value to beat, and its stamp is the record's age.
+  const keepsItsAge = dated || change.op === 'create';
+  return !keepsItsAge && lastStamp && lastStamp > (change.notBefore ?? '') ? {...change, notBefore: lastStamp} : change;
+}
 
 /** Refusals that hold nothing of the user's, and that they could do nothing about. */
 const isHousekeeping = ({entity, op, fields}: Change): boolean =>
@@ -52,9 +54,7 @@ async function send(batch: Entry[], {replica}: Store, call: Call, clock: Clock):
     get sentAt() {
       return clock.now().toISOString();
     },
-    changes: batch.map(({change, resent, dated}) =>
-      resent ? asFirstStamped(change) : after(dated ? null : replica.progress.lastStamp, change),
-    ),
+    changes: batch.map(entry => timed(entry, replica.progress.lastStamp)),
   };
   const {results} = await call<{results: ChangeResult[]}>({
     method: 'POST',

@@ -93,7 +93,7 @@ export function startSyncer(
   }
 
   function backoff(): number {
-    const urgent = outbox.queue().ready.length > 0 && !askedToSlowDown;
+    const urgent = outbox.hasReady() && !askedToSlowDown;
     return Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), urgent ? LONGEST_RETRY_WITH_CHANGES_MS : LONGEST_RETRY_MS);
   }
 
@@ -115,7 +115,7 @@ export function startSyncer(
     cancelTimer = undefined;
     // A quiet poll shows nothing, and a retry leaves the banner up until it has worked.
     const {phase, hasPulled} = status.getState();
-    if (phase === 'idle' && (!hasPulled || outbox.queue().ready.length > 0)) {
+    if (phase === 'idle' && (!hasPulled || outbox.hasReady())) {
       show('syncing');
     }
     try {
@@ -174,7 +174,7 @@ export function startSyncer(
     soon: () => restartIn(AFTER_WRITE_MS),
     async sendQueue() {
       await outbox.saved();
-      const waits = outbox.inState('queued').length > 0;
+      const waits = outbox.lineup.queued.length > 0;
       const outcome = waits || behind || !knowsServer ? await nextRound() : undefined;
       if (outcome && (waits || behind)) {
         throw outcome.error;
