@@ -185,6 +185,16 @@ onEachEngine(world => {
     expect(outcome(await other.write('create', 'returnVisit', id, ROSA))).toBe('404 not_found');
   });
 
+  test('a visit that is refused for its date does not tell a deleted id from a hidden one', async () => {
+    const id = await ann.addRv();
+    const [{row: kept}, {row: deleted}] = [await ann.logVisit(id, 0), await ann.logVisit(id, 0)];
+    await ann.write('delete', 'visit', deleted.id, {});
+    const other = await world.person();
+    const fields = {rvId: await other.addRv(), visitedAt: day(9), outcome: 'met'};
+    const results = await other.push(...[kept, deleted].map(visit => change('create', 'visit', visit.id, fields)));
+    expect(results.map(outcome)).toEqual(['404 not_found', '404 not_found']);
+  });
+
   test("a record of another kind does not tell whether someone's RV has been deleted", async () => {
     const [kept, deleted] = [await ann.addRv(), await ann.addRv()];
     await ann.delete(`/rvs/${deleted}`);
