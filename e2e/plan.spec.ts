@@ -98,6 +98,11 @@ test('a morning offline: Not home is one tap, Met and next week three, and no ro
   await button(page, 'Next week').tap();
   await expect(page.getByTestId('plan-booked').getByTestId('plan-alias')).toHaveText(['Rosa']);
   await expect(rowOf(page, 'Rosa').getByTestId('met')).toBeVisible();
+
+  // Left open overnight, it shows the new day.
+  await page.clock.setSystemTime(new Date(`${day(1)}T12:00Z`));
+  await syncNow(page);
+  await expect(page.getByTestId('plan-booked').getByTestId('plan-alias')).toHaveText(['Abena']);
 });
 
 test("a month's studies are one tap away, and outlast a hand-over and a deletion", async ({world}) => {

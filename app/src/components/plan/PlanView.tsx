@@ -27,17 +27,22 @@ const WEEKDAY_KEYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'] as const;
 /** A screen holds no more. The sections below them are drawn after the first paint. */
 const FIRST_ROWS = 8;
 
-/** Who to call on, on the chosen day. Each section is a `PlanCard`. */
+/** An app is left open for days. Each begins on today, in all areas, and without where the phone was. */
 export const PlanView = memo(function PlanView(): ReactElement {
+  const today = useToday();
+  return <PlanFrom key={today} today={today} />;
+});
+
+/** Who to call on, on the chosen day. Each section is a `PlanCard`. */
+function PlanFrom({today}: {today: Day}): ReactElement {
   useLanguage();
   const navigation = useNavigation();
-  const today = useToday();
   const [picked, setPicked] = useState<Day | null>(null);
   const day = picked ?? today;
   const [area, setArea] = useState<string | null>(null);
   const [here, toggleHere] = useHere();
   const [rebooking, setRebooking] = useState<string>();
-  const {plan, counts: booked, areas, holdPlace} = usePlan(day, area, here.pin);
+  const {plan, counts: booked, areas, hasPins, holdPlace} = usePlan(day, area, here.pin);
   const together = useTogether(day, area);
   const counts = useMemo(
     () => together.otherDays.reduce((all, other) => all.set(other, (all.get(other) ?? 0) + 1), new Map(booked)),
@@ -68,25 +73,33 @@ export const PlanView = memo(function PlanView(): ReactElement {
 
   const rows = Object.values(plan).flat();
   const nearest = here.state === 'found' || here.state === 'locating';
+  const pills = [
+    (areas.length > 0 || area !== null) && <AreaPill key="area" areas={areas} chosen={area} onChoose={setArea} />,
+    hasPins && (
+      <Pill
+        key="nearest"
+        testID="nearest-first"
+        icon="near-me"
+        title={t(here.state === 'locating' ? 'plan.locating' : 'plan.nearest')}
+        filled={nearest}
+        toggles
+        onPress={toggleHere}
+      />
+    ),
+    day !== today && (
+      <Pill key="today" testID="plan-today" title={t('rv.pickDay.today')} onPress={() => setPicked(null)} />
+    ),
+  ].filter(Boolean);
   return (
     <>
       <PlanCalendar day={day} counts={counts} onChoose={chosen => setPicked(chosen === today ? null : chosen)} />
-      <Cluster>
-        {(areas.length > 0 || area !== null) && <AreaPill areas={areas} chosen={area} onChoose={setArea} />}
-        <Pill
-          testID="nearest-first"
-          icon="near-me"
-          title={t(here.state === 'locating' ? 'plan.locating' : 'plan.nearest')}
-          filled={nearest}
-          toggles
-          onPress={toggleHere}
-        />
-        {day !== today && <Pill testID="plan-today" title={t('rv.pickDay.today')} onPress={() => setPicked(null)} />}
-      </Cluster>
+      {pills.length > 0 && <Cluster>{pills}</Cluster>}
       {(here.state === 'denied' || here.state === 'unavailable') && (
         <Notice tone="error" text={t(`plan.location.${here.state}`)} />
       )}
-      {here.pin && rows.length > 0 && rows.every(({km}) => km === null) && <Notice text={t('plan.location.noPins')} />}
+      {hasPins && here.pin && rows.length > 0 && rows.every(({km}) => km === null) && (
+        <Notice text={t('plan.location.noPins')} />
+      )}
       <InvitationsCard {...together} />
       {sections.map(section => (
         <Fragment key={`${day} ${section}`}>
@@ -133,4 +146,4 @@ export const PlanView = memo(function PlanView(): ReactElement {
       )}
     </>
   );
-});
+}

@@ -17,13 +17,13 @@ function formatDistance(km: number): string {
     : t('plan.distance.km', {distance: rounded(km)});
 }
 
+/** Nothing for someone who is in all day. */
 function usualTimes({bestTimes}: ReturnVisit, day: Day): string {
   const ranges = bestTimes.filter(({weekday}) => weekday === weekdayOf(day));
-  return formatList(
-    DAY_BLOCKS.filter(block =>
-      ranges.some(range => range.startMin < block.endMin && block.startMin < range.endMin),
-    ).map(({name}) => t(`rv.week.block.${name}`)),
+  const blocks = DAY_BLOCKS.filter(block =>
+    ranges.some(range => range.startMin < block.endMin && block.startMin < range.endMin),
   );
+  return blocks.length < DAY_BLOCKS.length ? formatList(blocks.map(({name}) => t(`rv.week.block.${name}`))) : '';
 }
 
 interface Setting {

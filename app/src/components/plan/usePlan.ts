@@ -33,6 +33,8 @@ interface DayPlan {
   plan: Plan;
   counts: ReadonlyMap<Day, number>;
   areas: string[];
+  /** Whether anyone at all can be ordered by distance. */
+  hasPins: boolean;
   /** Call before anything that may log a visit, so that the row stays where it is. */
   holdPlace: (rvId: string) => void;
 }
@@ -45,7 +47,7 @@ export function usePlan(day: Day, area: string | null, from?: Pin): DayPlan {
   const [held] = usePreference<Held | null>(preferences, HELD, null);
   const places = held?.day === today ? held.places : undefined;
 
-  const [tended, areas] = useMemo(() => {
+  const [tended, areas, hasPins] = useMemo(() => {
     const now = new Date().toISOString();
     const all = [...records.values()].filter(({rv}) => holderAt(rv, now) === userId);
     const named = new Set(all.flatMap(({rv}) => (rv.area && rv.status !== 'archived' ? [rv.area] : [])));
@@ -53,6 +55,7 @@ export function usePlan(day: Day, area: string | null, from?: Pin): DayPlan {
     return [
       area === null ? all : all.filter(({rv}) => folded(rv.area ?? '') === folded(area)),
       uniqBy([...named], fold).sort(compareNames),
+      all.some(({rv}) => rv.lat !== null),
     ];
     // eslint-disable-next-line react-hooks/exhaustive-deps -- A loan ends at midnight.
   }, [records, userId, area, today]);
@@ -72,5 +75,5 @@ export function usePlan(day: Day, area: string | null, from?: Pin): DayPlan {
     },
     [store, preferences, today],
   );
-  return {plan, counts, areas, holdPlace};
+  return {plan, counts, areas, hasPins, holdPlace};
 }
