@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useDialogs} from '../../context/DialogContext';
 import {useRecord, useSession} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
@@ -57,7 +58,14 @@ export function NotSavedRow({refused}: {refused: RefusedChange}): ReactElement {
   return (
     <Row testID="not-saved-row" label={nameChange(change)} value={alias}>
       <Text tone="error">{wordProblem(problem)}</Text>
-      <Entered values={entered} />
+      {lines.length > 0 && (
+        <View style={styles.entered}>
+          <View style={styles.values}>
+            <Entered values={entered} />
+          </View>
+          <CopyButton label={t('notSaved.copy')} text={[alias, ...lines].filter(Boolean).join('\n')} />
+        </View>
+      )}
       <Cluster>
         {about?.own && !record && fitsNewRecord(change) && (
           <Button
@@ -69,10 +77,12 @@ export function NotSavedRow({refused}: {refused: RefusedChange}): ReactElement {
           />
         )}
         <Button kind="outline" grow title={t('notSaved.dismiss')} onPress={dismiss} />
-        {lines.length > 0 && (
-          <CopyButton label={t('notSaved.copy')} text={[alias, ...lines].filter(Boolean).join('\n')} />
-        )}
       </Cluster>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  entered: {flexDirection: 'row', alignItems: 'center'},
+  values: {flex: 1, gap: 2},
+});

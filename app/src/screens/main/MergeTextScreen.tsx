@@ -14,14 +14,16 @@ import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';
 import {crossingsIn, crossingsOn, mergeTexts, settling, standingText, type Crossing} from '../../utils/crossings';
+import {mergeNotes} from '../../utils/mergeNotes';
 
 function MergeForm({crossing, onSaved}: {crossing: Crossing; onSaved: () => void}): ReactElement {
   const {store} = useSession();
   const {entity, kept} = crossing;
   const {field} = kept;
   const multiline = typedFields(entity).find(({name}) => name === field)?.limit === TEXT_LIMITS.notes;
+  const standing = standingText(crossing);
   const form = useForm({
-    initialValues: {[field]: mergeTexts(standingText(crossing), kept.text, multiline ? '\n' : ' / ')},
+    initialValues: {[field]: multiline ? mergeNotes(standing, kept.text) : mergeTexts(standing, kept.text, ' / ')},
     schema: FIELD_SCHEMAS[entity].update!,
     toInput: values => ({[field]: values[field]!.trim()}),
     onSubmit: async values => {

@@ -24,5 +24,7 @@ function needsGuard(text: string): boolean {
 export const toCell = (text: string): string => (needsGuard(text) ? `'${text}` : text);
 
 /** `="0123"` is the other way in which programs keep a leading zero. */
-export const fromCell = (cell: string): string =>
-  cell.startsWith("'") && needsGuard(cell) ? cell.slice(1) : tidy(cell).replace(/^="([^"]*)"$/, '$1');
+export function fromCell(padded: string): string {
+  const cell = padded.trimStart();
+  return cell.startsWith("'") && needsGuard(cell) ? cell.slice(1) : tidy(cell).replace(/^="([^"]*)"$/, '$1');
+}

@@ -172,6 +172,10 @@ describe('a cell', () => {
     expect((await cell('Best times', text)).bestTimes).toEqual([{weekday: 6, startMin, endMin}]);
   });
 
+  test('loses the apostrophe that marks text, also after a space', async () => {
+    expect((await cell('Phone', " '07700 900123")).contact).toBe('07700 900123');
+  });
+
   test('that merely begins with a quotation mark is pasted as it stands', async () => {
     expect((await cell('Notes', '"Come back" she said')).notes).toBe('"Come back" she said');
   });
