@@ -1,7 +1,7 @@
 /** How a change says what its author had seen, so that the server can keep what they had not. */
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
-import {byEntity, typedFields, writableFields, type CrossedText, type Entity} from './entities/index.ts';
+import {byEntity, typedFields, writableNames, type CrossedText, type Entity} from './entities/index.ts';
 
 export interface Crossable {
   id: string;
@@ -9,7 +9,7 @@ export interface Crossable {
 }
 
 const TYPED_NAMES = byEntity(entity => typedFields(entity).map(({name}) => name));
-const WRITTEN_NAMES = byEntity(entity => writableFields(entity, 'update').map(({name}) => name));
+const WRITTEN_NAMES = byEntity(entity => writableNames(entity, 'update'));
 
 /** Stands for one text in one field of one record, without repeating it. */
 export const fingerprintOf = (rowId: string, field: string, text: string): string =>

@@ -1,16 +1,11 @@
-import {createContext, useContext, useSyncExternalStore} from 'react';
+import {createContext, useSyncExternalStore} from 'react';
 import type {Observable} from '../types';
 import type {Client} from '../types/services';
+import {useProvided} from './useProvided';
 
 export const ClientContext = createContext<Client | null>(null);
 
-export function useClient(): Client {
-  const client = useContext(ClientContext);
-  if (!client) {
-    throw new Error('useClient needs a ClientContext');
-  }
-  return client;
-}
+export const useClient = (): Client => useProvided(ClientContext);
 
 export const useObservable = <State,>(source: Observable<State>): State =>
   useSyncExternalStore(source.subscribe, source.getState);

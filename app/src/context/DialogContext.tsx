@@ -1,4 +1,5 @@
-import {createContext, useContext} from 'react';
+import {createContext} from 'react';
+import {useProvided} from './useProvided';
 
 export interface Question {
   title: string;
@@ -20,10 +21,4 @@ export interface Dialogs {
 
 export const DialogContext = createContext<Dialogs | null>(null);
 
-export function useDialogs(): Dialogs {
-  const dialogs = useContext(DialogContext);
-  if (!dialogs) {
-    throw new Error('useDialogs needs a DialogProvider');
-  }
-  return dialogs;
-}
+export const useDialogs = (): Dialogs => useProvided(DialogContext);

@@ -1,8 +1,9 @@
 import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
-import {createContext, useContext, useState, useSyncExternalStore, type ReactElement, type ReactNode} from 'react';
+import {createContext, useState, useSyncExternalStore, type ReactElement, type ReactNode} from 'react';
 import type {Account, RvRecord, Snapshot, SyncStatus} from '../types';
 import type {Session} from '../types/services';
 import {useObservable} from './ClientContext';
+import {useProvided} from './useProvided';
 
 const SessionContext = createContext<Session | null>(null);
 
@@ -19,13 +20,7 @@ export function SessionProvider({session, children}: {session: Session; children
   );
 }
 
-export function useSession(): Session {
-  const session = useContext(SessionContext);
-  if (!session) {
-    throw new Error('useSession needs a SessionProvider');
-  }
-  return session;
-}
+export const useSession = (): Session => useProvided(SessionContext);
 
 /** Renders again only when the selected part changes, so `select` must return a stored part or a primitive. */
 export function useSnapshot<Part>(select: (snapshot: Snapshot) => Part): Part {

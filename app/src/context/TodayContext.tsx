@@ -1,6 +1,6 @@
 import {localDay, type Day} from '@rvt/rules';
 import {createContext, useContext, useEffect, useState, type ReactElement, type ReactNode} from 'react';
-import {AppState} from 'react-native';
+import {foreground} from '../services/platform/foreground';
 
 /** Looking often, rather than setting a timer for midnight, also catches a change of zone or clock. */
 const LOOK_EVERY_MS = 5_000;
@@ -16,10 +16,10 @@ export function TodayProvider({children}: {children: ReactNode}): ReactElement {
   useEffect(() => {
     const look = (): void => setToday(currentDay());
     const timer = setInterval(look, LOOK_EVERY_MS);
-    const returning = AppState.addEventListener('change', look);
+    const unsubscribe = foreground.subscribe(look);
     return () => {
       clearInterval(timer);
-      returning.remove();
+      unsubscribe();
     };
   }, []);
   return <TodayContext value={today}>{children}</TodayContext>;

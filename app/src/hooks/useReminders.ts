@@ -1,11 +1,11 @@
 import debounce from 'lodash/debounce';
 import {useEffect} from 'react';
-import {AppState} from 'react-native';
 import {useClient} from '../context/ClientContext';
 import {useSession} from '../context/SessionContext';
 import {askToNotify, hasAsked} from '../services/device/announce';
 import {pushChannel} from '../services/device/push';
 import {refreshReminders} from '../services/device/reminders';
+import {foreground} from '../services/platform/foreground';
 
 /** Looking through every record must not share a frame with a tap. */
 const AFTER_CHANGE_MS = 500;
@@ -21,16 +21,17 @@ export function useReminders(): void {
     }
     const ask = async (): Promise<void> => (hasAsked(phone) ? undefined : askToNotify(channel, phone));
     const refresh = debounce(() => void refreshReminders(session, phone, ask), AFTER_CHANGE_MS);
-    // Timers stop with the app in the background.
-    const leaving = AppState.addEventListener('change', () => {
-      refresh();
-      refresh.flush();
-    });
-    const unsubscribes = [session.store, session.sync, phone].map(source => source.subscribe(refresh));
+    const unsubscribes = [
+      ...[session.store, session.sync, phone].map(source => source.subscribe(refresh)),
+      // Timers stop with the app in the background.
+      foreground.subscribe(() => {
+        refresh();
+        refresh.flush();
+      }),
+    ];
     refresh();
     return () => {
       unsubscribes.forEach(unsubscribe => unsubscribe());
-      leaving.remove();
       refresh.cancel();
     };
   }, [session, phone]);

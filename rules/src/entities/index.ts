@@ -46,6 +46,9 @@ export const fieldsOf = (entity: Entity): NamedField[] =>
 export const writableFields = (entity: Entity, op: 'create' | 'update'): NamedField[] =>
   fieldsOf(entity).filter(({setBy}) => setBy === 'phone' || (setBy === 'creator' && op === 'create'));
 
+export const writableNames = (entity: Entity, op: 'create' | 'update'): string[] =>
+  writableFields(entity, op).map(({name}) => name);
+
 /** The fields that hold what a user typed. */
 export const typedFields = (entity: Entity): NamedField[] => fieldsOf(entity).filter(({kind}) => kind === 'text');
 

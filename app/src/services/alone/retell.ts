@@ -1,5 +1,5 @@
 /** The changes that would have made a record, each dated as the original was. */
-import {localDay, writableFields, type Change, type Instant} from '@rvt/rules';
+import {localDay, writableNames, type Change, type Instant} from '@rvt/rules';
 import omit from 'lodash/omit';
 import partition from 'lodash/partition';
 import pick from 'lodash/pick';
@@ -10,8 +10,6 @@ import type {Draft} from '../store/outbox';
 
 /** Longer than the delays of two requests differ by. */
 const MARGIN_MS = 30_000;
-
-const namesIn = (entity: 'returnVisit' | 'visit'): string[] => writableFields(entity, 'create').map(({name}) => name);
 
 /** The server takes the day from the instant, in the zone where the phone is now. It may have been elsewhere then. */
 const madeAt = ({rv: {createdAt, createdOn}}: RvRecord): Instant =>
@@ -37,13 +35,13 @@ export function retell(record: RvRecord, now: Instant, newId: () => string): Dra
       op: 'create',
       entity: 'visit',
       id: visit.id,
-      fields: pick(visit, namesIn('visit')),
+      fields: pick(visit, writableNames('visit', 'create')),
       updatedAt: visit.createdAt,
     });
 
   const planned = plannedAt ?? updatedAt;
   const [before, after] = partition(sortBy(record.visits, 'createdAt'), ({createdAt}) => createdAt <= planned);
-  const fields = omit(pick(rvRowOf(record), namesIn('returnVisit')), 'nextVisitAt');
+  const fields = omit(pick(rvRowOf(record), writableNames('returnVisit', 'create')), 'nextVisitAt');
   const plan = {fields: {nextVisitAt}, updatedAt: clearOfVisits(planned, after[0]?.createdAt ?? now)};
   return [
     draft({op: 'create', entity: 'returnVisit', id: rvId, fields, updatedAt: madeAt(record)}),

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type {Preferences} from '../../types/services';
 import {reportError} from './crashReports';
 import type {LocalPushChannel, Notice} from './pushTypes';
@@ -47,10 +48,8 @@ async function announceNow(unread: Notice[], {channel, phone, account, category}
   }
 }
 
-let previous = Promise.resolve();
+const inTurn = pLimit(1);
 
-/** Raises each notice once for an account, and takes back those that are no longer unread. Calls run in turn. */
-export function announce(unread: Notice[], audience: Audience): Promise<void> {
-  previous = previous.then(() => announceNow(unread, audience)).catch(reportError);
-  return previous;
-}
+/** Raises each notice once for an account, and takes back those that are no longer unread. */
+export const announce = (unread: Notice[], audience: Audience): Promise<void> =>
+  inTurn(announceNow, unread, audience).catch(reportError);

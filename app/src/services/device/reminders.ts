@@ -2,6 +2,7 @@
 import {holderAt, localInstant, localTime, plannedVisit, remindersFor} from '@rvt/rules';
 import type {BookedCall, Reminder} from '@rvt/rules';
 import isEqual from 'lodash/isEqual';
+import pLimit from 'p-limit';
 import {t} from '../../i18n';
 import type {Preferences, Session} from '../../types/services';
 import {formatTime} from '../../utils/dates';
@@ -34,22 +35,19 @@ function noticeOf(reminder: Reminder): TimedNotice {
 export const readReminder = (noticeId: string): {rvId?: string} | null =>
   noticeId.startsWith(REMINDER_PREFIX) ? {rvId: noticeId.split('/')[2]} : null;
 
-let previous = Promise.resolve();
+const inTurn = pLimit(1);
 let lastSet: TimedNotice[] | undefined;
 
 /** Calls run in turn, so the last one's reminders are those that stand. */
 function setReminders(wanted: () => Promise<TimedNotice[]>): Promise<void> {
-  previous = previous
-    .then(async () => {
-      const notices = await wanted();
-      if (!isEqual(notices, lastSet)) {
-        lastSet = undefined;
-        await pushChannel?.setReminders(notices, t('door.reminders.category'));
-        lastSet = notices;
-      }
-    })
-    .catch(reportError);
-  return previous;
+  return inTurn(async () => {
+    const notices = await wanted();
+    if (!isEqual(notices, lastSet)) {
+      lastSet = undefined;
+      await pushChannel?.setReminders(notices, t('door.reminders.category'));
+      lastSet = notices;
+    }
+  }).catch(reportError);
 }
 
 export const clearReminders = (): Promise<void> => setReminders(async () => []);

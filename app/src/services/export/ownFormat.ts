@@ -1,5 +1,5 @@
 /** The JSON export. docs/import-export.md describes it. */
-import {writableFields, type Fields, type Instant} from '@rvt/rules';
+import {writableNames, type Fields, type Instant} from '@rvt/rules';
 import type {RvRecord} from '../../types';
 
 export const FORMAT = 'return-visit-tracker';
@@ -13,7 +13,7 @@ export type ExportedRv = Kept & Fields['returnVisit'] & {nextVisitOwed: boolean;
 
 /** Whatever a phone may write is exported, so a newly declared field cannot be forgotten. */
 function picker<Picked>(entity: 'returnVisit' | 'visit'): (row: object) => Picked {
-  const names = writableFields(entity, 'update').map(({name}) => name);
+  const names = writableNames(entity, 'update');
   return row => Object.fromEntries(names.map(name => [name, row[name as keyof object]])) as Picked;
 }
 

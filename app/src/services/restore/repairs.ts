@@ -2,7 +2,7 @@
  * The changes that give a restored server what a remnant has and it lacks. Each field goes with the stamp that it had,
  * as near as the phone can tell, so the usual merge keeps whatever is newer, and keeps the text that loses.
  */
-import {fingerprintOf, writableFields, type Change, type Entity, type Instant} from '@rvt/rules';
+import {fingerprintOf, writableNames, type Change, type Entity, type Instant} from '@rvt/rules';
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
@@ -31,8 +31,6 @@ interface Comparison {
   replaced: string[];
 }
 
-const namesIn = (entity: Entity, op: 'create' | 'update'): string[] => writableFields(entity, op).map(({name}) => name);
-
 const repair = (
   {entity, ours}: Comparison,
   op: Change['op'],
@@ -53,7 +51,7 @@ function updates(row: Comparison): Repair[] {
     theirs
       ? !isEqual(ours[name], theirs[name]) || isReplanned(name)
       : stampOf(name)! > ours.createdAt && (name !== 'archived' || !!ours[name]);
-  const names = namesIn(entity, 'update').filter(name => name in ours && stampOf(name) && differs(name));
+  const names = writableNames(entity, 'update').filter(name => name in ours && stampOf(name) && differs(name));
   // Archiving can be refused for reasons of its own, and must not take the rest along.
   const sets = groupBy(names, name => `${stampOf(name)} ${name === 'archived'}`);
   const unsettled = (ours.crossed ?? []).map(({field, text}) => fingerprintOf(ours.id, field, text));
@@ -72,7 +70,7 @@ const crossedTexts = (row: Comparison): Repair[] =>
     .map(({field, text, at}) => repair(row, 'update', {[field]: text}, new Date(Date.parse(at) - 1).toISOString()));
 
 const creation = (row: Comparison, more = {}): Repair =>
-  repair(row, 'create', {...pick(row.ours, namesIn(row.entity, 'create')), ...more}, row.ours.createdAt);
+  repair(row, 'create', {...pick(row.ours, writableNames(row.entity, 'create')), ...more}, row.ours.createdAt);
 
 const earlier = (stamp: Instant, limit: Instant | null): Instant => (limit && limit < stamp ? limit : stamp);
 
