@@ -1,6 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
-import {useAccount} from '../context/SessionContext';
+import {useSnapshot} from '../context/SessionContext';
 import {useFollowInvitation} from '../hooks/useFollowInvitation';
 import {useInboxNotifications} from '../hooks/useInboxNotifications';
 import {useReminders} from '../hooks/useReminders';
@@ -10,6 +10,7 @@ import {InboxScreen} from '../screens/main/InboxScreen';
 import {ProfileScreen} from '../screens/main/ProfileScreen';
 import {VisitsScreen} from '../screens/main/VisitsScreen';
 import {DashboardScreen} from '../screens/overseer/DashboardScreen';
+import {isOverseer} from '../utils/people';
 import {TabBar} from './TabBar';
 import type {TabParams} from './types';
 import {worded} from './worded';
@@ -21,7 +22,7 @@ const Dashboard = worded(DashboardScreen);
 const Profile = worded(ProfileScreen);
 
 export function Tabs(): ReactElement {
-  const {me} = useAccount();
+  const overseer = useSnapshot(({account}) => isOverseer(account));
   useInboxNotifications();
   useReminders();
   useShareSync(false);
@@ -31,7 +32,7 @@ export function Tabs(): ReactElement {
     <Tab.Navigator screenOptions={{headerShown: false}} tabBar={props => <TabBar {...props} />}>
       <Tab.Screen name="Visits" component={Visits} />
       <Tab.Screen name="Inbox" component={Inbox} />
-      {me.role === 'overseer' && me.membership === 'active' && <Tab.Screen name="Overseer" component={Dashboard} />}
+      {overseer && <Tab.Screen name="Overseer" component={Dashboard} />}
       <Tab.Screen name="Profile" component={Profile} />
     </Tab.Navigator>
   );

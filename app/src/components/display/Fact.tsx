@@ -2,26 +2,23 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GAP} from '../../theme';
 import {Icon, type IconName} from './Icon';
-import {Text, type Tone} from './Text';
+import {Text} from './Text';
 
 interface Props {
   icon: IconName;
   /** What the icon stands for, to a screen reader. */
   label?: string;
   text: string | null;
-  tone?: Tone;
 }
 
 /** One line of a record, behind its icon. An empty one is left out. */
-export function Fact({icon, label, text, tone}: Props): ReactElement | null {
+export function Fact({icon, label, text}: Props): ReactElement | null {
   return text ? (
     <View style={styles.fact}>
       <View role={label ? 'img' : undefined} accessible={Boolean(label)} aria-label={label}>
         <Icon name={icon} />
       </View>
-      <Text selectable tone={tone}>
-        {text}
-      </Text>
+      <Text selectable>{text}</Text>
     </View>
   ) : null;
 }

@@ -4,10 +4,8 @@ import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import {formatMonth} from '../../utils/dates';
 import {Pager} from '../calendar/Pager';
-import {Button} from '../controls/Button';
-import {Choices} from '../controls/Choices';
 import {Pill} from '../controls/Pill';
-import {Dialog} from '../dialog/Dialog';
+import {ChoiceDialog} from '../dialog/ChoiceDialog';
 import {Text} from '../display/Text';
 
 interface Props {
@@ -19,7 +17,6 @@ export function MonthPill({month, onChoose}: Props): ReactElement {
   const latest = monthOf(useToday());
   /** The January of the year that the open dialog shows. */
   const [january, setJanuary] = useState<Month>();
-  const close = (): void => setJanuary(undefined);
   return (
     <>
       <Pill
@@ -30,26 +27,21 @@ export function MonthPill({month, onChoose}: Props): ReactElement {
         onPress={() => setJanuary(`${month.slice(0, 4)}-01`)}
       />
       {january && (
-        <Dialog title={t('month.choose')} onClose={close}>
+        <ChoiceDialog
+          tiles
+          title={t('month.choose')}
+          options={Array.from({length: 12}, (_, index) => addMonths(january, index))
+            .filter(value => value <= latest)
+            .map(value => ({value, label: formatMonth(value, 'long')}))}
+          chosen={month}
+          onChoose={onChoose}
+          onClose={() => setJanuary(undefined)}>
           <Pager
             unit="year"
             onStep={step => addMonths(january, 12 * step) <= latest && setJanuary(addMonths(january, 12 * step))}>
             <Text variant="heading">{formatMonth(january, 'year')}</Text>
           </Pager>
-          <Choices
-            tiles
-            label={t('month.choose')}
-            options={Array.from({length: 12}, (_, index) => addMonths(january, index))
-              .filter(value => value <= latest)
-              .map(value => ({value, label: formatMonth(value, 'long')}))}
-            chosen={month}
-            onPress={chosen => {
-              onChoose(chosen);
-              close();
-            }}
-          />
-          <Button kind="outline" title={t('common.close')} onPress={close} />
-        </Dialog>
+        </ChoiceDialog>
       )}
     </>
   );

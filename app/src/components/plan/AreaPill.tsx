@@ -1,9 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {t} from '../../i18n';
-import {Button} from '../controls/Button';
-import {Choices} from '../controls/Choices';
 import {Pill} from '../controls/Pill';
-import {Dialog} from '../dialog/Dialog';
+import {ChoiceDialog} from '../dialog/ChoiceDialog';
 
 interface Props {
   areas: readonly string[];
@@ -14,7 +12,6 @@ interface Props {
 
 export function AreaPill({areas, chosen, onChoose}: Props): ReactElement {
   const [open, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
   const all = t('plan.allAreas');
   return (
     <>
@@ -27,18 +24,13 @@ export function AreaPill({areas, chosen, onChoose}: Props): ReactElement {
         onPress={() => setOpen(true)}
       />
       {open && (
-        <Dialog title={t('plan.area')} onClose={close}>
-          <Choices
-            label={t('plan.area')}
-            options={[{value: null, label: all}, ...areas.map(area => ({value: area, label: area}))]}
-            chosen={chosen}
-            onPress={area => {
-              onChoose(area);
-              close();
-            }}
-          />
-          <Button kind="outline" title={t('common.close')} onPress={close} />
-        </Dialog>
+        <ChoiceDialog
+          title={t('plan.area')}
+          options={[{value: null, label: all}, ...areas.map(area => ({value: area, label: area}))]}
+          chosen={chosen}
+          onChoose={onChoose}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

@@ -1,5 +1,4 @@
 import {useEffect, useState, type ReactElement} from 'react';
-import {AppState} from 'react-native';
 import {useClient, useObservable} from '../../context/ClientContext';
 import {usePreference} from '../../hooks/usePreference';
 import {t} from '../../i18n';
@@ -7,6 +6,7 @@ import {askToNotify, hasAsked} from '../../services/device/announce';
 import {reportError} from '../../services/device/crashReports';
 import {pushChannel} from '../../services/device/push';
 import {REMINDERS_SETTING} from '../../services/device/reminders';
+import {foreground} from '../../services/platform/foreground';
 import {Button} from '../controls/Button';
 import {Checkbox} from '../controls/Checkbox';
 import {Text} from '../display/Text';
@@ -23,8 +23,7 @@ export function NotificationSettings(): ReactElement | null {
   useEffect(() => {
     const refresh = (): void => void pushChannel?.isAllowed().then(setAllowed, reportError);
     refresh();
-    const subscription = AppState.addEventListener('change', refresh);
-    return () => subscription.remove();
+    return foreground.subscribe(refresh);
   }, [asked]);
 
   const channel = pushChannel;
