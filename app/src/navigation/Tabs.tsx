@@ -10,6 +10,7 @@ import {InboxScreen} from '../screens/main/InboxScreen';
 import {ProfileScreen} from '../screens/main/ProfileScreen';
 import {VisitsScreen} from '../screens/main/VisitsScreen';
 import {DashboardScreen} from '../screens/overseer/DashboardScreen';
+import {useIsSideways} from '../theme';
 import {isOverseer} from '../utils/people';
 import {TabBar} from './TabBar';
 import type {TabParams} from './types';
@@ -23,13 +24,14 @@ const Profile = worded(ProfileScreen);
 
 export function Tabs(): ReactElement {
   const overseer = useSnapshot(({account}) => isOverseer(account));
+  const tabBarPosition = useIsSideways() ? 'left' : 'bottom';
   useInboxNotifications();
   useReminders();
   useShareSync(false);
   useReopenDrafts();
   useFollowInvitation();
   return (
-    <Tab.Navigator screenOptions={{headerShown: false}} tabBar={props => <TabBar {...props} />}>
+    <Tab.Navigator screenOptions={{headerShown: false, tabBarPosition}} tabBar={props => <TabBar {...props} />}>
       <Tab.Screen name="Visits" component={Visits} />
       <Tab.Screen name="Inbox" component={Inbox} />
       {overseer && <Tab.Screen name="Overseer" component={Dashboard} />}
