@@ -35,7 +35,7 @@ const personCells = (rv: ExportedRv) =>
     interest: `${rv.interest}%`,
     progressStage: t(`common.stage.${rv.progressStage}`),
     bestTimes: rv.bestTimes.map(range).join('; '),
-    nextVisitAt: when(rv.nextVisitAt),
+    nextVisitAt: rv.nextVisitOwed ? when(rv.nextVisitAt) : '',
     nextTopic: text(rv.nextTopic),
     notes: notesOf(rv),
     lat: String(rv.lat ?? ''),

@@ -5,6 +5,7 @@ import {
   PROGRESS_STAGES,
   addDays,
   check,
+  owedVisit,
   withDefaults,
   writableFields,
 } from '@rvt/rules';
@@ -113,7 +114,10 @@ describe.each(['json', 'csv'])('an export as %s', kind => {
           visits: visits.map(visit => visitFieldsOf(withDefaults('visit', visit))).reverse(),
         }));
         expect(back).toEqual(
-          held.map(record => ({fields: rvFieldsOf(record), visits: record.visits.map(visitFieldsOf)})),
+          held.map(record => ({
+            fields: {...rvFieldsOf(record), ...(kind === 'csv' && {nextVisitAt: owedVisit(record)})},
+            visits: record.visits.map(visitFieldsOf),
+          })),
         );
         expect([result.problems, [...result.kept], result.layout?.questions ?? []]).toEqual([[], [], []]);
         expect(result.people.map(({createdAt}) => createdAt.slice(0, 7))).toEqual(held.map(() => '2015-01'));

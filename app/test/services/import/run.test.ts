@@ -85,15 +85,17 @@ test('two users can import one export, and it comes back whole', async () => {
   expect(await content(other)).toEqual(await content(phone));
 });
 
-test('an appointment for later on the day of a conversation is still owed, also after an export', async () => {
+test.each(['json', 'csv'])('a booking on the day of a conversation stays owed, or done, through %s', async kind => {
   const followUp = {date: '2026-03-01T12:45:00.000Z', notifyMe: true};
+  const booked = localTime(new Date(followUp.date));
   const contact = {id: 'x', name: 'Di', createdAt: '2026-01-01T12:00:00.000Z'};
   await importOn(phone, witnessWork([contact], [{contact, date: '2026-03-01T12:15:00.000Z', followUp}]));
+  await importOn(phone, `Name,Added,Next visit,Last visit\nEd,2026-01-01,${booked},${booked}`);
   await synced(phone);
   const other = await signedInPhone(server);
-  await importOn(other, await exportOf(phone));
+  await importOn(other, await exportOf(phone, kind));
   await synced(other);
-  expect(owedVisit(named(other, 'Di'))).toBe(localTime(new Date(followUp.date)));
+  expect(['Di', 'Ed'].map(name => owedVisit(named(other, name)))).toEqual([booked, null]);
 });
 
 test('undo spares what has been written to since, and the file can then be imported again', async () => {

@@ -154,6 +154,8 @@ export async function peopleIn(table: Table, dates: DateColumns, read: ValueRead
       extras: [],
       visits: [],
     };
+    // An export gives a next visit only while it is owed.
+    person.stillOwed = person.id !== undefined;
     rows.forEach(row => addRow(person, row));
     if (!columnFor.has('progressStage') && person.visits.some(({fields}) => fields.isStudy)) {
       person.fields.progressStage = 'bible_study';
