@@ -21,6 +21,8 @@ const xml = (text: string): string => text.replaceAll('&', '&amp;').replaceAll('
 const iosWords = ({common, outside}: typeof en): Record<string, string> => ({
   CFBundleDisplayName: common.appName,
   ...outside.permission,
+  // Never shown. The App Store wants a reason for each request that a library links.
+  NSLocationAlwaysAndWhenInUseUsageDescription: outside.permission.NSLocationWhenInUseUsageDescription,
 });
 
 function iosStrings(): string {

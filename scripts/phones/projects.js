@@ -123,6 +123,8 @@ export function checkDeclarations() {
   assert.equal(info.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
 
   assert(info.NSPhotoLibraryUsageDescription, 'react-native-share links Photos, so the App Store wants a reason.');
+  assert(info.NSLocationAlwaysAndWhenInUseUsageDescription, 'The geolocation library links the "always" request.');
+  assert(!info.NSLocationAlwaysUsageDescription, 'With this key, that library would make the "always" request.');
 
   assert.deepEqual(info.UIBackgroundModes, ['fetch']);
   assert.deepEqual(info.BGTaskSchedulerPermittedIdentifiers, ['com.transistorsoft.fetch']);
