@@ -2,11 +2,10 @@ import {readFileSync} from 'node:fs';
 import {BlockList, isIPv6} from 'node:net';
 import path from 'node:path';
 import {createSecureContext} from 'node:tls';
-import {check, emailAddress} from '@rvt/rules';
 import envPaths from 'env-paths';
 import Joi from 'joi';
 import addressparser from 'nodemailer/lib/addressparser/index.js';
-import {addressFrom} from './auth/addresses.ts';
+import {addressFrom, isEmail} from './auth/addresses.ts';
 import type {BackupPlan} from './backup/daily.ts';
 import {isPublicKey} from './backup/encryption.ts';
 import {OperatorError} from './operator-error.ts';
@@ -39,7 +38,6 @@ const listed = (value: string): string[] => value.split(',').map(item => item.tr
 const ON = /^(true|yes|on|1)$/i;
 const OFF = /^(false|no|off|0)$/i;
 const SIGN_UP_MODE = /^(open|invitation)$/i;
-const isEmail = (value: string): boolean => check(emailAddress, value).problems.length === 0;
 const isProxy = fits(Joi.alternatives(Joi.string().ip().pattern(/\/0$/, {invert: true}), 'loopback', 'uniquelocal'));
 
 /** No message repeats the value, which may hold a password. */

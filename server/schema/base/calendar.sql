@@ -19,6 +19,10 @@ RETURN (moment AT TIME ZONE zone)::date;
 CREATE FUNCTION private.start_of(day date, zone text) RETURNS timestamptz LANGUAGE sql STABLE
 RETURN day::timestamp AT TIME ZONE zone;
 
+-- A loan runs to the end of its last day, on its owner's clock.
+CREATE FUNCTION private.end_of_loan(last_day date, owner users) RETURNS timestamptz LANGUAGE sql STABLE
+RETURN private.start_of(last_day + 1, private.zone_of(owner));
+
 CREATE FUNCTION private.today_for(person uuid) RETURNS date
 LANGUAGE plpgsql STABLE AS $$
 BEGIN

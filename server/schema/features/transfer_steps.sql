@@ -22,8 +22,7 @@ BEGIN
     UPDATE transfers SET state = 'cancelled' WHERE rv_id = NEW.rv_id AND state = 'proposed';
     PERFORM private.settle_invitations(ARRAY[NEW.rv_id]);
   ELSIF NEW.state = 'completed' THEN
-    UPDATE return_visits
-    SET holder_id = NEW.to_id, loan_ends_at = private.start_of(NEW.ends_at + 1, private.zone_of(owner))
+    UPDATE return_visits SET holder_id = NEW.to_id, loan_ends_at = private.end_of_loan(NEW.ends_at, owner)
     FROM users owner WHERE return_visits.id = NEW.rv_id AND owner.id = owner_id;
   ELSIF NEW.state = 'returned' THEN
     UPDATE return_visits SET holder_id = owner_id, loan_ends_at = NULL WHERE id = NEW.rv_id;

@@ -1,6 +1,8 @@
 import {domainToUnicode} from 'node:url';
-import {tidyEmail} from '@rvt/rules';
+import {check, emailAddress, tidyEmail} from '@rvt/rules';
 import type {Query} from '../database/transactions.ts';
+
+export const isEmail = (typed: string): boolean => check(emailAddress, typed.trim()).problems.length === 0;
 
 /** The one spelling of an address. A browser's email field hands over a domain such as bücher.example as punycode. */
 export const addressFrom = (typed: string): string =>

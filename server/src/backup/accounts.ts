@@ -1,6 +1,5 @@
 /** How the host puts right what a backup does not know: who the admin is by now, and who has deleted their account. */
-import {check, codeRequest} from '@rvt/rules';
-import {findAccount, findOrCreateAccount} from '../auth/addresses.ts';
+import {findAccount, findOrCreateAccount, isEmail} from '../auth/addresses.ts';
 import type {Query} from '../database/transactions.ts';
 import {OperatorError} from '../operator-error.ts';
 
@@ -43,7 +42,7 @@ export async function replaceAdmin(query: Query, adminEmail: string, successorEm
   if (!admin.isAdmin) {
     throw new OperatorError(`${adminEmail} is no group's admin. "return-visit-tracker groups" lists them.`);
   }
-  if (check(codeRequest, {email: successorEmail}).problems.length > 0) {
+  if (!isEmail(successorEmail)) {
     throw new OperatorError(`${successorEmail} is not an email address. Nothing was changed.`);
   }
   const {isNew} = await findOrCreateAccount(query, successorEmail);

@@ -1,6 +1,6 @@
 import {readSecretKeys} from '../backup/encryption.ts';
 import {restore} from '../backup/restore.ts';
-import {backUp} from '../backup/save.ts';
+import {backUp} from '../backup/by-hand.ts';
 import {readBackupKeys, readStorage} from '../settings.ts';
 
 const log = console.log;

@@ -2,7 +2,7 @@ import {once} from 'node:events';
 import {DEMO_SIGN_IN} from '@rvt/rules';
 import {createMailer} from '../auth/mail.ts';
 import {adviceOnFirstAccount} from '../auth/sign-up.ts';
-import {backupListener} from '../backup/save.ts';
+import {backupListener} from '../backup/by-hand.ts';
 import type {BackupPlan} from '../backup/daily.ts';
 import type {Database} from '../database/database.ts';
 import {migrate} from '../database/migrate.ts';
