@@ -40,19 +40,27 @@ const OFF = /^(false|no|off|0)$/i;
 const SIGN_UP_MODE = /^(open|invitation)$/i;
 const isProxy = fits(Joi.alternatives(Joi.string().ip().pattern(/\/0$/, {invert: true}), 'loopback', 'uniquelocal'));
 
+/** It would end the password early, and what is left may still read as a host and a port. */
+const BARE_SIGN_IN_PASSWORD = /^\w+:\/\/[^@/?#]*:[^@/?#]*[/?#][^=]*(==?)?@/;
+const ENCODE_SIGNS = 'with any # / ? in the password written as %23 %2F %3F';
+
 /** No message repeats the value, which may hold a password. */
 const RULES = {
   PORT: [value => /^\d+$/.test(value) && Number(value) <= 65535, 'a whole number from 0 to 65535'],
   HOST: [fits(Joi.string().hostname()), 'an IP address or a host name, with no port'],
-  DATABASE_URL: [value => /^postgres(ql)?:\/\//.test(value), 'a URL like postgres://user:password@host/database'],
+  DATABASE_URL: [
+    value => /^postgres(ql)?:\/\//.test(value) && !BARE_SIGN_IN_PASSWORD.test(value),
+    `a URL like postgres://user:password@host/database, ${ENCODE_SIGNS}`,
+  ],
+  // A word such as "none", or another machine's address, would become a local folder that holds everyone's records.
+  BACKUP_DIR: [value => OFF.test(value) || path.isAbsolute(value), 'the full path of a folder on this machine, or off'],
   BACKUP_PUBLIC_KEY: [
     value => listed(value).every(isPublicKey),
     'a public key from age-keygen (age1…), or several with commas between them',
   ],
   SMTP_URL: [
-    // A bare sign would end the password early, and what is left may still read as a host and a port.
     isUrl(/^smtps?:\/\/[^/?#]+\/?(\?\w[\w.]*=[^#]*)?$/),
-    'a URL like smtps://user:password@mail.example.org, with any # / ? in the password written as %23 %2F %3F',
+    `a URL like smtps://user:password@mail.example.org, ${ENCODE_SIGNS}`,
   ],
   MAIL_FROM: [value => /.@./.test(addressparser(value, {flatten: true})[0]?.address ?? ''), 'an email address'],
   SIGN_UP: [
@@ -138,9 +146,9 @@ export function readBackupKeys(env: Environment): string[] {
 }
 
 export function readBackupPlan(env: Environment): BackupPlan | undefined {
-  const folder = given(env, 'BACKUP_DIR') ?? path.join(readStorage(env).dataDir, 'backups');
+  const folder = read(env, 'BACKUP_DIR') ?? path.join(readStorage(env).dataDir, 'backups');
   const publicKeys = readBackupKeys(env);
-  return OFF.test(folder) ? undefined : {folder: path.resolve(folder), publicKeys};
+  return OFF.test(folder) ? undefined : {folder, publicKeys};
 }
 
 export function readSettings(env: Environment): Settings {

@@ -11,7 +11,7 @@ import {describeError, type Log} from '../log.ts';
 import {OperatorError} from '../operator-error.ts';
 import type {Storage} from '../settings.ts';
 import {dump} from './backup.ts';
-import {looksLikeBackup} from './read.ts';
+import {looksLikeBackup, type Verified} from './read.ts';
 import {saveBackup} from './save.ts';
 
 const STALL_MS = 30_000;
@@ -46,10 +46,10 @@ async function dumpFrom(storage: Storage, destination: Writable): Promise<void> 
 }
 
 /** It replaces an earlier backup or an empty file, and nothing else. */
-export async function backUp(storage: Storage, file: string, publicKeys: string[] = []): Promise<void> {
+export async function backUp(storage: Storage, file: string, publicKeys: string[] = []): Promise<Verified> {
   const existing = lstatSync(file, {throwIfNoEntry: false});
   if (existing && !(existing.isFile() && (existing.size === 0 || (await looksLikeBackup(file))))) {
     throw new OperatorError(`${file} exists and is not a backup. Choose another name.`);
   }
-  await saveBackup(file, destination => dumpFrom(storage, destination), {publicKeys});
+  return saveBackup(file, destination => dumpFrom(storage, destination), {publicKeys});
 }

@@ -8,7 +8,7 @@ import {pipeline} from 'node:stream/promises';
 import {flush, freeBytes} from '../database/disk.ts';
 import {OperatorError} from '../operator-error.ts';
 import {encryptionTo, type Bytes} from './encryption.ts';
-import {verifyBackup} from './read.ts';
+import {verifyBackup, type Verified} from './read.ts';
 
 interface Saving {
   publicKeys: string[];
@@ -32,7 +32,7 @@ export async function saveBackup(
   file: string,
   dumpTo: (destination: Writable) => Promise<void>,
   {publicKeys, keepFree = 0, signal}: Saving,
-): Promise<void> {
+): Promise<Verified> {
   const draft = `${file}.${randomUUID()}.part`;
   const encryption = publicKeys.length > 0 ? encryptionTo(publicKeys) : undefined;
   const encrypt = encryption?.encrypt ?? ((bytes: Bytes) => bytes);
@@ -45,9 +45,10 @@ export async function saveBackup(
       dumped.destroy();
       return dumping;
     });
-    await verifyBackup(draft, encryption && [encryption.readBack]);
+    const verified = await verifyBackup(draft, encryption && [encryption.readBack]);
     await rename(draft, file);
     flush(path.dirname(file));
+    return verified;
   } catch (error) {
     destination.destroy();
     await rm(draft, {force: true});

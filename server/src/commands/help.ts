@@ -22,7 +22,7 @@ Settings, from the environment
   DATA_DIR                      Folder of the embedded database (your data folder)
   DATABASE_URL                  A PostgreSQL 15+ database to use instead (on another
                                 machine: verified TLS, unless its sslmode says otherwise)
-  BACKUP_DIR                    Folder of the daily backups (DATA_DIR/backups), or off
+  BACKUP_DIR                    Full path for daily backups (DATA_DIR/backups), or off
   BACKUP_PUBLIC_KEY             An age public key to encrypt backups to (unset: plain)
   SMTP_URL, MAIL_FROM           Mail for sign-in codes (unset: they are printed)
   SIGN_UP                       Addresses, with commas, that need no join code; or open

@@ -6,11 +6,11 @@ import {backupListener} from '../backup/by-hand.ts';
 import type {BackupPlan} from '../backup/daily.ts';
 import type {Database} from '../database/database.ts';
 import {migrate} from '../database/migrate.ts';
-import {openDatabase} from '../database/open.ts';
+import {adviceOnUnusedDatabase, openDatabase} from '../database/open.ts';
 import {seedDemo} from '../demo/index.ts';
 import {VERSION, WEB_DIR} from '../package-files.ts';
 import {startServer} from '../server.ts';
-import {readBackupPlan, readDemoSettings, readSettings, readStorage, type Settings} from '../settings.ts';
+import {readBackupPlan, readDemoSettings, readSettings, readStorage, type Settings, type Storage} from '../settings.ts';
 
 const log = console.log;
 
@@ -27,18 +27,28 @@ async function serveUntil(
   stop: Promise<unknown>,
   settings: Settings,
   database: Database,
-  note: string,
+  notes: (string | undefined)[],
   backups?: BackupPlan,
 ): Promise<void> {
   const server = await startServer({settings, database, backups, log, webDir: WEB_DIR});
   const advice = await adviceOnFirstAccount(database.lookUp, settings);
-  log([`Return Visit Tracker is running at ${server.url}`, note, advice].filter(Boolean).join('\n'));
+  log([`Return Visit Tracker is running at ${server.url}`, ...notes, advice].filter(Boolean).join('\n'));
   // A wrong mail setting shows in the log now, and not only when someone waits for a code.
   createMailer(settings.mail, log)
     .reach()
     .catch(() => {});
   await stop;
   await server.stop();
+}
+
+function describeSetup({mail}: Settings, storage: Storage, backups?: BackupPlan): (string | undefined)[] {
+  const encrypted = backups?.publicKeys.length ? 'encrypted, and ' : '';
+  return [
+    `Data is kept in ${storage.databaseUrl ? 'the database at DATABASE_URL' : storage.dataDir}`,
+    `Daily backups are ${backups ? `${encrypted}kept in ${backups.folder}` : 'off'}`,
+    `Codes for signing in are ${mail ? 'sent by email' : 'printed here, since SMTP_URL is not set'}.`,
+    adviceOnUnusedDatabase(storage),
+  ];
 }
 
 export async function serve(): Promise<void> {
@@ -53,13 +63,7 @@ export async function serve(): Promise<void> {
       log(`Upgraded the database from ${former} to ${VERSION}.`);
     }
     database.lock?.answerWith(backupListener(database, log));
-    const place = storage.databaseUrl ? 'the database at DATABASE_URL' : storage.dataDir;
-    const codes = settings.mail ? 'sent by email' : 'printed here, since SMTP_URL is not set';
-    const copies = backups
-      ? `${backups.publicKeys.length > 0 ? 'encrypted, and ' : ''}kept in ${backups.folder}`
-      : 'off';
-    const note = `Data is kept in ${place}\nDaily backups are ${copies}\nCodes for signing in are ${codes}.`;
-    await serveUntil(stop, settings, database, note, backups);
+    await serveUntil(stop, settings, database, describeSetup(settings, storage, backups), backups);
   } finally {
     await database.close();
   }
@@ -74,7 +78,7 @@ export async function demo(): Promise<void> {
     await migrate(database);
     await seedDemo(database.unrestricted);
     const note = `This is the demo, and nothing is kept. Sign in as ${DEMO_SIGN_IN.email} with the code ${DEMO_SIGN_IN.code}.`;
-    await serveUntil(stop, settings, database, note);
+    await serveUntil(stop, settings, database, [note]);
   } finally {
     await database.close();
   }

@@ -13,6 +13,10 @@ const TAKE_TURN = `
   CREATE TABLE IF NOT EXISTS migrations.applied (
     id serial PRIMARY KEY, name varchar(255) NOT NULL, run_on timestamp NOT NULL)`;
 
+const RIGHTS_ADVICE =
+  ' The user in DATABASE_URL must own the database, and have the role rv_member:' +
+  ' as a superuser, run CREATE ROLE rv_member NOLOGIN, and GRANT rv_member TO that user.';
+
 /** Work to do when the tables stand as these migrations left them, with no logic around them. */
 export interface Stopover {
   migrations: string[];
@@ -86,6 +90,7 @@ export async function migrate(database: Database, stopover?: Stopover): Promise<
     const {message, code, detail} = (error instanceof DatabaseUnavailable ? error.cause : error) as pg.DatabaseError;
     // Only this detail is shown: it names the host's objects that are in the way, where others may quote a row.
     const cause = code === '2BP01' ? `${message} (${detail?.replaceAll('\n', '; ')})` : message;
-    throw new OperatorError(`The database could not be set up: ${cause}.`, {cause: error});
+    const advice = code === '42501' ? RIGHTS_ADVICE : '';
+    throw new OperatorError(`The database could not be set up: ${cause}.${advice}`, {cause: error});
   }
 }

@@ -40,6 +40,14 @@ export function requireDatabase({databaseUrl, dataDir}: Storage): void {
   }
 }
 
+/** Either the host has yet to move its records, or they linger there, where a command without DATABASE_URL finds them. */
+export function adviceOnUnusedDatabase({databaseUrl, dataDir}: Storage): string | undefined {
+  return databaseUrl && hasEmbeddedDatabase(dataDir)
+    ? `The embedded database in ${folderIn(dataDir)} is not in use. Move its records with backup and restore --move, ` +
+        'or delete that folder if you have.'
+    : undefined;
+}
+
 export async function openDatabase({databaseUrl, dataDir}: Storage): Promise<OpenDatabase> {
   if (databaseUrl) {
     return openPostgres(databaseUrl);

@@ -1,7 +1,9 @@
+import {mkdirSync} from 'node:fs';
+import path from 'node:path';
+import {databaseOwnedBy} from '../support/fixtures.ts';
 import {
   bearer,
   clock,
-  createPostgresDatabase,
   DAY,
   queryAt,
   runCommand,
@@ -19,16 +21,12 @@ const scratch = scratchPaths();
 describePostgres('two processes on a PostgreSQL database whose owner is not a superuser', () => {
   let cluster, env, servers, ann;
 
-  async function databaseOwnedBy(role: string) {
-    const {name, url} = await createPostgresDatabase(cluster.url);
-    await queryAt(cluster.url, `ALTER DATABASE ${name} OWNER TO ${role}`);
-    return {DATABASE_URL: url.replace('postgres@', `${role}@`)};
-  }
+  const settingsFor = async (owner: string) => ({DATABASE_URL: await databaseOwnedBy(owner, cluster.url)});
 
   beforeAll(async () => {
     cluster = await startCluster();
     await queryAt(cluster.url, 'CREATE ROLE keeper LOGIN CREATEROLE; CREATE ROLE plain LOGIN');
-    env = await databaseOwnedBy('keeper');
+    env = await settingsFor('keeper');
     servers = await Promise.all(times(2, () => startCommand(env)));
     ann = await servers[0].signIn('ann@example.org');
   });
@@ -79,13 +77,22 @@ describePostgres('two processes on a PostgreSQL database whose owner is not a su
   });
 
   test('can be backed up, and restored by an owner who may not create roles once it is granted rv_member', async () => {
-    const [file, target] = [scratch(), await databaseOwnedBy('plain')];
-    expect(await runCommand(['backup', file], env)).toMatchObject({status: 0});
-    expect(await runCommand([], target)).toMatchObject({status: 1, stderr: expect.stringMatching(/^.*rv_member.*\n$/)});
+    const [file, target] = [scratch(), await settingsFor('plain')];
+    expect(await runCommand(['backup', file], env)).toMatchObject({
+      status: 0,
+      stdout: expect.stringContaining(`Return visits: ${(await rvIds(ann)).length}.`),
+    });
+    expect(await runCommand([], target)).toMatchObject({
+      status: 1,
+      stderr: expect.stringMatching(/^.*GRANT rv_member.*\n$/),
+    });
     await queryAt(cluster.url, 'GRANT rv_member TO plain');
     expect(await runCommand(['restore', '--move', file], target)).toMatchObject({status: 0, stderr: ''});
-    const copy = await startCommand(target);
+    const DATA_DIR = scratch();
+    mkdirSync(path.join(DATA_DIR, 'database'), {recursive: true});
+    const copy = await startCommand({...target, DATA_DIR});
     expect(await rvIds(bearer(copy.url, ann.accessToken)).finally(copy.stop)).toEqual(await rvIds(ann));
+    expect((await copy.stop()).stdout).toContain(`${DATA_DIR}/database is not in use`);
   });
 
   test('raise one alert when both run the job at once', async () => {

@@ -1,4 +1,4 @@
-import {readDemoSettings, readSettings, readStorage} from '../../src/settings.ts';
+import {readBackupPlan, readDemoSettings, readSettings, readStorage} from '../../src/settings.ts';
 
 const MAIL = {SMTP_URL: 'smtps://me:hunter2@mail.example.org', MAIL_FROM: 'Tracker <rv@example.org>'};
 
@@ -22,6 +22,8 @@ test.each([
   [{PORT: '65536'}, /^PORT must be/],
   [{HOST: 'localhost:3000'}, /^HOST must be/],
   [{DATABASE_URL: 'mysql://me:hunter2@db/x'}, /^DATABASE_URL must be/],
+  ...[...'#/?'].map(sign => [{DATABASE_URL: `postgres://me:25${sign}hunter2==@db/x`}, /written as %23/]),
+  ...['none', '~/backups', 's3://bucket'].map(BACKUP_DIR => [{BACKUP_DIR}, /^BACKUP_DIR must be the full path/]),
   [{...MAIL, SMTP_URL: 'me:hunter2@mail.example.org'}, /^SMTP_URL must be/],
   ...[...'#/?'].map(sign => [{...MAIL, SMTP_URL: `smtps://me:25${sign}hunter2@mail.example.org`}, /written as %23/]),
   [{...MAIL, MAIL_FROM: ''}, /^MAIL_FROM must be set/],
@@ -41,7 +43,7 @@ test.each([
   [{HOST: '::', TRUST_PROXY: 'true'}, /needs mail \(set SMTP_URL and MAIL_FROM\)\.$/],
   [{HOST: '127.example.org', TRUST_PROXY: 'false', ...MAIL}, /needs TLS/],
 ])('%j is refused in one line that holds no password', (env, cause) => {
-  const read = () => [readSettings(env), readStorage(env)];
+  const read = () => [readSettings(env), readStorage(env), readBackupPlan(env)];
   expect(read).toThrow(cause);
   expect(read).not.toThrow(/hunter2|\n/);
 });
@@ -58,6 +60,14 @@ test.each([
   [{TRUST_PROXY: '10.0.0.0/8, ::1'}, {trustProxy: ['10.0.0.0/8', '::1']}],
 ])('%j is accepted', (env, settings) => {
   expect(readSettings(env)).toMatchObject(settings);
+});
+
+test.each([
+  'postgres://me:a%23b@c@db:5432/x',
+  'postgresql://db:5432/x?user=me@example.org',
+  'postgres://me:hunter2@/x?host=/run/postgresql',
+])('%s is accepted', DATABASE_URL => {
+  expect(readStorage({DATABASE_URL}).databaseUrl).toBe(DATABASE_URL);
 });
 
 test('the demo cannot be opened to other machines', () => {
