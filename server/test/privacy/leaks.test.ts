@@ -103,6 +103,7 @@ describe.each(engines)('on the %s database, with a pool of one', engine => {
     const {owner, holder, overseer} = scene.people;
     const rvId = scene.rvs.lent;
     const [mine, theirs] = [await granted(owner.get('/sync')), await granted(overseer.get('/sync'))];
+    const ownNote = theirs.interventionNotes.find(note => note.rvId === rvId && note.overseerId === overseer.id);
     const targets = [
       // Before the visit, since a met visit deletes its RV's alerts.
       [owner, 'alert', mine.alerts[0].id, {readAt: new Date().toISOString()}],
@@ -114,7 +115,7 @@ describe.each(engines)('on the %s database, with a pool of one', engine => {
         mine.visits.find(visit => visit.publisherId === owner.id).id,
         {visitedAt: day(), outcome: 'met'},
       ],
-      [overseer, 'interventionNote', theirs.interventionNotes.find(note => note.rvId === rvId).id, {text: 'A'}],
+      [overseer, 'interventionNote', ownNote.id, {text: 'A'}],
       [owner, 'availabilitySlot', mine.availabilitySlots[0].id, {weekday: 1, startMin: 0, endMin: 60}],
       [owner, 'user', owner.id, {displayName: 'A'}],
     ] as const;
