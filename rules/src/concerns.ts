@@ -1,13 +1,14 @@
 /** What needs an overseer. */
-import {daysBetween, localDay} from './days.ts';
+import {daysBetween} from './days.ts';
 import {quietSince} from './dormancy.ts';
 import {plannedVisit, type Planned} from './due.ts';
 import type {InterventionNote, ReturnVisit} from './entities/index.ts';
+import {localDay} from './localClock.ts';
 import type {Day, Transfer} from './model.ts';
 import {LIVE_STEPS, stepOf} from './transferSteps.ts';
 
 /** Over a week before they become dormant, so that there is time to act. */
-export const COLD_AFTER_DAYS = 21;
+const COLD_AFTER_DAYS = 21;
 const HIGH_INTEREST = 75;
 
 /** An introduction takes a joint call, so it is given longer than an answer. */

@@ -1,5 +1,7 @@
 /** Reads a place as people type it, or paste it from a map app. */
+import {asciiDigits} from './digits.ts';
 import {fold} from './fold.ts';
+import {readMapLink} from './mapLinks.ts';
 
 export interface Pin {
   lat: number;
@@ -32,16 +34,6 @@ const MAX_LENGTH = 2000;
 
 /** Five decimals are about a metre. */
 export const formatPin = ({lat, lng}: Pin): string => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
-
-/** A link can hold both a marked place and the centre of the view, so the marks come first. */
-const PLACE_IN_LINK = [
-  /.*!3d(-?[\d.]+)!4d(-?[\d.]+)/,
-  /[?&]mlat=(-?[\d.]+)&mlon=(-?[\d.]+)/,
-  /(?:[?&](?:q|query|coordinate)=(?:loc:)?|\/(?:search|place)\/)(-?[\d.]+),[+ ]?(-?[\d.]+)/,
-  // "geo:0,0" stands for no place, before an address.
-  /(?:\/@|[?&]ll=|geo:(?!0,0\?))(-?[\d.]+),(-?[\d.]+)/,
-  /#map=[\d.]+\/(-?[\d.]+)\/(-?[\d.]+)/,
-];
 
 const PART = String.raw`(\d{1,3}(?:[.,]\d+)?)`;
 const ANGLE = new RegExp(
@@ -93,46 +85,8 @@ function placeAt(lat: number, lng: number): CoordinatesReading {
   return {problem: Math.abs(lng) <= 90 && Math.abs(lat) <= 180 ? 'swapped' : 'outOfRange'};
 }
 
-/** The last stop of a route as the link names it, or undefined for a link that gives no directions. */
-function lastStop(link: string): string | undefined {
-  const [, named] = /[?&](?:daddr|destination|route|rtext|rtp|to)=([^&#]*)/.exec(link) ?? [];
-  if (named !== undefined) {
-    return named.split(/[+ ]to:|[;~]/).at(-1);
-  }
-  const [isRoute, path] = /\/dir(?:ections)?(?=[/?#]|$)([^?#]*)|[?&](?:saddr|origin)=/.exec(link) ?? [];
-  // The path is /start/stop/stop, and a stop that was left blank is an empty step.
-  const stops = (path ?? '')
-    .replace(/\/(@|data=|am=).*|\/$/, '')
-    .split('/')
-    .slice(2);
-  return isRoute && (stops.at(-1) ?? '');
-}
-
-/** A route's link also holds its start and the centre of the view, and neither is the door. */
-function readStop(stop: string, link: string): CoordinatesReading {
-  const [, lat, lng] = /^(?:loc:|ll\.|pos\.)?'?(-?[\d.]+)[,_][+ ]?(-?[\d.]+)(?:['_]|[+ ]?\(|$)/.exec(stop) ?? [];
-  if (lat) {
-    return placeAt(Number(lat), Number(lng));
-  }
-  // Google gives a named stop's position, longitude first. Only the last stop's ends the list of stops.
-  const [, east, north] = /!2m2!1d(-?[\d.]+)!2d(-?[\d.]+)(?:!3e\d)?(?:[?&#]|$)/.exec(link) ?? [];
-  return stop && north ? placeAt(Number(north), Number(east)) : {problem: 'routeWithoutEnd'};
-}
-
-function readLink(link: string): CoordinatesReading {
-  const text = link.replaceAll('%2c', ',').replaceAll('%20', ' ').replaceAll('%3b', ';').replaceAll('%27', "'");
-  const stop = lastStop(text);
-  if (stop !== undefined) {
-    return readStop(stop, text);
-  }
-  const place = PLACE_IN_LINK.map(pattern => pattern.exec(text)).find(Boolean);
-  return place ? placeAt(Number(place[1]), Number(place[2])) : {problem: 'linkWithoutPlace'};
-}
-
 const tidy = (typed: string): string =>
-  fold(typed.replace(/[º˚]/g, '°').replace(/[´`]/g, "'"))
-    // Arabic and Persian digits end in their value.
-    .replace(/[٠-٩۰-۹]/g, digit => String(digit.charCodeAt(0) % 16))
+  asciiDigits(fold(typed.replace(/[º˚]/g, '°').replace(/[´`]/g, "'")))
     .replaceAll('٫', '.')
     .replace(/[،、]/g, ',');
 
@@ -142,7 +96,8 @@ export function readCoordinates(typed: string): CoordinatesReading {
   }
   const tidied = tidy(typed);
   if (/https?:\/\/|^geo:|^[a-z.]+\.[a-z]+\//.test(tidied)) {
-    return readLink(tidied);
+    const place = readMapLink(tidied);
+    return 'problem' in place ? place : placeAt(place.lat, place.lng);
   }
   const text = tidied.replace(/^[([ ]+|[)\] .,;]+$/g, '').replace(/north|south|east|west/g, word => word.charAt(0));
   const pairs = readPairs(text);

@@ -10,7 +10,6 @@ import type {Day, Instant, Interest, Member, ProgressStage, Status, WallClock} f
 import {holderAt} from './sight.ts';
 
 export interface Overseen extends Watched {
-  rv: ReturnVisit;
   visits: readonly Visit[];
 }
 

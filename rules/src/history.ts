@@ -3,7 +3,7 @@ import {weekdayOf} from './calendar.ts';
 import {minutesOf} from './clock.ts';
 import {dayOf} from './days.ts';
 import type {Visit} from './entities/index.ts';
-import type {TimeRange} from './model.ts';
+import type {Day, TimeRange} from './model.ts';
 import {covers, WEEK_BLOCKS} from './timeRanges.ts';
 
 /** Once is chance. */
@@ -42,3 +42,6 @@ export function suggestBestTime(
 /** Of visits that run newest first, the latest at which somebody came to the door. */
 export const lastConversation = <V extends Call>(visits: readonly V[]): V | undefined =>
   visits.find(({outcome}) => outcome !== 'not_home');
+
+export const lastVisitOn = <V extends Call>(visits: readonly V[], day: Day): V | undefined =>
+  visits.find(({visitedAt}) => visitedAt.startsWith(day));

@@ -6,7 +6,8 @@ import {kmBetween} from './distance.ts';
 import {lastDatesOf} from './dormancy.ts';
 import {plannedVisit} from './due.ts';
 import type {ReturnVisit, Visit} from './entities/index.ts';
-import type {Day, Outcome, WallClock} from './model.ts';
+import {lastConversation, lastVisitOn} from './history.ts';
+import type {Day, WallClock} from './model.ts';
 import {sortRecords} from './priority.ts';
 
 /** `suggested` stands in when the first three are empty. `visited` holds the day's other visits. */
@@ -46,33 +47,8 @@ export interface PlanOptions {
   from?: Pin;
 }
 
-export const lastVisitOn = <Item extends Dated>(visits: readonly Item[], day: Day): Item | undefined =>
-  visits.find(({visitedAt}) => visitedAt.startsWith(day));
-
 const wasVisitedOn = ({rv, visits}: Plannable, day: Day): boolean =>
   rv.lastVisitAt !== null && rv.lastVisitAt >= day && lastVisitOn(visits, day) !== undefined;
-
-export interface DoorState {
-  /** What was said at the door, once nothing more is owed on that day. */
-  answer?: Exclude<Outcome, 'not_home'>;
-  /** When nobody was home. From another day's plan that can be today, when the knock was made. */
-  knockedAt?: WallClock;
-  /** The call has been given a new time since the day's visit. */
-  rebooked: boolean;
-}
-
-/** How a row of that day's plan has been dealt with. */
-export function doorState(record: Plannable, day: Day, today: Day): DoorState {
-  const planned = plannedVisit(record);
-  const visits = record.visits.filter(({visitedAt}) => visitedAt.startsWith(day));
-  const [answer] = visits.flatMap(({outcome}) => (outcome === 'not_home' ? [] : outcome));
-  const rebooked = planned !== null && (answer ? planned >= day : visits.length > 0 && dayOf(planned) > day);
-  if (answer && !planned?.startsWith(day)) {
-    return {answer, rebooked};
-  }
-  const latest = lastVisitOn(record.visits, today) ?? visits[0];
-  return {knockedAt: latest?.outcome === 'not_home' ? latest.visitedAt : undefined, rebooked};
-}
 
 /** The record as it stood before it was visited today. */
 function thisMorning(record: Plannable, {today, places}: Omit<PlanOptions, 'day'>): Plannable {
@@ -84,8 +60,7 @@ function thisMorning(record: Plannable, {today, places}: Omit<PlanOptions, 'day'
   return {rv: {...rv, ...places?.[rv.id], ...lastDatesOf(visits)}, visits};
 }
 
-const saidNo = ({visits}: Plannable): boolean =>
-  visits.find(({outcome}) => outcome !== 'not_home')?.outcome === 'declined';
+const saidNo = ({visits}: Plannable): boolean => lastConversation(visits)?.outcome === 'declined';
 
 /** `suggested` here means only that it may be. */
 function sectionOf(record: Plannable, {day, today}: PlanOptions, weekday: number): PlanSection | null {

@@ -2,6 +2,7 @@ import {daysBetween} from './days.ts';
 import {plannedVisit, type Planned} from './due.ts';
 import type {ReturnVisit} from './entities/index.ts';
 import type {Day, WallClock} from './model.ts';
+import {nameOrderIn} from './nameOrder.ts';
 
 export const SORTS = ['priority', 'interest', 'nextVisit', 'name'] as const;
 export type Sort = (typeof SORTS)[number];
@@ -50,7 +51,7 @@ const byPriority = (a: Rank, b: Rank): number =>
 type Compare = typeof byPriority;
 
 function byName(language?: string): Compare {
-  const {compare} = new Intl.Collator(language, {numeric: true});
+  const compare = nameOrderIn(language);
   return (a, b) => compare(a.alias, b.alias) || byPriority(a, b);
 }
 

@@ -1,3 +1,4 @@
+import {asciiDigits} from './digits.ts';
 import {fold} from './fold.ts';
 import type {ReturnVisit, Visit} from './entities/index.ts';
 
@@ -32,14 +33,12 @@ const textsOf = ({rv, visits}: Searchable): Text[] => [
   ...[rv, ...visits].flatMap(({crossed}) => crossed?.map(({text}): Text => ['crossed', text]) ?? []),
 ];
 
-const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 /** Apostrophes, and the plus, brackets and slash of a phone number. */
 const UNSPOKEN = /'|\(?\+(?=\d)|\((?=\d)|(\d)\)|(\d\d)\/(?=\d{3})/g;
 
 /** Folded, with a space wherever one word may have ended. */
 const spaced = (text: string): string =>
-  fold(text)
-    .replace(ARABIC_DIGITS, digit => `${digit.charCodeAt(0) % 16}`)
+  asciiDigits(fold(text))
     .replace(UNSPOKEN, '$1$2')
     .replace(/ ?[.-][ .-]*/g, ' ');
 

@@ -1,5 +1,5 @@
 /** Where a transfer stands, as the people in it would say. The database decides whether an action is allowed. */
-import {localDay} from './days.ts';
+import {localDay} from './localClock.ts';
 import type {Day, Transfer, TransferAction} from './model.ts';
 import {awaitsOwner} from './transfers.ts';
 

@@ -28,7 +28,7 @@ test.each([
   ['Pacific/Auckland', '2027-02-01'],
   ['America/Los_Angeles', '2027-01-31'],
 ])('in %s the day is the local one, and a change of the clocks costs no day', (TZ, today) => {
-  const script = `import {daysBetween, localDay} from '${new URL('../src/days.ts', import.meta.url)}';
+  const script = `import {daysBetween, localDay} from '${new URL('../src/index.ts', import.meta.url)}';
     console.log(localDay(new Date('2027-01-31T12:00Z')), daysBetween('2027-03-01', '2027-04-30T00:30'))`;
   const args = ['--import', 'tsx', '--input-type=module', '--eval', script];
   expect(execFileSync(process.execPath, args, {env: {TZ}, encoding: 'utf8'})).toBe(`${today} 60\n`);

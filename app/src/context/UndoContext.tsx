@@ -1,4 +1,5 @@
-import {createContext, useContext} from 'react';
+import {createContext} from 'react';
+import {useProvided} from './useProvided';
 
 export interface UndoOffer {
   /** What was just done, as a sentence. */
@@ -26,10 +27,4 @@ export const ShownOfferContext = createContext<{
   final?: boolean;
 } | null>(null);
 
-export function useUndo(): Undo {
-  const undo = useContext(UndoContext);
-  if (!undo) {
-    throw new Error('useUndo needs an UndoProvider');
-  }
-  return undo;
-}
+export const useUndo = (): Undo => useProvided(UndoContext);

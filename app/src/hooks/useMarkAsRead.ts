@@ -1,21 +1,17 @@
 import {useIsFocused, useNavigationState} from '@react-navigation/native';
-import {useEffect, useState, useSyncExternalStore} from 'react';
-import {AppState} from 'react-native';
+import {useEffect, useState} from 'react';
+import {useObservable} from '../context/ClientContext';
 import {useSession} from '../context/SessionContext';
 import {reportError} from '../services/device/crashReports';
 import {partsOf, type InboxItem} from '../services/inbox/item';
 import {SEEN_AT, SEEN_KEYS} from '../services/inbox/marks';
+import {foreground} from '../services/platform/foreground';
 import type {Edit} from '../types';
-
-function onAppStateChange(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
 
 /** Marks items as read while the user has them in front of them. Returns the keys that were unread on this visit. */
 export function useMarkAsRead(items: readonly InboxItem[]): ReadonlySet<string> {
   const {store, preferences} = useSession();
-  const inForeground = useSyncExternalStore(onAppStateChange, () => AppState.currentState !== 'background');
+  const inForeground = useObservable(foreground);
   const looking = useIsFocused() && inForeground;
 
   // The visit goes on under a screen that a card has opened, so that the other cards are still new on the way back.

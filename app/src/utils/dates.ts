@@ -1,4 +1,14 @@
-import {dayOf, daysBetween, firstDayOf, type Day, type Month, type WallClock} from '@rvt/rules';
+import {
+  asUtc,
+  dayOf,
+  daysBetween,
+  firstDayOf,
+  localTime,
+  type Day,
+  type Instant,
+  type Month,
+  type WallClock,
+} from '@rvt/rules';
 import {perLanguage, t} from '../i18n';
 
 /** Formats in the app's language, for the phone's region. A wall-clock value is read and written as UTC, so no zone can shift it. */
@@ -6,7 +16,7 @@ export function wallClockFormat(options: Intl.DateTimeFormatOptions): (when: Wal
   const format = perLanguage(
     ({locale, hourCycle}) => new Intl.DateTimeFormat(locale, {...options, hourCycle, timeZone: 'UTC'}),
   );
-  return when => format().format(new Date(`${dayOf(when)}T${when.slice(11) || '00:00'}Z`));
+  return when => format().format(asUtc(when));
 }
 
 const withinYear = wallClockFormat({weekday: 'short', day: 'numeric', month: 'short'});
@@ -44,6 +54,8 @@ export function formatWhen(when: WallClock, today: Day): string {
   const near = NEAR_DAYS[daysBetween(today, when)];
   return withTime(near ? t(`common.day.${near}`) : formatDay(when, today), when);
 }
+
+export const formatInstant = (at: Instant, today: Day): string => formatWhen(localTime(new Date(at)), today);
 
 /** "today", "yesterday" or "12 days ago". */
 export function formatAgo(when: WallClock, today: Day): string {

@@ -1,10 +1,8 @@
 /** Numbers, lists and the order of names, as the app's language has them. */
+import {nameOrderIn} from '@rvt/rules';
 import {directed, isolate, perLanguage, t, voice} from '../i18n';
 
 const numberFormat = perLanguage(({locale}) => new Intl.NumberFormat(locale, {maximumFractionDigits: 1}));
-
-export const nameOrderIn = (language: string): Intl.Collator['compare'] =>
-  new Intl.Collator(language, {numeric: true}).compare;
 
 const nameOrder = perLanguage(({spoken}) => nameOrderIn(spoken));
 

@@ -4,7 +4,7 @@ import {verifyBackup} from '../../../server/src/backup/read';
 import {restoreInto} from '../../../server/src/backup/restore';
 import {clock, openTestDatabase, startTestServer} from '../../../server/test/support';
 import {fixturesOf} from '../../../server/test/support/fixtures';
-import {undoImport} from '../../src/services/import/run';
+import {undoImport} from '../../src/services/import/undo';
 import {KEPT_SHARES} from '../../src/services/keptShares';
 import {byAlias, phoneWith, storeOf} from './support/stores';
 

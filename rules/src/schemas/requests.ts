@@ -1,6 +1,6 @@
 /** The bodies of the calls that need the network. */
 import Joi from 'joi';
-import {asciiDigits} from '../languages.ts';
+import {asciiDigits} from '../digits.ts';
 import {LIMITS, TEXT_LIMITS} from '../limits.ts';
 import {TRANSFER_KINDS} from '../model.ts';
 import type {InvalidReason} from './check.ts';

@@ -9,7 +9,7 @@ EXECUTE FUNCTION private.touch_return_visit();
 CREATE FUNCTION private.has_passed(moment text, rv return_visits) RETURNS boolean LANGUAGE sql STABLE
 RETURN (left(moment, 10)::date < private.today_for(rv.owner_id)) IS TRUE;
 
--- One that names no day is history 14 days after it was accepted, as in rules/src/partners.ts. Otherwise its partner
+-- One that names no day is history 14 days after it was accepted, as in rules/src/invitations.ts. Otherwise its partner
 -- would hear, for years, of what became of the RV.
 CREATE FUNCTION private.is_bygone(request partner_requests, rv return_visits) RETURNS boolean LANGUAGE sql STABLE
 RETURN private.has_passed(coalesce(request.proposed_at, (

@@ -1,8 +1,6 @@
-import {textSize, useTextScale} from '../../theme';
+import {useSizeUpTo} from '../../theme';
 
 /** Seven columns still fit across 320 dp at this scale. */
 const LARGEST_SCALE = 1.6;
 
-export function useCellText(points = 16): {fontSize: number} {
-  return {fontSize: textSize(points * Math.min(1, LARGEST_SCALE / useTextScale()))};
-}
+export const useCellText = (points = 16): {fontSize: number} => useSizeUpTo(points, LARGEST_SCALE);

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {fingerprintOf, localTime, type Day} from '@rvt/rules';
+import {fingerprintOf, type Day} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDialogs} from '../../context/DialogContext';
@@ -10,7 +10,7 @@ import {t} from '../../i18n';
 import {GAP} from '../../theme';
 import type {Account} from '../../types';
 import {settling, standingText, type Crossing} from '../../utils/crossings';
-import {formatDay, formatWhen} from '../../utils/dates';
+import {formatDay, formatInstant} from '../../utils/dates';
 import {labelOf} from '../../utils/describeChange';
 import {isOverseer} from '../../utils/people';
 import {Button} from '../controls/Button';
@@ -71,11 +71,7 @@ export function CrossingRow({crossing, tends}: {crossing: Crossing; tends: boole
   return (
     <Row testID="crossing" label={nameCrossing(crossing, today)}>
       <Labelled label={t('crossing.standing')} text={standing || t('crossing.empty')} />
-      <Labelled
-        tone="warning"
-        label={t('crossing.other', {when: formatWhen(localTime(new Date(kept.at)), today)})}
-        text={kept.text}
-      />
+      <Labelled tone="warning" label={t('crossing.other', {when: formatInstant(kept.at, today)})} text={kept.text} />
       {(rewrites || tends) && (
         <View style={styles.choices}>
           {rewrites && standing !== '' && (

@@ -1,10 +1,10 @@
-import {localTime, type Device} from '@rvt/rules';
+import {type Device} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {useDialogs} from '../../context/DialogContext';
 import {useSession} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
-import {formatWhen} from '../../utils/dates';
+import {formatInstant} from '../../utils/dates';
 import {OnlineButton} from '../controls/OnlineButton';
 import {Text} from '../display/Text';
 import {Cluster} from '../layout/Cluster';
@@ -13,7 +13,7 @@ import {Row} from '../layout/Row';
 export function DeviceRow({device, onChanged}: {device: Device; onChanged: () => Promise<unknown>}): ReactElement {
   const {devices} = useSession();
   const {confirm} = useDialogs();
-  const when = formatWhen(localTime(new Date(device.lastSeenAt)), useToday());
+  const when = formatInstant(device.lastSeenAt, useToday());
   const {id, current, state} = device;
   const name = device.name || t('safety.devices.unnamed');
 

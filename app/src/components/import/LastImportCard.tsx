@@ -1,18 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
-import {localTime} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {useDialogs} from '../../context/DialogContext';
 import {useSession} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
-import {undoImport} from '../../services/import/run';
+import {undoImport} from '../../services/import/undo';
 import type {ImportRun} from '../../types/imports';
-import {formatWhen} from '../../utils/dates';
+import {formatInstant} from '../../utils/dates';
 import {Button} from '../controls/Button';
 import {Notice} from '../display/Notice';
 import {Text} from '../display/Text';
 import {Card} from '../layout/Card';
-import {Figure} from './Figure';
+import {Row} from '../layout/Row';
 
 export function LastImportCard({run, justFinished}: {run: ImportRun; justFinished: boolean}): ReactElement {
   const navigation = useNavigation();
@@ -41,11 +40,11 @@ export function LastImportCard({run, justFinished}: {run: ImportRun; justFinishe
       testID="last-import"
       icon={justFinished ? 'check-circle-outline' : 'history'}
       title={t(justFinished ? 'files.import.done' : 'files.import.last')}>
-      {!justFinished && <Text tone="secondary">{formatWhen(localTime(new Date(run.at)), today)}</Text>}
+      {!justFinished && <Text tone="secondary">{formatInstant(run.at, today)}</Text>}
       {run.finished ? (
         <>
-          <Figure label={t('files.import.people')} count={run.people} />
-          <Figure label={t('files.import.visitsAdded')} count={run.visits} />
+          <Row label={t('files.import.people')} figure={run.people} />
+          <Row label={t('files.import.visitsAdded')} figure={run.visits} />
         </>
       ) : (
         <Notice tone="warning" text={t('files.import.unfinished')} />

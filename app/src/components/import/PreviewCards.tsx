@@ -12,7 +12,6 @@ import {Notice} from '../display/Notice';
 import {Text} from '../display/Text';
 import {Card} from '../layout/Card';
 import {Row} from '../layout/Row';
-import {Figure} from './Figure';
 
 const EXAMPLES = 3;
 const MOST_ROWS_NAMED = 50;
@@ -45,10 +44,10 @@ export function PreviewCards({preview, children}: {preview: Preview; children: R
   return (
     <>
       <Card testID="import-preview" icon="preview" title={t('files.import.preview')}>
-        <Figure testID="import-new" label={t('files.import.new')} count={counts.new} />
-        <Figure testID="import-visits" label={t('files.import.visits')} count={counts.visits} />
-        <Figure testID="import-here" label={t('files.import.here')} count={counts.here} />
-        {counts.deleted > 0 && <Figure label={t('files.import.deleted')} count={counts.deleted} />}
+        <Row testID="import-new" label={t('files.import.new')} figure={counts.new} />
+        <Row testID="import-visits" label={t('files.import.visits')} figure={counts.visits} />
+        <Row testID="import-here" label={t('files.import.here')} figure={counts.here} />
+        {counts.deleted > 0 && <Row label={t('files.import.deleted')} figure={counts.deleted} />}
         {counts.new + counts.visits === 0 && <Notice text={t('files.import.nothingNew')} />}
         {counts.here > 0 && <Text tone="secondary">{t('files.import.hereNote')}</Text>}
         {leftOut.map(({row, cause}) => (

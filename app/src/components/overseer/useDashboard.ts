@@ -1,9 +1,8 @@
-import {dashboardOf, type Dashboard, type Moment} from '@rvt/rules';
+import {dashboardOf, nameOrderIn, type Dashboard, type Moment} from '@rvt/rules';
 import {useMemo} from 'react';
 import {useLanguage} from '../../context/LanguageContext';
 import {useToday} from '../../context/TodayContext';
 import type {Snapshot} from '../../types';
-import {nameOrderIn} from '../../utils/words';
 
 export function useDashboard({account, records}: Pick<Snapshot, 'account' | 'records'>): Dashboard & {moment: Moment} {
   const today = useToday();

@@ -8,9 +8,9 @@ import {spokenLanguage} from '../../utils/words';
 import {Button} from '../controls/Button';
 import {Notice} from '../display/Notice';
 import {FormScreen} from '../form/FormScreen';
-import {TextField} from '../form/TextField';
 import {useForm} from '../form/useForm';
 import {Card} from '../layout/Card';
+import {NameField} from './NameField';
 
 /** All the setup that an invited newcomer needs: a name, and with it the request to join. */
 export function InvitedForm({joinCode, onDone}: {joinCode: string; onDone: () => void}): ReactElement {
@@ -41,15 +41,7 @@ export function InvitedForm({joinCode, onDone}: {joinCode: string; onDone: () =>
       onBack={signOut}
       online>
       <Card>
-        <TextField
-          name="displayName"
-          testID="display-name"
-          label={t('account.field.displayName')}
-          hint={t('account.details.nameHint')}
-          autoComplete="name"
-          autoCapitalize="words"
-          onSubmitEditing={form.submitForm}
-        />
+        <NameField onSubmitEditing={form.submitForm} />
         <Notice text={t('group.form.joinNotice')} />
       </Card>
       {form.status !== undefined && displayName !== '' && (

@@ -11,10 +11,10 @@ import {Text} from '../display/Text';
 import {AreaField} from '../form/AreaField';
 import {FormScreen} from '../form/FormScreen';
 import {LanguagesField} from '../form/LanguagesField';
-import {TextField} from '../form/TextField';
 import {useForm} from '../form/useForm';
 import {Card} from '../layout/Card';
 import {PinField} from '../pin/PinField';
+import {NameField} from './NameField';
 
 type Values = Omit<Fields['user'], 'timeZone'>;
 
@@ -57,14 +57,7 @@ export function ProfileForm({first, onSaved}: Props): ReactElement {
       onBack={first ? signOut : undefined}
       submitTitle={first ? t('account.details.continue') : undefined}>
       <Card>
-        <TextField
-          name="displayName"
-          testID="display-name"
-          label={t('account.field.displayName')}
-          hint={t('account.details.nameHint')}
-          autoComplete="name"
-          autoCapitalize="words"
-        />
+        <NameField />
         <AreaField name="homeArea" label={t('account.field.homeArea')} hint={t('account.details.areaHint')} />
         <LanguagesField name="languages" label={t('account.field.languages')} />
       </Card>

@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {localTime} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {useDialogs} from '../../context/DialogContext';
 import {useSession, useSnapshot} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import {isPaused} from '../../services/restore/pause';
-import {formatWhen} from '../../utils/dates';
+import {formatInstant} from '../../utils/dates';
 import {isAdmin} from '../../utils/people';
 import {Button} from '../controls/Button';
 import {ShowMore} from '../controls/ShowMore';
@@ -30,9 +29,7 @@ export function RestoreCard(): ReactElement | null {
   return (
     <Card testID="restored" icon="restore" title={t('restore.title')}>
       <Text>{t('restore.backup')}</Text>
-      {restore.backupAt && (
-        <Row label={t('restore.backupAt')} value={formatWhen(localTime(new Date(restore.backupAt)), today)} />
-      )}
+      {restore.backupAt && <Row label={t('restore.backupAt')} value={formatInstant(restore.backupAt, today)} />}
       <GroupNews />
       {paused &&
         (isAdmin(account) ? (

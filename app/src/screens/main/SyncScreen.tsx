@@ -1,4 +1,3 @@
-import {localTime} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {OnlineButton} from '../../components/controls/OnlineButton';
 import {ShowMore} from '../../components/controls/ShowMore';
@@ -16,7 +15,7 @@ import {useToday} from '../../context/TodayContext';
 import {t} from '../../i18n';
 import {isPaused} from '../../services/restore/pause';
 import type {Snapshot, SyncStatus} from '../../types';
-import {formatWhen} from '../../utils/dates';
+import {formatInstant} from '../../utils/dates';
 import {aliasIn, changesMade, nameChange} from '../../utils/describeChange';
 
 function summarise(
@@ -58,7 +57,7 @@ export function SyncScreen(): ReactElement {
         <Notice tone={tone} text={words} />
         <Row
           label={t('sync.lastWorked')}
-          value={status.lastSyncedAt ? formatWhen(localTime(new Date(status.lastSyncedAt)), today) : t('sync.never')}
+          value={status.lastSyncedAt ? formatInstant(status.lastSyncedAt, today) : t('sync.never')}
         />
         <OnlineButton
           testID="sync-now"

@@ -1,10 +1,11 @@
 /** The changes that would have made a record, each dated as the original was. */
-import {localDay, localInstant, writableNames, type Change, type Instant} from '@rvt/rules';
+import {localDay, writableNames, type Change, type Instant} from '@rvt/rules';
 import omit from 'lodash/omit';
 import partition from 'lodash/partition';
 import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 import type {RvRecord} from '../../types';
+import {instantOf} from '../import/instants';
 import {rvRowOf} from '../restore/trail';
 import type {Draft} from '../store/outbox';
 
@@ -13,7 +14,7 @@ const MARGIN_MS = 30_000;
 
 /** The server takes the day from the instant, in the zone where the phone is now. It may have been elsewhere then. */
 const madeAt = ({rv: {createdAt, createdOn}}: RvRecord): Instant =>
-  localDay(new Date(createdAt)) === createdOn ? createdAt : localInstant(`${createdOn}T12:00`).toISOString();
+  localDay(new Date(createdAt)) === createdOn ? createdAt : instantOf(createdOn);
 
 /** A request's delay shifts its stamps, so a plan stands clear of the visit at which it was made, and of the next. */
 function clearOfVisits(plannedAt: Instant, next: Instant): Instant {

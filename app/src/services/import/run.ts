@@ -1,38 +1,13 @@
-/** Writes an import, and takes it back. Both can be run again after a kill. */
-import {fulfils, keptKeyOf, type Instant} from '@rvt/rules';
-import chunk from 'lodash/chunk';
+/** Writes an import. It can be run again after a kill. */
+import {fulfils, type Instant} from '@rvt/rules';
 import sumBy from 'lodash/sumBy';
-import type {Edit, RvRecord} from '../../types';
-import type {ImportBatch, ImportProgress, ImportRun} from '../../types/imports';
-import type {Session} from '../../types/services';
-import {rvFieldsOf} from '../export/ownFormat';
-import {stopCounting} from '../keptShares';
-import {eachPaced, nextTurn} from '../pacer';
+import type {Edit} from '../../types';
+import type {ImportBatch, ImportRun} from '../../types/imports';
+import {nextTurn} from '../pacer';
 import {additionsFor, type Addition} from './additions';
 import type {FittedPerson} from './fit';
 import {personPrint, visitPrint} from './prints';
-
-type Target = Pick<Session, 'store' | 'importLog' | 'preferences' | 'userId'>;
-
-/** Few enough to be one transaction on the disk, so that a kill leaves no person half written. */
-const EDITS_PER_WRITE = 880;
-
-/** One at a time, so a second tap does nothing. */
-async function showing<Result>(
-  {importLog}: Target,
-  work: ImportProgress['work'],
-  run: (report: (done: number, total: number) => void) => Promise<Result>,
-): Promise<Result | undefined> {
-  if (importLog.getState().progress) {
-    return undefined;
-  }
-  importLog.show({work, done: 0, total: 0});
-  try {
-    return await run((done, total) => importLog.show({work, done, total}));
-  } finally {
-    importLog.show(null);
-  }
-}
+import {EDITS_PER_WRITE, showing, type Target} from './work';
 
 /** Like `Promise.all`, but a failure waits for the rest, so that the store has taken back what it could not save. */
 const allDone = (work: Promise<void>[]): Promise<unknown> => Promise.allSettled(work).then(() => Promise.all(work));
@@ -134,47 +109,4 @@ export const runImport = (target: Target, people: FittedPerson[], now: Instant, 
     }
     await saving;
     await importLog.save({...run, finished: true});
-  });
-
-/** Alerts are the server's doing, and are no reason to spare a record. */
-const isAsWritten = (record: RvRecord, print: string): boolean =>
-  record.transfers.length + record.partnerRequests.length + record.interventionNotes.length === 0 &&
-  personPrint(rvFieldsOf(record), record.visits) === print;
-
-/** Resolves to how many records were spared, because somebody has written to them since. */
-export const undoImport = (target: Target): Promise<number | undefined> =>
-  showing(target, 'undoing', async report => {
-    const {store, importLog, preferences, userId} = target;
-    const {last, batches} = importLog.getState();
-    const own = batches.filter(({runId}) => runId === last?.id);
-    const people = own.flatMap(batch => batch.people);
-    const owned = (id: string): RvRecord | undefined => {
-      const record = store.getState().records.get(id);
-      return record?.rv.ownerId === userId ? record : undefined;
-    };
-    const edits: Edit[] = [];
-    let spared = 0;
-    const judge = (entity: 'returnVisit' | 'visit', id: string, asWritten: boolean): unknown =>
-      asWritten ? edits.push({op: 'delete', entity, id, fields: {}}) : spared++;
-
-    await eachPaced(people, ({id, print}) => {
-      const record = owned(id);
-      return record && judge('returnVisit', id, isAsWritten(record, print));
-    });
-    await eachPaced(
-      own.flatMap(({visits}) => visits),
-      ({id, rvId, print}) => {
-        const visit = owned(rvId)?.visits.find(other => other.id === id);
-        return visit && judge('visit', id, visitPrint(visit) === print);
-      },
-    );
-    for (const [index, some] of chunk(edits, EDITS_PER_WRITE).entries()) {
-      report(index * EDITS_PER_WRITE, edits.length);
-      await nextTurn();
-      await store.write(...some);
-    }
-    const gone = people.filter(({id}) => !store.getState().records.has(id));
-    await stopCounting(preferences, {keys: gone.map(({id}) => keptKeyOf(id))});
-    await importLog.save(null);
-    return spared;
   });

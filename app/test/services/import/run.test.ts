@@ -2,7 +2,8 @@ import {randomUUID} from 'node:crypto';
 import {addDays, localTime, owedVisit} from '@rvt/rules';
 import {startTestServer} from '../../../../server/test/support';
 import {exportFile} from '../../../src/services/export/exportFile';
-import {runImport, undoImport} from '../../../src/services/import/run';
+import {runImport} from '../../../src/services/import/run';
+import {undoImport} from '../../../src/services/import/undo';
 import {inboxItems, noticeIdOf} from '../../../src/services/inbox/items';
 import {syncShares} from '../../../src/services/keptShares';
 import {preview, witnessWork} from '../support/files';
@@ -112,6 +113,22 @@ test('undo spares what has been written to since, and the file can then be impor
   expect(await synced(phone)).toEqual(['Bo 1', 'Cy 1']);
   await importOn(phone, SHEET);
   expect(await synced(phone)).toEqual(['Ada 2', 'Bo 1', 'Cy 1']);
+});
+
+test('undo spares a record that has since got an overseer’s note, a transfer or an invitation', async () => {
+  const [admin, member] = await groupOf(server, 2);
+  const [overseer, owner] = await Promise.all([admin, member].map(({email}) => signedInPhone(server, email)));
+  await importOn(owner, `${SHEET}Di,Low Road,,,,,`);
+  const [noted, offered, shared] = ['Ada', 'Bo', 'Cy'].map(alias => named(owner, alias).rv.id);
+  await owner.session.online.proposeTransfers({rvIds: [offered], toId: admin.id, kind: 'permanent'});
+  await owner.session.online.invitePartner({rvId: shared, toId: admin.id});
+  await overseer.sync();
+  await overseer.write('create', 'interventionNote', randomUUID(), {rvId: noted, text: 'Shall we go together?'});
+  await overseer.sync();
+  await owner.sync();
+
+  expect(await undoImport(owner.session)).toBe(3);
+  expect(await synced(owner)).toEqual(ALL);
 });
 
 test('an import that is undone and made again before any sync ends as one', async () => {

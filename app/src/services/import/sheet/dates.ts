@@ -1,5 +1,5 @@
 /** Dates as people spell them. Nothing here guesses between day and month. */
-import {addDays, daysBetween, isDay, localTime, type Day, type WallClock} from '@rvt/rules';
+import {addDays, clockAt, daysBetween, isDay, localTime, type Day, type WallClock} from '@rvt/rules';
 import {lightFormat} from 'date-fns/lightFormat';
 import {parse} from 'date-fns/parse';
 import memoize from 'lodash/memoize';
@@ -35,8 +35,6 @@ const PATTERNS: Record<string, [dayFirst: string, monthFirst?: string]> = {
   YY: ['yyyyMMdd'],
 };
 
-const twoDigits = (number: number): string => String(number).padStart(2, '0');
-
 /** `THH:mm`, nothing for the midnight that programs add to a bare date, and null for a time that does not exist. */
 function timeOf([, hours, minutes, seconds, dotted, half]: string[]): string | null {
   const hour = half ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : Number(hours);
@@ -44,7 +42,7 @@ function timeOf([, hours, minutes, seconds, dotted, half]: string[]): string | n
   if (Number(hours) > (half ? 12 : 23) || minute > 59) {
     return null;
   }
-  return hour + minute === 0 && seconds ? '' : `T${twoDigits(hour)}:${twoDigits(minute)}`;
+  return hour + minute === 0 && seconds ? '' : `T${clockAt(hour * 60 + minute)}`;
 }
 
 /** A date with no year is the latest one in the `past`, or else the nearest. */
@@ -118,8 +116,7 @@ export function createDateReader(today: Day): (cell: string, past: boolean) => R
     }
     if (SERIAL.test(cell)) {
       const minutes = Math.round(Number(cell.replace(',', '.')) * 1440);
-      const time =
-        minutes % 1440 === 0 ? '' : `T${twoDigits(Math.floor((minutes % 1440) / 60))}:${twoDigits(minutes % 60)}`;
+      const time = minutes % 1440 === 0 ? '' : `T${clockAt(minutes % 1440)}`;
       return inAnyOrder(addDays(SERIAL_ZERO, Math.floor(minutes / 1440)) + time);
     }
     const text = /^[ -~]*$/.test(cell) ? cell.toLowerCase() : plain(cell);
