@@ -5,30 +5,32 @@ CREATE TYPE app.page AS (
 
 -- The named RVs in turn, each with the rows under it. It is inlined, and read only as far as a page goes, so it must
 -- not sort: `= ANY` with that ORDER BY can only be a walk along the index on (rv_id, id).
+-- Only a leakproof condition reaches the index under a policy. CASE is one, and a cast of `place` would not be.
 CREATE FUNCTION app.rows_under(ids uuid[], starts uuid[], with_rvs boolean, all_in_sight boolean)
 RETURNS TABLE (place bigint, list int, id uuid, item json) LANGUAGE sql STABLE AS $$
-  SELECT place, under.* FROM unnest(ids) WITH ORDINALITY wanted (rv, place), LATERAL (
+  SELECT place, under.* FROM unnest(ids) WITH ORDINALITY wanted (rv, place),
+  LATERAL (SELECT CASE WHEN place = 1 THEN 1 ELSE 2 END) turn (first_or_rest), LATERAL (
     SELECT 0 AS list, id, to_json(r) AS item FROM app.wire_return_visits r
     WHERE id = ANY (ARRAY[rv]) AND with_rvs
     UNION ALL (
       SELECT 1, id, to_json(v) FROM app.wire_visits v
-      WHERE "rvId" = ANY (ARRAY[rv]) AND id >= starts[least(place, 2)][1] AND NOT all_in_sight ORDER BY "rvId", id
+      WHERE "rvId" = ANY (ARRAY[rv]) AND id >= starts[first_or_rest][1] AND NOT all_in_sight ORDER BY "rvId", id
     ) UNION ALL (
       -- A range makes the planner expect many rows, and so work the policy out once instead of for each visit.
       SELECT 1, id, to_json(v) FROM app.wire_visits v
       WHERE "rvId" BETWEEN rv AND rv AND all_in_sight ORDER BY "rvId", id
     ) UNION ALL (
       SELECT 2, id, to_json(t) FROM app.wire_transfers t
-      WHERE "rvId" = ANY (ARRAY[rv]) AND id >= starts[least(place, 2)][2] ORDER BY "rvId", id
+      WHERE "rvId" = ANY (ARRAY[rv]) AND id >= starts[first_or_rest][2] ORDER BY "rvId", id
     ) UNION ALL (
       SELECT 3, id, to_json(r) FROM app.wire_partner_requests r
-      WHERE "rvId" = ANY (ARRAY[rv]) AND id >= starts[least(place, 2)][3] ORDER BY "rvId", id
+      WHERE "rvId" = ANY (ARRAY[rv]) AND id >= starts[first_or_rest][3] ORDER BY "rvId", id
     ) UNION ALL (
       SELECT 4, id, to_json(a) FROM app.wire_alerts a
-      WHERE "rvId" = ANY (ARRAY[rv]) AND id >= starts[least(place, 2)][4] ORDER BY "rvId", id
+      WHERE "rvId" = ANY (ARRAY[rv]) AND id >= starts[first_or_rest][4] ORDER BY "rvId", id
     ) UNION ALL (
       SELECT 5, id, to_json(n) FROM app.wire_intervention_notes n
-      WHERE "rvId" = ANY (ARRAY[rv]) AND id >= starts[least(place, 2)][5] ORDER BY "rvId", id
+      WHERE "rvId" = ANY (ARRAY[rv]) AND id >= starts[first_or_rest][5] ORDER BY "rvId", id
     )
   ) under
   ORDER BY place
@@ -47,7 +49,6 @@ DECLARE
   resumed_list int := split_part(resume, ':', 1);
   -- The id at which each list starts, under the first RV and under the others. Null leaves the list out.
   starts uuid[] := array_fill('00000000-0000-0000-0000-000000000000'::uuid, '{2, 5}');
-  unread refcursor;
   found_row record;
   last_found bigint := 0;
   page app.page;
@@ -68,15 +69,7 @@ BEGIN
   END LOOP;
 
   page.done := cardinality(ids);
-  -- Two plans, so that neither sets up the policy on visits in the form that it will not use.
-  IF all_in_sight THEN
-    OPEN unread FOR SELECT * FROM app.rows_under(ids, starts, true, true);
-  ELSE
-    OPEN unread FOR SELECT * FROM app.rows_under(ids, starts, coalesce(only_list, 0) = 0, false);
-  END IF;
-  LOOP
-    FETCH unread INTO found_row;
-    EXIT WHEN NOT FOUND;
+  FOR found_row IN SELECT * FROM app.rows_under(ids, starts, coalesce(only_list, 0) = 0, all_in_sight) LOOP
     IF found_row.list = 1 AND room > 0 THEN
       visits := array_append(visits, found_row.item);
     ELSIF found_row.list > 1 AND found_row.place > last_found AND only_list IS NULL THEN
@@ -101,6 +94,5 @@ BEGIN
     END IF;
     room := room - pg_column_size(found_row.item);
   END LOOP;
-  CLOSE unread;
   RETURN (rvs, visits, transfers, requests, alerts, notes, page.done, page.resume)::app.page;
 END $$;

@@ -50,4 +50,21 @@ onEachEngine(world => {
     expect(read).toBeGreaterThan(0);
     expect(read).toBeLessThan(30);
   });
+
+  test('a page reads no visit before the one that it resumes at, and none for another list', async () => {
+    const ann = await world.person();
+    const rvId = await ann.addRv();
+    const visits = Array.from({length: 100}, () => visitTo(rvId));
+    await ann.push(...visits);
+    const [last] = visits.map(({id}) => id).sort((a, b) => (a < b ? 1 : -1));
+
+    const visitsRead = (resume: string | null, list: number | null) =>
+      world.server().database.asMember(ann.id)(async query => {
+        const [before] = await query<{read: number}>(rowsRead('visits'));
+        await query('SELECT app.read_page($1, 100000, $2, $3)', [[rvId], resume, list]);
+        const [after] = await query<{read: number}>(rowsRead('visits'));
+        return after.read - before.read;
+      });
+    expect([await visitsRead(`1:${last}`, null), await visitsRead(null, 0)]).toEqual([1, 0]);
+  });
 });
