@@ -1,3 +1,4 @@
+import {constants} from 'node:zlib';
 import compress from '@fastify/compress';
 import {LIMITS, type PublicConfig} from '@rvt/rules';
 import Fastify, {type FastifyInstance, type FastifyReply, type FastifyRequest} from 'fastify';
@@ -28,6 +29,9 @@ export interface AppParts {
   /** Only tests and benchmarks turn these off. */
   rateLimits?: boolean;
 }
+
+/** At the default of 4, a full page takes over twice as long to compress, to save a twentieth of its bytes. */
+const brotliOptions = {params: {[constants.BROTLI_PARAM_QUALITY]: 2}};
 
 const notFound = (): Promise<never> => Promise.reject(new HttpError(404, 'not_found.address'));
 
@@ -61,7 +65,7 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   if (webDir) {
     await app.register(webRoutes, {root: webDir});
   }
-  await app.register(compress, {encodings: ['br', 'gzip'], globalDecompression: false});
+  await app.register(compress, {encodings: ['br', 'gzip'], brotliOptions, globalDecompression: false});
   await describeRoutes(app);
 
   app.get('/health', {schema: {summary: 'Whether the server can work', security: []}}, async () => {
