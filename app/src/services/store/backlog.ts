@@ -1,42 +1,70 @@
-import {PAGE_LIMITS, RECORD_LISTS, type Page, type RecordLists, type Version} from '@rvt/rules';
-import mapValues from 'lodash/mapValues';
-import pick from 'lodash/pick';
+import {PAGE_LIMITS, RANGES, checksumOf, rangeOf, type FirstPage, type Page} from '@rvt/rules';
 import type {RvRecord} from '../../types';
-import {recordsIn} from './records';
+import {followingOn} from '../restore/trail';
+import {readPage, type Cut} from './cut';
+import {UNKNOWN_REVISION} from './records';
+import type {Replica} from './replica';
 
 /** A typical RV is no smaller, so more ids than fit by this would be sent for nothing. */
 const BYTES_PER_RV = 1_000;
 
-type Row = {id: string; rvId?: string};
-
-/** The rows of an RV that a page ended in, and where to go on. */
-interface Cut extends Version {
-  pieces: RecordLists[];
-  resume: string;
-}
-
-const rowsOf = (lists: RecordLists, rvId: string): RecordLists =>
-  mapValues(pick(lists, RECORD_LISTS), (rows: Row[]) => rows.filter(row => (row.rvId ?? row.id) === rvId)) as never;
-
-const joined = (pieces: RecordLists[]): RecordLists =>
-  Object.fromEntries(RECORD_LISTS.map(list => [list, pieces.flatMap<Row>(piece => piece[list])])) as never;
-
-/** The RVs that a pull has named and not yet brought. It is not stored: after a kill, a repair finds them again. */
+/**
+ * Takes a pull into the replica page by page, and knows the RVs that it has named and not yet brought.
+ * It is not stored: after a kill, a repair finds them again.
+ */
 export class Backlog {
   /** Highest priority first. */
-  readonly revisions = new Map<string, number>();
+  private readonly revisions = new Map<string, number>();
   private cut: Cut | undefined;
+
+  constructor(private readonly replica: Replica) {}
+
+  isEmpty(): boolean {
+    return this.revisions.size === 0;
+  }
 
   clear(): void {
     this.revisions.clear();
     this.cut = undefined;
   }
 
-  nextRequest(room: number): {ids: string[]; room: number; resume?: string} {
-    if (this.cut && !this.revisions.has(this.cut.id)) {
-      this.cut = undefined;
+  checksum(): number {
+    return checksumOf([this.replica.progress.accountRevision, ...this.expected().values()]);
+  }
+
+  checksumsByRange(): number[] {
+    const ranges = Array.from({length: RANGES}, (): number[] => []);
+    this.expected().forEach((revision, id) => ranges[rangeOf(id)]!.push(revision));
+    return ranges.map(checksumOf);
+  }
+
+  /** A `whole` pull names all that the user may see, and a repair all in its ranges. Only then is the rest dropped. */
+  takeFirst(pull: FirstPage, whole: boolean): void {
+    if (whole || pull.ranges) {
+      const named = new Set([...pull.returnVisits, ...pull.more].map(({id}) => id));
+      const ranges = new Set(pull.ranges);
+      for (const id of this.expected().keys()) {
+        if (!named.has(id) && (whole || ranges.has(rangeOf(id)))) {
+          this.settle(id, undefined);
+        }
+      }
     }
-    const ids = new Set(this.cut && [this.cut.id]);
+    const {records, cut} = readPage(pull);
+    this.cut = cut ?? this.cut;
+    records.forEach((record, id) => this.settle(id, record));
+    for (const {id, revision} of pull.more) {
+      if (this.replica.records.get(id)?.rv.revision === revision) {
+        this.strike(id);
+      } else {
+        this.revisions.set(id, revision);
+      }
+    }
+    this.replica.takeAccount(pull);
+    this.count();
+  }
+
+  nextRequest(room: number): {ids: string[]; room: number; resume?: string} {
+    const ids = new Set(this.cut && [this.cut.record.rv.id]);
     for (const id of this.revisions.keys()) {
       if (ids.add(id).size >= Math.min(PAGE_LIMITS.ids, room / BYTES_PER_RV)) {
         break;
@@ -45,28 +73,43 @@ export class Backlog {
     return {ids: [...ids], room, resume: this.cut?.resume};
   }
 
-  /** The records that this page completes. `resumed` says that it went on from the last cut. */
-  recordsFrom(page: Omit<Page, 'done'>, resumed: boolean): Map<string, RvRecord> {
-    const records = recordsIn(page);
-    const before = resumed ? this.cut : undefined;
-    const last = page.resume ? page.returnVisits.at(-1) : undefined;
-    if (resumed) {
+  takePage(page: Page, asked: string[]): void {
+    const {records, cut} = readPage(page, this.cut);
+    this.cut = cut;
+    records.forEach((record, id) => this.settle(id, record));
+    const sent = new Set(page.returnVisits.map(({id}) => id));
+    for (const id of asked.slice(0, page.done).filter(each => !sent.has(each))) {
+      this.settle(id, undefined);
+      // What was addressed to the user about it now belongs to the account's lists.
+      this.replica.note({accountRevision: UNKNOWN_REVISION});
+    }
+    this.count();
+  }
+
+  /** Each RV's revision as it will be once the backlog is in. */
+  private expected(): Map<string, number> {
+    const revisions = new Map<string, number>();
+    this.replica.records.forEach(({rv}, id) => revisions.set(id, rv.revision));
+    this.revisions.forEach((revision, id) => revisions.set(id, revision));
+    return revisions;
+  }
+
+  private settle(id: string, record: RvRecord | undefined): void {
+    this.replica.put(id, record && followingOn(this.replica.records.get(id), record));
+    this.strike(id);
+  }
+
+  private strike(id: string): void {
+    this.revisions.delete(id);
+    if (this.cut?.record.rv.id === id) {
       this.cut = undefined;
     }
-    if (last) {
-      records.delete(last.id);
-      this.cut = {id: last.id, revision: last.revision, pieces: [rowsOf(page, last.id)], resume: page.resume!};
+  }
+
+  private count(): void {
+    if (!this.isEmpty() || this.replica.progress.receiving) {
+      const total = this.expected().size;
+      this.replica.note({receiving: {done: total - this.revisions.size, total}});
     }
-    if (before) {
-      records.delete(before.id);
-      const unchanged = page.returnVisits.some(({id, revision}) => id === before.id && revision === before.revision);
-      if (before.id === last?.id) {
-        // Pieces of two revisions make no record, so an RV that has changed is fetched from its start.
-        this.cut = unchanged ? {...this.cut!, pieces: [...before.pieces, rowsOf(page, before.id)]} : undefined;
-      } else if (unchanged) {
-        records.set(before.id, recordsIn(joined([...before.pieces, rowsOf(page, before.id)])).get(before.id)!);
-      }
-    }
-    return records;
   }
 }

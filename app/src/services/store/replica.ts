@@ -1,9 +1,8 @@
 /** The server's last word, in memory and on disk. Nothing that the user has yet to send is in here. */
-import {PROTOCOL, RANGES, checksumOf, rangeOf, withDefaults} from '@rvt/rules';
-import type {Change, FirstPage, Instant, Page, User} from '@rvt/rules';
+import {PROTOCOL, withDefaults, type Change, type FirstPage, type Instant, type User} from '@rvt/rules';
 import isEqual from 'lodash/isEqual';
 import type {Account, RvRecord, SyncStatus} from '../../types';
-import {followingOn, leavingTrail} from '../restore/trail';
+import {leavingTrail} from '../restore/trail';
 import {ACCOUNT_KEY, valuesUnder, type Folder} from '../storage/folders';
 import {FORMAT} from '../storage/formats';
 import {applyToAccount, applyToRecord} from './applyChange';
@@ -49,7 +48,7 @@ export const accountOf = (me: User): Account => ({
 
 export class Replica {
   readonly records: Map<string, RvRecord>;
-  readonly backlog = new Backlog();
+  readonly backlog: Backlog = new Backlog(this);
   account: Account;
   progress: Progress;
   /** What the disk has yet to learn. A failed save leaves these for the next one. */
@@ -87,7 +86,7 @@ export class Replica {
   startOver(databaseId: string | null): void {
     this.records.forEach((record, id) => this.put(id, {...record, rv: {...record.rv, revision: UNKNOWN_REVISION}}));
     this.backlog.clear();
-    this.progress = {...this.progress, databaseId, cursor: null};
+    this.note({databaseId, cursor: null});
   }
 
   /** An equal record is left as it is, so that it keeps its identity and costs no write. */
@@ -118,7 +117,7 @@ export class Replica {
 
     if (rvId === null) {
       this.account = applyToAccount(this.account, change);
-      this.progress = {...this.progress, accountRevision: UNKNOWN_REVISION};
+      this.note({accountRevision: UNKNOWN_REVISION});
     } else {
       const record = applyToRecord(this.records.get(rvId), {...change, updatedAt: stamp}, this.account.me, false);
       this.set(
@@ -131,53 +130,13 @@ export class Replica {
       );
     }
     if (stamp > (this.progress.lastStamp ?? '')) {
-      this.progress = {...this.progress, lastStamp: stamp};
+      this.note({lastStamp: stamp});
     }
   }
 
-  /** Each RV's revision as it will be once the backlog is in. */
-  private expected(): Map<string, number> {
-    const revisions = new Map<string, number>();
-    this.records.forEach(({rv}, id) => revisions.set(id, rv.revision));
-    this.backlog.revisions.forEach((revision, id) => revisions.set(id, revision));
-    return revisions;
-  }
-
-  checksum(): number {
-    return checksumOf([this.progress.accountRevision, ...this.expected().values()]);
-  }
-
-  checksumsByRange(): number[] {
-    const ranges = Array.from({length: RANGES}, (): number[] => []);
-    this.expected().forEach((revision, id) => ranges[rangeOf(id)]!.push(revision));
-    return ranges.map(checksumOf);
-  }
-
-  private settle(id: string, record: RvRecord | undefined): void {
-    this.put(id, record && followingOn(this.records.get(id), record));
-    this.backlog.revisions.delete(id);
-  }
-
-  /** A `whole` pull names all that the user may see, and a repair all in its ranges. Only then is the rest dropped. */
-  takeFirst(pull: FirstPage, whole: boolean): void {
+  /** The part of a pull that stands under no RV in sight. */
+  takeAccount(pull: FirstPage): void {
     const sent = new Set(pull.returnVisits.map(({id}) => id));
-    if (whole || pull.ranges) {
-      const named = new Set([...sent, ...pull.more.map(({id}) => id)]);
-      const ranges = new Set(pull.ranges);
-      for (const id of this.expected().keys()) {
-        if (!named.has(id) && (whole || ranges.has(rangeOf(id)))) {
-          this.settle(id, undefined);
-        }
-      }
-    }
-    this.backlog.recordsFrom(pull, false).forEach((record, id) => this.settle(id, record));
-    for (const {id, revision} of pull.more) {
-      if (this.records.get(id)?.rv.revision === revision) {
-        this.backlog.revisions.delete(id);
-      } else {
-        this.backlog.revisions.set(id, revision);
-      }
-    }
     const lists = pull.accountRevision !== null && {
       members: pull.members,
       availabilitySlots: pull.availabilitySlots,
@@ -186,43 +145,26 @@ export class Replica {
       partnerRequests: outOfSight(pull.partnerRequests, sent),
     };
     this.account = {...this.account, me: pull.me, group: pull.group, ...lists};
-    this.progress = {
-      ...this.progress,
+    this.note({
       edition: EDITION,
       databaseId: pull.databaseId,
       cursor: pull.cursor,
       pulledAt: pull.cursor,
       accountRevision: pull.accountRevision ?? this.progress.accountRevision,
-    };
-    this.countBacklog();
+    });
   }
 
-  takePage(page: Page, asked: string[]): void {
-    this.backlog.recordsFrom(page, true).forEach((record, id) => this.settle(id, record));
-    const sent = new Set(page.returnVisits.map(({id}) => id));
-    for (const id of asked.slice(0, page.done).filter(each => !sent.has(each))) {
-      this.settle(id, undefined);
-      // What was addressed to the user about it now belongs to the account's lists.
-      this.progress = {...this.progress, accountRevision: UNKNOWN_REVISION};
-    }
-    this.countBacklog();
-  }
-
-  private countBacklog(): void {
-    const left = this.backlog.revisions.size;
-    if (left > 0 || this.progress.receiving) {
-      const total = this.expected().size;
-      this.progress = {...this.progress, receiving: {done: total - left, total}};
-    }
+  note(progress: Partial<Progress>): void {
+    this.progress = {...this.progress, ...progress};
   }
 
   finish(now: Instant): void {
-    this.progress = {...this.progress, receiving: undefined, lastSyncedAt: now};
+    this.note({receiving: undefined, lastSyncedAt: now});
   }
 
   /** With no account the phone is its own database, and has nothing to wait for. */
   standAlone(now: Instant): void {
-    this.progress = {...this.progress, edition: EDITION, databaseId: this.account.me.id, lastSyncedAt: now};
+    this.note({edition: EDITION, databaseId: this.account.me.id, lastSyncedAt: now});
   }
 
   /** The progress goes last: after a kill part-way, the next pull starts from the old cursor and brings the rest. */

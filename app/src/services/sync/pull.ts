@@ -31,7 +31,7 @@ export async function pull(store: Store, call: Call, {clock, pace, mustGiveWay}:
       return undefined;
     }
     const agrees = take(reply);
-    if (agrees && backlog.revisions.size === 0) {
+    if (agrees && backlog.isEmpty()) {
       replica.finish(clock.now().toISOString());
     }
     store.publish();
@@ -40,28 +40,28 @@ export async function pull(store: Store, call: Call, {clock, pace, mustGiveWay}:
   }
 
   const {cursor, receiving} = replica.progress;
-  const lostBacklog = receiving !== undefined && backlog.revisions.size === 0;
+  const lostBacklog = receiving !== undefined && backlog.isEmpty();
   let going = await receive<FirstPage>(
     {method: 'GET', url: '/sync', params: {since: cursor, room: pace.room}},
     reply => {
-      replica.takeFirst(reply, cursor === null);
-      return cursor === null || (!lostBacklog && replica.checksum() === reply.checksum);
+      backlog.takeFirst(reply, cursor === null);
+      return cursor === null || (!lostBacklog && backlog.checksum() === reply.checksum);
     },
   );
   if (going === false) {
-    const data = {checksums: replica.checksumsByRange()};
+    const data = {checksums: backlog.checksumsByRange()};
     going = await receive<FirstPage>({method: 'POST', url: '/sync/repair', data}, reply => {
-      replica.takeFirst(reply, false);
+      backlog.takeFirst(reply, false);
       return true;
     });
   }
-  while (going && backlog.revisions.size > 0) {
+  while (going && !backlog.isEmpty()) {
     const data = backlog.nextRequest(pace.room);
     going = await receive<Page>({method: 'POST', url: '/sync/page', data}, reply => {
-      replica.takePage(reply, data.ids);
+      backlog.takePage(reply, data.ids);
       return true;
     });
-    if (backlog.revisions.size > 0 && mustGiveWay()) {
+    if (!backlog.isEmpty() && mustGiveWay()) {
       return false;
     }
   }
