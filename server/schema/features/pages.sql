@@ -94,5 +94,12 @@ BEGIN
     END IF;
     room := room - pg_column_size(found_row.item);
   END LOOP;
-  RETURN (rvs, visits, transfers, requests, alerts, notes, page.done, page.resume)::app.page;
+  -- Filled like this, a page reaches the caller uncopied. A row expression would be copied twice more.
+  page."returnVisits" := rvs;
+  page.visits := visits;
+  page.transfers := transfers;
+  page."partnerRequests" := requests;
+  page.alerts := alerts;
+  page."interventionNotes" := notes;
+  RETURN page;
 END $$;

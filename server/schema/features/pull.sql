@@ -95,20 +95,18 @@ BEGIN
     );
   END IF;
 
-  RETURN (
-    SELECT to_json(reply) FROM (
-      SELECT app.instant(app.now()) AS cursor,
-        account.database_id AS "databaseId",
-        (revisions + account.revision) % 4503599627370496 AS checksum,
-        CASE WHEN account_changed THEN account.revision END AS "accountRevision",
-        to_json(me) AS me,
-        (SELECT to_json(g) FROM app.wire_groups g) AS "group",
-        coalesce(members, '[]') AS members,
-        coalesce(slots, '[]') AS "availabilitySlots",
-        coalesce(told, '[]') AS news,
-        page."returnVisits", page.visits, page.transfers, page."partnerRequests", page.alerts, page."interventionNotes",
-        page.resume, coalesce(wanted[page.done + 1:], '{}') AS more, ranges
-      FROM app.wire_users me
-    ) reply
-  );
+  RETURN to_json(reply) FROM (
+    SELECT app.instant(app.now()) AS cursor,
+      account.database_id AS "databaseId",
+      (revisions + account.revision) % 4503599627370496 AS checksum,
+      CASE WHEN account_changed THEN account.revision END AS "accountRevision",
+      to_json(me) AS me,
+      (SELECT to_json(g) FROM app.wire_groups g) AS "group",
+      coalesce(members, '[]') AS members,
+      coalesce(slots, '[]') AS "availabilitySlots",
+      coalesce(told, '[]') AS news,
+      page."returnVisits", page.visits, page.transfers, page."partnerRequests", page.alerts, page."interventionNotes",
+      page.resume, coalesce(wanted[page.done + 1:], '{}') AS more, ranges
+    FROM app.wire_users me
+  ) reply;
 END $$;
