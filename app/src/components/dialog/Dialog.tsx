@@ -11,11 +11,13 @@ import {NEVER_FOCUSED, useReturnFocus} from '../layout/focus';
 interface Props {
   title: string;
   onClose: () => void;
+  /** The way out of a long dialog, which stays in view while the rest scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** Shown while mounted. It stands in for `Alert.alert`, which does nothing in a browser. */
-export function Dialog({title, onClose, children}: Props): ReactElement | null {
+export function Dialog({title, onClose, footer, children}: Props): ReactElement | null {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
   const large = useHasLargeText();
@@ -39,6 +41,7 @@ export function Dialog({title, onClose, children}: Props): ReactElement | null {
               </Text>
               {children}
             </ScrollView>
+            {footer && <View style={styles.footer}>{footer}</View>}
           </View>
           <Pressable aria-hidden {...NEVER_FOCUSED} onPress={onClose} style={StyleSheet.absoluteFill} />
         </View>
@@ -66,5 +69,6 @@ const useStyles = themedStyles(colors => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  footer: {paddingHorizontal: 16, paddingVertical: GAP},
   content: {gap: GAP, padding: 16},
 }));

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {directed, isolate} from '../../i18n';
+import {GAP, useHasLargeText} from '../../theme';
 import {Text, type Tone} from './Text';
 
 export interface Part {
@@ -11,11 +12,13 @@ export interface Part {
 
 /** Short facts with dots between. A line breaks between two facts sooner than inside one. */
 export function DottedLine({parts}: {parts: readonly Part[]}): ReactElement {
+  // In large text most facts have a line to themselves, and a dot would only wrap it.
+  const large = useHasLargeText();
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, large && styles.spaced]}>
       {parts.map(({text, stress}, index) => (
         <Text key={index} variant="small" tone={stress ?? 'secondary'} style={[styles.part, stress && styles.stressed]}>
-          {index < parts.length - 1 ? directed(`${isolate(text)}\u00a0· `) : text}
+          {!large && index < parts.length - 1 ? directed(`${isolate(text)}\u00a0· `) : text}
         </Text>
       ))}
     </View>
@@ -24,6 +27,7 @@ export function DottedLine({parts}: {parts: readonly Part[]}): ReactElement {
 
 const styles = StyleSheet.create({
   line: {flexDirection: 'row', flexWrap: 'wrap'},
+  spaced: {columnGap: 2 * GAP},
   part: {maxWidth: '100%'},
   stressed: {fontWeight: '600'},
 });

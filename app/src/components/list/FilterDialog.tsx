@@ -19,7 +19,10 @@ interface Props {
 /** Each choice applies at once. */
 export function FilterDialog({filter, count, onChange, onClose}: Props): ReactElement {
   return (
-    <Dialog title={t('list.filter.title')} onClose={onClose}>
+    <Dialog
+      title={t('list.filter.title')}
+      onClose={onClose}
+      footer={<Button testID="show-filtered" title={t('list.filter.show', {count})} onPress={onClose} />}>
       {filterOptions().map(([part, options]) => (
         <Fragment key={part}>
           <Text variant="strong">{t(`list.filter.${part}`)}</Text>
@@ -31,7 +34,6 @@ export function FilterDialog({filter, count, onChange, onClose}: Props): ReactEl
           />
         </Fragment>
       ))}
-      <Button testID="show-filtered" title={t('list.filter.show', {count})} onPress={onClose} />
     </Dialog>
   );
 }

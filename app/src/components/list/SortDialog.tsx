@@ -18,7 +18,10 @@ interface Props {
 export function SortDialog({chosen, onChoose, onClose}: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Dialog title={t('list.sort.title')} onClose={onClose}>
+    <Dialog
+      title={t('list.sort.title')}
+      onClose={onClose}
+      footer={<Button kind="outline" title={t('common.close')} onPress={onClose} />}>
       <View role="radiogroup" aria-label={t('list.sort.title')} style={styles.options}>
         {SORTS.map(sort => {
           const checked = sort === chosen;
@@ -46,7 +49,6 @@ export function SortDialog({chosen, onChoose, onClose}: Props): ReactElement {
           );
         })}
       </View>
-      <Button kind="outline" title={t('common.close')} onPress={onClose} />
     </Dialog>
   );
 }

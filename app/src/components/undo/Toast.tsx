@@ -7,8 +7,11 @@ import {Text} from '../display/Text';
 /** In milliseconds. It stays after Undo, or the second half of a double tap would land on what is underneath. */
 export const toastDuration = (undone: boolean): number => (undone ? 2_000 : 8_000);
 
-/** The tab bar and a toast of three lines, at the usual text size. */
-const BOTTOM_ZONE = 210;
+/** The tab bar and a toast of three lines, of which only the lines grow with the text. */
+const bottomZone = (textScale: number): number => 150 + 60 * textScale;
+
+/** With less room than this beside it, Undo goes under the message. */
+const MESSAGE_WIDTH = 90;
 
 interface Props {
   message: string;
@@ -27,14 +30,12 @@ interface Props {
 export function Toast({message, detail, touchY, onUndo, final, role}: Props): ReactElement {
   const styles = useStyles();
   const {height} = useWindowDimensions();
-  const atTop = touchY > Math.max(height / 2, height - BOTTOM_ZONE * useTextScale());
+  const scale = useTextScale();
+  const atTop = touchY > Math.max(height / 2, height - bottomZone(scale));
   const large = useHasLargeText();
   return (
-    <View
-      testID="toast"
-      role={role}
-      style={[styles.toast, atTop ? styles.top : styles.bottom, large && styles.tall, final && styles.final]}>
-      <View style={styles.message}>
+    <View testID="toast" role={role} style={[styles.toast, atTop ? styles.top : styles.bottom, final && styles.final]}>
+      <View style={[styles.message, {flexBasis: MESSAGE_WIDTH * scale}]}>
         <Text style={styles.words}>{message}</Text>
         {detail !== undefined && !large && (
           <Text variant="small" style={styles.words}>
@@ -65,13 +66,14 @@ const useStyles = themedStyles(colors => ({
     start: GAP,
     end: GAP,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     borderRadius: 8,
     backgroundColor: colors.toast,
   },
   top: {top: 6},
   bottom: {bottom: 16},
   final: {pointerEvents: 'none', paddingEnd: 14},
-  tall: {flexDirection: 'column'},
   message: {
     flexGrow: 1,
     flexShrink: 1,

@@ -2,7 +2,7 @@ import {memo, type ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
 import {useLanguage} from '../../context/LanguageContext';
 import {t} from '../../i18n';
-import {MAX_WIDTH, PRESSED, TARGET, themedStyles} from '../../theme';
+import {LARGEST_TITLE_SCALE, MAX_WIDTH, PRESSED, TARGET, themedStyles, useSizeUpTo} from '../../theme';
 import {onSpaceKey} from '../../utils/keyboard';
 import {Text} from '../display/Text';
 
@@ -17,6 +17,7 @@ interface Props {
 export const ViewTabs = memo(function ViewTabs({chosen, onChoose}: Props): ReactElement {
   useLanguage();
   const styles = useStyles();
+  const size = useSizeUpTo(16, LARGEST_TITLE_SCALE);
   return (
     <View role="tablist" style={styles.tabs}>
       {VIEWS.map(view => {
@@ -31,10 +32,7 @@ export const ViewTabs = memo(function ViewTabs({chosen, onChoose}: Props): React
             onPress={choose}
             {...onSpaceKey(choose)}
             style={({pressed}) => [styles.tab, selected && styles.selected, pressed && PRESSED]}>
-            <Text
-              variant={selected ? 'strong' : 'body'}
-              tone={selected ? 'accent' : 'secondary'}
-              maxFontSizeMultiplier={2}>
+            <Text variant={selected ? 'strong' : 'body'} tone={selected ? 'accent' : 'secondary'} style={size}>
               {t(`list.view.${view}`)}
             </Text>
           </Pressable>
