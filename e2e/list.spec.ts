@@ -48,10 +48,10 @@ async function filterBy(page: Page, ...names: string[]) {
 test('a card tells the area, the wait, the status and whether the next visit is due', async ({world}) => {
   const page = await world.phoneOf(await annaWithFive(world));
 
-  await expect(cardOf(page, 'Rosa')).toContainText('100%RosaRiverside · 2 days ago · Next: tomorrow');
-  await expect(cardOf(page, 'Mr Okafor')).toContainText('75%Mr OkaforDormantMill Lane · 34 days ago25%');
-  await expect(cardOf(page, 'Muñoz')).toContainText(/Inactive.*95 days ago · Overdue since yesterday/);
-  await expect(cardOf(page, '李明')).toContainText('Green door by the footbridge · no visit yet · Due today');
+  await expect(cardOf(page, 'Rosa')).toContainText('100%RosaRiverside·2 days ago·Next: tomorrow');
+  await expect(cardOf(page, 'Mr Okafor')).toContainText('75%Mr OkaforDormantMill Lane·34 days ago25%');
+  await expect(cardOf(page, 'Muñoz')).toContainText(/Inactive.*95 days ago·Overdue since yesterday/);
+  await expect(cardOf(page, '李明')).toContainText('Green door by the footbridge·no visit yet·Due today');
   await filterBy(page, 'Archived');
   await expect(cardOf(page, 'Piet')).toContainText(/Archived.*no visit yet25%/);
 });
@@ -138,11 +138,11 @@ test('offline, the order and the badges follow midnight and a return from the ba
 
   await page.clock.setFixedTime(`${server.day(0)}T23:59Z`);
   await expectListed(page, ['Olga', 'Thanh', 'Rosa']);
-  await expect(cardOf(page, 'Rosa')).toContainText(/RosaGreen.*29 days ago · Due today/);
+  await expect(cardOf(page, 'Rosa')).toContainText(/RosaGreen.*29 days ago·Due today/);
 
   await page.clock.setFixedTime(`${server.day(1)}T00:00Z`);
   await expectListed(page, ['Thanh', 'Olga', 'Rosa']);
-  await expect(cardOf(page, 'Rosa')).toContainText(/Dormant.*30 days ago · Overdue since yesterday/);
+  await expect(cardOf(page, 'Rosa')).toContainText(/Dormant.*30 days ago·Overdue since yesterday/);
 
   await page.clock.setFixedTime(`${server.day(61)}T08:00Z`);
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
@@ -165,15 +165,15 @@ test('the last visit and the status follow back-dated, deleted and new visits', 
   const recent = await anna.logVisit(rosa, 3);
   await anna.logVisit(rosa, 200);
   const page = await world.phoneOf(anna);
-  await expect(cardOf(page, 'Rosa')).toContainText(/RosaGreen.* · 3 days ago · Overdue/);
+  await expect(cardOf(page, 'Rosa')).toContainText(/RosaGreen.*·3 days ago·Overdue/);
 
   await anna.write('delete', 'visit', recent);
   await syncNow(page);
-  await expect(cardOf(page, 'Rosa')).toContainText(/Inactive.*200 days ago · Overdue/);
+  await expect(cardOf(page, 'Rosa')).toContainText(/Inactive.*200 days ago·Overdue/);
 
   await anna.logVisit(rosa, 0);
   await syncNow(page);
-  await expect(cardOf(page, 'Rosa')).toContainText(/RosaGreen.* · today25%/);
+  await expect(cardOf(page, 'Rosa')).toContainText(/RosaGreen.*·today25%/);
 });
 
 test('a lent RV is on both lists and says who has it, until the loan ends', async ({world}) => {

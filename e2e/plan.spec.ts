@@ -54,7 +54,7 @@ test('a morning offline: Not home is one tap, Met and next week three, and no ro
   await page.context().setOffline(true);
   await page.getByTestId('view-plan').tap();
   await expectRows(page, ...WHOLE_DAY);
-  await expect(rowOf(page, 'Rosa')).toContainText('10:30 · RiversideHope');
+  await expect(rowOf(page, 'Rosa')).toContainText('10:30·RiversideHope');
   await expect(page.getByTestId(`day-${day(0)}`)).toHaveAccessibleName(/2 visits booked/);
 
   const yusuf = rowOf(page, 'Yusuf');

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {directed, isolate} from '../../i18n';
-import {GAP, useHasLargeText} from '../../theme';
+import {useTextScale} from '../../theme';
 import {Text, type Tone} from './Text';
 
 export interface Part {
@@ -10,24 +9,38 @@ export interface Part {
   stress?: Tone;
 }
 
-/** Short facts with dots between. A line breaks between two facts sooner than inside one. */
+const DOT = '·';
+const DOT_WIDTH = 12;
+
+/**
+ * Short facts with dots between. A line breaks between two facts sooner than inside one.
+ * Each dot hangs in the gap before its fact, so one that would start a line is clipped.
+ */
 export function DottedLine({parts}: {parts: readonly Part[]}): ReactElement {
-  // In large text most facts have a line to themselves, and a dot would only wrap it.
-  const large = useHasLargeText();
+  const width = DOT_WIDTH * useTextScale();
   return (
-    <View style={[styles.line, large && styles.spaced]}>
+    <View style={[styles.line, {columnGap: width}]}>
       {parts.map(({text, stress}, index) => (
-        <Text key={index} variant="small" tone={stress ?? 'secondary'} style={[styles.part, stress && styles.stressed]}>
-          {!large && index < parts.length - 1 ? directed(`${isolate(text)}\u00a0· `) : text}
-        </Text>
+        <View key={index} style={styles.part}>
+          {index > 0 && (
+            <View aria-hidden style={[styles.dot, {width, start: -width}]}>
+              <Text variant="small" tone="secondary">
+                {DOT}
+              </Text>
+            </View>
+          )}
+          <Text variant="small" tone={stress ?? 'secondary'} style={stress && styles.stressed}>
+            {text}
+          </Text>
+        </View>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: {flexDirection: 'row', flexWrap: 'wrap'},
-  spaced: {columnGap: 2 * GAP},
+  line: {flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden'},
   part: {maxWidth: '100%'},
+  dot: {position: 'absolute', alignItems: 'center'},
   stressed: {fontWeight: '600'},
 });

@@ -16,18 +16,21 @@ interface Props {
   query: string;
   /** The search has found this one and no other, so a request to delete it cannot hit a namesake. */
   singledOut: boolean;
+  /** The member whom the screen's title names already. */
+  memberId?: string;
 }
 
-export function GroupRow({record, query, singledOut}: Props): ReactElement {
+export function GroupRow({record, query, singledOut, memberId}: Props): ReactElement {
   const account = useAccount();
   const stall = stalledTransfer(record, useToday());
   const {id} = account.me;
+  const keeperId = isMine(record.rv, id) ? id : record.rv.ownerId;
   return (
     <View testID="group-rv" style={styles.row}>
       <RvCard
         record={record}
         query={query}
-        ownerName={nameOf(account, isMine(record.rv, id) ? id : record.rv.ownerId)}
+        ownerName={keeperId === memberId ? undefined : nameOf(account, keeperId)}
       />
       {stall && (
         <Notice

@@ -47,10 +47,7 @@ export function NextVisitField({value, onChange, from, booked, keepable = true}:
   };
 
   return (
-    <Field
-      name={NAME}
-      label={label}
-      hint={booked !== null && !keepable ? t('door.next.booked', {when: formatWhen(booked, today)}) : undefined}>
+    <Field name={NAME} label={label}>
       <Choices
         tiles
         label={label}

@@ -37,15 +37,14 @@ function callers({publisherId, claimantId, partnerId}: Visit, account: Account):
 }
 
 function VisitRow({visit, onPress}: {visit: Marked<Visit>; onPress?: () => void}): ReactElement {
+  const when = formatDayAndTime(visit.visitedAt, useToday());
   const who = callers(visit, useAccount());
   return (
-    <Row testID="visit" label={headline(visit)} value={formatDayAndTime(visit.visitedAt, useToday())} onPress={onPress}>
+    <Row testID="visit" label={headline(visit)} onPress={onPress}>
+      <Text variant="small" tone="secondary">
+        {dotted(when, who)}
+      </Text>
       {visit.notes ? <Text tone="secondary">{visit.notes}</Text> : null}
-      {who !== null && (
-        <Text variant="small" tone="secondary">
-          {who}
-        </Text>
-      )}
       {visit.isStudy && <Badge tone="success" text={t('common.stage.bible_study')} />}
       {visit.isIntroduction && <Badge tone="accent" text={t('rv.history.introduction')} />}
       {visit.pending && <PendingMark />}

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions} from 'react-native';
 import {t} from '../../i18n';
 import {useTextScale} from '../../theme';
 import {Pill} from '../controls/Pill';
@@ -12,7 +12,6 @@ export function AddButton(): ReactElement {
   const navigation = useNavigation();
   const worded = useWindowDimensions().width >= WIDTH_FOR_WORD * useTextScale();
   return (
-    <View style={styles.margin}>
       <Pill
         testID="add-rv"
         icon="add"
@@ -21,10 +20,5 @@ export function AddButton(): ReactElement {
         filled
         onPress={() => navigation.navigate('RvForm')}
       />
-    </View>
   );
 }
-
-const styles = StyleSheet.create({
-  margin: {marginEnd: 6},
-});

@@ -56,7 +56,6 @@ export const door = {
     stillPlanned: 'إن تركته فارغًا يبقى «{{topic}}».',
   },
   next: {
-    booked: 'الموعد: {{when}}',
     keep: 'إبقاء الموعد: {{when}}',
     nextWeek: 'يوم {{weekday}} القادم',
     nextWeekAt: 'يوم {{weekday}} القادم، {{time}}',

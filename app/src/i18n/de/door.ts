@@ -44,7 +44,6 @@ export const door = {
     stillPlanned: 'Bleibt das leer, gilt weiter „{{topic}}“.',
   },
   next: {
-    booked: 'Termin: {{when}}',
     keep: 'Wie geplant: {{when}}',
     nextWeek: 'Nächsten {{weekday}}',
     nextWeekAt: 'Nächsten {{weekday}}, {{time}}',

@@ -43,7 +43,6 @@ export const door = {
     stillPlanned: 'Left blank, it stays “{{topic}}”.',
   },
   next: {
-    booked: 'Booked for {{when}}',
     keep: 'Keep {{when}}',
     nextWeek: 'Next {{weekday}}',
     nextWeekAt: 'Next {{weekday}}, {{time}}',

@@ -42,7 +42,6 @@ export const door = {
     stillPlanned: 'Si lo deja en blanco, sigue siendo “{{topic}}”.',
   },
   next: {
-    booked: 'Programada: {{when}}',
     keep: 'Mantener: {{when}}',
     nextWeek: 'Próximo {{weekday}}',
     nextWeekAt: 'Próximo {{weekday}}, {{time}}',

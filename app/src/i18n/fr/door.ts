@@ -42,7 +42,6 @@ export const door = {
     stillPlanned: 'Si vous n’écrivez rien, cela reste «\u00a0{{topic}}\u00a0».',
   },
   next: {
-    booked: 'Prévue\u00a0: {{when}}',
     keep: 'Garder\u00a0: {{when}}',
     nextWeek: 'Semaine prochaine, {{weekday}}',
     nextWeekAt: 'Semaine prochaine, {{weekday}} {{time}}',

@@ -42,7 +42,6 @@ export const door = {
     stillPlanned: 'Se ficar em branco, continua “{{topic}}”.',
   },
   next: {
-    booked: 'Marcada: {{when}}',
     keep: 'Manter: {{when}}',
     nextWeek: 'Semana que vem, {{weekday}}',
     nextWeekAt: 'Semana que vem, {{weekday}}, {{time}}',

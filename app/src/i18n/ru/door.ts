@@ -47,7 +47,6 @@ export const door = {
     stillPlanned: 'Если не заполнять, останется «{{topic}}».',
   },
   next: {
-    booked: 'Назначено: {{when}}',
     keep: 'Оставить: {{when}}',
     nextWeek: '{{weekday}}, на следующей неделе',
     nextWeekAt: '{{weekday}}, {{time}}, на следующей неделе',

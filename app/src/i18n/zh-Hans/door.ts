@@ -41,7 +41,6 @@ export const door = {
     stillPlanned: '不填就仍是“{{topic}}”。',
   },
   next: {
-    booked: '已约好：{{when}}',
     keep: '仍是{{when}}',
     nextWeek: '下个{{weekday}}',
     nextWeekAt: '下个{{weekday}} {{time}}',
