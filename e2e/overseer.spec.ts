@@ -108,7 +108,7 @@ test('the overseer keeps the list of areas and sees which have no active return 
   await expect(page.getByTestId('area')).toHaveCount(3);
   await expectAccessible(page);
   await goBack(page);
-  await expect(page.getByTestId('uncovered')).toContainText('Added elsewhere · Mill Lane · Riverside');
+  await expect(page.getByTestId('uncovered')).toContainText('Added elsewhere, Mill Lane, Riverside');
 });
 
 test('long names fit a small dark phone with large text', async ({world}) => {

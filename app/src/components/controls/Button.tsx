@@ -3,9 +3,10 @@ import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {themedStyles, useColors} from '../../theme';
 import {Icon, type IconName} from '../display/Icon';
+import {SpareIcon} from '../display/SpareIcon';
 import {Text} from '../display/Text';
 
-const TONES = {primary: 'onPrimary', outline: 'accent', danger: 'error', plain: 'accent'} as const;
+const TONES = {primary: 'onPrimary', outline: 'accent', danger: 'error', plain: 'accent', done: 'success'} as const;
 
 export interface ButtonProps {
   title: string;
@@ -42,7 +43,8 @@ export function Button({
       onPress={() => busy || onPress()}
       containerStyle={[styles.container, grow && styles.grow]}
       buttonStyle={styles[kind]}>
-      {busy ? <ActivityIndicator color={colors[tone]} aria-hidden /> : icon && <Icon name={icon} tone={tone} />}
+      {busy ? <ActivityIndicator color={colors[tone]} aria-hidden /> : icon && <SpareIcon name={icon} tone={tone} />}
+      {kind === 'done' && <Icon name="check" tone={tone} />}
       <Text variant="strong" tone={tone} style={styles.title}>
         {title}
       </Text>
@@ -57,5 +59,6 @@ const useStyles = themedStyles(colors => ({
   outline: {backgroundColor: colors.card, borderWidth: 1, borderColor: colors.edge},
   danger: {backgroundColor: colors.card, borderWidth: 1, borderColor: colors.error},
   plain: {backgroundColor: 'transparent'},
+  done: {backgroundColor: colors.successSoft, borderWidth: 1, borderColor: colors.successSoft},
   title: {textAlign: 'center'},
 }));

@@ -35,7 +35,15 @@ export function Select<Value extends string>({label, options, value, onChange, t
         onPress={open}
       />
       {resting !== null && (
-        <Dialog title={label} onClose={() => close(value)}>
+        <Dialog
+          title={label}
+          onClose={() => close(value)}
+          footer={
+            <>
+              <Button testID="wheel-ok" title={t('common.ok')} onPress={() => close(resting)} />
+              <Button kind="plain" title={t('common.cancel')} onPress={() => close(value)} />
+            </>
+          }>
           <Picker
             testID="wheel"
             accessibilityLabel={label}
@@ -46,8 +54,6 @@ export function Select<Value extends string>({label, options, value, onChange, t
               <Picker.Item key={option.value} {...option} />
             ))}
           </Picker>
-          <Button testID="wheel-ok" title={t('common.ok')} onPress={() => close(resting)} />
-          <Button kind="plain" title={t('common.cancel')} onPress={() => close(value)} />
         </Dialog>
       )}
     </>

@@ -1,6 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
 import {t} from '../../i18n';
-import {Button} from '../controls/Button';
 import {Choices, type Option} from '../controls/Choices';
 import {Dialog} from './Dialog';
 
@@ -24,7 +23,7 @@ export function ChoiceDialog<Value extends string | null>({
   ...choices
 }: Props<Value>): ReactElement {
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog title={title} closeTitle={t('common.close')} onClose={onClose}>
       {children}
       <Choices
         {...choices}
@@ -34,7 +33,6 @@ export function ChoiceDialog<Value extends string | null>({
           onClose();
         }}
       />
-      <Button kind="outline" title={t('common.close')} onPress={onClose} />
     </Dialog>
   );
 }

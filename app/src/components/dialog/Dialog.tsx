@@ -4,20 +4,30 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useCovered} from '../../context/CoveredContext';
 import {useBackButton} from '../../hooks/useBackButton';
 import {usePostponeUpdate} from '../../hooks/usePostponeUpdate';
+import {t} from '../../i18n';
 import {GAP, RADIUS, themedStyles, useHasLargeText} from '../../theme';
+import {Button} from '../controls/Button';
 import {Text} from '../display/Text';
 import {NEVER_FOCUSED, useReturnFocus} from '../layout/focus';
 
 interface Props {
   title: string;
   onClose: () => void;
-  /** The way out of a long dialog, which stays in view while the rest scrolls. */
+  /** Words the way out, which is Cancel otherwise. */
+  closeTitle?: string;
+  /** Takes the place of that button. Either stays in view while the rest scrolls. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** Shown while mounted. It stands in for `Alert.alert`, which does nothing in a browser. */
-export function Dialog({title, onClose, footer, children}: Props): ReactElement | null {
+export function Dialog({
+  title,
+  onClose,
+  closeTitle = t('common.cancel'),
+  footer,
+  children,
+}: Props): ReactElement | null {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
   const large = useHasLargeText();
@@ -36,12 +46,14 @@ export function Dialog({title, onClose, footer, children}: Props): ReactElement 
           {/* A browser's first focus lands here, so a long question opens at its top and Enter answers nothing. */}
           <View tabIndex={-1} style={styles.dialog}>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              <Text variant="title" role="heading" aria-level={2}>
+              <Text variant={large ? 'heading' : 'title'} role="heading" aria-level={2}>
                 {title}
               </Text>
               {children}
             </ScrollView>
-            {footer && <View style={styles.footer}>{footer}</View>}
+            <View style={styles.footer}>
+              {footer ?? <Button kind="outline" title={closeTitle} onPress={onClose} />}
+            </View>
           </View>
           <Pressable aria-hidden {...NEVER_FOCUSED} onPress={onClose} style={StyleSheet.absoluteFill} />
         </View>
@@ -69,6 +81,6 @@ const useStyles = themedStyles(colors => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  footer: {paddingHorizontal: 16, paddingVertical: GAP},
-  content: {gap: GAP, padding: 16},
+  footer: {gap: GAP, padding: 16, paddingTop: GAP / 2},
+  content: {gap: GAP, padding: 16, paddingBottom: GAP / 2},
 }));

@@ -30,17 +30,23 @@ export function DialogProvider({children}: {children: ReactNode}): ReactElement 
     <DialogContext value={dialogs}>
       {children}
       {open && (
-        <Dialog title={open.title} onClose={() => answer(false)}>
+        <Dialog
+          title={open.title}
+          onClose={() => answer(false)}
+          footer={
+            <>
+              {open.action && (
+                <Button
+                  testID="confirm"
+                  kind={open.destructive ? 'danger' : 'primary'}
+                  title={open.action}
+                  onPress={() => answer(true)}
+                />
+              )}
+              <Button kind="outline" title={open.cancel ?? t('common.cancel')} onPress={() => answer(false)} />
+            </>
+          }>
           {open.message && <Text>{open.message}</Text>}
-          {open.action && (
-            <Button
-              testID="confirm"
-              kind={open.destructive ? 'danger' : 'primary'}
-              title={open.action}
-              onPress={() => answer(true)}
-            />
-          )}
-          <Button kind="outline" title={open.cancel ?? t('common.cancel')} onPress={() => answer(false)} />
         </Dialog>
       )}
     </DialogContext>

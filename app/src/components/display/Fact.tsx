@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GAP} from '../../theme';
-import {Icon, type IconName} from './Icon';
+import type {IconName} from './Icon';
+import {LineIcon} from './LineIcon';
 import {Text} from './Text';
 
 interface Props {
@@ -16,7 +17,7 @@ export function Fact({icon, label, text}: Props): ReactElement | null {
   return text ? (
     <View style={styles.fact}>
       <View role={label ? 'img' : undefined} accessible={Boolean(label)} aria-label={label}>
-        <Icon name={icon} />
+        <LineIcon name={icon} />
       </View>
       <Text selectable>{text}</Text>
     </View>

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GAP, useColors} from '../../theme';
 import type {SoftTone} from './Badge';
-import {Icon} from './Icon';
+import {LineIcon} from './LineIcon';
 import {Text} from './Text';
 
 const ICONS = {
@@ -23,7 +23,7 @@ export function Notice({text, tone = 'accent', live = tone === 'error'}: Props):
   const colors = useColors();
   return (
     <View style={[styles.notice, {backgroundColor: colors[`${tone}Soft`]}]}>
-      <Icon name={ICONS[tone]} tone={tone} />
+      <LineIcon name={ICONS[tone]} tone={tone} />
       <Text {...(live && {role: 'alert', 'aria-live': 'assertive'})}>{text}</Text>
     </View>
   );

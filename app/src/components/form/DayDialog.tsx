@@ -44,7 +44,15 @@ export function DayDialog({title, chosen, min, max, onChoose, onClear, onClose, 
     onClear?.();
   };
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog
+      title={title}
+      onClose={onClose}
+      footer={
+        <Cluster>
+          {onClear && <Button kind="outline" grow title={t('common.day.none')} onPress={clear} />}
+          <Button kind="outline" grow title={t(children ? 'common.close' : 'common.cancel')} onPress={onClose} />
+        </Cluster>
+      }>
       {children}
       <Cluster>
         {quickDays(useToday(), min, max).map(quick => (
@@ -52,10 +60,6 @@ export function DayDialog({title, chosen, min, max, onChoose, onClear, onClose, 
         ))}
       </Cluster>
       <MonthCalendar chosen={chosen} min={min} max={max} onChoose={choose} />
-      <Cluster>
-        {onClear && <Button kind="outline" grow title={t('common.day.none')} onPress={clear} />}
-        <Button kind="outline" grow title={t(children ? 'common.close' : 'common.cancel')} onPress={onClose} />
-      </Cluster>
     </Dialog>
   );
 }

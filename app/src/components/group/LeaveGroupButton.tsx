@@ -7,7 +7,6 @@ import {t} from '../../i18n';
 import {explain} from '../../services/explain';
 import {isAdmin, needsSuccessor, otherMembers} from '../../utils/people';
 import {isTransferable, myTransfers} from '../../utils/transfers';
-import {Button} from '../controls/Button';
 import {OnlineButton} from '../controls/OnlineButton';
 import {Dialog} from '../dialog/Dialog';
 import {Notice} from '../display/Notice';
@@ -56,7 +55,6 @@ function LeaveDialog({onClose}: {onClose: () => void}): ReactElement {
         busy={leaving.isPending}
         onPress={() => (unnamed ? setTried(true) : leaving.mutate())}
       />
-      <Button kind="outline" title={t('common.cancel')} onPress={onClose} />
     </Dialog>
   );
 }

@@ -8,7 +8,7 @@ import {t} from '../../i18n';
 import type {InboxItem} from '../../services/inbox/item';
 import {useHasLargeText} from '../../theme';
 import {Badge} from '../display/Badge';
-import {Icon} from '../display/Icon';
+import {SpareIcon} from '../display/SpareIcon';
 import {Text} from '../display/Text';
 import {Card} from '../layout/Card';
 import {Row} from '../layout/Row';
@@ -23,7 +23,7 @@ export const InboxCard = memo(function InboxCard({item, isNew}: {item: InboxItem
   return (
     <Card testID="inbox-item">
       <View style={styles.head}>
-        <Icon name={icon} />
+        <SpareIcon name={icon} />
         <View style={styles.words}>
           <Text variant="heading" role="heading" aria-level={3} style={!large && styles.title}>
             {title}

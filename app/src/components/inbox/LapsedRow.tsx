@@ -1,22 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
-import {isOpen, lastVisitOn, plannedVisit, type ReturnVisit} from '@rvt/rules';
+import {isOpen, plannedVisit, type ReturnVisit} from '@rvt/rules';
 import {memo, type ReactElement} from 'react';
-import {Pressable, StyleSheet, View} from 'react-native';
 import {useLanguage} from '../../context/LanguageContext';
 import {useAccount} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {useArchive} from '../../hooks/useArchive';
+import {useKnocked} from '../../hooks/useKnocked';
 import {useNotHome} from '../../hooks/useNotHome';
 import {t} from '../../i18n';
-import {GAP, PRESSED, TARGET} from '../../theme';
 import type {RvRecord} from '../../types';
 import {describeNextVisit} from '../../utils/nextVisit';
 import {isMine} from '../../utils/people';
 import {Text} from '../display/Text';
-import {InterestBadge} from '../interest/InterestBadge';
 import {Card} from '../layout/Card';
 import {Cluster} from '../layout/Cluster';
 import {DoorButton} from '../plan/DoorButton';
+import {PersonButton} from '../rv/PersonButton';
 import {describeLapse} from './describeLapse';
 
 interface Props {
@@ -32,25 +31,19 @@ export const LapsedRow = memo(function LapsedRow({record, onPlan}: Props): React
   const today = useToday();
   const notHome = useNotHome();
   const {archive} = useArchive();
-  const {rv, visits, transfers} = record;
+  const {rv, transfers} = record;
+  const knocked = useKnocked(rv.id, today);
   const name = rv.alias;
   return (
     <Card testID="lapsed-row">
-      <Pressable
-        role="button"
-        onPress={() => navigation.navigate('RvDetail', {rvId: rv.id})}
-        style={({pressed}) => [styles.person, pressed && PRESSED]}>
-        <InterestBadge level={rv.interest} />
-        <View style={styles.words}>
-          <Text variant="heading">{name}</Text>
-          <Text variant="small" tone="secondary">
-            {describeLapse(rv, account, today)}
-          </Text>
-          <Text variant="small" tone="secondary">
-            {describeNextVisit(record, today)}
-          </Text>
-        </View>
-      </Pressable>
+      <PersonButton rv={rv} onPress={() => navigation.navigate('RvDetail', {rvId: rv.id})}>
+        <Text variant="small" tone="secondary">
+          {describeLapse(rv, account, today)}
+        </Text>
+        <Text variant="small" tone="secondary">
+          {describeNextVisit(record, today)}
+        </Text>
+      </PersonButton>
       {isMine(rv, account.me.id) && (
         <Cluster>
           <DoorButton
@@ -66,7 +59,7 @@ export const LapsedRow = memo(function LapsedRow({record, onPlan}: Props): React
             icon="door-front"
             title={t('plan.outcome.not_home')}
             label={t('plan.notHomeAt', {name})}
-            done={lastVisitOn(visits, today)?.outcome === 'not_home'}
+            done={knocked}
             onPress={() => notHome(rv.id)}
           />
           {rv.ownerId === account.me.id && !transfers.some(isOpen) && (
@@ -82,9 +75,4 @@ export const LapsedRow = memo(function LapsedRow({record, onPlan}: Props): React
       )}
     </Card>
   );
-});
-
-const styles = StyleSheet.create({
-  person: {flexDirection: 'row', alignItems: 'center', gap: GAP, minHeight: TARGET},
-  words: {flex: 1},
 });

@@ -1,7 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {GAP, RADIUS, themedStyles} from '../../theme';
-import {Icon, type IconName} from '../display/Icon';
+import type {IconName} from '../display/Icon';
+import {SpareIcon} from '../display/SpareIcon';
 import {Text} from '../display/Text';
 
 interface Props {
@@ -17,7 +18,7 @@ export function Card({title, icon, children, testID}: Props): ReactElement {
     <View testID={testID} style={styles.card}>
       {title !== undefined && (
         <View style={styles.title}>
-          {icon && <Icon name={icon} />}
+          {icon && <SpareIcon name={icon} />}
           <Text variant="heading" role="heading" aria-level={2}>
             {title}
           </Text>

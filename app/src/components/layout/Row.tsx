@@ -3,6 +3,7 @@ import {Pressable, View} from 'react-native';
 import {GAP, PRESSED, TARGET, themedStyles} from '../../theme';
 import {formatNumber} from '../../utils/words';
 import {Icon, type IconName} from '../display/Icon';
+import {SpareIcon} from '../display/SpareIcon';
 import {Text} from '../display/Text';
 import {Cluster} from './Cluster';
 
@@ -24,7 +25,7 @@ export function Row({label, value, figure, icon, children, onPress, testID}: Pro
   const styles = useStyles();
   const content = (
     <>
-      {icon && <Icon name={icon} />}
+      {icon && <SpareIcon name={icon} />}
       <View style={styles.lines}>
         <Cluster style={styles.ends}>
           <Text>{label}</Text>

@@ -86,7 +86,7 @@ export function Screen({
                 {title}
               </Text>
               {tabsInBar && tabs && <View style={styles.tabs}>{tabs}</View>}
-              {actions && <View style={styles.actions}>{actions}</View>}
+              <View style={styles.actions}>{actions}</View>
             </View>
           </View>
           {!tabsInBar && tabs}
@@ -131,5 +131,5 @@ const useStyles = themedStyles(colors => ({
   titleAndActions: {flex: 1, flexDirection: 'row', alignItems: 'center'},
   title: {flex: 1, paddingHorizontal: 4, paddingVertical: 6},
   inset: {paddingStart: 12},
-  actions: {flexDirection: 'row', alignItems: 'center', marginEnd: 6},
+  actions: {flexDirection: 'row', alignItems: 'center'},
 }));

@@ -4,7 +4,6 @@ import {Pressable, View} from 'react-native';
 import {t} from '../../i18n';
 import {GAP, PRESSED, themedStyles} from '../../theme';
 import {onSpaceKey} from '../../utils/keyboard';
-import {Button} from '../controls/Button';
 import {Dialog} from '../dialog/Dialog';
 import {ControlIcon} from '../display/ControlIcon';
 import {Text} from '../display/Text';
@@ -18,10 +17,7 @@ interface Props {
 export function SortDialog({chosen, onChoose, onClose}: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Dialog
-      title={t('list.sort.title')}
-      onClose={onClose}
-      footer={<Button kind="outline" title={t('common.close')} onPress={onClose} />}>
+    <Dialog title={t('list.sort.title')} onClose={onClose} closeTitle={t('common.close')}>
       <View role="radiogroup" aria-label={t('list.sort.title')} style={styles.options}>
         {SORTS.map(sort => {
           const checked = sort === chosen;

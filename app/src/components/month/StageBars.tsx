@@ -12,7 +12,7 @@ import {Text} from '../display/Text';
 import {Card} from '../layout/Card';
 
 /** How many on the user's list stand at each stage now. */
-export function StageBars(): ReactElement {
+export function StageBars(): ReactElement | null {
   const styles = useStyles();
   const large = useHasLargeText();
   const {userId} = useSession();
@@ -21,7 +21,10 @@ export function StageBars(): ReactElement {
     const listed = [...records.values()].filter(({rv}) => rv.status !== 'archived' && isMine(rv, userId));
     return countBy(listed, ({rv}) => rv.progressStage);
   }, [records, userId]);
-  const most = Math.max(1, ...Object.values(counts));
+  const most = Math.max(0, ...Object.values(counts));
+  if (most === 0) {
+    return null;
+  }
   return (
     <Card testID="stage-bars" title={t('month.stages')}>
       {PROGRESS_STAGES.map(stage => {

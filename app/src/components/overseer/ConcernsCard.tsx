@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {Dashboard} from '@rvt/rules';
 import type {ReactElement} from 'react';
 import {t} from '../../i18n';
-import {dotted} from '../../utils/words';
+import {formatList} from '../../utils/words';
 import {Text} from '../display/Text';
 import {Card} from '../layout/Card';
 import {Row} from '../layout/Row';
@@ -24,7 +24,7 @@ export function ConcernsCard({dashboard: {cold, stalled, uncoveredAreas}}: {dash
       {concerns.map(([concern, names, open]) => (
         <Row key={concern} testID={concern} label={t(`overseer.pick.${concern}`)} figure={names.length} onPress={open}>
           <Text variant="small" tone="secondary">
-            {dotted(...names.slice(0, NAMED), names.length > NAMED ? '…' : null)}
+            {formatList(names.length > NAMED ? [...names.slice(0, NAMED), '…'] : names)}
           </Text>
         </Row>
       ))}

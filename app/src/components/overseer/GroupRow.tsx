@@ -27,11 +27,7 @@ export function GroupRow({record, query, singledOut, memberId}: Props): ReactEle
   const keeperId = isMine(record.rv, id) ? id : record.rv.ownerId;
   return (
     <View testID="group-rv" style={styles.row}>
-      <RvCard
-        record={record}
-        query={query}
-        ownerName={keeperId === memberId ? undefined : nameOf(account, keeperId)}
-      />
+      <RvCard record={record} query={query} ownerName={keeperId === memberId ? undefined : nameOf(account, keeperId)} />
       {stall && (
         <Notice
           text={t(`overseer.stall.${stall.moverId === id ? 'you' : stall.awaited}`, {

@@ -26,7 +26,15 @@ export function CoordinatesDialog({onSet, onCancel}: Props): ReactElement {
   });
   return (
     // Only Cancel drops what was typed. A stray tap outside applies it.
-    <Dialog title={t('device.pin.type')} onClose={form.dirty ? form.submitForm : onCancel}>
+    <Dialog
+      title={t('device.pin.type')}
+      onClose={form.dirty ? form.submitForm : onCancel}
+      footer={
+        <>
+          <Button title={t('device.pin.set')} onPress={form.submitForm} />
+          <Button kind="outline" title={t('common.cancel')} onPress={onCancel} />
+        </>
+      }>
       <FormikProvider value={form}>
         <TextField
           name="coordinates"
@@ -41,8 +49,6 @@ export function CoordinatesDialog({onSet, onCancel}: Props): ReactElement {
           onSubmitEditing={form.submitForm}
         />
       </FormikProvider>
-      <Button title={t('device.pin.set')} onPress={form.submitForm} />
-      <Button kind="outline" title={t('common.cancel')} onPress={onCancel} />
     </Dialog>
   );
 }

@@ -1,12 +1,12 @@
-import {doorState, lastVisitOn, type Day, type PlanRow, type PlanSection} from '@rvt/rules';
+import {doorState, type Day, type PlanRow, type PlanSection} from '@rvt/rules';
 import {memo, type ReactElement} from 'react';
-import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useLanguage} from '../../context/LanguageContext';
-import {useSnapshot} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
 import {useDeferredSnapshot} from '../../hooks/useDeferredSnapshot';
+import {useKnocked} from '../../hooks/useKnocked';
 import {t} from '../../i18n';
-import {GAP, PRESSED, TARGET, useTextScale} from '../../theme';
+import {GAP, useTextScale} from '../../theme';
 import {formatWhen} from '../../utils/dates';
 import type {RvRecord} from '../../types';
 import {describeNextVisit} from '../../utils/nextVisit';
@@ -14,7 +14,7 @@ import {Button} from '../controls/Button';
 import {DottedLine} from '../display/DottedLine';
 import {Icon} from '../display/Icon';
 import {Text} from '../display/Text';
-import {InterestBadge} from '../interest/InterestBadge';
+import {PersonButton} from '../rv/PersonButton';
 import {describeRow} from './describeRow';
 import {DoorButton} from './DoorButton';
 
@@ -33,7 +33,7 @@ const WIDTH_FOR_ONE_LINE = 340;
 /** Follows the store itself, so that a tap renders this button and not the row around it. */
 function NotHomeButton({record, day, onPress}: {record: RvRecord; day: Day; onPress: () => void}): ReactElement {
   const {id, alias} = record.rv;
-  const done = useSnapshot(({records}) => lastVisitOn((records.get(id) ?? record).visits, day)?.outcome === 'not_home');
+  const done = useKnocked(id, day);
   return (
     <DoorButton
       testID="not-home"
@@ -70,23 +70,16 @@ const Call = memo(function Call({
   return (
     <View testID="plan-row">
       <View style={[styles.line, stacked && styles.stacked]}>
-        <Pressable
-          role="button"
-          onPress={act('open')}
-          style={({pressed}) => [styles.person, !stacked && styles.fill, pressed && PRESSED]}>
-          <InterestBadge level={rv.interest} />
-          <View style={styles.fill}>
-            <Text testID="plan-alias" variant="heading">
-              {name}
-            </Text>
+        <View style={!stacked && styles.fill}>
+          <PersonButton rv={rv} onPress={act('open')}>
             <DottedLine parts={describeRow(row, rv, {section, day, today, inOneArea})} />
             {(rebooked || (!answer && !!rv.nextTopic)) && (
               <Text variant="small" numberOfLines={stacked ? 4 : 2}>
                 {rebooked ? describeNextVisit(record, today) : rv.nextTopic}
               </Text>
             )}
-          </View>
-        </Pressable>
+          </PersonButton>
+        </View>
         {answer ? (
           <View testID="dealt-with" style={styles.answer}>
             <Icon name="check" tone="success" />
@@ -127,7 +120,6 @@ const styles = StyleSheet.create({
   line: {flexDirection: 'row', alignItems: 'center', gap: 6},
   stacked: {flexDirection: 'column', alignItems: 'stretch', paddingTop: GAP},
   fill: {flex: 1},
-  person: {flexDirection: 'row', alignItems: 'center', gap: GAP, minHeight: TARGET},
   buttons: {flexDirection: 'row', gap: 6},
   answer: {flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 6},
   knocked: {flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0},

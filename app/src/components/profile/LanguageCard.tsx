@@ -12,7 +12,7 @@ import {Text} from '../display/Text';
 import {Card} from '../layout/Card';
 
 export function LanguageCard(): ReactElement {
-  const {isRightToLeft} = useLanguage();
+  const {language, isRightToLeft} = useLanguage();
   const {tell} = useDialogs();
   const [chosen, remember] = usePreference<string>(useClient().preferences, 'language', 'system');
   const choose = (choice: string): Promise<unknown> =>
@@ -27,9 +27,11 @@ export function LanguageCard(): ReactElement {
   return (
     <Card title={t('language.title')} icon="language">
       <Select testID="app-language" label={t('language.title')} options={options} value={chosen} onChange={choose} />
-      <Text variant="small" tone="secondary">
-        {t('language.unchecked')}
-      </Text>
+      {language !== 'en' && (
+        <Text variant="small" tone="secondary">
+          {t('language.unchecked')}
+        </Text>
+      )}
       {isRightToLeft !== isLaidOutRightToLeft() && <Notice tone="warning" text={t('language.restart')} />}
     </Card>
   );

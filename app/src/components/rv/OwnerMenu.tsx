@@ -23,9 +23,8 @@ function Menu({record, onClose}: {record: RvRecord; onClose: () => void}): React
   const open = transfers.find(isOpen);
   if (open) {
     return (
-      <Dialog title={t('rv.detail.transferOpenTitle')} onClose={onClose}>
+      <Dialog title={t('rv.detail.transferOpenTitle')} closeTitle={t('common.ok')} onClose={onClose}>
         <Text>{t(isRunningLoan(open) ? 'rv.detail.endLoanFirst' : 'rv.detail.cancelFirst')}</Text>
-        <Button kind="outline" title={t('common.ok')} onPress={onClose} />
       </Dialog>
     );
   }
@@ -56,7 +55,6 @@ function Menu({record, onClose}: {record: RvRecord; onClose: () => void}): React
           <Button kind="danger" icon="delete" title={t('common.delete')} onPress={() => setDeleting(true)} />
         </>
       )}
-      <Button kind="outline" title={t('common.cancel')} onPress={onClose} />
     </Dialog>
   );
 }

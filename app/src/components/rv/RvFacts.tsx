@@ -43,7 +43,7 @@ export function RvFacts({record: {rv}}: {record: RvRecord}): ReactElement {
         <Fact icon="translate" label={t('rv.field.language')} text={languageName(rv.language)} />
       )}
       <Cluster style={styles.ends}>
-        <Fact icon="trending-up" label={t('rv.field.progressStage')} text={stage} />
+        <Fact icon="trending-up" text={t('common.labelled', {label: t('rv.field.progressStage'), value: stage})} />
         <StatusBadge status={statusOn(rv, useToday())} />
       </Cluster>
     </Card>

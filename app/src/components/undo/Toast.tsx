@@ -33,10 +33,13 @@ export function Toast({message, detail, touchY, onUndo, final, role}: Props): Re
   const scale = useTextScale();
   const atTop = touchY > Math.max(height / 2, height - bottomZone(scale));
   const large = useHasLargeText();
+  const variant = large ? 'small' : 'body';
   return (
     <View testID="toast" role={role} style={[styles.toast, atTop ? styles.top : styles.bottom, final && styles.final]}>
       <View style={[styles.message, {flexBasis: MESSAGE_WIDTH * scale}]}>
-        <Text style={styles.words}>{message}</Text>
+        <Text variant={variant} style={styles.words}>
+          {message}
+        </Text>
         {detail !== undefined && !large && (
           <Text variant="small" style={styles.words}>
             {detail}
@@ -49,11 +52,15 @@ export function Toast({message, detail, touchY, onUndo, final, role}: Props): Re
           role="button"
           onPress={onUndo}
           style={({pressed}) => [styles.undo, pressed && PRESSED]}>
-          <Text style={styles.action}>{t('door.undo.action')}</Text>
+          <Text variant={variant} style={styles.action}>
+            {t('door.undo.action')}
+          </Text>
         </Pressable>
       ) : final ? null : (
         <View style={styles.undo}>
-          <Text style={styles.words}>{t('door.undo.done')}</Text>
+          <Text variant={variant} style={styles.words}>
+            {t('door.undo.done')}
+          </Text>
         </View>
       )}
     </View>
@@ -84,6 +91,6 @@ const useStyles = themedStyles(colors => ({
     paddingStart: 14,
   },
   words: {color: colors.onToast},
-  undo: {alignItems: 'flex-end', justifyContent: 'center', minHeight: TARGET, paddingHorizontal: 16},
+  undo: {alignItems: 'flex-end', justifyContent: 'center', minHeight: TARGET, paddingHorizontal: 14},
   action: {color: colors.toastAction, fontWeight: '700'},
 }));

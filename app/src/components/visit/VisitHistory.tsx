@@ -74,7 +74,6 @@ function VisitMenu({visit, onClose}: {visit: Visit; onClose: () => void}): React
       {!deleting && (
         <Button kind="danger" icon="delete" title={t('rv.history.delete')} onPress={() => setDeleting(true)} />
       )}
-      <Button kind="outline" title={t('common.cancel')} onPress={onClose} />
     </Dialog>
   );
 }

@@ -4,6 +4,7 @@ import {useWindowDimensions} from 'react-native';
 import {t} from '../../i18n';
 import {useTextScale} from '../../theme';
 import {Pill} from '../controls/Pill';
+import {HeaderEnd} from '../layout/HeaderEnd';
 
 /** Any narrower, and a long sync status beside the word would wrap the title and move the list. */
 const WIDTH_FOR_WORD = 360;
@@ -12,6 +13,7 @@ export function AddButton(): ReactElement {
   const navigation = useNavigation();
   const worded = useWindowDimensions().width >= WIDTH_FOR_WORD * useTextScale();
   return (
+    <HeaderEnd>
       <Pill
         testID="add-rv"
         icon="add"
@@ -20,5 +22,6 @@ export function AddButton(): ReactElement {
         filled
         onPress={() => navigation.navigate('RvForm')}
       />
+    </HeaderEnd>
   );
 }

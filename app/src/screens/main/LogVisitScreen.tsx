@@ -3,6 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {Notice} from '../../components/display/Notice';
 import {Text} from '../../components/display/Text';
 import {FormScreen} from '../../components/form/FormScreen';
+import {HeaderEnd} from '../../components/layout/HeaderEnd';
 import {RvGone} from '../../components/rv/RvGone';
 import {useVisitForm} from '../../components/visit/useVisitForm';
 import {VisitedAtButton} from '../../components/visit/VisitedAtButton';
@@ -42,7 +43,10 @@ function VisitForm({gone, onSaved, ...context}: VisitContext & {gone: boolean; o
   const date = <VisitedAtButton isNew={!visit} />;
   const dateInHeader = !large && !visit;
   return (
-    <FormScreen title={nameInHeader ? named : purpose} actions={dateInHeader && date} form={form}>
+    <FormScreen
+      title={nameInHeader ? named : purpose}
+      actions={dateInHeader && <HeaderEnd>{date}</HeaderEnd>}
+      form={form}>
       {gone && <Notice tone="warning" text={t('rv.form.gone')} />}
       {transfer && <IntroductionNotice transfer={transfer} values={form.values} />}
       {!transfer && !visit && awaited && (

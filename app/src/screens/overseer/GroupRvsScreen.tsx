@@ -74,7 +74,14 @@ export function GroupRvsScreen({route: {params: filter}}: ScreenOf<'GroupRvs'>):
             message={t(searching ? 'overseer.list.noMatch' : 'overseer.list.emptyMessage')}
           />
         }
-        renderItem={({item}) => <GroupRow record={item} query={query} memberId={filter?.memberId} singledOut={searching && listed.length === 1} />}
+        renderItem={({item}) => (
+          <GroupRow
+            record={item}
+            query={query}
+            memberId={filter?.memberId}
+            singledOut={searching && listed.length === 1}
+          />
+        )}
       />
     </Screen>
   );
