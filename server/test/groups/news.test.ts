@@ -113,6 +113,17 @@ onEachEngine(world => {
     );
   });
 
+  test('a holder hears of a note until the loan runs out, even with the job stopped', async () => {
+    const rvId = await ann.addRv();
+    await handOver(ann, rvId, bob, 5);
+    for (const today of [5, 6]) {
+      goToDay(today);
+      await admin.write('create', 'interventionNote', undefined, {rvId, text: 'Hello'});
+    }
+    const note = ['note', null];
+    expect([await unread(ann), await unread(bob)]).toEqual([[note, note], [note]]);
+  });
+
   test('news of a deleted account arrives without its id', async () => {
     await ann.post('/partner-requests', {rvId: await ann.addRv(), toId: bob.id});
     expect((await ann.delete('/me')).status).toBe(204);
