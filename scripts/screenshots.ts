@@ -1,4 +1,4 @@
-// `npm run screenshots`: takes the README's pictures from the demo.
+// `npm run screenshots`: takes the README's pictures from the demo. Install Roboto first, for Android's typeface.
 import {chromium, type Page} from '@playwright/test';
 import {DEMO_SIGN_IN} from '@rvt/rules';
 import {launchOptions} from '../e2e/support/chromium.ts';
@@ -30,6 +30,8 @@ try {
   await light.getByTestId('view-plan').click();
   await capture(light, 'plan');
   await light.getByTestId('view-month').click();
+  // Last month is a whole one on any day.
+  await light.getByTestId('studies-chart').getByRole('button').nth(-2).click();
   await capture(light, 'month');
   await light.getByTestId('view-list').click();
   await light.getByTestId('rv-list').getByTestId('rv-alias').getByText('Rosa', {exact: true}).click();
