@@ -216,6 +216,12 @@ describe('a month’s figures', () => {
     await first.sync();
     return {[keptKeyOf(id)]: shareOf(recordOn(first), owner.id)};
   }
+  async function handOver() {
+    const {body: transfer} = await owner.post('/transfers', {rvId: id, toId: member.id, kind: 'permanent'});
+    await member.post(`/transfers/${transfer.id}/accept`);
+    await first.logVisit(id, {visitedAt: today(), isIntroduction: true, partnerId: member.id});
+    await first.sync();
+  }
 
   test('are the same on a phone that never had the visits of someone deleted, until either stops counting', async () => {
     const shares = await logAMonth();
@@ -233,15 +239,34 @@ describe('a month’s figures', () => {
 
   test('reach a new phone after a transfer, and tell nothing of what the new owner does', async () => {
     const shares = await logAMonth();
-    const {body: transfer} = await owner.post('/transfers', {rvId: id, toId: member.id, kind: 'permanent'});
-    await member.post(`/transfers/${transfer.id}/accept`);
-    await first.logVisit(id, {visitedAt: today(), isIntroduction: true, partnerId: member.id});
-    await first.sync();
+    await handOver();
     const theirs = await signedInPhone(server, member.email);
     await theirs.logVisit(id, {outcome: 'not_home'});
     await theirs.sync();
     expect(await sharesOn(await signedInPhone(server, owner.email))).toEqual(shares);
     await member.delete(`/rvs/${id}`);
     expect((await owner.get('/me/shares')).body).toEqual({shares});
+  });
+
+  test('stop counting someone transferred in the same way, whether or not the new owner has deleted them', async () => {
+    await logAMonth();
+    await handOver();
+    await owner.post('/me/shares/drop', {keys: [keptKeyOf(id)]});
+    const none = {shares: {[keptKeyOf(id)]: {}}};
+    expect((await owner.get('/me/shares')).body).toEqual(none);
+    await member.delete(`/rvs/${id}`);
+    expect((await owner.get('/me/shares')).body).toEqual(none);
+  });
+
+  test('go with their own account, and outlast that of the new owner', async () => {
+    const shares = await logAMonth();
+    await handOver();
+    const theirs = await signedInPhone(server, member.email);
+    await theirs.logVisit(id, {});
+    await theirs.sync();
+    expect((await member.delete('/me')).status).toBe(204);
+    expect((await owner.get('/me/shares')).body).toEqual({shares});
+    const kept = await server.sql('SELECT user_id FROM private.kept_shares WHERE rv_key = $1', [keptKeyOf(id)]);
+    expect(kept).toEqual([{user_id: owner.id}]);
   });
 });

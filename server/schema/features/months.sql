@@ -27,21 +27,22 @@ LANGUAGE sql STABLE AS $$
   ) months GROUP BY user_id
 $$;
 
--- A month that is stored already is one in which the publisher stopped counting this RV.
+-- A month that is stored already is one in which the publisher stopped counting this RV. An empty share stands for
+-- every month.
 CREATE FUNCTION private.keep_shares() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
   INSERT INTO private.kept_shares AS kept SELECT user_id, private.kept_key_of(OLD.id), share FROM private.shares_in(OLD)
-  ON CONFLICT (user_id, rv_key) DO UPDATE SET share = excluded.share || kept.share;
+  ON CONFLICT (user_id, rv_key) DO UPDATE SET share = excluded.share || kept.share WHERE kept.share <> '{}';
   RETURN OLD;
 END $$;
 
 CREATE TRIGGER keep_shares BEFORE DELETE ON return_visits FOR EACH ROW EXECUTE FUNCTION private.keep_shares();
 
--- The caller's shares in RVs that are deleted or another's. Nothing in them tells the two apart.
+-- The caller's shares in RVs that are deleted or another's. Nothing tells the two apart, not even their order.
 CREATE FUNCTION app.kept_shares() RETURNS TABLE (rv_key text, share jsonb)
 LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
-  SELECT rv_key, coalesce(live.share, '{}') || coalesce(kept.share, '{}')
+  SELECT rv_key, CASE kept.share WHEN '{}' THEN '{}' ELSE coalesce(live.share, '{}') || coalesce(kept.share, '{}') END
   FROM (
     SELECT private.kept_key_of(rv.id) AS rv_key, share FROM return_visits rv, private.shares_in(rv)
     WHERE user_id = app.user_id() AND rv.owner_id <> app.user_id() AND rv.id = ANY (ARRAY(
@@ -50,6 +51,7 @@ LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
     ))
   ) live
   FULL JOIN (SELECT rv_key, share FROM private.kept_shares WHERE user_id = app.user_id()) kept USING (rv_key)
+  ORDER BY rv_key
 $$;
 
 -- Takes these RVs out of one figure of one month or, with neither, out of them all. It passes over other keys.
