@@ -270,6 +270,11 @@ describe('rows', () => {
   });
 });
 
+test('of two columns of notes, only the one that differs from row to row goes to the visits', async () => {
+  const sheet = 'Name,Date,Notes,Remarks\nAda,2026-01-20,Has a dog,first\nAda,2026-02-20,,second';
+  expect(await read(sheet)).toMatchObject([{notes: 'Has a dog', visits: [{notes: 'first'}, {notes: 'second'}]}]);
+});
+
 test('text that is longer than its field goes on, whole, in the notes and in further visits', async () => {
   const name = 'The lady with the two grey cats opposite the old chapel';
   const notes = Array.from({length: 1200}, (_, at) => `w${at}😀`).join(' ');

@@ -15,18 +15,23 @@ const PERSON_TEXTS = ['locationText', 'area', 'contact', 'nextTopic', 'notes'] a
 const DASH = /^[-–—]$/;
 const OF_A_VISIT: (Column | null)[] = ['outcome', 'topic', 'isStudy', 'visitNotes', 'company'];
 
-export async function peopleIn(table: Table, dates: DateColumns, read: ValueReaders, {today}: Setting): Promise<Found> {
-  const problems: Problem[] = [...table.problems];
+export async function peopleIn(sheet: Table, dates: DateColumns, read: ValueReaders, {today}: Setting): Promise<Found> {
+  const problems: Problem[] = [...sheet.problems];
+  const groups = await groupRows(sheet, textReader(sheet), problems);
+  /** Where one person's rows differ in a column, it speaks of their visits. */
+  const varies = ({index}: TableColumn): boolean =>
+    groups.some(rows => rows.length > 1 && new Set(rows.map(({cells}) => cells[index]).filter(Boolean)).size > 1);
+  const table: Table = {
+    ...sheet,
+    columns: sheet.columns.map(column =>
+      column.holds === 'notes' && varies(column) ? {...column, holds: 'visitNotes'} : column,
+    ),
+  };
   const textIn = textReader(table);
-  const groups = await groupRows(table, textIn, problems);
   const columnFor = new Map(table.columns.map(column => [column.holds, column]));
   const visitDates = table.columns.filter(({holds}) => holds === 'visitedAt' || holds === 'lastVisitAt');
   const unknown = table.columns.filter(({holds}) => holds === null);
-  /** Where one person's rows differ in a column, it speaks of their visits. */
-  const varies = (text: (row: Row) => string): boolean =>
-    groups.some(rows => rows.length > 1 && new Set(rows.map(text).filter(Boolean)).size > 1);
-  const notesAreOfVisits = varies(row => textIn(row, 'notes'));
-  const unknownOfVisits = new Set(unknown.filter(({index}) => varies(({cells}) => cells[index] ?? '')));
+  const unknownOfVisits = new Set(unknown.filter(varies));
 
   function addRow(person: FoundPerson, row: Row): void {
     const {fields, extras} = person;
@@ -90,15 +95,10 @@ export async function peopleIn(table: Table, dates: DateColumns, read: ValueRead
       const visitExtras = [...unknownOfVisits, ...table.columns.filter(({holds}) => holds === 'company')].flatMap(
         extraIn,
       );
-      const notes = [notesAreOfVisits && textIn(row, 'notes'), textIn(row, 'visitNotes')].filter(Boolean).join('\n');
+      const notes = textIn(row, 'visitNotes');
       const visitedAt = days.pop();
       if (!visitedAt) {
-        const said = table.columns.filter(
-          column =>
-            OF_A_VISIT.includes(column.holds) ||
-            (notesAreOfVisits && column.holds === 'notes') ||
-            unknownOfVisits.has(column),
-        );
+        const said = table.columns.filter(column => OF_A_VISIT.includes(column.holds) || unknownOfVisits.has(column));
         said.flatMap(extraIn).forEach(keep);
         if (visitDates.length > 0 && (textIn(row, 'outcome') || textIn(row, 'topic'))) {
           report(t('files.problem.undated'));
@@ -119,7 +119,7 @@ export async function peopleIn(table: Table, dates: DateColumns, read: ValueRead
     }
 
     fields.alias ||= nameIn(row, textIn);
-    for (const name of PERSON_TEXTS.filter(text => text !== 'notes' || !notesAreOfVisits)) {
+    for (const name of PERSON_TEXTS) {
       // A dash stands for an empty cell, except in an export, where it is what was typed.
       const text = !person.id && DASH.test(textIn(row, name)) ? '' : textIn(row, name);
       if (text && fields[name] && fields[name].toLowerCase() !== text.toLowerCase()) {
