@@ -29,19 +29,20 @@ function checked(edit: Edit): Edit {
 const recordIn = ({records}: Contents, rvId: string | null): RvRecord | undefined =>
   rvId === null ? undefined : records.get(rvId);
 
-/** The RV that an edit is to or under. The edit names it, or it is where the row is. */
-function rvIdOf(edit: Edit, {account, records}: Contents, earlier: Draft[]): string | null {
-  if (edit.entity === 'returnVisit') {
-    return edit.id;
+function rvNamedBy(edit: Edit): string | undefined {
+  return edit.entity === 'returnVisit' ? edit.id : 'rvId' in edit.fields ? edit.fields.rvId : undefined;
+}
+
+/** The RV that each edited row is, or is under. One pass finds them all, since a write may hold thousands. */
+function rvIdsOf(edits: Edit[], {records}: Contents): Map<string, string | undefined> {
+  const rvIds = new Map<string, string | undefined>();
+  edits.forEach(edit => rvIds.set(edit.id, edit.lastSeen?.id ?? rvNamedBy(edit) ?? rvIds.get(edit.id)));
+  for (const [entity, list] of Object.entries(LISTS)) {
+    if (edits.some(edit => edit.entity === entity && !rvIds.get(edit.id))) {
+      records.forEach(record => record[list].forEach(({id}) => rvIds.has(id) && rvIds.set(id, record.rv.id)));
+    }
   }
-  if ('rvId' in edit.fields) {
-    return edit.fields.rvId ?? null;
-  }
-  if (!(edit.entity in LISTS)) {
-    return null;
-  }
-  const sibling = earlier.find(({change}) => change.id === edit.id);
-  return sibling?.rvId ?? [...records.values()].find(record => rowIn(edit, account, record))?.rv.id ?? null;
+  return rvIds;
 }
 
 export interface LocalActions extends LocalStore {
@@ -66,12 +67,13 @@ export function createLocalActions(
   function draftsOf(edits: Edit[]): Draft[] {
     const shown = snapshot.getState();
     const now = nextTime();
+    const rvIds = rvIdsOf(edits, shown);
     const drafts: Draft[] = [];
     const draftsTo = new Map<string | null, Draft[]>();
     for (const asked of edits) {
       const edit = checked(asked);
       const {op, entity, id, fields} = edit;
-      const rvId = edit.lastSeen?.id ?? rvIdOf(edit, shown, drafts);
+      const rvId = rvIds.get(id) ?? null;
       const earlier = draftsTo.get(rvId) ?? [];
       // An edit has seen what those before it wrote. A create replaces nothing, and may be one of thousands.
       const record = (op === 'create' ? [] : earlier).reduce(
