@@ -7,6 +7,7 @@ import {partsOf, type InboxItem} from '../services/inbox/item';
 import {SEEN_AT, SEEN_KEYS} from '../services/inbox/marks';
 import {foreground} from '../services/platform/foreground';
 import type {Edit} from '../types';
+import {afterPaint} from './afterPaint';
 
 /** Marks items as read while the user has them in front of them. Returns the keys that were unread on this visit. */
 export function useMarkAsRead(items: readonly InboxItem[]): ReadonlySet<string> {
@@ -25,10 +26,13 @@ export function useMarkAsRead(items: readonly InboxItem[]): ReadonlySet<string> 
   useEffect(() => {
     if (looking && items.some(item => item.unread)) {
       const keys = items.flatMap(partsOf).map(item => item.key);
-      preferences
-        .set(SEEN_KEYS, keys)
-        .then(() => preferences.set(SEEN_AT, new Date().toISOString()))
-        .catch(reportError);
+      // Each mark has the whole Inbox worked out again, which must not hold up its opening.
+      afterPaint(() =>
+        preferences
+          .set(SEEN_KEYS, keys)
+          .then(() => preferences.set(SEEN_AT, new Date().toISOString()))
+          .catch(reportError),
+      );
     }
   }, [looking, items, preferences]);
 
@@ -47,7 +51,7 @@ export function useMarkAsRead(items: readonly InboxItem[]): ReadonlySet<string> 
       .filter(alert => alert.readAt === null && shown.has(alert.id))
       .map(({id}): Edit => ({op: 'update', entity: 'alert', id, fields}));
     if (edits.length > 0) {
-      store.write(...edits).catch(reportError);
+      afterPaint(() => store.write(...edits).catch(reportError));
     }
   }, [alertIds, store]);
 
