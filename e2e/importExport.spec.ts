@@ -32,6 +32,12 @@ test('pasted cells are previewed, matched by hand, imported and undone, in large
   const page = await world.phoneOf(anna, SMALL_PHONE_LARGE_TEXT);
   await page.getByTestId('view-month').click();
   await open(page, 'import');
+  const saved: string[] = [];
+  page.on('download', file => saved.push(file.suggestedFilename()));
+  await button(page, 'Get a blank spreadsheet').evaluate((blank: HTMLElement) => {
+    blank.click();
+    blank.click();
+  });
   await choose(page, Buffer.from('Name\nMaría', 'latin1'));
   await expect(page.getByRole('alert')).toContainText('CSV UTF-8');
 
@@ -54,6 +60,7 @@ test('pasted cells are previewed, matched by hand, imported and undone, in large
   await expectNothingCutOff(page);
   await expectAccessible(page);
   expect((await anna.pull()).returnVisits).toEqual([]);
+  expect(saved).toEqual(['return-visits-template.csv']);
 
   await page.getByTestId('import-confirm').click();
   await page.getByTestId('import-to-list').click();
