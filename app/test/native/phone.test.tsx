@@ -220,6 +220,9 @@ test('the lock covers what a notification opens, and takes a face only after a p
   fireEvent.press(screen.getByText('Use fingerprint or face'));
   expect(await screen.findAllByText(/Grace/)).not.toEqual([]);
   expect(screen.queryByTestId('lock')).toBeNull();
+
+  await act(() => Promise.all(Array(10).fill('0000').map(lock.tryPin)));
+  expect(await lock.tryBiometrics({title: '', cancel: ''})).toBe(false);
 });
 
 test('the link that opened the app on iOS arrives as any other link does', async () => {

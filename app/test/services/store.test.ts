@@ -187,3 +187,13 @@ test('an RV deleted offline goes on counting in its month', async () => {
   await phone.launch();
   expect(studies()).toBe(1);
 });
+
+test('an RV that the server never accepted counts in no month', async () => {
+  const stranger = await signedInPhone(server);
+  const taken = await stranger.addRv();
+  await stranger.sync();
+  await phone.write('create', 'returnVisit', taken, {alias: 'Rosa', locationText: 'Quay'});
+  await phone.sync();
+  expect([phone.snapshot.records.size, phone.snapshot.notSaved.length]).toEqual([0, 1]);
+  expect(phone.session.preferences.getState().keptShares).toBeUndefined();
+});
