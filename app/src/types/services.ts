@@ -58,7 +58,6 @@ export interface OnlineActions {
   renewJoinCode: () => Promise<Group>;
   changeAreas: (change: AreasChange) => Promise<Group>;
   actOnMember: (userId: string, action: MemberAction) => Promise<void>;
-  actOnTransfer: (id: string, action: TransferAction) => Promise<Transfer>;
   /** Also for one alone, since this route takes a repeat after a lost reply as the same proposal. */
   proposeTransfers: (proposal: TransfersProposal) => Promise<Transfer[]>;
   actOnTransfers: (ids: string[], action: TransferAction) => Promise<{transfers: Transfer[]}>;

@@ -47,7 +47,7 @@ async function lend(owner, rvId, holder) {
   const toId = holder.session.userId;
   const endsAt = addDays(new Date().toISOString(), 30);
   const [{id}] = await owner.session.online.proposeTransfers({rvIds: [rvId], toId, kind: 'temporary', endsAt});
-  await holder.session.online.actOnTransfer(id, 'accept');
+  await holder.session.online.actOnTransfers([id], 'accept');
   await owner.logVisit(rvId, {partnerId: toId, isIntroduction: true});
   await sync(owner, holder);
 }
@@ -252,13 +252,13 @@ describe.each(engines)('on the %s database', engine => {
     await lend(owner, running, holder);
     const endsAt = addDays(new Date().toISOString(), 30);
     const [{id}] = await owner.session.online.proposeTransfers({rvIds: [accepted], toId, kind: 'temporary', endsAt});
-    await holder.session.online.actOnTransfer(id, 'accept');
+    await holder.session.online.actOnTransfers([id], 'accept');
     yield;
     await owner.logVisit(accepted, {partnerId: toId, isIntroduction: true});
     await sync(owner, holder);
     await holder.logVisit(running, {topic: 'While he held it'});
     for (const rvId of [running, accepted]) {
-      await holder.session.online.actOnTransfer(holder.snapshot.records.get(rvId).transfers[0].id, 'return');
+      await holder.session.online.actOnTransfers([holder.snapshot.records.get(rvId).transfers[0].id], 'return');
     }
     await sync(owner);
     yield;

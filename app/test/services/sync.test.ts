@@ -309,7 +309,7 @@ describe('an online action', () => {
     const [{id}] = await phone.session.online.proposeTransfers({rvIds: [rvId], toId: member.id, kind: 'permanent'});
     expect(phone.snapshot.records.get(rvId).transfers).toMatchObject([{id, state: 'proposed'}]);
     const recipient = await signedInPhone(server, member.email);
-    await recipient.session.online.actOnTransfer(id, 'accept');
+    await recipient.session.online.actOnTransfers([id], 'accept');
     expect(recipient.snapshot).toMatchObject({account: {transfers: [{id, state: 'accepted'}]}, records: new Map()});
   });
 
@@ -317,8 +317,8 @@ describe('an online action', () => {
     const rvId = await phone.addRv();
     const [{id}] = await phone.session.online.proposeTransfers({rvIds: [rvId], toId: member.id, kind: 'permanent'});
     const recipient = await signedInPhone(server, member.email);
-    await phone.session.online.actOnTransfer(id, 'cancel');
-    await expect(recipient.session.online.actOnTransfer(id, 'accept')).rejects.toMatchObject({status: 409});
+    await phone.session.online.actOnTransfers([id], 'cancel');
+    await expect(recipient.session.online.actOnTransfers([id], 'accept')).rejects.toMatchObject({status: 409});
     expect(recipient.snapshot.account.transfers).toMatchObject([{state: 'cancelled'}]);
   });
 

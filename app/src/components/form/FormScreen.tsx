@@ -10,6 +10,7 @@ import {Button} from '../controls/Button';
 import {OnlineButton} from '../controls/OnlineButton';
 import {Notice} from '../display/Notice';
 import {Screen} from '../layout/Screen';
+import {discardQuestion} from './discardQuestion';
 import {RevealContext} from './RevealContext';
 import {useDraft} from './useDraft';
 import {useUnloadWarning} from './useUnloadWarning';
@@ -40,14 +41,7 @@ export function FormScreen<Values extends object>({
 }: Props<Values>): ReactElement {
   const navigation = useNavigation();
   const {confirm} = useDialogs();
-  const mayDiscard = (): Promise<boolean> =>
-    confirm({
-      title: t('common.form.discardTitle'),
-      message: t('common.form.discardMessage'),
-      action: t('common.form.discard'),
-      cancel: t('common.form.keepEditing'),
-      destructive: true,
-    });
+  const mayDiscard = (): Promise<boolean> => confirm({...discardQuestion(), cancel: t('common.form.keepEditing')});
   usePreventRemove(form.dirty, async ({data}) => {
     if (form.isSubmitting || (await mayDiscard())) {
       navigation.dispatch(data.action);

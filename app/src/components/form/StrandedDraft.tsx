@@ -9,6 +9,7 @@ import {CopyButton} from '../controls/CopyButton';
 import {Text} from '../display/Text';
 import {Card} from '../layout/Card';
 import {Cluster} from '../layout/Cluster';
+import {discardQuestion} from './discardQuestion';
 
 /** What was typed into a form that can no longer be shown. It comes back at each start until it is discarded. */
 export function StrandedDraft(): ReactElement | null {
@@ -21,8 +22,7 @@ export function StrandedDraft(): ReactElement | null {
   }
   const text = [draft.alias, textIn(draft)].filter(Boolean).join('\n');
   const discard = async (): Promise<void> => {
-    const question = {title: t('common.form.discardTitle'), message: t('common.form.discardMessage')};
-    if (await confirm({...question, action: t('common.form.discard'), destructive: true})) {
+    if (await confirm(discardQuestion())) {
       drafts.drop(draft);
       setDraft(undefined);
     }

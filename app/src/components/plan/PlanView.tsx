@@ -6,16 +6,15 @@ import {useLanguage} from '../../context/LanguageContext';
 import {useToday} from '../../context/TodayContext';
 import {afterPaint} from '../../hooks/afterPaint';
 import {useNotHome} from '../../hooks/useNotHome';
-import {useWrite} from '../../hooks/useWrite';
 import {t} from '../../i18n';
 import {Pill} from '../controls/Pill';
 import {EmptyState} from '../display/EmptyState';
 import {Notice} from '../display/Notice';
-import {DayDialog} from '../form/DayDialog';
 import {Cluster} from '../layout/Cluster';
 import {IntroductionsCards, InvitationsCard} from '../together/TogetherCards';
 import {useTogether} from '../together/useTogether';
 import {AreaPill} from './AreaPill';
+import {BookDayDialog} from './BookDayDialog';
 import {CallRow, type CallAction} from './CallRow';
 import {PlanCalendar} from './PlanCalendar';
 import {PlanCard} from './PlanCard';
@@ -49,7 +48,6 @@ function PlanFrom({today}: {today: Day}): ReactElement {
     [booked, together.otherDays],
   );
   const notHome = useNotHome();
-  const write = useWrite();
 
   const onAction = useCallback(
     (action: CallAction, rvId: string) => {
@@ -135,12 +133,10 @@ function PlanFrom({today}: {today: Day}): ReactElement {
         />
       )}
       {rebooking && (
-        <DayDialog
+        <BookDayDialog
+          rvId={rebooking}
           title={t('plan.anotherDay')}
-          chosen={null}
           min={addDays(today, 1)}
-          // The time is dropped, since nobody agreed to it for the new day.
-          onChoose={nextVisitAt => write({op: 'update', entity: 'returnVisit', id: rebooking, fields: {nextVisitAt}})}
           onClose={() => setRebooking(undefined)}
         />
       )}

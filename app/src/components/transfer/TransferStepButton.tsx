@@ -40,7 +40,7 @@ export function TransferStepButton({transfers, action, kind}: Props): ReactEleme
 
   const act = async (): Promise<void> => {
     const ids = transfers.map(({id}) => id);
-    await (count === 1 ? online.actOnTransfer(transfer.id, action) : online.actOnTransfers(ids, action));
+    await online.actOnTransfers(ids, action);
     // An answered card moves down the Inbox, often off the screen.
     if (action === 'approve') {
       report(t('transfer.sent.request', {name: words.to}));

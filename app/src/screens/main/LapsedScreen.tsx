@@ -3,12 +3,11 @@ import orderBy from 'lodash/orderBy';
 import {useMemo, useState, type ReactElement} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {EmptyState} from '../../components/display/EmptyState';
-import {DayDialog} from '../../components/form/DayDialog';
 import {LapsedRow} from '../../components/inbox/LapsedRow';
 import {Screen} from '../../components/layout/Screen';
+import {BookDayDialog} from '../../components/plan/BookDayDialog';
 import {useAccount, useSnapshot} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
-import {useWrite} from '../../hooks/useWrite';
 import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';
 import {toldLapse} from '../../services/inbox/lapses';
@@ -21,7 +20,6 @@ export function LapsedScreen({route}: ScreenOf<'Lapsed'>): ReactElement {
   const account = useAccount();
   const records = useSnapshot(snapshot => snapshot.records);
   const today = useToday();
-  const write = useWrite();
   const [planning, setPlanning] = useState<ReturnVisit>();
   // Not by priority, which Not home changes: no row may move because it was tapped.
   const listed = useMemo(
@@ -51,11 +49,10 @@ export function LapsedScreen({route}: ScreenOf<'Lapsed'>): ReactElement {
         renderItem={({item}) => <LapsedRow record={item} onPlan={setPlanning} />}
       />
       {planning && (
-        <DayDialog
+        <BookDayDialog
+          rvId={planning.id}
           title={t('inbox.lapse.planFor', {name: planning.alias})}
-          chosen={null}
           min={today}
-          onChoose={nextVisitAt => write({op: 'update', entity: 'returnVisit', id: planning.id, fields: {nextVisitAt}})}
           onClose={() => setPlanning(undefined)}
         />
       )}

@@ -49,7 +49,6 @@ export function createOnlineActions(call: Call, sync: Syncer): OnlineActions {
     renewJoinCode: () => post('/groups/join-code', {}, 'id'),
     changeAreas: change => act({method: 'PATCH', url: '/groups/areas', data: change, expect: 'id'}),
     actOnMember: (userId, action) => post(`/groups/members/${userId}/${action}`, {}),
-    actOnTransfer: (id, action) => post(`/transfers/${id}/${action}`, {}, 'id'),
     proposeTransfers: async proposal =>
       (await post<{transfers: Transfer[]}>('/transfers/batch', proposal, 'transfers')).transfers,
     actOnTransfers: (ids, action) => post(`/transfers/batch/${action}`, {ids}, 'transfers'),

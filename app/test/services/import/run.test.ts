@@ -205,7 +205,7 @@ test('an export holds nothing that is borrowed, or seen as an overseer', async (
     kind: 'temporary',
     endsAt: addDays(today, 9),
   });
-  await overseer.session.online.actOnTransfer(transfer.id, 'accept');
+  await overseer.session.online.actOnTransfers([transfer.id], 'accept');
   await publisher.logVisit(lent, {isIntroduction: true, partnerId: admin.id});
   await publisher.sync();
   await overseer.addRv({alias: 'Own'});
