@@ -9,5 +9,6 @@ const inNode = (displayName, folder) => ({
 
 export default {
   testTimeout: 120_000,
+  testSequencer: '<rootDir>/scripts/longest-first.js',
   projects: [inNode('rules', 'rules/test'), inNode('server', 'server/test'), inNode('services', 'app/test/services')],
 };

@@ -72,7 +72,7 @@ test('with location refused, typed coordinates give the pin and are never droppe
 test('with default settings the app contacts nothing but its server', async ({world}) => {
   const [dan] = await world.group('Dan');
   await dan.addRv({alias: 'Zebulon', lat: 51.5075, lng: -0.1275});
-  const page = await world.newPhone();
+  const page = await world.newPhone({serviceWorkers: 'allow'});
   const requested: string[] = [];
   page.context().on('request', request => requested.push(request.url()));
   // A request that the page's own policy blocks is never made, and counts as much.
@@ -95,7 +95,8 @@ test('with a DSN, an unhandled error and a failed sync are reported without a ho
   browser,
 }) => {
   const sentry = await startSentryStandIn();
-  const world = new World(await new BuiltServer([], {SENTRY_DSN: sentry.dsn}).start(), browser);
+  const server = await new BuiltServer([], {SENTRY_DSN: sentry.dsn}).withEmptyDatabase();
+  const world = new World(await server.start(), browser);
   try {
     const ana = await world.person('Ana');
     await ana.addRv({alias: 'Zebulon'});

@@ -28,6 +28,7 @@ test('after a restore, phones send what the server lacks, and the admin confirms
 
   await server.stop();
   rmSync(path.join(server.dataDir, 'database'), {recursive: true});
+  await server.withEmptyDatabase();
   server.run('restore', backup);
   await server.start();
   const comeBack = async (page: Page, email: string): Promise<void> => {

@@ -113,7 +113,8 @@ test('an unfinished profile leads back to setup, and the browser’s Back undoes
 
 test('a newcomer learns that they need a join code, types it once, and asks to join', async ({browser}) => {
   const mail = await startMailServer();
-  const world = new World(await new BuiltServer([], {...mail.env, SIGN_UP: 'ann@example.org'}).start(), browser);
+  const server = await new BuiltServer([], {...mail.env, SIGN_UP: 'ann@example.org'}).withEmptyDatabase();
+  const world = new World(await server.start(), browser);
   try {
     const ann = await signInAt(world.server.url, 'ann@example.org', () => mail.codeFor('ann@example.org'));
     const {joinCode} = (await ann.post('/groups', {name: 'Riverside group'})).body;

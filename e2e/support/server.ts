@@ -1,14 +1,18 @@
 import {execFileSync, spawn, type ChildProcess} from 'node:child_process';
 import {once} from 'node:events';
-import {mkdirSync, mkdtempSync, rmSync} from 'node:fs';
+import {mkdtempSync, rmSync} from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {freePort} from '../../server/test/support/cluster.ts';
-import {emptyCluster} from '../../server/test/support/databases.ts';
+import {SHORT_LIVED} from '../../server/test/support/command.ts';
+import {placeEmptyDatabase} from '../../server/test/support/databases.ts';
 
 const DAY_MS = 86_400_000;
 const cli = path.resolve(import.meta.dirname, '../..', process.env.BUILD_DIR ?? 'dist', 'server/cli.js');
+/** Playwright's runner sets this variable, so a benchmark's server is optimised as usual. */
+const isInTest = process.env.TEST_WORKER_INDEX !== undefined;
+const nodeOptions = [...(isInTest ? [SHORT_LIVED] : []), '--import', import.meta.resolve('./shiftClock.js')];
 
 /** The built package in a process of its own, on the embedded database, as `npm start` runs it. */
 export class BuiltServer {
@@ -41,11 +45,8 @@ export class BuiltServer {
     return new Date(this.now().getTime() + fromToday * DAY_MS).toISOString().slice(0, 10);
   }
 
-  /** Spares the first start the seconds that making a database folder takes. */
   async withEmptyDatabase(): Promise<this> {
-    const folder = path.join(this.dataDir, 'database');
-    mkdirSync(folder, {mode: 0o700});
-    execFileSync('tar', ['-xf', await emptyCluster(), '-C', folder], {stdio: 'ignore'});
+    await placeEmptyDatabase(this.dataDir);
     return this;
   }
 
@@ -58,7 +59,7 @@ export class BuiltServer {
       CLOCK_SHIFT_MS: `${this.shiftMs}`,
       ...this.settings,
     };
-    const child = spawn(process.execPath, ['--import', import.meta.resolve('./shiftClock.js'), cli, ...this.args], {
+    const child = spawn(process.execPath, [...nodeOptions, cli, ...this.args], {
       env,
     });
     this.child = child;

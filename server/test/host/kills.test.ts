@@ -5,7 +5,7 @@ import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import fc from 'fast-check';
 import {change} from '../support/changes.ts';
-import {bearer, launch, rvIds, saveRv, startCommand} from '../support/index.ts';
+import {bearer, launch, placeEmptyDatabase, rvIds, saveRv, startCommand} from '../support/index.ts';
 import {filesHolding, scratchPaths, times} from './helpers.ts';
 
 const KILLS = Number(process.env.KILLS ?? 3);
@@ -18,6 +18,7 @@ test(
     const env = {DATA_DIR: scratch(), BACKUP_DIR: scratch()};
     const tables = path.join(env.DATA_DIR, 'database/base');
     const tableFiles = () => readdirSync(tables, {recursive: true});
+    await placeEmptyDatabase(env.DATA_DIR);
     let server = await startCommand(env);
     const [keeper, leaver] = [await server.signIn('ann@example.org'), await server.signIn('leaver@example.org')];
     const as = ({accessToken}) => bearer(server.url, accessToken);

@@ -6,7 +6,7 @@ import {verifyBackup} from '../../src/backup/read.ts';
 import {openDatabase} from '../../src/database/open.ts';
 import {storedBytes} from '../../src/room/allowance.ts';
 import {change} from '../support/changes.ts';
-import {rvIds, saveRv, startTestServer} from '../support/index.ts';
+import {placeEmptyDatabase, rvIds, saveRv, startTestServer} from '../support/index.ts';
 import {onEachEngine} from '../support/world.ts';
 import {scratchPaths, times} from './helpers.ts';
 
@@ -55,6 +55,7 @@ describe('on a disk that runs low', () => {
     jest.spyOn(fs, 'statfsSync').mockReturnValue({bavail: megabytes, bsize: 2 ** 20});
   const start = async () => (server = await startTestServer({database: await openDatabase({dataDir})}));
 
+  beforeAll(() => placeEmptyDatabase(dataDir));
   beforeAll(async () => (ann = await (await start()).signIn('ann@example.org')));
   afterEach(() => jest.restoreAllMocks());
   afterAll(() => server.close());

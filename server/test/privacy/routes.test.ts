@@ -127,7 +127,7 @@ describe.each(engines)('on the %s database', engine => {
   afterAll(() => server.close());
 
   /** The matrix holds SQL to the rule, so SQL can say what is hidden. These are the two rows closest to the person. */
-  async function hiddenFrom(name: string, kind: Named): Promise<string[]> {
+  async function findHidden(name: string, kind: Named): Promise<string[]> {
     const me = scene.people[name].id;
     const [all, known] = kind === 'members' ? ['users', KNOWN_PEOPLE] : [kind, `SELECT id FROM ${kind}`];
     const seen = (await server.sqlAs(me, known)).map(({id}) => id);
@@ -139,6 +139,8 @@ describe.each(engines)('on the %s database', engine => {
     );
     return hidden.map(({id}) => id);
   }
+  const found: Record<string, Promise<string[]>> = {};
+  const hiddenFrom = (name: string, kind: Named) => (found[`${name} ${kind}`] ??= findHidden(name, kind));
 
   test('cannot gain a route that these tests leave out', () => {
     const tried = [

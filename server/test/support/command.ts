@@ -7,7 +7,10 @@ import {ROOT} from './databases.ts';
 
 type Environment = Record<string, string>;
 
-const FROM_SOURCE = [process.execPath, '--import', 'tsx', 'server/src/cli.ts'];
+/** Optimising PGlite's WebAssembly is a third of a start, and a test's server ends before that pays. */
+export const SHORT_LIVED = '--liftoff-only';
+
+const FROM_SOURCE = [process.execPath, SHORT_LIVED, '--import', 'tsx', 'server/src/cli.ts'];
 
 export function launch(args: string[], env: Environment, [program, ...leading] = FROM_SOURCE) {
   const child = spawn(program, [...leading, ...args], {

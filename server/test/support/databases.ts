@@ -1,3 +1,4 @@
+import {execFileSync} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {existsSync} from 'node:fs';
 import {mkdir, readFile, rename, writeFile} from 'node:fs/promises';
@@ -28,7 +29,7 @@ export async function createPostgresDatabase(adminUrl = process.env.TEST_DATABAS
 }
 
 /** PGlite's initdb takes seconds, so its result is kept between runs, as a tar file. */
-export async function emptyCluster(): Promise<string> {
+async function emptyCluster(): Promise<string> {
   const {dependencies} = JSON.parse(await readFile(path.join(ROOT, 'package.json'), 'utf8'));
   const cached = path.join(ROOT, 'node_modules/.cache', `pglite-${dependencies['@electric-sql/pglite']}.tar`);
   if (!existsSync(cached)) {
@@ -41,6 +42,13 @@ export async function emptyCluster(): Promise<string> {
     await rename(draft, cached);
   }
   return cached;
+}
+
+/** Spares a server's first start in `dataDir` the making of its database. */
+export async function placeEmptyDatabase(dataDir: string): Promise<void> {
+  const folder = path.join(dataDir, 'database');
+  await mkdir(folder, {mode: 0o700, recursive: true});
+  execFileSync('tar', ['-xf', await emptyCluster(), '-C', folder], {stdio: 'ignore'});
 }
 
 async function openEmbedded(): Promise<Database> {
