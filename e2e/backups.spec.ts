@@ -1,5 +1,6 @@
 import {rmSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
+import {openGroup} from './support/forms.ts';
 import {expect, expectAccessible, expectNothingCutOff, test} from './support/index.ts';
 
 test('the admin is warned of failing backups', async ({world}) => {
@@ -10,8 +11,7 @@ test('the admin is warned of failing backups', async ({world}) => {
   await world.passDays(1);
 
   const page = await world.phoneOf(ann);
-  await page.getByTestId('tab-profile').click();
-  await page.getByTestId('open-group').click();
+  await openGroup(page);
   await expect(page.getByTestId('backups-failing')).toContainText('daily backup is failing');
   await expectAccessible(page);
   await expectNothingCutOff(page);

@@ -1,18 +1,8 @@
 import {readFile} from 'node:fs/promises';
 import type {Page} from '@playwright/test';
+import {tapsDuring} from './support/cards.ts';
 import {fromRecordMenu, goBack, openRv, save} from './support/forms.ts';
 import {button, expect, expectAccessible, shown, syncNow, test} from './support/index.ts';
-
-/** How many times the page is tapped while `steps` run. */
-async function tapsIn(page: Page, steps: () => Promise<void>): Promise<number> {
-  const tally = await page.evaluateHandle(() => {
-    const counted = {taps: 0};
-    addEventListener('pointerdown', () => counted.taps++, true);
-    return counted;
-  });
-  await steps();
-  return tally.evaluate(({taps}) => taps);
-}
 
 const choice = (page: Page, name: string | RegExp) => page.getByRole('radio', {name});
 
@@ -44,7 +34,7 @@ test('at the door: what was said is in view, Not home is one tap, and next week 
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('Green door by the footbridge');
   await expectAccessible(page);
 
-  const notHome = await tapsIn(page, async () => {
+  const notHome = await tapsDuring(page, async () => {
     await page.getByTestId('not-home').click();
     await expect(visits.first()).toContainText(/Not home.*\d:\d\d/);
   });
@@ -56,7 +46,7 @@ test('at the door: what was said is in view, Not home is one tap, and next week 
   await button(page, 'Save as a best time').click();
   await expect(page.getByTestId('facts')).toContainText('Mornings');
 
-  const metAndBooked = await tapsIn(page, async () => {
+  const metAndBooked = await tapsDuring(page, async () => {
     await page.getByTestId('log-visit').click();
     await expect(page.getByTestId('topic')).toHaveValue('Why we grow old');
     await choice(page, /^Next \w+, 23:45/).click();

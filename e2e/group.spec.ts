@@ -1,11 +1,6 @@
-import {goBack} from './support/forms.ts';
+import {goBack, openGroup} from './support/forms.ts';
 import {openInboxAt} from './support/inbox.ts';
 import {button, cardOf, everythingStored, expect, expectAccessible, shown, syncNow, test} from './support/index.ts';
-
-async function openGroup(page) {
-  await page.getByTestId('tab-profile').click();
-  await page.getByTestId('open-group').click();
-}
 
 async function confirmed(page, target, warning) {
   await target.click();

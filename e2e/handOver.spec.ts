@@ -1,11 +1,6 @@
-import {goBack, openRv} from './support/forms.ts';
+import {goBack, openGroup, openRv} from './support/forms.ts';
 import {openInboxAt} from './support/inbox.ts';
 import {button, everythingStored, expect, expectAccessible, shown, syncNow, test} from './support/index.ts';
-
-async function openGroup(page) {
-  await page.getByTestId('tab-profile').click();
-  await page.getByTestId('open-group').click();
-}
 
 async function openPlan(page) {
   await page.getByTestId('tab-visits').click();

@@ -4,6 +4,8 @@ import {button, expect, expectAccessible, expectNothingCutOff, SMALL_PHONE_LARGE
 
 const FIRST_VISIT_BYTES = 350_000;
 
+test.use({serviceWorkers: 'allow'});
+
 test('Chromium can install the app', async ({world}) => {
   // A private window installs nothing.
   const profile = await chromium.launchPersistentContext('', {...launchOptions, executablePath: chromiumPath});

@@ -2,6 +2,8 @@ import {expect, expectNothingCutOff, SMALL_PHONE_LARGE_TEXT, test} from './suppo
 
 const ARABIC = /[\u0600-\u06ff]/;
 
+test.use({serviceWorkers: 'allow'});
+
 test('the language follows the phone, is changed without losing typed text, and is there offline', async ({world}) => {
   const page = await world.newPhone({...SMALL_PHONE_LARGE_TEXT, locale: 'ar-EG'});
   const picker = page.getByTestId('app-language');

@@ -179,14 +179,7 @@ test('the last visit and the status follow back-dated, deleted and new visits', 
 test('a lent RV is on both lists and says who has it, until the loan ends', async ({world}) => {
   const [, anna, ben] = await world.group('Daniel', 'Anna', 'Ben');
   const rvId = await anna.addRv({alias: 'Rosa'});
-  const loan = await anna.call('POST', '/transfers', {
-    rvId,
-    toId: ben.id,
-    kind: 'temporary',
-    endsAt: world.server.day(2),
-  });
-  await ben.call('POST', `/transfers/${loan.id}/accept`);
-  await anna.logVisit(rvId, 0, {isIntroduction: true, partnerId: ben.id});
+  await anna.lend(rvId, ben, 2);
   const [owner, holder] = [await world.phoneOf(anna), await world.phoneOf(ben)];
   await expect(cardOf(owner, 'Rosa')).toContainText('On loan to Ben');
   await expect(cardOf(holder, 'Rosa')).toContainText('On loan from Anna');

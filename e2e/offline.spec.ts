@@ -3,6 +3,8 @@ import {button, cardOf, everythingStored, expect, expectAccessible, shown, syncN
 
 const WITHIN_30_S = {timeout: 30_000};
 
+test.use({serviceWorkers: 'allow'});
+
 test('Acceptance 4: Offline save', async ({world}) => {
   const [dan, ann] = await world.group('Dan', 'Ann');
   const [page, dashboard] = [await world.phoneOf(ann), await world.phoneOf(dan)];

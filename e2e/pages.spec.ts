@@ -19,7 +19,7 @@ test('a long list shows its top and its progress through a cut, and is synced on
       fields: {alias: `Person ${nth}`, locationText: 'Blue gate', interest: nth === 700 ? 100 : 25},
     })),
   );
-  const page = await world.newPhone({...SMALL_PHONE_LARGE_TEXT, serviceWorkers: 'block'});
+  const page = await world.newPhone(SMALL_PHONE_LARGE_TEXT);
   await page.route('**/sync/page', route => route.abort());
   await world.signIn(page, ana.email);
   await expect(cardOf(page, 'Person 700')).toBeVisible();

@@ -1,5 +1,6 @@
 import type {Locator, Page} from '@playwright/test';
 import {addMonths, monthOf, weekdayOf} from '@rvt/rules';
+import {tapsDuring} from './support/cards.ts';
 import {
   button,
   everythingStored,
@@ -33,17 +34,6 @@ async function annaWithADay(world: World) {
 const rowOf = (page: Page, alias: string): Locator => page.getByTestId('plan-row').filter({hasText: alias});
 const expectRows = (page: Page, ...names: string[]) => expect(page.getByTestId('plan-alias')).toContainText(names);
 const WHOLE_DAY = ['Abena', 'Rosa', 'Mr Okafor', 'Yusuf', 'Maximiliana'];
-
-/** How many times a finger came down on the page during `action`. */
-async function tapsDuring(page: Page, action: () => Promise<unknown>): Promise<number> {
-  const counter = await page.evaluateHandle(() => {
-    const taps = {count: 0};
-    addEventListener('pointerdown', () => taps.count++, true);
-    return taps;
-  });
-  await action();
-  return counter.evaluate(({count}) => count);
-}
 
 test('a morning offline: Not home is one tap, Met and next week three, and no row moves', async ({world}) => {
   const anna = await annaWithADay(world);

@@ -46,16 +46,9 @@ test('Acceptance 12: Account deletion', async ({world}) => {
   await ann.write('create', 'availabilitySlot', randomUUID(), {weekday: 1, startMin: 480, endMin: 720});
   // Traces on someone else's record: a finished loan, a visit and a partner request.
   const rvId = await dan.addRv({alias: 'Piet'});
-  const loan = await dan.call('POST', '/transfers', {
-    rvId,
-    toId: ann.id,
-    kind: 'temporary',
-    endsAt: world.server.day(5),
-  });
-  await ann.call('POST', `/transfers/${loan.id}/accept`);
-  await dan.logVisit(rvId, 0, {isIntroduction: true, partnerId: ann.id});
+  const loanId = await dan.lend(rvId, ann, 5);
   await ann.logVisit(rvId, 0, {topic: 'While on loan'});
-  await ann.call('POST', `/transfers/${loan.id}/return`);
+  await ann.call('POST', `/transfers/${loanId}/return`);
   await dan.call('POST', '/partner-requests', {rvId, toId: ann.id});
 
   const page = await world.phoneOf(ann);

@@ -207,14 +207,7 @@ test('"Who can see this" follows the group, and a holder may edit but not delete
   const viewers = page.getByTestId('viewer');
   await expect(viewers).toHaveText(['YouOwner', 'DanGroup overseer']);
 
-  const loan = await ann.call('POST', '/transfers', {
-    rvId,
-    toId: bea.id,
-    kind: 'temporary',
-    endsAt: world.server.day(9),
-  });
-  await bea.call('POST', `/transfers/${loan.id}/accept`);
-  await ann.logVisit(rvId, 0, {isIntroduction: true, partnerId: bea.id});
+  await ann.lend(rvId, bea, 9);
   await dan.call('POST', `/groups/members/${cal.id}/promote`);
   await dan.call('POST', '/groups/leave', {successorId: cal.id});
   await syncNow(page);

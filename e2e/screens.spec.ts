@@ -83,7 +83,7 @@ test('every screen is accessible in light and dark, and hands focus on and back'
   test.slow();
   const demo = new World(await new BuiltServer(['demo']).start(), browser);
   try {
-    const page = await demo.newPhone({serviceWorkers: 'block'});
+    const page = await demo.newPhone();
     const seen = await tour(page, async () => {
       await expectLargeTargets(page);
       await expectAccessible(page);

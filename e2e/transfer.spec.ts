@@ -16,12 +16,7 @@ async function scene(world) {
   const rvId = await ana.addRv({alias: 'Rosamund'});
   const propose = async (terms = {}) =>
     (await ana.call('POST', '/transfers', {rvId, toId: ben.id, kind: 'permanent', ...terms})).id;
-  const lend = async days => {
-    const id = await propose({kind: 'temporary', endsAt: world.server.day(days)});
-    await ben.call('POST', `/transfers/${id}/accept`);
-    await ana.logVisit(rvId, 0, {isIntroduction: true, partnerId: ben.id});
-  };
-  return {ana, ben, rvId, propose, lend};
+  return {ana, ben, rvId, propose, lend: days => ana.lend(rvId, ben, days)};
 }
 
 const choose = (page, name) => page.getByRole('radio', {name}).click();

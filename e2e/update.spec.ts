@@ -32,6 +32,8 @@ async function store(databases: Record<string, object>) {
   await navigator.serviceWorker.ready;
 }
 
+test.use({serviceWorkers: 'allow'});
+
 test('a browser moves by itself from 1.0.0, then to a later version once its form is closed', async ({world, page}) => {
   const dan = await world.person('Dan');
   let files: Record<string, string> = FIRST_RELEASE;

@@ -76,3 +76,14 @@ export async function fingerOn(page: Page) {
     up: () => send('touchEnd'),
   };
 }
+
+/** How many times a finger came down on the page during `action`. */
+export async function tapsDuring(page: Page, action: () => Promise<unknown>): Promise<number> {
+  const counter = await page.evaluateHandle(() => {
+    const taps = {count: 0};
+    addEventListener('pointerdown', () => taps.count++, true);
+    return taps;
+  });
+  await action();
+  return counter.evaluate(({count}) => count);
+}

@@ -26,3 +26,8 @@ export async function fromRecordMenu(page: Page, action: string): Promise<void> 
   await page.getByTestId('record-menu').click();
   await button(page, action).click();
 }
+
+export async function openGroup(page: Page): Promise<void> {
+  await page.getByTestId('tab-profile').click();
+  await page.getByTestId('open-group').click();
+}

@@ -75,4 +75,17 @@ export class Person {
       ...fields,
     });
   }
+
+  /** Takes a loan all the way to its introduction, and gives its id. */
+  async lend(rvId: string, to: Person, days: number): Promise<string> {
+    const {id} = await this.call('POST', '/transfers', {
+      rvId,
+      toId: to.id,
+      kind: 'temporary',
+      endsAt: this.server.day(days),
+    });
+    await to.call('POST', `/transfers/${id}/accept`);
+    await this.logVisit(rvId, 0, {isIntroduction: true, partnerId: to.id});
+    return id;
+  }
 }
