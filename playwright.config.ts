@@ -9,5 +9,6 @@ export default defineConfig({
   timeout: 120_000,
   expect: {timeout: 15_000},
   reporter: 'list',
-  use: {...PHONE, launchOptions, actionTimeout: 20_000},
+  // A service worker stores the whole build for each new phone, so a spec that needs one asks for it.
+  use: {...PHONE, serviceWorkers: 'block', launchOptions, actionTimeout: 20_000},
 });

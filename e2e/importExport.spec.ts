@@ -27,6 +27,8 @@ async function download(page: Page, testId: string): Promise<string> {
   return readFile(await file.path(), 'utf8');
 }
 
+test.use({serviceWorkers: 'allow'});
+
 test('pasted cells are previewed, matched by hand, imported and undone, in large text', async ({world}) => {
   const anna = await world.person('Anna');
   const page = await world.phoneOf(anna, SMALL_PHONE_LARGE_TEXT);
