@@ -59,13 +59,15 @@ CREATE FUNCTION app.sees(rv return_visits, caller uuid, overseen_group uuid) RET
 RETURN rv.owner_id = caller OR rv.group_id = overseen_group OR app.borrows(rv.holder_id, rv.loan_ends_at);
 
 -- Whether the caller looks after an RV, as its owner or its holder.
-CREATE FUNCTION app.tends(owner_id uuid, holder_id uuid, loan_ends_at timestamptz) RETURNS boolean LANGUAGE sql STABLE
-RETURN owner_id = app.user_id() OR app.borrows(holder_id, loan_ends_at);
+CREATE FUNCTION app.tends(owner_id uuid, holder_id uuid, loan_ends_at timestamptz, caller uuid DEFAULT app.user_id())
+RETURNS boolean LANGUAGE sql STABLE
+RETURN owner_id = caller OR app.borrows(holder_id, loan_ends_at);
 
 CREATE POLICY read_in_sight ON return_visits FOR SELECT TO rv_member
 USING (app.sees(return_visits, (SELECT app.user_id()), (SELECT app.overseen_group())));
 CREATE POLICY add_own ON return_visits FOR INSERT TO rv_member WITH CHECK (owner_id = app.user_id());
-CREATE POLICY edit_tended ON return_visits FOR UPDATE TO rv_member USING (app.tends(owner_id, holder_id, loan_ends_at));
+CREATE POLICY edit_tended ON return_visits FOR UPDATE TO rv_member
+USING (app.tends(owner_id, holder_id, loan_ends_at, (SELECT app.user_id())));
 CREATE POLICY delete_own ON return_visits FOR DELETE TO rv_member USING (owner_id = app.user_id());
 GRANT SELECT, DELETE ON return_visits TO rv_member;
 
@@ -133,7 +135,7 @@ BEGIN
 END $$;
 
 CREATE POLICY log_on_tended ON visits FOR INSERT TO rv_member WITH CHECK (
-  (SELECT app.tends(owner_id, holder_id, loan_ends_at) FROM return_visits rv WHERE rv.id = rv_id)
+  (SELECT app.tends(owner_id, holder_id, loan_ends_at, (SELECT app.user_id())) FROM return_visits rv WHERE rv.id = rv_id)
   OR app.tended_lately(rv_id, created_at)
 );
 CREATE POLICY correct_own ON visits FOR UPDATE TO rv_member USING (

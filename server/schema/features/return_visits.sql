@@ -18,8 +18,13 @@ END $$;
 CREATE TRIGGER derive BEFORE INSERT ON return_visits FOR EACH ROW EXECUTE FUNCTION private.derive_return_visit();
 CREATE TRIGGER derive_again BEFORE UPDATE OF owner_id, holder_id, group_id, archived, last_met_at, created_on
 ON return_visits FOR EACH ROW WHEN (
-  (NEW.owner_id, NEW.holder_id, NEW.group_id, NEW.archived, NEW.last_met_at, NEW.created_on)
-  IS DISTINCT FROM (OLD.owner_id, OLD.holder_id, OLD.group_id, OLD.archived, OLD.last_met_at, OLD.created_on)
+  (NEW.owner_id, NEW.holder_id, NEW.group_id, NEW.archived, NEW.created_on)
+  IS DISTINCT FROM (OLD.owner_id, OLD.holder_id, OLD.group_id, OLD.archived, OLD.created_on)
+  OR (
+    NEW.last_met_at IS DISTINCT FROM OLD.last_met_at
+    -- The usual visit: an RV that is active, and not yet due for review, stays so when it is met again.
+    AND (NEW.last_met_at > OLD.last_met_at AND NEW.status = 'active' AND NEW.review_at > app.now()) IS NOT TRUE
+  )
 ) EXECUTE FUNCTION private.derive_return_visit();
 -- For a write that has drawn no revision itself. The job's timetable is nothing that a phone holds.
 -- Triggers run by name, and this one must see the row before it is derived.

@@ -66,6 +66,19 @@ onEachEngine(world => {
     expect(await afterJobOn(70)).toEqual(['dormant', ['dormant'], [], []]);
   });
 
+  test('a met visit, and its correction, set the status without waiting for the job', async () => {
+    const status = async () => (await ann.rv(id)).status;
+    await ann.logVisit(id, 0);
+    goToDay(40);
+    await ann.logVisit(id, 2);
+    expect(await status()).toBe('dormant');
+    await world.runJob();
+    const {row} = await ann.logVisit(id, 40);
+    expect(await status()).toBe('active');
+    await ann.write('update', 'visit', row.id, {visitedAt: day(3)});
+    expect(await status()).toBe('dormant');
+  });
+
   test('an alert that was read stays read, and a new overseer gets their own', async () => {
     await afterJobOn(90);
     const readAt = new Date().toISOString();
