@@ -64,4 +64,5 @@ const INITIAL = byEntity(entity =>
 
 /** Fills in what a new row leaves out, or what was declared after the row was stored. */
 export const withDefaults = <E extends Entity>(entity: E, row: Partial<Rows[E]>): Rows[E] =>
-  ({...INITIAL[entity], ...row}) as Rows[E];
+  // A spread would give each row a shape of its own in V8, at several times the cost.
+  Object.assign({}, INITIAL[entity], row) as Rows[E];

@@ -17,7 +17,8 @@ export const rvRowOf = ({rv}: RvRecord): RvRecord['rv'] & Record<string, unknown
   archived: rv.status === 'archived',
 });
 
-const withMore = (replaced: string[], more: readonly string[]): string[] => union(replaced, more).slice(-MOST_REPLACED);
+const withMore = (replaced: string[], more: readonly string[]): string[] =>
+  more.length > 0 ? union(replaced, more).slice(-MOST_REPLACED) : replaced;
 
 function goneFrom(entity: Entity, before: Crossable[], after: Crossable[]): string[] {
   const rows = new Map(after.map(row => [row.id, row as Crossable & Record<string, unknown>]));
@@ -67,12 +68,10 @@ export function leavingTrail(record: RvRecord, {op, entity, id, fields, saw = []
   const {written, replaced, typed = []} = record.trail ?? NO_TRAIL;
   const own = entity === 'returnVisit' ? fields : {};
   const stamps = mapValues(own as object, () => stamp);
-  return {
-    ...record,
-    trail: {
-      written: {...written, ...stamps},
-      replaced: withMore(replaced, saw),
-      typed: withMore(typed, replacedIn(entity, id, own, own)),
-    },
+  const trail: Trail = {
+    written: Object.assign({}, written, stamps),
+    replaced: withMore(replaced, saw),
+    typed: withMore(typed, replacedIn(entity, id, own, own)),
   };
+  return Object.assign({}, record, {trail});
 }
