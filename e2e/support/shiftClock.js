@@ -2,7 +2,10 @@
 const shift = Number(process.env.CLOCK_SHIFT_MS);
 const realNow = Date.now;
 
-Date.now = () => realNow() + shift;
-globalThis.Date = new Proxy(Date, {
-  construct: (RealDate, args, target) => Reflect.construct(RealDate, args.length ? args : [Date.now()], target),
-});
+// A wrapped Date is slower, and the benchmarks time this process.
+if (shift) {
+  Date.now = () => realNow() + shift;
+  globalThis.Date = new Proxy(Date, {
+    construct: (RealDate, args, target) => Reflect.construct(RealDate, args.length ? args : [Date.now()], target),
+  });
+}
