@@ -1,3 +1,4 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {AxeBuilder} from '@axe-core/playwright';
 import {test as base, expect, type Locator, type Page} from '@playwright/test';
 import {BuiltServer} from './server.ts';
@@ -9,7 +10,17 @@ export {SMALL_PHONE_LARGE_TEXT} from './world.ts';
 /** Well under the server's limit of codes for one client. */
 const SIGN_INS_PER_SERVER = 70;
 
-export const test = base.extend<{world: World}, {spare: {server?: BuiltServer}}>({
+export const test = base.extend<{world: World; withinOneDay: void}, {spare: {server?: BuiltServer}}>({
+  // "Today" must not change under a test, so one that could reach midnight waits for it.
+  withinOneDay: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, provide, {project}) => {
+      const untilMidnight = new Date().setUTCHours(24, 0, 1, 0) - Date.now();
+      await sleep(untilMidnight < project.timeout ? untilMidnight : 0);
+      await provide();
+    },
+    {auto: true, timeout: 0},
+  ],
   // A new database takes seconds, so tests share a server until one moves its clock.
   spare: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
