@@ -1,5 +1,5 @@
 import type {Locator, Page} from '@playwright/test';
-import {addMonths, monthOf, weekdayOf} from '@rvt/rules';
+import {addMonths, keptKeyOf, monthOf, weekdayOf} from '@rvt/rules';
 import {tapsDuring} from './support/cards.ts';
 import {
   button,
@@ -129,6 +129,18 @@ test("a month's studies are one tap away, and outlast a hand-over and a deletion
   await page.getByTestId('confirm').tap();
   await page.getByTestId('back').tap();
   await expect(studies).toHaveAccessibleName('Bible studies 1');
+
+  // A duplicate is deleted and taken out of the count at once, while its Undo is still offered.
+  await studies.tap();
+  await button(page, 'Colin').tap();
+  await page.getByTestId('record-menu').tap();
+  await button(page, /^Delete/).tap();
+  await button(page, /^Delete/).tap();
+  await button(page, 'Stop counting these').tap();
+  await page.getByTestId('confirm').tap();
+  await expect
+    .poll(async () => (await anna.call('GET', '/me/shares')).shares[keptKeyOf(colin)]?.[lastMonth].studies)
+    .toBe(0);
 });
 
 for (const [look, options, firstDay] of [

@@ -11,6 +11,7 @@ import {useTallies} from '../../components/month/useTallies';
 import {useDialogs} from '../../context/DialogContext';
 import {useAccount, useSession} from '../../context/SessionContext';
 import {useToday} from '../../context/TodayContext';
+import {useUndo} from '../../context/UndoContext';
 import {t} from '../../i18n';
 import type {ScreenOf} from '../../navigation/types';
 import {stopCounting} from '../../services/keptShares';
@@ -25,6 +26,7 @@ export function MonthPeopleScreen({navigation, route}: ScreenOf<'MonthPeople'>):
   const today = useToday();
   const {confirm, showFailure} = useDialogs();
   const {preferences} = useSession();
+  const {withdraw} = useUndo();
   const [figures] = useTallies(useMemo(() => [month], [month]));
   const {total = 0, kept = [], people = []} = figures?.[figure] ?? {};
   // A loan can end while the phone is offline and still has the record.
@@ -40,6 +42,8 @@ export function MonthPeopleScreen({navigation, route}: ScreenOf<'MonthPeople'>):
   const drop = async (): Promise<void> => {
     const question = {title: t('month.drop.title'), message: t('month.drop.message'), action: t('month.drop.action')};
     if (await confirm({...question, destructive: true})) {
+      // A deletion waits for as long as its Undo is offered, and the server must hear of it first.
+      withdraw();
       await stopCounting(preferences, {keys: kept, month, figure}).catch(showFailure);
     }
   };
