@@ -123,6 +123,11 @@ test('a new return visit takes its first conversation, and warns of someone who 
 
   await page.getByTestId('topic').fill('Psalm 37');
   await choice(page, 'In 2 weeks').click();
+  await page.getByTestId('next-topic').fill('Job 14');
+  await choice(page, 'No date').click();
+  await page.getByTestId('next-topic').clear();
+  await expect(page.getByTestId('next-topic')).toBeFocused();
+  await choice(page, 'In 2 weeks').click();
   await page.getByTestId('next-topic').fill('Why we grow old');
   await save(page);
   await expect(page.getByTestId('last-time')).toContainText('todayPsalm 37');

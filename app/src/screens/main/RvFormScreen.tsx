@@ -1,5 +1,5 @@
 import {dayOf, onDay} from '@rvt/rules';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {Notice} from '../../components/display/Notice';
 import {AreaField} from '../../components/form/AreaField';
 import {FormScreen} from '../../components/form/FormScreen';
@@ -26,10 +26,15 @@ export function RvFormScreen({navigation, route}: ScreenOf<'RvForm'>): ReactElem
   const {languages} = useAccount().me;
   const {record, gone} = useLastSeenRecord(route.params?.rvId);
   const form = useRvForm(record, rvId => navigation.popTo('RvDetail', {rvId}));
+  const {values, initialValues} = form;
+  // Once shown it stays, or clearing its text would take the field from under the cursor.
+  const [showsNextTopic, setShowsNextTopic] = useState(false);
+  if (!showsNextTopic && (record || values.nextVisitAt || values.nextTopic)) {
+    setShowsNextTopic(true);
+  }
   if (gone && !record) {
     return <RvGone />;
   }
-  const {values, initialValues} = form;
   return (
     <FormScreen title={t(record ? 'rv.form.editTitle' : 'rv.form.newTitle')} form={form}>
       {gone && <Notice tone="warning" text={t('rv.form.gone')} />}
@@ -49,9 +54,7 @@ export function RvFormScreen({navigation, route}: ScreenOf<'RvForm'>): ReactElem
           from={record ? onDay(dayOf(values.visitedAt), initialValues.nextVisitAt) : values.visitedAt}
           booked={initialValues.nextVisitAt}
         />
-        {(record || values.nextVisitAt || values.nextTopic !== '') && (
-          <TextField name="nextTopic" testID="next-topic" label={t('rv.field.nextTopic')} optional />
-        )}
+        {showsNextTopic && <TextField name="nextTopic" testID="next-topic" label={t('rv.field.nextTopic')} optional />}
       </Card>
       <MoreFields title={t('rv.form.more')} open={record !== undefined}>
         <AreaField name="area" label={t('rv.field.area')} />
