@@ -106,6 +106,7 @@ test('the overseer keeps the list of areas and sees which have no active return 
   await expect(page.getByTestId('area')).toHaveText([/Added elsewhere/, /Docks/, /Mill Lane/, /São João/]);
   await button(page, 'Remove Docks').click();
   await expect(page.getByTestId('area')).toHaveCount(3);
+  await expect(page.getByRole('main')).toContainText(/New area.*Add area.*Listed areas/);
   await expectAccessible(page);
   await goBack(page);
   await expect(page.getByTestId('uncovered')).toContainText('Added elsewhere, Mill Lane, Riverside');

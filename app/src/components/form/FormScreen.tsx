@@ -25,6 +25,8 @@ interface Props<Values> {
   /** Submitting needs the server, and the button says so when offline. */
   online?: boolean;
   onBack?: () => void;
+  /** What the form adds to. The button then stands between the fields and this, and not at the foot of the screen. */
+  list?: ReactNode;
   children: ReactNode;
 }
 
@@ -37,6 +39,7 @@ export function FormScreen<Values extends object>({
   submitTestID = 'save',
   online,
   onBack,
+  list,
   children,
 }: Props<Values>): ReactElement {
   const navigation = useNavigation();
@@ -62,7 +65,7 @@ export function FormScreen<Values extends object>({
 
   const Submit = online ? OnlineButton : Button;
   const failure: string | undefined = form.submitCount > 0 && !form.isValid ? t('common.form.check') : form.status;
-  const footer = (
+  const submit = (
     <>
       {failure !== undefined && <Notice tone="error" text={failure} />}
       <Submit
@@ -75,10 +78,12 @@ export function FormScreen<Values extends object>({
   );
   return (
     <FormikProvider value={form}>
-      <Screen title={title} actions={actions} onBack={onBack} footer={footer} scrollRef={scroller}>
+      <Screen title={title} actions={actions} onBack={onBack} footer={!list && submit} scrollRef={scroller}>
         <View ref={fields} style={styles.fields}>
           <RevealContext value={reveal}>{children}</RevealContext>
         </View>
+        {list && submit}
+        {list}
       </Screen>
     </FormikProvider>
   );

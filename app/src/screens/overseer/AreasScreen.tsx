@@ -12,8 +12,27 @@ import {t} from '../../i18n';
 import {GAP, themedStyles} from '../../theme';
 import {compareNames} from '../../utils/words';
 
-export function AreasScreen(): ReactElement {
+function ListedAreas({listed}: {listed: readonly string[]}): ReactElement | null {
   const styles = useStyles();
+  const {online} = useSession();
+  return listed.length === 0 ? null : (
+    <Card icon="map" title={t('overseer.areas.listed', {count: listed.length})}>
+      {[...listed].sort(compareNames).map(area => (
+        <Cluster key={area} testID="area" style={styles.area}>
+          <Text>{area}</Text>
+          <OnlineButton
+            kind="outline"
+            title={t('overseer.areas.remove')}
+            label={t('overseer.areas.removeName', {area})}
+            onPress={() => online.changeAreas({remove: [area]})}
+          />
+        </Cluster>
+      ))}
+    </Card>
+  );
+}
+
+export function AreasScreen(): ReactElement {
   const {online} = useSession();
   const listed = useAccount().group?.areas ?? [];
 
@@ -38,7 +57,12 @@ export function AreasScreen(): ReactElement {
     },
   });
   return (
-    <FormScreen title={t('overseer.areas.title')} form={form} submitTitle={t('overseer.areas.add')} online>
+    <FormScreen
+      title={t('overseer.areas.title')}
+      form={form}
+      submitTitle={t('overseer.areas.add')}
+      online
+      list={<ListedAreas listed={listed} />}>
       <Card>
         <TextField
           name="areas"
@@ -47,21 +71,6 @@ export function AreasScreen(): ReactElement {
           onSubmitEditing={form.submitForm}
         />
       </Card>
-      {listed.length > 0 && (
-        <Card icon="map" title={t('overseer.areas.listed', {count: listed.length})}>
-          {[...listed].sort(compareNames).map(area => (
-            <Cluster key={area} testID="area" style={styles.area}>
-              <Text>{area}</Text>
-              <OnlineButton
-                kind="outline"
-                title={t('overseer.areas.remove')}
-                label={t('overseer.areas.removeName', {area})}
-                onPress={() => online.changeAreas({remove: [area]})}
-              />
-            </Cluster>
-          ))}
-        </Card>
-      )}
     </FormScreen>
   );
 }
