@@ -195,13 +195,11 @@ export const transfer = {
     chooseSome: 'Hake mindestens einen an.',
     tooMany: 'Sende bis zu {{limit}} auf einmal.',
     kind: 'Für wie lange?',
-    temporary: 'Auf Zeit',
+    temporary: 'Vertretung auf Zeit',
     permanent: 'Dauerhaft',
     outcome: {
-      temporary_one:
-        'Das ist eine Vertretung. Du siehst den Rückbesuch weiter, und nach dem letzten Tag kommt er zu dir zurück.',
-      temporary_other:
-        'Das ist eine Vertretung. Du siehst die Rückbesuche weiter, und nach dem letzten Tag kommen sie zu dir zurück.',
+      temporary_one: 'Du siehst den Rückbesuch weiter, und nach dem letzten Tag kommt er zu dir zurück.',
+      temporary_other: 'Du siehst die Rückbesuche weiter, und nach dem letzten Tag kommen sie zu dir zurück.',
       permanent_one: 'Nach einer dauerhaften Übergabe siehst du diesen Rückbesuch und seinen Verlauf nicht mehr.',
       permanent_other: 'Nach einer dauerhaften Übergabe siehst du diese Rückbesuche und ihren Verlauf nicht mehr.',
       permanentOverseer_one:

@@ -173,11 +173,11 @@ export const transfer = {
     chooseSome: 'Tick at least one.',
     tooMany: 'Send up to {{limit}} at once.',
     kind: 'For how long?',
-    temporary: 'Temporary',
+    temporary: 'Temporary loan',
     permanent: 'Permanent',
     outcome: {
-      temporary_one: 'This is a loan. You still see the return visit, and it comes back to you after the last day.',
-      temporary_other: 'This is a loan. You still see them, and they come back to you after the last day.',
+      temporary_one: 'You still see the return visit, and it comes back to you after the last day.',
+      temporary_other: 'You still see them, and they come back to you after the last day.',
       permanent_one: 'After a permanent transfer you no longer see this return visit or its history.',
       permanent_other: 'After a permanent transfer you no longer see these return visits or their history.',
       permanentOverseer_one:

@@ -182,11 +182,11 @@ export const transfer = {
     chooseSome: 'Cochez-en au moins une.',
     tooMany: 'Envoyez-en {{limit}} au plus à la fois.',
     kind: 'Pour combien de temps\u00a0?',
-    temporary: 'Temporaire',
+    temporary: 'Prêt temporaire',
     permanent: 'Définitif',
     outcome: {
-      temporary_one: 'C’est un prêt. Vous la voyez toujours, et elle vous revient après le dernier jour.',
-      temporary_other: 'C’est un prêt. Vous les voyez toujours, et elles vous reviennent après le dernier jour.',
+      temporary_one: 'Vous la voyez toujours, et elle vous revient après le dernier jour.',
+      temporary_other: 'Vous les voyez toujours, et elles vous reviennent après le dernier jour.',
       permanent_one: 'Après un transfert définitif, vous ne voyez plus cette nouvelle visite ni son historique.',
       permanent_other: 'Après un transfert définitif, vous ne voyez plus ces nouvelles visites ni leur historique.',
       permanentOverseer_one:

@@ -179,12 +179,11 @@ export const transfer = {
     chooseSome: 'Marque pelo menos uma.',
     tooMany: 'Envie até {{limit}} por vez.',
     kind: 'Por quanto tempo?',
-    temporary: 'Temporária',
+    temporary: 'Empréstimo temporário',
     permanent: 'Permanente',
     outcome: {
-      temporary_one: 'É um empréstimo. Você continua vendo a revisita, e ela volta para você depois do último dia.',
-      temporary_other:
-        'É um empréstimo. Você continua vendo as revisitas, e elas voltam para você depois do último dia.',
+      temporary_one: 'Você continua vendo a revisita, e ela volta para você depois do último dia.',
+      temporary_other: 'Você continua vendo as revisitas, e elas voltam para você depois do último dia.',
       permanent_one: 'Depois de uma transferência permanente, você não vê mais esta revisita nem o histórico.',
       permanent_other: 'Depois de uma transferência permanente, você não vê mais estas revisitas nem o histórico.',
       permanentOverseer_one:

@@ -168,10 +168,10 @@ export const transfer = {
     chooseSome: '请至少勾选一个。',
     tooMany: '一次最多发送{{limit}}个。',
     kind: '转交多久？',
-    temporary: '暂时',
+    temporary: '暂时代管',
     permanent: '永久',
     outcome: {
-      temporary_other: '这是请人代管。你仍能看到续访，最后一天过后会还给你。',
+      temporary_other: '你仍能看到续访，最后一天过后会还给你。',
       permanent_single: '永久转交后，你就看不到这个续访和它的记录了。',
       permanent_other: '永久转交后，你就看不到这些续访和它们的记录了。',
       permanentOverseer_other: '永久转交后，你仍能以监督身份查看，但不能修改。',
