@@ -68,8 +68,10 @@ BEGIN
   END IF;
 
   -- In the order of the caller's own list, and then what they only oversee.
+  -- No visit is read for this, so a plan counts as owed unless the RV was met on a later day.
   SELECT coalesce(sum(revision), 0), array_agg(id), array_agg(
-    (id, revision)::app.version ORDER BY caller NOT IN (owner_id, holder_id), archived, app.priority_of(rv, today) DESC, id
+    (id, revision)::app.version ORDER BY caller NOT IN (owner_id, holder_id), archived, app.priority_of(rv, today) DESC,
+      CASE WHEN (left(last_met_at, 10) > next_visit_at) IS NOT TRUE THEN next_visit_at END, interest DESC, id
   ) FILTER (WHERE whole OR changed_at >= since OR (differs IS NOT NULL AND differs[app.range_of(id) + 1]))
   INTO revisions, seen, wanted FROM return_visits rv;
 

@@ -1,5 +1,5 @@
 import {RANGES, RECORD_LISTS, checksumOf, rangeOf} from '@rvt/rules';
-import {change, onEachEngine, outcome, TODAY} from '../support/world.ts';
+import {change, day, onEachEngine, outcome, TODAY} from '../support/world.ts';
 
 const ids = rows => rows.map(row => row.id).sort();
 const NO_CHECKSUMS = Array(RANGES).fill(0);
@@ -26,6 +26,27 @@ onEachEngine(world => {
         expect(list === 'returnVisits' ? [...new Set(rows)] : rows).toEqual(ids(whole[list]));
       }
     }
+  });
+
+  test('equal priorities come as the list has them: by the visit that is owed, then by interest', async () => {
+    const ann = await world.person();
+    const inOrder = [];
+    for (const [interest, met, planned] of [
+      [50, -30, -30],
+      [50, -30, -1],
+      [75, -5, 1],
+      [50, -30, 2],
+      [75, -5, null],
+      [50, -30, -31],
+      [25, -55, null],
+    ]) {
+      const id = await ann.addRv({interest});
+      await ann.logVisit(id, met);
+      await ann.editRv(id, {nextVisitAt: planned && day(planned)});
+      inOrder.push(id);
+    }
+    const {body} = await ann.get('/sync?room=1');
+    expect(body.more.map(({id}) => id)).toEqual(inOrder);
   });
 
   test('a plain pull that takes many pages is one reply of the same shape', async () => {
