@@ -62,6 +62,9 @@ test('a new phone shows the highest priorities first, is not synced until it has
   await phone.sync();
   await phone.launch();
   expect(phone.status).toMatchObject({lastSyncedAt: null, receiving: {done: 1050, total: RVS}});
+  phone.network = (route, send) => (route === 'POST /sync/repair' ? noAnswer() : send());
+  await phone.sync();
+  expect(phone.status.receiving).toEqual({done: 1050, total: RVS});
 
   const asked = [];
   phone.network = (route, send, {data}) => (route === 'POST /sync/page' && asked.push(...JSON.parse(data).ids), send());

@@ -1,5 +1,5 @@
 import {PAGE_LIMITS, RANGES, checksumOf, rangeOf, type FirstPage, type Page} from '@rvt/rules';
-import type {RvRecord} from '../../types';
+import type {RvRecord, SyncStatus} from '../../types';
 import {followingOn} from '../restore/trail';
 import {readPage, type Cut} from './cut';
 import {UNKNOWN_REVISION} from './records';
@@ -60,7 +60,6 @@ export class Backlog {
       }
     }
     this.replica.takeAccount(pull);
-    this.count();
   }
 
   nextRequest(room: number): {ids: string[]; room: number; resume?: string} {
@@ -83,7 +82,11 @@ export class Backlog {
       // What was addressed to the user about it now belongs to the account's lists.
       this.replica.note({accountRevision: UNKNOWN_REVISION});
     }
-    this.count();
+  }
+
+  count(): NonNullable<SyncStatus['receiving']> {
+    const total = this.expected().size;
+    return {done: total - this.revisions.size, total};
   }
 
   /** Each RV's revision as it will be once the backlog is in. */
@@ -103,13 +106,6 @@ export class Backlog {
     this.revisions.delete(id);
     if (this.cut?.record.rv.id === id) {
       this.cut = undefined;
-    }
-  }
-
-  private count(): void {
-    if (!this.isEmpty() || this.replica.progress.receiving) {
-      const total = this.expected().size;
-      this.replica.note({receiving: {done: total - this.revisions.size, total}});
     }
   }
 }

@@ -33,6 +33,9 @@ export async function pull(store: Store, call: Call, {clock, pace, mustGiveWay}:
     const agrees = take(reply);
     if (agrees && backlog.isEmpty()) {
       replica.finish(clock.now().toISOString());
+    } else if (!backlog.isEmpty() && (agrees || !replica.progress.receiving)) {
+      // Until a repair has named the rest, the last count is truer than a new one.
+      replica.note({receiving: backlog.count()});
     }
     store.publish();
     await replica.save();
