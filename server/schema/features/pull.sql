@@ -79,7 +79,8 @@ BEGIN
     -- Where more pages must follow anyway, the first is short, so that the list shows at once.
     few := cardinality(wanted) <= 1000;
     page := app.read_page(
-      ARRAY(SELECT id FROM unnest(wanted[:CASE WHEN few THEN 1000 ELSE 50 END])), room, all_in_sight => whole AND few
+      ARRAY(SELECT id FROM unnest(wanted[:CASE WHEN few THEN 1000 ELSE 50 END])),
+      CASE WHEN few THEN room ELSE room / 10 END, all_in_sight => whole AND few
     );
   END IF;
 

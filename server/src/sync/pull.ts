@@ -1,11 +1,12 @@
 import {Readable} from 'node:stream';
 import {setImmediate as nextTurn} from 'node:timers/promises';
-import {PAGE_LIMITS, RECORD_LISTS, type FirstPage, type Instant, type Page, type Pull} from '@rvt/rules';
+import {RECORD_LISTS, type FirstPage, type Instant, type Page, type Pull} from '@rvt/rules';
 import {notSignedIn} from '../auth/authenticate.ts';
 import type {Transaction} from '../database/transactions.ts';
 
 /** Other requests wait for one such page on the embedded database. */
 const STREAMED_ROOM = 500_000;
+const STREAMED_IDS = 250;
 
 interface Wanted {
   since?: Instant;
@@ -56,7 +57,7 @@ async function* inParts(asMember: Transaction, first: Pull, ids: string[], cut: 
     let [done, resume] = cut && listNumber === 0 ? [1, null] : [0, cut];
     while (done < ids.length) {
       await nextTurn();
-      const values = [ids.slice(done, done + PAGE_LIMITS.ids), STREAMED_ROOM, resume, listNumber];
+      const values = [ids.slice(done, done + STREAMED_IDS), STREAMED_ROOM, resume, listNumber];
       const [read] = await asMember(query => query<{page: Page; overseen: string | null}>(ONE_LIST, values));
       // Sight that went and came back would leave gaps under RVs whose revisions had not changed.
       if (overseen.add(read!.overseen).size > 1) {
