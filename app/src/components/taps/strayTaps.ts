@@ -1,6 +1,6 @@
 /** A second tap at the same spot, so soon, was aimed at what stood there before. */
+import {DOUBLE_TAP_MS} from '../../utils/doubleTap';
 
-const WITHIN_MS = 500;
 /** How far a shaky finger lands from its last tap. */
 const SAME_SPOT = 32;
 
@@ -45,7 +45,7 @@ export function isStray(target: Tapped): boolean {
 
 /** Returns whether to ignore it. An ignored tap is not remembered, so steady tapping gets through. */
 export function beginTap(tap: Tap): boolean {
-  const repeats = last && tap.at - last.at < WITHIN_MS && Math.hypot(tap.x - last.x, tap.y - last.y) < SAME_SPOT;
+  const repeats = last && tap.at - last.at < DOUBLE_TAP_MS && Math.hypot(tap.x - last.x, tap.y - last.y) < SAME_SPOT;
   repeated = repeats ? last : undefined;
   const stray = isStray(tap.target);
   if (!stray) {

@@ -1,8 +1,8 @@
 import type {OutgoingFile} from './types';
+import {DOUBLE_TAP_MS} from '../../utils/doubleTap';
 
 /** Safari reads the address only after the user has agreed to the download. */
 const READING_TIME_MS = 60_000;
-const DOUBLE_TAP_MS = 500;
 
 /** No share sheet covers the button here, so a double tap would leave two copies. */
 const justSaved = new Set<string>();
