@@ -4,7 +4,8 @@ import fc from 'fast-check';
 import {DAY, MINUTE, clock, startTestServer} from '../../../server/test/support';
 import {exportFile} from '../../src/services/export/exportFile';
 import {stopCounting, syncShares} from '../../src/services/keptShares';
-import {crossingsIn, mergeTexts, settling} from '../../src/utils/crossings';
+import {crossingsIn, settling} from '../../src/utils/crossings';
+import {mergeNotes} from '../../src/utils/mergeNotes';
 import {asNewRecord, deletesToAskAbout, newsFor} from '../../src/utils/notSaved';
 import {topicGivenBack} from '../../src/utils/usedTopic';
 import {groupOf, signedInPhone, timedOut} from './support/phone';
@@ -58,7 +59,7 @@ test('crossed text is on both phones, in search and in exports, until it is merg
   }
 
   const [crossing] = crossingsIn(recordOn(second));
-  const merged = mergeTexts(crossing.row.notes, crossing.kept.text, '\n');
+  const merged = mergeNotes(crossing.row.notes, crossing.kept.text);
   await second.session.store.write(settling(crossing, merged));
   expect(keptOn(await second.launch())).toEqual([]);
   await syncInTurn(second, first);
